@@ -1,0 +1,31 @@
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+
+/** An instant with the UTC offset that applied where it happened, so travel never changes its day. */
+export interface LocalInstant {
+  /** Epoch milliseconds. */
+  takenAt: number;
+  /** Positive east of Greenwich. */
+  utcOffsetMinutes: number;
+}
+
+/** A calendar date as the number of days since 1970-01-01. */
+export type EpochDay = number;
+
+/** Returns a timestamp whose UTC fields equal the wall-clock time of `instant`. */
+export function getWallClockMs({ takenAt, utcOffsetMinutes }: LocalInstant): number {
+  return takenAt + utcOffsetMinutes * millisecondsInMinute;
+}
+
+export function getLocalDay(instant: LocalInstant): EpochDay {
+  return Math.floor(getWallClockMs(instant) / millisecondsInDay);
+}
+
+/** Returns whether the wall-clock time of `instant` is before 12:00. */
+export function isMorning(instant: LocalInstant): boolean {
+  return new Date(getWallClockMs(instant)).getUTCHours() < 12;
+}
+
+/** Returns `day` as `YYYY-MM-DD`. */
+export function formatIsoDate(day: EpochDay): string {
+  return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
+}

@@ -1,0 +1,19 @@
+import { type EpochDay, getLocalDay, type LocalInstant } from './localTime';
+
+/** One metric of one reading, in the storage unit. */
+export interface MetricSample extends LocalInstant {
+  value: number;
+}
+
+export interface DailySample extends MetricSample {
+  day: EpochDay;
+}
+
+/** Returns the last of `samples`, which are oldest first, on each local day, in calendar order. */
+export function getLastSamplePerDay(samples: MetricSample[]): DailySample[] {
+  const sampleByDay = new Map(samples.map((sample) => [getLocalDay(sample), sample]));
+  // After westward travel, a later sample can belong to an earlier day.
+  return Array.from(sampleByDay, ([day, sample]) => ({ ...sample, day })).sort(
+    (a, b) => a.day - b.day,
+  );
+}

@@ -1,0 +1,18 @@
+export const SYNC_STATES = ['local', 'synced', 'failed'] as const;
+export type SyncState = (typeof SYNC_STATES)[number];
+
+/** The fields that members and readings share. Instants are epoch milliseconds. */
+export interface SyncedRecord {
+  id: string;
+  createdAt: number;
+  updatedAt: number;
+  deleted: boolean;
+  syncState: SyncState;
+  /** Counts local changes, so that an upload can detect a change made while it was in flight. */
+  revision: number;
+}
+
+/** Returns the fields of a record that was created on this phone and is not uploaded yet. */
+export function createLocalRecord(id: string, now: number): SyncedRecord {
+  return { id, createdAt: now, updatedAt: now, deleted: false, syncState: 'local', revision: 1 };
+}

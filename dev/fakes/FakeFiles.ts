@@ -1,0 +1,7 @@
+import type { Files } from '@/platform/files';
+
+import type { StandInOptions } from '../standInOptions';
+
+export class FakeFiles implements Files {
+  constructor(private readonly options: StandInOptions) {}
+}

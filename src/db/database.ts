@@ -1,0 +1,59 @@
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
+import pLimit from 'p-limit';
+
+import type { SqliteConnection } from '@/domain/sqlite';
+
+import { migrateDatabase } from './migrate';
+
+/** The query builder that `Database.read` and `Database.write` pass to their callback. */
+export type Db = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
+
+/**
+ * What a transaction changed. `user`: members or readings, on this phone. `sync`: members or
+ * readings, from the server or by an upload. `local`: tables that are never uploaded.
+ */
+export type ChangeOrigin = 'user' | 'sync' | 'local';
+
+/** One account's database. Callbacks run one at a time, so they must not call `read` or `write`. */
+export interface Database {
+  read<Result>(runQueries: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Runs `runQueries` in a transaction and notifies the subscribers after it commits. */
+  write<Result>(origin: ChangeOrigin, runQueries: (db: Db) => Promise<Result>): Promise<Result>;
+  /** Returns the function that unsubscribes. */
+  subscribe(onCommit: (origin: ChangeOrigin) => void): () => void;
+  close(): Promise<void>;
+}
+
+export async function openDatabase(connection: SqliteConnection): Promise<Database> {
+  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  await migrateDatabase(connection);
+
+  const db = drizzle(
+    async (sql, parameters, method) => {
+      const rows = await connection.executeStatement(sql, parameters);
+      // For `get`, Drizzle expects the row itself, or undefined when there is none.
+      return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
+    },
+    // Drizzle reads `casing` only from the third argument; the second is for batches.
+    undefined,
+    { casing: 'snake_case' },
+  );
+  // A connection has one transaction at a time, and a read must not see uncommitted rows.
+  const runExclusively = pLimit(1);
+  const subscribers = new Set<(origin: ChangeOrigin) => void>();
+
+  return {
+    read: (runQueries) => runExclusively(() => runQueries(db)),
+    async write(origin, runQueries) {
+      const result = await runExclusively(() => db.transaction(runQueries));
+      subscribers.forEach((onCommit) => onCommit(origin));
+      return result;
+    },
+    subscribe(onCommit) {
+      subscribers.add(onCommit);
+      return () => subscribers.delete(onCommit);
+    },
+    close: () => runExclusively(() => connection.close()),
+  };
+}

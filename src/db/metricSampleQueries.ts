@@ -1,0 +1,47 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, between, isNotNull } from 'drizzle-orm';
+
+import type { DailyWeight } from '@/domain/dailyWeights';
+import { type Interval, isWithin } from '@/domain/interval';
+import { getLocalDay } from '@/domain/localTime';
+import type { MetricKey } from '@/domain/metrics';
+import { getLastSamplePerDay, type MetricSample } from '@/domain/metricSamples';
+
+import type { Db } from './database';
+import { isConfirmedReadingOf, OLDEST_FIRST } from './readingQueries';
+import { readings } from './schema/readings';
+
+/** Returns one metric of the member's confirmed readings on the local `days`, oldest first. */
+export async function listMetricSamples(
+  db: Db,
+  memberId: string,
+  metricKey: MetricKey,
+  days: Interval,
+): Promise<MetricSample[]> {
+  const column = readings[metricKey];
+  // The index is ordered by UTC time, so the range has a margin of one day for any UTC offset.
+  const isNearDays = between(
+    readings.takenAt,
+    (days.min - 1) * millisecondsInDay,
+    (days.max + 2) * millisecondsInDay,
+  );
+  const rows = await db.values<[number, number, number]>(
+    db
+      .select({ takenAt: readings.takenAt, offset: readings.utcOffsetMinutes, value: column })
+      .from(readings)
+      .where(and(isConfirmedReadingOf(memberId), isNearDays, isNotNull(column)))
+      .orderBy(...OLDEST_FIRST),
+  );
+  return rows
+    .map(([takenAt, utcOffsetMinutes, value]) => ({ takenAt, utcOffsetMinutes, value }))
+    .filter((sample) => isWithin(getLocalDay(sample), days));
+}
+
+export async function listDailyWeights(
+  db: Db,
+  memberId: string,
+  days: Interval,
+): Promise<DailyWeight[]> {
+  const samples = await listMetricSamples(db, memberId, 'weightKg', days);
+  return getLastSamplePerDay(samples).map(({ day, value }) => ({ day, weightKg: value }));
+}

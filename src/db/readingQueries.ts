@@ -1,0 +1,103 @@
+import { and, asc, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+
+import type { Reading } from '@/domain/reading';
+
+import type { Db } from './database';
+import { readings } from './schema/readings';
+
+// The constants are literals: SQLite matches a partial index against the text of the condition.
+const isNotDeleted = sql`${readings.deleted} = 0`;
+const isConfirmed = sql`${readings.needsConfirmation} = 0`;
+const isUnconfirmed = sql`${readings.needsConfirmation} = 1`;
+
+/** Both orders follow the index `readings_by_member_time`. */
+export const NEWEST_FIRST = [desc(readings.takenAt), desc(readings.createdAt), desc(readings.id)];
+export const OLDEST_FIRST = [asc(readings.takenAt), asc(readings.createdAt), asc(readings.id)];
+
+/** A reading's position in that order. */
+export type ReadingCursor = Pick<Reading, 'takenAt' | 'createdAt' | 'id'>;
+
+/** Matches the readings that History lists, unconfirmed ones included. */
+export function isListedReadingOf(memberId: string): SQL {
+  return sql`${readings.memberId} = ${memberId} and ${isNotDeleted}`;
+}
+
+/** Matches the readings that count for tiles, deltas, charts and the goal. */
+export function isConfirmedReadingOf(memberId: string): SQL {
+  return sql`${isListedReadingOf(memberId)} and ${isConfirmed}`;
+}
+
+export function isOlderThan({ takenAt, createdAt, id }: ReadingCursor): SQL {
+  return sql`(${readings.takenAt}, ${readings.createdAt}, ${readings.id}) < (${takenAt}, ${createdAt}, ${id})`;
+}
+
+async function findFirst(
+  db: Db,
+  filters: (SQL | undefined)[],
+  order: SQL[] = [],
+): Promise<Reading | null> {
+  const query = db
+    .select()
+    .from(readings)
+    .where(and(...filters));
+  return (
+    (await query
+      .orderBy(...order)
+      .limit(1)
+      .get()) ?? null
+  );
+}
+
+export function findReading(db: Db, readingId: string): Promise<Reading | null> {
+  return findFirst(db, [eq(readings.id, readingId), isNotDeleted]);
+}
+
+/** Throws if the reading does not exist or is deleted. */
+export async function getReading(db: Db, readingId: string): Promise<Reading> {
+  const reading = await findReading(db, readingId);
+  if (!reading) throw new Error(`No reading with id=${readingId}`);
+  return reading;
+}
+
+/** Returns the member's newest confirmed reading that matches `filter`. */
+export function findLatestReading(db: Db, memberId: string, filter?: SQL): Promise<Reading | null> {
+  return findFirst(db, [isConfirmedReadingOf(memberId), filter], NEWEST_FIRST);
+}
+
+/** Returns the member's oldest confirmed reading that matches `filter`. */
+export function findEarliestReading(
+  db: Db,
+  memberId: string,
+  filter?: SQL,
+): Promise<Reading | null> {
+  return findFirst(db, [isConfirmedReadingOf(memberId), filter], OLDEST_FIRST);
+}
+
+/** Returns the household's oldest reading that waits for "Is this {name}?". */
+export function findUnconfirmedReading(db: Db): Promise<Reading | null> {
+  return findFirst(db, [isUnconfirmed], [asc(readings.takenAt)]);
+}
+
+export async function countReadings(db: Db, memberId: string): Promise<number> {
+  const query = db.select({ rowCount: count() }).from(readings).where(isListedReadingOf(memberId));
+  return (await query.get())?.rowCount ?? 0;
+}
+
+export async function insertReading(db: Db, reading: Reading): Promise<void> {
+  await db.insert(readings).values(reading);
+}
+
+/** Applies `change`, queues the reading for upload and returns the changed reading. */
+export async function queueReadingChange(
+  db: Db,
+  reading: Reading,
+  change: Partial<Reading> & Pick<Reading, 'updatedAt'>,
+): Promise<Reading> {
+  const columns = { ...change, syncState: 'local', revision: reading.revision + 1 } as const;
+  await db.update(readings).set(columns).where(eq(readings.id, reading.id));
+  return { ...reading, ...columns };
+}
+
+export async function purgeReading(db: Db, readingId: string): Promise<void> {
+  await db.delete(readings).where(eq(readings.id, readingId));
+}

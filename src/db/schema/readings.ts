@@ -1,0 +1,28 @@
+import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { READING_SOURCES } from '@/domain/reading';
+
+import { syncColumns } from './syncColumns';
+
+export const readings = sqliteTable('readings', {
+  ...syncColumns,
+  memberId: text().notNull(),
+  takenAt: integer().notNull(),
+  utcOffsetMinutes: integer().notNull(),
+  source: text({ enum: READING_SOURCES }).notNull(),
+  weightKg: real().notNull(),
+  bmi: real().notNull(),
+  fatPct: real(),
+  visceralLevel: integer(),
+  waterPct: real(),
+  skeletalMusclePct: real(),
+  muscleMassKg: real(),
+  boneMassKg: real(),
+  proteinPct: real(),
+  bmrKcal: integer(),
+  bodyAge: integer(),
+  heightCm: real().notNull(),
+  impedanceOhm: integer(),
+  formulaVersion: integer(),
+  needsConfirmation: integer({ mode: 'boolean' }).notNull(),
+});

@@ -1,0 +1,22 @@
+import type { LocalInstant } from '@/domain/localTime';
+
+export interface Clock {
+  /** Returns epoch milliseconds. The user can change this clock. */
+  getTime(): number;
+  /** Returns monotonic milliseconds. It restarts with the app and may pause while the phone sleeps. */
+  getUptimeMs(): number;
+  /** Returns the phone's UTC offset at `instant`, positive east of Greenwich. */
+  getUtcOffsetMinutes(instant: number): number;
+}
+
+export const systemClock: Clock = {
+  getTime: () => Date.now(),
+  getUptimeMs: () => performance.now(),
+  // Subtracting from zero avoids -0 in UTC.
+  getUtcOffsetMinutes: (instant) => 0 - new Date(instant).getTimezoneOffset(),
+};
+
+/** Returns `takenAt`, by default now, with the phone's UTC offset at that instant. */
+export function getLocalInstant(clock: Clock, takenAt = clock.getTime()): LocalInstant {
+  return { takenAt, utcOffsetMinutes: clock.getUtcOffsetMinutes(takenAt) };
+}

@@ -1,0 +1,66 @@
+/**
+ * The three ways in which a reading changes on this phone. Each runs inside the caller's
+ * transaction and keeps the sync queue, the goal and the export queue consistent with the reading.
+ */
+import type { Db } from '@/db/database';
+import { insertReading, purgeReading, queueReadingChange } from '@/db/readingQueries';
+import { assertValidMetrics, type Reading, type ReadingValues } from '@/domain/reading';
+import { createLocalRecord } from '@/domain/syncState';
+
+import type { AccountContext } from '../accountContext';
+import { queueReadingExport } from '../exports/exportChanges';
+import { updateGoalReached } from '../goal/goalChanges';
+
+type ReadingContent = ReadingValues & Pick<Reading, 'needsConfirmation'>;
+
+export async function createReading(
+  db: Db,
+  context: AccountContext,
+  content: ReadingContent,
+): Promise<Reading> {
+  assertValidMetrics(content);
+  const record = createLocalRecord(context.crypto.createUuid(), context.clock.getTime());
+  const reading = { ...content, ...record };
+  await insertReading(db, reading);
+  await propagateChange(db, context, null, reading);
+  return reading;
+}
+
+export async function updateReading(
+  db: Db,
+  context: AccountContext,
+  reading: Reading,
+  content: Partial<ReadingContent>,
+): Promise<Reading> {
+  assertValidMetrics({ ...reading, ...content });
+  const updatedAt = context.clock.getTime();
+  const updatedReading = await queueReadingChange(db, reading, { ...content, updatedAt });
+  await propagateChange(db, context, reading, updatedReading);
+  return updatedReading;
+}
+
+export async function removeReading(
+  db: Db,
+  context: AccountContext,
+  reading: Reading,
+): Promise<void> {
+  if (reading.needsConfirmation) {
+    // An unconfirmed reading never left the phone, so it needs no tombstone.
+    await purgeReading(db, reading.id);
+    return;
+  }
+  await queueReadingChange(db, reading, { deleted: true, updatedAt: context.clock.getTime() });
+  await propagateChange(db, context, reading, null);
+}
+
+async function propagateChange(
+  db: Db,
+  context: AccountContext,
+  before: Reading | null,
+  after: Reading | null,
+): Promise<void> {
+  if (after?.needsConfirmation) return;
+  const change = { before: before?.needsConfirmation ? null : before, after };
+  await updateGoalReached(db, context, change);
+  await queueReadingExport(db, context, change);
+}

@@ -1,0 +1,19 @@
+import type { ReactElement } from 'react';
+
+import { AUTH_FAILURE_MESSAGES, type AuthFailure } from '@/services/auth/authErrors';
+
+import { Notice } from './Notice';
+
+interface AuthFailureNoticeProps {
+  failure: AuthFailure;
+  onRetry(): void;
+}
+
+export function AuthFailureNotice({ failure, onRetry }: AuthFailureNoticeProps): ReactElement {
+  const title = AUTH_FAILURE_MESSAGES[failure];
+  return failure === 'unreachable' ? (
+    <Notice title={title} icon="cloud-offline" action={{ label: 'Retry', onPress: onRetry }} />
+  ) : (
+    <Notice title={title} icon="alert-circle" color="danger" />
+  );
+}

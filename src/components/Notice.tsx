@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS } from '@/theme/layout';
+import { type ColorToken, useTheme } from '@/theme/theme';
+
+import { Row } from './Flex';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { TextButton } from './TextButton';
+
+export interface NoticeProps {
+  title: string;
+  message?: string;
+  icon?: IconName;
+  color?: ColorToken;
+  action?: { label: string; onPress(): void };
+}
+
+/** A tinted line of status, with an optional action. */
+export function Notice({
+  title,
+  message,
+  icon = 'warning',
+  color = 'warning',
+  action,
+}: NoticeProps): ReactElement {
+  const { colors, getTint } = useTheme();
+  return (
+    // The opaque base keeps the text's contrast the same on every background.
+    <View style={[styles.base, { backgroundColor: colors.surface }]}>
+      <Row gap={8} style={[styles.notice, getTint(color)]}>
+        <Icon name={icon} color={color} size={17} />
+        <Row role="status" aria-live="polite" accessible fills wraps style={styles.text}>
+          <Text variant="labelStrong" color={color}>
+            {title}
+          </Text>
+          {message !== undefined && (
+            <Text variant="callout" color="foregroundSecondary">
+              {message}
+            </Text>
+          )}
+        </Row>
+        {action && <TextButton {...action} color={color} style={styles.action} />}
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  base: { borderRadius: RADIUS.control },
+  notice: { minHeight: 40, paddingHorizontal: 12, borderRadius: RADIUS.control, borderWidth: 1 },
+  text: { columnGap: 8, paddingVertical: 8 },
+  action: { maxWidth: '40%', marginVertical: -3, alignItems: 'flex-end' },
+});

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { type StyleProp, View, type ViewStyle } from 'react-native';
+
+import { usePlatform } from '@/hooks/usePlatform';
+import { RADIUS } from '@/theme/layout';
+import { createStylesHook } from '@/theme/theme';
+
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export interface SegmentOption<Value> {
+  value: Value;
+  label: string;
+  /** The spoken name, where `label` is an abbreviation. */
+  accessibleLabel?: string;
+}
+
+interface SegmentedControlProps<Value> {
+  label: string;
+  options: readonly SegmentOption<Value>[];
+  value: Value | null;
+  onChange(value: Value): void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function SegmentedControl<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  const { haptics } = usePlatform();
+
+  function selectOption(option: SegmentOption<Value>): void {
+    haptics.playSelection();
+    onChange(option.value);
+  }
+
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.label}
+            role="radio"
+            aria-label={option.accessibleLabel}
+            aria-checked={isSelected}
+            onPress={() => selectOption(option)}
+            style={styles.segment}
+          >
+            {isSelected && <View style={styles.selection} />}
+            <Text
+              variant="labelStrong"
+              color={isSelected ? 'accent' : 'foregroundSecondary'}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  track: {
+    flexDirection: 'row',
+    borderRadius: RADIUS.control,
+    backgroundColor: colors.progressTrack,
+  },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  selection: {
+    position: 'absolute',
+    inset: 3,
+    borderRadius: RADIUS.control - 3,
+    backgroundColor: colors.surface,
+    boxShadow: `0 1px 4px ${colors.shadow}`,
+  },
+}));

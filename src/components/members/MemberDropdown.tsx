@@ -1,0 +1,40 @@
+import { type ReactElement, useState } from 'react';
+
+import type { Member } from '@/domain/member';
+import { useSelectedMember, useSelectMember } from '@/hooks/useMembers';
+
+import { DropdownButton } from '../DropdownButton';
+import { Avatar } from './Avatar';
+import { MemberPickerDialog } from './MemberPickerDialog';
+
+interface MemberDropdownProps {
+  member: Member;
+  onSelect(memberId: string): void;
+}
+
+export function MemberDropdown({ member, onSelect }: MemberDropdownProps): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <DropdownButton
+        label="Member"
+        value={member.name}
+        leading={<Avatar member={member} size={28} />}
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <MemberPickerDialog
+          title="Choose a member"
+          selectedMemberId={member.id}
+          onSelect={onSelect}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** Changes the member that every tab shows. */
+export function SelectedMemberDropdown(): ReactElement {
+  return <MemberDropdown member={useSelectedMember()} onSelect={useSelectMember()} />;
+}

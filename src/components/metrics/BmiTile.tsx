@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { getQuantity } from '@/domain/quantity';
+import { matchReferenceRange } from '@/domain/referenceRanges';
+
+import { Card } from '../Card';
+import { Column } from '../Flex';
+import { Text } from '../Text';
+import { type TileProps, TileTarget } from './MetricTile';
+import { QuantityText } from './QuantityText';
+import { RangeGauge, RangeLabel } from './RangeGauge';
+
+/** The tall BMI tile beside the weight. */
+export function BmiTile(props: TileProps): ReactElement {
+  const { values, profile } = props;
+  const match = matchReferenceRange('bmi', values.bmi, profile);
+  return (
+    <TileTarget metricKey="bmi" {...props}>
+      <Card isLeading style={styles.tile}>
+        <Text variant="overline" color="foregroundSecondary">
+          BMI
+        </Text>
+        <QuantityText quantity={getQuantity('bmi', values.bmi, 'kg')} variant="numberLarge" />
+        {match ? (
+          <Column gap={5}>
+            <RangeGauge match={match} />
+            <RangeLabel range={match.range} />
+          </Column>
+        ) : (
+          <Text variant="footnote" color="foregroundTertiary">
+            {profile ? 'Adult ranges don’t apply' : 'Weight for height'}
+          </Text>
+        )}
+      </Card>
+    </TileTarget>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    paddingHorizontal: 10,
+    paddingVertical: 11,
+  },
+});

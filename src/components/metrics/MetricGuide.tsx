@@ -1,0 +1,111 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { METRIC_EXPLANATIONS } from '@/domain/metricExplanations';
+import { type MetricKey, METRICS } from '@/domain/metrics';
+import { formatMetric } from '@/domain/quantity';
+import {
+  type BodyProfile,
+  getReferenceRanges,
+  matchReferenceRange,
+  type ReferenceRange,
+} from '@/domain/referenceRanges';
+import { useSetting } from '@/hooks/useServices';
+import { RADIUS } from '@/theme/layout';
+import { useTheme } from '@/theme/theme';
+
+import { Column, Row } from '../Flex';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { RANGE_COLORS } from './RangeGauge';
+
+interface MetricGuideProps {
+  metricKey: MetricKey;
+  /** The value whose range is highlighted. */
+  value: number | null;
+  profile: BodyProfile;
+  memberName: string;
+}
+
+/** The member's reference ranges for a metric, and its explanation in plain words. */
+export function MetricGuide(props: MetricGuideProps): ReactElement {
+  const { definition, influences, reliability } = METRIC_EXPLANATIONS[props.metricKey];
+  return (
+    <Column gap={14}>
+      <Text color="foregroundSecondary">{definition}</Text>
+      <RangeTable {...props} />
+      <Paragraph title="What moves it" text={influences} />
+      <Paragraph title="How far to trust it" text={reliability} />
+    </Column>
+  );
+}
+
+function Paragraph({ title, text }: { title: string; text: string }): ReactElement {
+  return (
+    <Column gap={2}>
+      <Text variant="labelStrong">{title}</Text>
+      <Text variant="callout" color="foregroundSecondary">
+        {text}
+      </Text>
+    </Column>
+  );
+}
+
+function RangeTable({
+  metricKey,
+  value,
+  profile,
+  memberName,
+}: MetricGuideProps): ReactElement | null {
+  const massUnit = useSetting('massUnit');
+  const { getTint } = useTheme();
+  const ranges = getReferenceRanges(metricKey, profile);
+  const matchedLabel = matchReferenceRange(metricKey, value, profile)?.range.label;
+  if (ranges.length === 0) return null;
+
+  function formatBounds({ min, max }: ReferenceRange, index: number): string {
+    const formatBound = (bound: number): string => formatMetric(metricKey, bound, massUnit);
+    if (index === ranges.length - 1) return `${formatBound(min)} and above`;
+    if (index === 0) return `Below ${formatBound(max)}`;
+    const displayStep = 10 ** -METRICS[metricKey].precision;
+    return `${formatBound(min)} to ${formatBound(max - displayStep)}`;
+  }
+
+  return (
+    <Column gap={2}>
+      <Text variant="labelStrong">Ranges for {memberName}</Text>
+      {ranges.map((range, index) => {
+        const isMatched = range.label === matchedLabel;
+        const color = RANGE_COLORS[range.level];
+        return (
+          <Row
+            key={range.label}
+            accessible
+            aria-selected={isMatched}
+            gap={8}
+            style={[styles.range, isMatched && getTint(color)]}
+          >
+            <Icon name={isMatched ? 'radio-button-on' : 'ellipse'} color={color} size={12} />
+            <Text variant={isMatched ? 'labelStrong' : 'callout'} style={styles.rangeLabel}>
+              {range.label}
+            </Text>
+            <Text variant="callout" color="foregroundSecondary">
+              {formatBounds(range, index)}
+            </Text>
+          </Row>
+        );
+      })}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  range: {
+    paddingHorizontal: 10,
+    paddingVertical: 5,
+    borderRadius: RADIUS.control,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  rangeLabel: { flexGrow: 1 },
+});

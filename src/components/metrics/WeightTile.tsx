@@ -1,0 +1,71 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { DailyWeight } from '@/domain/dailyWeights';
+import { formatDayAndTime } from '@/domain/dateFormat';
+import type { LocalInstant } from '@/domain/localTime';
+import type { MetricValues } from '@/domain/metrics';
+import { getQuantity } from '@/domain/quantity';
+import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
+import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+
+import { Card } from '../Card';
+import { Row } from '../Flex';
+import { Sparkline } from '../Sparkline';
+import { Text } from '../Text';
+import { type TileProps, TileTarget } from './MetricTile';
+import { QuantityText } from './QuantityText';
+
+export interface WeightTileProps extends TileProps {
+  values: MetricValues & LocalInstant;
+  recentWeights: DailyWeight[];
+  weightFooter?: ReactNode;
+}
+
+export function WeightTile({
+  recentWeights,
+  weightFooter,
+  ...props
+}: WeightTileProps): ReactElement {
+  const { values } = props;
+  const massUnit = useSetting('massUnit');
+  const today = useToday();
+  const isShortNumber = massUnit === 'kg' && values.weightKg < 99.95;
+  return (
+    <Card isLeading style={styles.tile}>
+      <TileTarget metricKey="weightKg" {...props}>
+        <Row justify="space-between" wraps>
+          <Text variant="overline" color="foregroundSecondary">
+            Weight
+          </Text>
+          <Text variant="caption" color="foregroundSecondary">
+            {formatDayAndTime(values, today)}
+          </Text>
+        </Row>
+        <Row justify="space-between" style={styles.value}>
+          <AnimatedWeight weightKg={values.weightKg} />
+          <Sparkline weights={recentWeights} width={isShortNumber ? 66 : 40} height={34} />
+        </Row>
+      </TileTarget>
+      {weightFooter}
+    </Card>
+  );
+}
+
+/** A separate component, so that only the number renders on each animation frame. */
+function AnimatedWeight({ weightKg }: { weightKg: number }): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const quantity = getQuantity('weightKg', useAnimatedNumber(weightKg), massUnit);
+  return (
+    <QuantityText
+      quantity={quantity}
+      variant={massUnit === 'st' ? 'numberLarge' : 'numberXLarge'}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flexGrow: 1, paddingHorizontal: 14, paddingTop: 11, paddingBottom: 2 },
+  value: { flexGrow: 1, minHeight: 64 },
+});

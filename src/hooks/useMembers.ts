@@ -1,0 +1,30 @@
+import { createContext } from 'react';
+
+import type { Member } from '@/domain/member';
+
+import { useAction } from './useAction';
+import { useRequiredContext } from './useRequiredContext';
+import { useServices } from './useServices';
+
+interface Household {
+  members: Member[];
+  selectedMember: Member;
+}
+
+export const HouseholdContext = createContext<Household | null>(null);
+
+export function useMembers(): Member[] {
+  return useRequiredContext(HouseholdContext, 'HouseholdContext').members;
+}
+
+export function useSelectedMember(): Member {
+  return useRequiredContext(HouseholdContext, 'HouseholdContext').selectedMember;
+}
+
+export function useSelectMember(): (memberId: string) => void {
+  const { settings, haptics } = useServices();
+  return useAction((selectedMemberId: string) => {
+    haptics.playSelection();
+    return settings.update({ selectedMemberId });
+  }, 'Couldn’t switch member. Try again.').run;
+}

@@ -1,0 +1,24 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { useCallback, useSyncExternalStore } from 'react';
+
+import { type EpochDay, getLocalDay } from '@/domain/localTime';
+import { getLocalInstant } from '@/platform/clock';
+
+import { usePlatform } from './usePlatform';
+
+/** Returns the phone's calendar day, checked on resume and once a minute. */
+export function useToday(): EpochDay {
+  const { appState, clock } = usePlatform();
+  const subscribe = useCallback(
+    (checkDay: () => void) => {
+      const timer = setInterval(checkDay, millisecondsInMinute);
+      const unsubscribe = appState.subscribe(checkDay);
+      return () => {
+        clearInterval(timer);
+        unsubscribe();
+      };
+    },
+    [appState],
+  );
+  return useSyncExternalStore(subscribe, () => getLocalDay(getLocalInstant(clock)));
+}

@@ -1,0 +1,35 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Crypto from 'expo-crypto';
+import * as Sqlite from 'expo-sqlite';
+import { browserLocalPersistence } from 'firebase/auth';
+
+import { createCrypto } from '@/platform/crypto';
+import type { Platform } from '@/platform/platform';
+import { createSqlite } from '@/platform/sqlite';
+
+import { connectToEmulators } from '../emulators';
+import { AdjustableClock } from '../fakes/AdjustableClock';
+import { createStandIns, type StandIns } from '../standIns';
+import { BrowserDatePicker } from './BrowserDatePicker';
+import { simulateConnectivity } from './connectivity';
+
+export type BrowserPlatform = Platform & StandIns & { clock: AdjustableClock };
+
+export function createBrowserPlatform(): BrowserPlatform {
+  const clock = new AdjustableClock();
+  const standIns = createStandIns({ clock, storage: AsyncStorage });
+  const firebase = connectToEmulators({ persistence: browserLocalPersistence });
+  simulateConnectivity(standIns.network, firebase.firestore);
+
+  return {
+    ...standIns,
+    clock,
+    crypto: createCrypto(Crypto),
+    datePicker: { presentation: 'inline', Picker: BrowserDatePicker },
+    firebase,
+    keyValueStore: AsyncStorage,
+    secureStore: AsyncStorage,
+    sqlite: createSqlite(Sqlite),
+    logError: (error) => console.error(error),
+  };
+}

@@ -1,0 +1,67 @@
+import { listMembers } from '@/db/memberQueries';
+import type { Member, MemberProfile } from '@/domain/member';
+import { calculateScaleValues, type Reading, type ScaleMeasurement } from '@/domain/reading';
+import { getLocalInstant } from '@/platform/clock';
+import type { AccountServices } from '@/services/accountServices';
+import { type Credentials, signUp } from '@/services/auth/authentication';
+import type { Session } from '@/services/auth/session';
+import { createReading } from '@/services/readings/readingChanges';
+
+import type { BrowserPlatform } from './browserPlatform';
+import { SAMPLE_HOUSEHOLD } from '../seed/sampleHouseholds';
+import { storeHousehold } from '../seed/storeHousehold';
+
+/** Shortcuts for the browser console and the Playwright tests, available as `preview`. */
+export interface PreviewApi {
+  platform: BrowserPlatform;
+  /** Resolves when an account is open. */
+  getServices(): Promise<AccountServices>;
+  signUp(credentials: Credentials): Promise<void>;
+  /** Adds Sam, or a member who differs from Sam by `profile`. */
+  addMember(profile?: Partial<MemberProfile>): Promise<Member>;
+  /** Adds a confirmed scale reading for the member called `name`; by default taken now. */
+  addReading(
+    name: string,
+    measurement: Partial<ScaleMeasurement> & { weightKg: number },
+  ): Promise<Reading>;
+  /** Adds Sam, Maya, Leo and Rosa with up to `dayCount` days of readings. */
+  addSampleHousehold(dayCount?: number): Promise<void>;
+}
+
+declare global {
+  var preview: PreviewApi;
+}
+
+export function createPreviewApi(platform: BrowserPlatform, session: Session): PreviewApi {
+  async function getServices(): Promise<AccountServices> {
+    const state = session.getState();
+    if (state.status === 'open') return state.services;
+    await new Promise((resolve) => session.subscribe(resolve));
+    return getServices();
+  }
+
+  return {
+    platform,
+    getServices,
+    signUp: (credentials) => signUp(platform.firebase.auth, credentials),
+    async addMember(profile) {
+      const defaults = { ...SAMPLE_HOUSEHOLD[0].profile, targetWeightKg: null };
+      return (await getServices()).members.addMember({ ...defaults, ...profile });
+    },
+    async addReading(name, measurement) {
+      const services = await getServices();
+      const defaults = {
+        ...getLocalInstant(platform.clock, measurement.takenAt),
+        impedanceOhm: 520,
+      };
+      return services.database.write('user', async (db) => {
+        const member = (await listMembers(db)).find((candidate) => candidate.name === name);
+        if (!member) throw new Error(`No member with name=${name}`);
+        const values = calculateScaleValues(member, { ...defaults, ...measurement });
+        return createReading(db, services, { ...values, needsConfirmation: false });
+      });
+    },
+    addSampleHousehold: async (dayCount) =>
+      storeHousehold(await getServices(), SAMPLE_HOUSEHOLD, dayCount),
+  };
+}

@@ -1,0 +1,3 @@
+export function ScaleControls(_: { scale: unknown }): null {
+  return null;
+}

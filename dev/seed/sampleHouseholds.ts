@@ -1,0 +1,145 @@
+import type { MemberProfile } from '@/domain/member';
+
+export interface SampleMember {
+  profile: MemberProfile;
+  /** The underlying weight as [days before today, kg], oldest first; interpolated in between. */
+  weightCurve: [number, number][];
+  /** The chance of a weigh-in on a given morning or evening. */
+  morningProbability: number;
+  eveningProbability: number;
+}
+
+const PRIVATE_WITHOUT_GOAL = { targetWeightKg: null, sharedWithFriends: false };
+
+export const SAMPLE_HOUSEHOLD: [SampleMember, ...SampleMember[]] = [
+  {
+    profile: {
+      name: 'Sam',
+      sex: 'male',
+      birthDate: '1987-05-14',
+      heightCm: 178,
+      colour: 'blue',
+      targetWeightKg: 73,
+      sharedWithFriends: true,
+    },
+    weightCurve: [
+      [430, 80.2],
+      [330, 82.4],
+      [220, 81.2],
+      [100, 81.1],
+      [30, 78.3],
+      [0, 76.5],
+    ],
+    morningProbability: 0.9,
+    eveningProbability: 0.55,
+  },
+  {
+    profile: {
+      name: 'Maya',
+      sex: 'female',
+      birthDate: '1989-09-02',
+      heightCm: 166,
+      colour: 'pink',
+      ...PRIVATE_WITHOUT_GOAL,
+    },
+    weightCurve: [
+      [430, 63.4],
+      [250, 61.5],
+      [60, 62.6],
+      [0, 62],
+    ],
+    morningProbability: 0.7,
+    eveningProbability: 0.2,
+  },
+  {
+    profile: {
+      name: 'Leo',
+      sex: 'male',
+      birthDate: '2019-06-21',
+      heightCm: 124,
+      colour: 'amber',
+      ...PRIVATE_WITHOUT_GOAL,
+    },
+    weightCurve: [
+      [430, 21.4],
+      [0, 24.3],
+    ],
+    morningProbability: 0.05,
+    eveningProbability: 0.15,
+  },
+  {
+    profile: {
+      name: 'Rosa',
+      sex: 'female',
+      birthDate: '1958-03-30',
+      heightCm: 160,
+      colour: 'violet',
+      ...PRIVATE_WITHOUT_GOAL,
+    },
+    weightCurve: [
+      [430, 68.1],
+      [180, 66.2],
+      [0, 66.9],
+    ],
+    morningProbability: 0.45,
+    eveningProbability: 0.05,
+  },
+];
+
+export const FRIEND_HOUSEHOLD: SampleMember[] = [
+  {
+    profile: {
+      name: 'Jonas',
+      sex: 'male',
+      birthDate: '1983-11-05',
+      heightCm: 186,
+      colour: 'green',
+      targetWeightKg: 85,
+      sharedWithFriends: true,
+    },
+    weightCurve: [
+      [380, 94.5],
+      [200, 91],
+      [90, 90.6],
+      [0, 88.2],
+    ],
+    morningProbability: 0.8,
+    eveningProbability: 0,
+  },
+  {
+    profile: {
+      name: 'Elin',
+      sex: 'female',
+      birthDate: '1985-02-17',
+      heightCm: 171,
+      colour: 'red',
+      ...PRIVATE_WITHOUT_GOAL,
+    },
+    weightCurve: [
+      [120, 65],
+      [0, 65.4],
+    ],
+    morningProbability: 0.3,
+    eveningProbability: 0,
+  },
+];
+
+export const REQUESTER_HOUSEHOLD: SampleMember[] = [
+  {
+    profile: {
+      name: 'Noor',
+      sex: 'female',
+      birthDate: '1994-07-23',
+      heightCm: 163,
+      colour: 'slate',
+      targetWeightKg: 56,
+      sharedWithFriends: true,
+    },
+    weightCurve: [
+      [110, 52.4],
+      [0, 54.6],
+    ],
+    morningProbability: 0.6,
+    eveningProbability: 0,
+  },
+];

@@ -1,0 +1,37 @@
+import { subDays } from 'date-fns';
+
+import { getMember, updateMemberFields } from '@/db/memberQueries';
+import { upsertReadings } from '@/db/upsertReadings';
+import { calculateScaleValues } from '@/domain/reading';
+import { createLocalRecord } from '@/domain/syncState';
+import type { AccountContext } from '@/services/accountContext';
+import { createMemberService } from '@/services/members/memberService';
+
+import type { SampleMember } from './sampleHouseholds';
+import { generateMeasurements } from './sampleMeasurements';
+
+const GOAL_AGE_DAYS = 100;
+
+/** Writes the members of `household` and their readings to the account's database. */
+export async function storeHousehold(
+  context: AccountContext,
+  household: SampleMember[],
+  maxDayCount = Infinity,
+): Promise<void> {
+  const { clock, crypto, database } = context;
+  const now = clock.getTime();
+
+  for (const sampleMember of household) {
+    const member = await createMemberService(context).addMember(sampleMember.profile);
+    const readings = generateMeasurements(sampleMember, clock, maxDayCount).map((measurement) => ({
+      ...calculateScaleValues(member, measurement),
+      ...createLocalRecord(crypto.createUuid(), measurement.takenAt),
+      needsConfirmation: false,
+    }));
+    const goalSetAt = member.goalSetAt && subDays(now, GOAL_AGE_DAYS).getTime();
+    await database.write('user', async (db) => {
+      await updateMemberFields(db, await getMember(db, member.id), { goalSetAt }, now);
+      await upsertReadings(db, readings);
+    });
+  }
+}

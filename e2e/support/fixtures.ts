@@ -1,0 +1,30 @@
+import { test as baseTest, expect, type Page } from '@playwright/test';
+
+import { Phone } from './Phone';
+
+interface PhoneFixtures {
+  phone: Phone;
+  /** A second phone with its own storage. */
+  otherPhone: Phone;
+}
+
+/** Runs the test with a phone, and fails it if the app threw an uncaught error. */
+async function providePhone(page: Page, runTest: (phone: Phone) => Promise<void>): Promise<void> {
+  const uncaughtErrors: Error[] = [];
+  page.on('pageerror', (error) => uncaughtErrors.push(error));
+  // Under Metro, saving a source file must not reload the app in the middle of a test.
+  await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  await runTest(new Phone(page));
+  expect(uncaughtErrors).toEqual([]);
+}
+
+export const test = baseTest.extend<PhoneFixtures>({
+  phone: ({ page }, runTest) => providePhone(page, runTest),
+  async otherPhone({ browser }, runTest) {
+    const context = await browser.newContext();
+    await providePhone(await context.newPage(), runTest);
+    await context.close();
+  },
+});
+
+export { expect };

@@ -1,0 +1,61 @@
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { ScreenBackground } from './components/ScreenBackground';
+import { DEFAULT_SETTINGS } from './domain/settings';
+import { SignInScreen } from './features/auth/SignInScreen';
+import { PlatformContext } from './hooks/usePlatform';
+import { AccountProviders } from './navigation/AccountProviders';
+import { AccountRoot } from './navigation/AccountRoot';
+import { AppShell } from './navigation/AppShell';
+import { FailureScreen } from './navigation/FailureScreen';
+import type { Platform } from './platform/platform';
+import type { Session } from './services/auth/session';
+import { FONT_FILES } from './theme/fontFiles';
+
+interface AppProps {
+  platform: Platform;
+  session: Session;
+}
+
+/** The entry point supplies the props and the safe-area context. */
+export function App({ platform, session }: AppProps): ReactElement | null {
+  const state = useStore(session);
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const canRender = areFontsLoaded || fontError !== null;
+
+  useEffect(() => session.start(), [session]);
+  useEffect(() => {
+    if (canRender && state.status !== 'loading') SplashScreen.hide();
+  }, [canRender, state.status]);
+
+  if (!canRender) return null;
+  return (
+    <GestureHandlerRootView>
+      <KeyboardProvider>
+        <PlatformContext value={platform}>
+          {state.status === 'open' ? (
+            <AccountProviders key={state.services.account.id} services={state.services}>
+              <AccountRoot />
+            </AccountProviders>
+          ) : (
+            <AppShell
+              appearance={DEFAULT_SETTINGS.appearance}
+              themeColour={DEFAULT_SETTINGS.themeColour}
+            >
+              {state.status === 'loading' && <ScreenBackground />}
+              {state.status === 'signedOut' && <SignInScreen />}
+              {state.status === 'failed' && (
+                <FailureScreen title="Couldn’t open your readings" onRetry={session.retry} />
+              )}
+            </AppShell>
+          )}
+        </PlatformContext>
+      </KeyboardProvider>
+    </GestureHandlerRootView>
+  );
+}

@@ -1,0 +1,61 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { BackHandler, StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/components/Flex';
+import { AppIcon } from '@/components/Logo';
+import { Screen } from '@/components/Screen';
+import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
+
+import { AUTH_MODES, type AuthMode } from './authModes';
+import { CredentialsForm } from './CredentialsForm';
+
+/** The distance from the e-mail field to the bottom of the submit button. */
+const SUBMIT_BUTTON_CLEARANCE = 220;
+
+export function SignInScreen(): ReactElement {
+  const [mode, setMode] = useState<AuthMode>('signIn');
+  const [email, setEmail] = useState('');
+  const { tagline, alternative } = AUTH_MODES[mode];
+
+  useEffect(() => {
+    if (mode === 'signIn') return undefined;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setMode('signIn');
+      return true;
+    });
+    return () => subscription.remove();
+  }, [mode]);
+
+  return (
+    <Screen keyboardClearance={SUBMIT_BUTTON_CLEARANCE}>
+      <Column align="center" style={styles.brand}>
+        <AppIcon size={84} />
+        <Text role="heading" variant="brand" color="accent" style={styles.name}>
+          Barefoot
+        </Text>
+        <Text color="foregroundSecondary" align="center">
+          {tagline}
+        </Text>
+      </Column>
+      <CredentialsForm
+        key={mode}
+        mode={mode}
+        initialEmail={email}
+        onChangeEmail={setEmail}
+        onForgotPassword={() => setMode('resetPassword')}
+      />
+      <Row justify="center" gap={5} wraps>
+        <Text variant="callout" color="foregroundSecondary">
+          {alternative.prompt}
+        </Text>
+        <TextButton label={alternative.label} onPress={() => setMode(alternative.mode)} />
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: 46, paddingBottom: 22 },
+  name: { marginTop: 18 },
+});

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+
+export function BackupScreen(): ReactElement {
+  return <Screen header={<ScreenHeader title="Backup" />} />;
+}

@@ -1,0 +1,2 @@
+/** Opens Measurement when the user taps an alarm notification. */
+export function useAlarmNavigation(): void {}

@@ -1,0 +1,52 @@
+import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { ServicesContext } from '@/hooks/useServices';
+import type { AccountServices } from '@/services/accountServices';
+
+import { AppShell } from './AppShell';
+
+export function AccountProviders({
+  services,
+  children,
+}: PropsWithChildren<{ services: AccountServices }>): ReactElement {
+  const [queryClient] = useState(() => createQueryClient(services));
+  const appearance = useStore(services.settings, (settings) => settings.appearance);
+  const themeColour = useStore(services.settings, (settings) => settings.themeColour);
+
+  useEffect(() => {
+    const unsubscribe = services.database.subscribe(() => void refreshQueries(queryClient));
+    return () => {
+      unsubscribe();
+      queryClient.clear();
+    };
+  }, [queryClient, services]);
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={queryClient}>
+        <AppShell appearance={appearance} themeColour={themeColour}>
+          {children}
+        </AppShell>
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+/** The queries read SQLite: they run offline, and only a commit makes them stale. */
+function createQueryClient({ logError }: AccountServices): QueryClient {
+  return new QueryClient({
+    queryCache: new QueryCache({ onError: (error) => logError(error) }),
+    defaultOptions: {
+      queries: { networkMode: 'always', staleTime: Infinity, retry: false },
+      mutations: { networkMode: 'always' },
+    },
+  });
+}
+
+async function refreshQueries(queryClient: QueryClient): Promise<void> {
+  // Invalidation does not restart a query's first load, which may have read before the commit.
+  await queryClient.cancelQueries();
+  await queryClient.invalidateQueries();
+}

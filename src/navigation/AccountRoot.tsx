@@ -1,0 +1,20 @@
+import type { ReactElement } from 'react';
+
+import { RestoreGuard } from '@/features/backup/RestoreGuard';
+import { LockGuard } from '@/features/lock/LockGuard';
+
+import { HouseholdGuard } from './HouseholdGuard';
+import { RootNavigator } from './RootNavigator';
+
+/** The guards that a signed-in user passes, in order, before any other screen opens. */
+export function AccountRoot(): ReactElement {
+  return (
+    <LockGuard>
+      <RestoreGuard>
+        <HouseholdGuard>
+          <RootNavigator />
+        </HouseholdGuard>
+      </RestoreGuard>
+    </LockGuard>
+  );
+}

@@ -1,0 +1,42 @@
+import { StatusBar } from 'expo-status-bar';
+import { type ComponentProps, type ReactElement, useEffect } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+
+import { ToastProvider } from '@/components/Toast';
+import { usePlatform } from '@/hooks/usePlatform';
+import { ThemeProvider, useTheme } from '@/theme/theme';
+
+import { FailureScreen } from './FailureScreen';
+
+/** What every screen needs, signed in or not: the theme, toasts and recovery from a render error. */
+export function AppShell({
+  children,
+  appearance,
+  themeColour,
+}: ComponentProps<typeof ThemeProvider>): ReactElement {
+  const { logError, systemUi } = usePlatform();
+  useEffect(() => systemUi.setAppearance(appearance), [appearance, systemUi]);
+
+  return (
+    <ThemeProvider appearance={appearance} themeColour={themeColour}>
+      <SystemBars />
+      <ErrorBoundary
+        onError={logError}
+        fallbackRender={({ resetErrorBoundary }) => (
+          <FailureScreen title="Something went wrong" onRetry={resetErrorBoundary} />
+        )}
+      >
+        <ToastProvider>{children}</ToastProvider>
+      </ErrorBoundary>
+    </ThemeProvider>
+  );
+}
+
+function SystemBars(): ReactElement {
+  const { logError, systemUi } = usePlatform();
+  const { scheme, colors } = useTheme();
+  useEffect(() => {
+    systemUi.setRootBackgroundColor(colors.background).catch(logError);
+  }, [colors.background, logError, systemUi]);
+  return <StatusBar style={scheme === 'dark' ? 'light' : 'dark'} />;
+}

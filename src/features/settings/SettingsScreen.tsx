@@ -1,8 +1,68 @@
 import type { ReactElement } from 'react';
 
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SwitchRow } from '@/components/SwitchRow';
+import { useSetting } from '@/hooks/useServices';
+import type { StackScreenProps } from '@/routes';
 
-export function SettingsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Settings" />} />;
+import { AppearanceSection } from './AppearanceSection';
+
+export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
+  const lockEnabled = useSetting('lockEnabled');
+  return (
+    <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
+      <AppearanceSection />
+
+      <SectionHeader title="Privacy" />
+      <ListCard>
+        <SwitchRow
+          title="Passcode"
+          icon="lock-closed-outline"
+          isOn={lockEnabled}
+          onChange={(isOn) =>
+            navigation.navigate('Passcode', { action: isOn ? 'enable' : 'disable' })
+          }
+        />
+        {lockEnabled && (
+          <ListRow
+            title="Change passcode"
+            icon="keypad-outline"
+            onPress={() => navigation.navigate('Passcode', { action: 'change' })}
+          />
+        )}
+      </ListCard>
+
+      <SectionHeader title="Your data" />
+      <ListCard>
+        <ListRow
+          title="Import from another app"
+          icon="download-outline"
+          onPress={() => navigation.navigate('CsvImport')}
+        />
+        <ListRow
+          title="Export readings"
+          icon="share-outline"
+          onPress={() => navigation.navigate('CsvExport')}
+        />
+      </ListCard>
+
+      <SectionHeader title="Barefoot" />
+      <ListCard>
+        <ListRow
+          title="Privacy"
+          icon="shield-checkmark-outline"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          title="About"
+          icon="information-circle-outline"
+          onPress={() => navigation.navigate('About')}
+        />
+      </ListCard>
+    </Screen>
+  );
 }

@@ -1,0 +1,73 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Goal } from '@/domain/goal/goal';
+import { describeRemainder } from '@/domain/goal/goalText';
+import type { Member } from '@/domain/member';
+import { formatNumber } from '@/domain/quantity';
+import { toDisplayValue } from '@/domain/units';
+import { useGoal } from '@/hooks/useGoal';
+import { useSetting } from '@/hooks/useServices';
+import { FONTS } from '@/theme/typography';
+
+import { Column, Row } from '../Flex';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { Touchable } from '../Touchable';
+import { GoalProgressBar } from './GoalProgressBar';
+
+/** The footer of the weight tile. It has the same height in every state and opens Goal. */
+export function GoalProgress({ member }: { member: Member }): ReactElement {
+  const navigation = useNavigation();
+  const { data: goal } = useGoal(member);
+  return (
+    <Touchable accessibilityHint="Opens the goal" onPress={() => navigation.navigate('Goal')}>
+      {member.targetWeightKg === null ? (
+        <Row gap={6}>
+          <Icon name="flag-outline" size={16} />
+          <Text variant="labelStrong" color="accent">
+            Set a goal
+          </Text>
+          <Icon name="chevron-forward" size={14} />
+        </Row>
+      ) : (
+        <Column gap={6}>
+          <GoalProgressBar percent={goal?.progressPercent ?? 0} />
+          {goal ? (
+            <ProgressCaption goal={goal} />
+          ) : (
+            <Text variant="caption" color="foregroundTertiary">
+              Goal
+            </Text>
+          )}
+        </Column>
+      )}
+    </Touchable>
+  );
+}
+
+function ProgressCaption({ goal }: { goal: Goal }): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const targetValue = toDisplayValue('weightKg', goal.targetWeightKg, massUnit);
+  // A target in stones and pounds does not fit beside the percentage.
+  const destination = massUnit === 'st' ? 'go' : formatNumber(targetValue, 1);
+  return (
+    <Row justify="space-between" wraps style={styles.caption}>
+      <Text variant="caption" color="foregroundTertiary">
+        <Text variant="caption" style={styles.percent}>
+          {goal.progressPercent}%
+        </Text>
+        {goal.startReading !== null && ' of goal'}
+      </Text>
+      <Text variant="caption" color="foregroundTertiary">
+        {describeRemainder(goal, destination, massUnit)}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  caption: { columnGap: 6 },
+  percent: { fontFamily: FONTS.bold },
+});

@@ -1,0 +1,75 @@
+import { type ReactElement, useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { describeAchievement } from '@/domain/goal/goalText';
+import type { Member } from '@/domain/member';
+import { useGoal } from '@/hooks/useGoal';
+import { useSetting } from '@/hooks/useServices';
+import { withOpacity } from '@/theme/colors';
+import { createStylesHook } from '@/theme/theme';
+
+import { Card } from '../Card';
+import { FadeInView } from '../FadeInView';
+import { Column } from '../Flex';
+import { Gloss } from '../Gloss';
+import { Icon } from '../Icon';
+import { IconButton } from '../IconButton';
+import { Text } from '../Text';
+import { Confetti } from './Confetti';
+import { useGoalBanner } from './useGoalBanner';
+
+const TITLE = 'Goal reached';
+const BADGE_SIZE = 60;
+
+/** Shows once per goal. Keep it mounted while the screen changes: it does not open a second time. */
+export function GoalReachedBanner({ member }: { member: Member }): ReactElement | null {
+  const styles = useStyles();
+  const massUnit = useSetting('massUnit');
+  const { data: goal } = useGoal(member);
+  const { isOpen, closeBanner } = useGoalBanner(member);
+
+  useEffect(() => {
+    if (isOpen) AccessibilityInfo.announceForAccessibility(TITLE);
+  }, [isOpen]);
+
+  if (!isOpen || !goal) return null;
+  return (
+    <FadeInView>
+      <Card isLeading gap={2}>
+        <Column align="center" style={styles.illustration}>
+          <Confetti />
+          <Column align="center" justify="center" style={styles.badge}>
+            <Gloss borderRadius={BADGE_SIZE / 2} />
+            <Icon name="trophy" color="onAccent" size={30} />
+          </Column>
+        </Column>
+        <Text role="heading" variant="screenTitle" color="accent" align="center">
+          {TITLE}
+        </Text>
+        <Text color="foregroundSecondary" align="center">
+          {describeAchievement(goal, massUnit)} Well done, {member.name}!
+        </Text>
+        <IconButton
+          icon="close"
+          label="Dismiss"
+          variant="plain"
+          color="foregroundSecondary"
+          onPress={closeBanner}
+          style={styles.closeButton}
+        />
+      </Card>
+    </FadeInView>
+  );
+}
+
+const useStyles = createStylesHook(({ colors }) => ({
+  illustration: { paddingVertical: 12 },
+  badge: {
+    width: BADGE_SIZE,
+    height: BADGE_SIZE,
+    borderRadius: BADGE_SIZE / 2,
+    backgroundColor: colors.accent,
+    boxShadow: `0 0 0 7px ${withOpacity(colors.accent, 0.16)}`,
+  },
+  closeButton: { position: 'absolute', top: 4, right: 2 },
+}));

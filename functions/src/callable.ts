@@ -1,3 +1,4 @@
+import type { DecodedIdToken } from 'firebase-admin/auth';
 import {
   type CallableFunction,
   type CallableOptions,
@@ -9,7 +10,7 @@ import type { z } from 'zod';
 /** Defines a callable that requires a signed-in caller and input that matches `inputSchema`. */
 export function defineCallable<Input, Output>(
   inputSchema: z.ZodType<Input>,
-  handleCall: (callerId: string, input: Input) => Promise<Output>,
+  handleCall: (callerId: string, input: Input, idToken: DecodedIdToken) => Promise<Output>,
   options: CallableOptions = {},
 ): CallableFunction<unknown, Promise<Output>> {
   return onCall(options, async ({ auth, data }) => {
@@ -20,6 +21,6 @@ export function defineCallable<Input, Output>(
       const paths = result.error.issues.map(({ path }) => ['data', ...path].join('.'));
       throw new HttpsError('invalid-argument', `Invalid input at ${paths.join(', ')}`);
     }
-    return handleCall(auth.uid, result.data);
+    return handleCall(auth.uid, result.data, auth.token);
   });
 }

@@ -1,0 +1,97 @@
+/** The labels are native text: Skia's has no fallback font for other scripts and does not scale. */
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { type Axis, getAxisPosition } from '@/domain/trend/axis';
+import type { ChartLayout } from '@/domain/trend/chartLayout';
+
+import { Column } from '../Flex';
+import { Text } from '../Text';
+import { PLOT_INSET, toPercentage } from './chartStyle';
+
+/** Larger labels would overlap each other. */
+const MAX_FONT_SCALE = 1.2;
+const DAY_LABEL_WIDTH = 72;
+/** The share of the plot's height that the goal's label needs. */
+const GOAL_LABEL_HEIGHT = 0.08;
+
+function AxisLabel({ label }: { label: string }): ReactElement {
+  return (
+    <Text variant="footnote" color="foregroundTertiary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+      {label}
+    </Text>
+  );
+}
+
+export const ValueLabels = memo(function ValueLabels({ axis }: { axis: Axis }): ReactElement {
+  return (
+    <View aria-hidden style={styles.valueLabels}>
+      {axis.ticks.map(({ value, label }) => (
+        <Column key={value} align="flex-end" justify="center" style={styles.valueLabel}>
+          <AxisLabel label={label} />
+        </Column>
+      ))}
+    </View>
+  );
+});
+
+/** Hangs below the plot, which must be its parent. */
+export const DayLabels = memo(function DayLabels({ axis }: { axis: Axis }): ReactElement {
+  return (
+    <View aria-hidden style={styles.dayLabels}>
+      {axis.ticks.map(({ value, label }) => (
+        <Column
+          key={value}
+          align="center"
+          style={[styles.dayLabel, { left: toPercentage(getAxisPosition(axis, value)) }]}
+        >
+          <AxisLabel label={label} />
+        </Column>
+      ))}
+    </View>
+  );
+});
+
+interface GoalLabelProps {
+  layout: ChartLayout;
+  label: string;
+}
+
+/** Sits at the start of the goal line, on the side away from the first point if there is room. */
+export function GoalLabel({ layout, label }: GoalLabelProps): ReactElement | null {
+  const { goalY, series } = layout;
+  const [firstPoint] = series.flatMap(({ points }) => points.slice(0, 1));
+  if (goalY === null || !firstPoint) return null;
+
+  const hasRoomAbove = goalY < 1 - GOAL_LABEL_HEIGHT;
+  const hasRoomBelow = goalY > GOAL_LABEL_HEIGHT;
+  const isAbove = firstPoint.y < goalY ? hasRoomAbove : !hasRoomBelow;
+  const position = isAbove ? { bottom: toPercentage(goalY) } : { top: toPercentage(1 - goalY) };
+  return (
+    <Text
+      variant="footnoteStrong"
+      color="foregroundSecondary"
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      style={[styles.goalLabel, position]}
+    >
+      {label}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  valueLabels: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'space-between',
+    marginVertical: -PLOT_INSET,
+  },
+  valueLabel: { height: 2 * PLOT_INSET },
+  dayLabels: { position: 'absolute', top: '100%', left: 0, right: 0 },
+  dayLabel: {
+    position: 'absolute',
+    top: 9,
+    width: DAY_LABEL_WIDTH,
+    marginLeft: -DAY_LABEL_WIDTH / 2,
+  },
+  goalLabel: { position: 'absolute', left: 0, paddingVertical: 3 },
+});

@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+
+import { formatDayAndTime } from '@/domain/dateFormat';
+import type { EpochDay } from '@/domain/localTime';
+import { getQuantity } from '@/domain/quantity';
+import {
+  calculateAverage,
+  findPoint,
+  SERIES_LABELS,
+  type Trend,
+  type TrendSeries,
+} from '@/domain/trend/trend';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+
+import { Column, Row } from '../Flex';
+import { Icon } from '../Icon';
+import { QuantityText } from '../metrics/QuantityText';
+import { Text } from '../Text';
+import { useSeriesStyles } from './chartStyle';
+
+interface HalfDayReadoutProps {
+  trend: Trend;
+  selectedDay: EpochDay | null;
+}
+
+/** The AM and PM averages, or the two readings of the selected day. */
+export function HalfDayReadout({ trend, selectedDay }: HalfDayReadoutProps): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const today = useToday();
+  const seriesStyles = useSeriesStyles();
+  const variant = useIsCompact() || massUnit === 'st' ? 'numberMedium' : 'numberLarge';
+
+  function getContent({ id, points }: TrendSeries): { caption: string; value: number | null } {
+    const label = SERIES_LABELS[id];
+    if (selectedDay === null)
+      return { caption: `${label} average`, value: calculateAverage(points) };
+    const point = findPoint(points, selectedDay);
+    if (!point?.instant) return { caption: `No ${label} reading`, value: null };
+    return { caption: formatDayAndTime(point.instant, today), value: point.value };
+  }
+
+  return (
+    <Row gap={8}>
+      {trend.series.map((series) => {
+        const { caption, value } = getContent(series);
+        const icon = series.id === 'am' ? 'sunny' : 'moon';
+        return (
+          <Column key={series.id} fills>
+            <Row gap={5}>
+              <Icon name={icon} color={seriesStyles[series.id].color} size={14} />
+              {/* A second line would move the chart under the finger. */}
+              <Text
+                variant="caption"
+                color="foregroundSecondary"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
+                {caption}
+              </Text>
+            </Row>
+            <QuantityText
+              quantity={getQuantity(trend.metricKey, value, massUnit)}
+              variant={variant}
+            />
+          </Column>
+        );
+      })}
+    </Row>
+  );
+}

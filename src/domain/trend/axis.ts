@@ -1,0 +1,24 @@
+import type { Interval } from '../interval';
+
+export interface AxisTick {
+  value: number;
+  label: string;
+}
+
+export interface Axis extends Interval {
+  /** In ascending order. */
+  ticks: AxisTick[];
+}
+
+/** Returns 0 for the start of the axis and 1 for its end. */
+export function getAxisPosition({ min, max }: Interval, value: number): number {
+  return (value - min) / (max - min);
+}
+
+/** Returns the one of `values`, which must not be empty, that is nearest to `position`. */
+export function findNearestValue(axis: Interval, values: number[], position: number): number {
+  const getDistance = (value: number): number => Math.abs(getAxisPosition(axis, value) - position);
+  return values.reduce((nearest, value) =>
+    getDistance(value) < getDistance(nearest) ? value : nearest,
+  );
+}

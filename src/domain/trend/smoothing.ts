@@ -1,0 +1,30 @@
+import type { EpochDay } from '../localTime';
+
+export interface DayValue {
+  day: EpochDay;
+  value: number;
+}
+
+/** Beyond this many standard deviations, a neighbour's weight is about 1% or less. */
+const WINDOW_DEVIATION_COUNT = 3;
+
+/**
+ * Adds the Gaussian-weighted mean around each of `points`, which are one a day in calendar order.
+ * The weights depend on the distance in days, so values do not carry across a long gap.
+ */
+export function addSmoothedValues<Point extends DayValue>(
+  points: Point[],
+  deviationDays: number,
+): (Point & { smoothedValue: number })[] {
+  const radius = Math.ceil(WINDOW_DEVIATION_COUNT * deviationDays);
+  return points.map((point, index) => {
+    let weightedSum = 0;
+    let totalWeight = 0;
+    for (const { day, value } of points.slice(Math.max(index - radius, 0), index + radius + 1)) {
+      const weight = Math.exp(-0.5 * ((day - point.day) / deviationDays) ** 2);
+      weightedSum += weight * value;
+      totalWeight += weight;
+    }
+    return { ...point, smoothedValue: weightedSum / totalWeight };
+  });
+}

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { GoalLinkCard } from '@/components/goal/GoalLinkCard';
+import { GoalSummaryCard } from '@/components/goal/GoalSummaryCard';
+import { QueryView } from '@/components/QueryView';
+import type { Goal } from '@/domain/goal/goal';
+import { describeRemainder } from '@/domain/goal/goalText';
+import type { Member } from '@/domain/member';
+import { formatMetric } from '@/domain/quantity';
+import { useGoal } from '@/hooks/useGoal';
+import { useSetting } from '@/hooks/useServices';
+
+/** Opens Goal. It shows the arrival date, else the progress, else an invitation to set a goal. */
+export function TrendGoalCard({ member }: { member: Member }): ReactElement {
+  return (
+    <QueryView query={useGoal(member)} skeletonHeights={[60]}>
+      {(goal) =>
+        goal ? (
+          <GoalSummaryCard member={member} fallback={<ProgressCard goal={goal} />} />
+        ) : (
+          <GoalLinkCard title="Set a goal" subtitle="See your target weight on the chart" />
+        )
+      }
+    </QueryView>
+  );
+}
+
+function ProgressCard({ goal }: { goal: Goal }): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const target = formatMetric('weightKg', goal.targetWeightKg, massUnit);
+  return (
+    <GoalLinkCard
+      title={`${goal.progressPercent}% of goal`}
+      subtitle={describeRemainder(goal, target, massUnit)}
+    />
+  );
+}

@@ -1,9 +1,9 @@
 import type { Reading } from '../reading';
 import type { GoalForecast } from './goalForecast';
-import type { DirectedTarget } from './goalProgress';
+import type { DirectedTarget, GoalTarget } from './goalProgress';
 
 /** A member's goal, derived from the target and the confirmed readings. */
-export interface Goal extends DirectedTarget {
+export interface Goal extends GoalTarget, DirectedTarget {
   /** The earliest reading since the target was set; null until there is one. */
   startReading: Reading | null;
   latestReading: Reading | null;

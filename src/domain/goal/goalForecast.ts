@@ -2,7 +2,7 @@ import { daysInWeek } from 'date-fns/constants';
 
 import type { DailyWeight } from '../dailyWeights';
 import { formatDay } from '../dateFormat';
-import { type EpochDay, formatIsoDate } from '../localTime';
+import { type EpochDay, getFirstDayOfMonth } from '../localTime';
 import { calculateMean } from '../trend/statistics';
 
 /** The pace is measured over this many days, ending today. */
@@ -47,7 +47,7 @@ export function calculateForecast(
 export function formatArrivalDay(arrivalDay: EpochDay, today: EpochDay): string {
   if (arrivalDay - today > MAX_DAYS_WITH_MONTH_PART) return formatDay(arrivalDay, 'monthYear');
   const month = formatDay(arrivalDay, 'longMonth');
-  const dayOfMonth = Number(formatIsoDate(arrivalDay).slice(-2));
+  const dayOfMonth = arrivalDay - getFirstDayOfMonth(arrivalDay) + 1;
   if (dayOfMonth <= 10) return `early ${month}`;
   return dayOfMonth <= 20 ? `mid-${month}` : `late ${month}`;
 }

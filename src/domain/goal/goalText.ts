@@ -19,7 +19,7 @@ export function describeRemainder(goal: Goal, destination: string, massUnit: Mas
   const change = { from: latestReading.weightKg, to: targetWeightKg };
   const delta = calculateDelta('weightKg', change, massUnit);
   if (!delta) return 'Almost there';
-  return `${formatQuantity(getMagnitudeQuantity('weightKg', delta, massUnit))} to ${destination}`;
+  return `${formatMagnitude(delta, massUnit)} to ${destination}`;
 }
 
 export function getPaceQuantity(weeklyChangeKg: number, massUnit: MassUnit): Quantity {
@@ -27,16 +27,26 @@ export function getPaceQuantity(weeklyChangeKg: number, massUnit: MassUnit): Qua
   return getDeltaQuantity('weightKg', displayValue, massUnit);
 }
 
-/** Returns "You made it to 73.0 kg", followed by the change since the start if there is one. */
-export function describeAchievement(goal: Goal, massUnit: MassUnit): string {
+/** Returns "4.7 kg down in 101 days", counting both end days, or null if the weight is unchanged. */
+export function describeChangeSinceStart(goal: Goal, massUnit: MassUnit): string | null {
   const { startReading, latestReading } = goal;
-  const arrival = `You made it to ${formatMetric('weightKg', goal.targetWeightKg, massUnit)}`;
-  if (!startReading || !latestReading || goal.progressPercent < 100) return `${arrival}.`;
-
+  if (!startReading || !latestReading) return null;
   const change = { from: startReading.weightKg, to: latestReading.weightKg };
   const delta = calculateDelta('weightKg', change, massUnit);
-  const dayCount = getLocalDay(latestReading) - getLocalDay(startReading);
-  if (!delta || dayCount < 1) return `${arrival}.`;
-  const amount = formatQuantity(getMagnitudeQuantity('weightKg', delta, massUnit));
-  return `${arrival}: ${amount} ${delta < 0 ? 'down' : 'up'} in ${formatCount(dayCount, 'day')}.`;
+  if (!delta) return null;
+  const dayCount = getLocalDay(latestReading) - getLocalDay(startReading) + 1;
+  const duration = dayCount > 1 ? `in ${formatCount(dayCount, 'day')}` : 'from the start';
+  return `${formatMagnitude(delta, massUnit)} ${delta < 0 ? 'down' : 'up'} ${duration}`;
+}
+
+/** Returns "You made it to 73.0 kg: 8.1 kg down in 100 days." */
+export function describeAchievement(goal: Goal, massUnit: MassUnit): string {
+  const arrival = `You made it to ${formatMetric('weightKg', goal.targetWeightKg, massUnit)}`;
+  // After a back-dated reading reaches the target, the latest weight can be away from it.
+  const change = goal.progressPercent === 100 ? describeChangeSinceStart(goal, massUnit) : null;
+  return change === null ? `${arrival}.` : `${arrival}: ${change}.`;
+}
+
+function formatMagnitude(delta: number, massUnit: MassUnit): string {
+  return formatQuantity(getMagnitudeQuantity('weightKg', delta, massUnit));
 }

@@ -26,7 +26,7 @@ export async function loadGoal(db: Db, member: Member, today: EpochDay): Promise
       : 0;
   const hasForecast = progressPercent < 100 && !isMinor(member, today);
   const forecast = hasForecast ? await loadForecast(db, target, today) : null;
-  return { ...start, latestReading, progressPercent, forecast };
+  return { ...target, ...start, latestReading, progressPercent, forecast };
 }
 
 export async function loadGoalStart(

@@ -1,0 +1,28 @@
+import { calculateWeightAtBmi } from '../bmi';
+import type { Interval } from '../interval';
+import type { Member } from '../member';
+import { type ParsedInput, parseWeightInput, type WeightInput } from '../metricInput';
+import { type BodyProfile, getReferenceRanges } from '../referenceRanges';
+import type { MassUnit } from '../units';
+
+const BMI_DISPLAY_STEP = 0.1;
+
+/** Parses a required target. Text that equals the member's target returns that target unrounded. */
+export function parseTargetInput(
+  input: WeightInput,
+  { targetWeightKg }: Pick<Member, 'targetWeightKg'>,
+  massUnit: MassUnit,
+): ParsedInput {
+  const { value, error } = parseWeightInput(input, { massUnit, initialValue: targetWeightKg });
+  return value === null ? { value, error: error ?? 'Enter a target weight' } : { value };
+}
+
+/** Returns the weights with a healthy BMI, or null for a minor. */
+export function getHealthyWeightRange(profile: BodyProfile): Interval | null {
+  const range = getReferenceRanges('bmi', profile).find(({ level }) => level === 'normal');
+  if (!range) return null;
+  return {
+    min: calculateWeightAtBmi(range.min, profile.heightCm),
+    max: calculateWeightAtBmi(range.max - BMI_DISPLAY_STEP, profile.heightCm),
+  };
+}

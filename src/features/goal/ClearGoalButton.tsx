@@ -1,0 +1,35 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { useToast } from '@/components/Toast';
+import type { Member } from '@/domain/member';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+
+export function ClearGoalButton({ member }: { member: Member }): ReactElement {
+  const { members } = useServices();
+  const showToast = useToast();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const clearGoal = useAction(async () => {
+    await members.editMember(member.id, { targetWeightKg: null });
+    showToast('Goal cleared');
+  }, 'Couldn’t clear the goal. Try again.');
+
+  return (
+    <>
+      <Button label="Clear goal" variant="plain" onPress={() => setIsConfirming(true)} />
+      {isConfirming && (
+        <ConfirmDialog
+          title="Clear this goal?"
+          message={`${member.name}’s target and progress go away. Every reading stays.`}
+          confirmLabel="Clear goal"
+          isDestructive
+          isBusy={clearGoal.isPending}
+          onConfirm={clearGoal.run}
+          onCancel={() => setIsConfirming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+
+import { Column, Row } from '@/components/Flex';
+import { RangeGauge, RangeLabel } from '@/components/metrics/RangeGauge';
+import { Text } from '@/components/Text';
+import { calculateBmi } from '@/domain/bmi';
+import { getHealthyWeightRange } from '@/domain/goal/targetInput';
+import { getAgeYears, type Member } from '@/domain/member';
+import { formatMetric } from '@/domain/quantity';
+import { matchReferenceRange } from '@/domain/referenceRanges';
+import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+
+interface TargetGuidanceProps {
+  member: Member;
+  /** The value in the field; null while it is empty or invalid. */
+  targetWeightKg: number | null;
+}
+
+/** The BMI at the typed target, and the member's healthy weight range. */
+export function TargetGuidance({ member, targetWeightKg }: TargetGuidanceProps): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const profile = { ...member, ageYears: getAgeYears(member.birthDate, useToday()) };
+  const healthyRange = getHealthyWeightRange(profile);
+  const bmi = targetWeightKg === null ? null : calculateBmi(targetWeightKg, member.heightCm);
+  const match = matchReferenceRange('bmi', bmi, profile);
+  const formatWeight = (weightKg: number): string => formatMetric('weightKg', weightKg, massUnit);
+
+  return (
+    <Column gap={6}>
+      {match && (
+        <Row gap={8} accessible>
+          <Text variant="labelStrong">BMI {formatMetric('bmi', bmi, massUnit)}</Text>
+          <Column fills>
+            <RangeGauge match={match} />
+          </Column>
+          <RangeLabel range={match.range} />
+        </Row>
+      )}
+      <Text variant="caption" color="foregroundTertiary">
+        {healthyRange
+          ? `At your height, a healthy BMI is ${formatWeight(healthyRange.min)} to ${formatWeight(healthyRange.max)}.`
+          : 'Under-18s are still growing, so it’s best to agree a target with a doctor.'}
+      </Text>
+    </Column>
+  );
+}

@@ -1,0 +1,141 @@
+import { listAlarms } from '@/db/alarmQueries';
+import { DEFAULT_ALARM_SCHEDULE } from '@/domain/alarm';
+import { createTestContext, type TestContext } from '@testing/testContext';
+
+import { type AlarmInput, type AlarmService, createAlarmService } from './alarmService';
+
+const DAILY_ALARM: AlarmInput = { ...DEFAULT_ALARM_SCHEDULE, id: 'a', enabled: true };
+
+let context: TestContext;
+let service: AlarmService;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  service = createAlarmService(context);
+  await service.start();
+});
+
+afterEach(() => service.stop());
+
+const readAlarms = () => context.database.read(listAlarms);
+const listScheduledIds = () => context.notifications.listScheduledIds();
+
+/** Resumes the app, then stops the service, which waits for the reconciliation. */
+async function resumeApp() {
+  context.appState.setState({ status: 'background' });
+  context.appState.setState({ status: 'active' });
+  await service.stop();
+}
+
+describe('saving', () => {
+  it('stores an alarm with its notification ids', async () => {
+    expect(await service.saveAlarm(DAILY_ALARM)).toBe('saved');
+    expect(await readAlarms()).toEqual([{ ...DAILY_ALARM, notificationIds: ['a.daily'] }]);
+  });
+
+  it('schedules a notification with fixed text', async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    expect(context.notifications.store.getState().pending).toMatchObject([
+      { time: '07:00', title: 'Time to weigh in', body: 'Open Barefoot and step on the scale.' },
+    ]);
+  });
+
+  it('replaces the notifications of an edited alarm', async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    await service.saveAlarm({ ...DAILY_ALARM, weekdays: [6, 0] });
+    expect(await listScheduledIds()).toEqual(['a.6', 'a.0']);
+  });
+
+  it('cancels the notifications of a disabled alarm', async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    await service.saveAlarm({ ...DAILY_ALARM, enabled: false });
+    expect(await listScheduledIds()).toEqual([]);
+  });
+
+  it('stores the alarm disabled when permission is denied', async () => {
+    await context.notifications.setPermission('denied');
+    expect(await service.saveAlarm(DAILY_ALARM)).toBe('permissionDenied');
+    expect(await readAlarms()).toMatchObject([{ enabled: false, notificationIds: [] }]);
+  });
+
+  it('stores nothing when scheduling fails', async () => {
+    jest.spyOn(context.notifications, 'scheduleNotification').mockRejectedValue(new Error('full'));
+    await expect(service.saveAlarm(DAILY_ALARM)).rejects.toThrow('full');
+    expect(await readAlarms()).toEqual([]);
+  });
+});
+
+describe('with 64 pending notifications', () => {
+  const fourDayAlarm: AlarmInput = { time: '08:00', weekdays: [1, 2, 3, 4], enabled: true };
+
+  beforeEach(async () => {
+    for (let index = 0; index < 16; index++) await service.saveAlarm(fourDayAlarm);
+  });
+
+  it('refuses another alarm', async () => {
+    expect(await service.saveAlarm(DAILY_ALARM)).toBe('limitExceeded');
+    expect(await listScheduledIds()).toHaveLength(64);
+  });
+
+  it('accepts an edit that needs no more notifications', async () => {
+    const [alarm] = await readAlarms();
+    expect(await service.saveAlarm({ ...alarm, time: '09:00' })).toBe('saved');
+  });
+});
+
+describe('removing', () => {
+  beforeEach(async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    await service.saveAlarm({ ...DAILY_ALARM, id: 'b' });
+  });
+
+  it('deletes one alarm and its notifications', async () => {
+    await service.deleteAlarm('a');
+    expect(await readAlarms()).toMatchObject([{ id: 'b' }]);
+    expect(await listScheduledIds()).toEqual(['b.daily']);
+  });
+
+  it('clears every alarm and notification for sign-out', async () => {
+    await service.clear();
+    expect(await readAlarms()).toEqual([]);
+    expect(await listScheduledIds()).toEqual([]);
+  });
+});
+
+describe('resuming', () => {
+  it('does not prompt for permission', async () => {
+    await resumeApp();
+    expect(context.notifications.store.getState().permission).toBe('undetermined');
+  });
+
+  it('schedules a notification that the system lost', async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    await context.notifications.cancelNotification('a.daily');
+    await resumeApp();
+    expect(await listScheduledIds()).toEqual(['a.daily']);
+  });
+
+  it('cancels a notification that belongs to no alarm', async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    const [request] = context.notifications.store.getState().pending;
+    await context.notifications.scheduleNotification({ ...request, id: 'unknown' });
+    await resumeApp();
+    expect(await listScheduledIds()).toEqual(['a.daily']);
+  });
+
+  it('disables the alarms after permission was revoked', async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    await context.notifications.setPermission('denied');
+    await resumeApp();
+    expect(await readAlarms()).toMatchObject([{ enabled: false }]);
+    expect(await listScheduledIds()).toEqual([]);
+  });
+
+  it('logs a failure', async () => {
+    const error = new Error('unavailable');
+    await service.saveAlarm(DAILY_ALARM);
+    jest.spyOn(context.notifications, 'hasPermission').mockRejectedValue(error);
+    await resumeApp();
+    expect(context.loggedErrors).toEqual([error]);
+  });
+});

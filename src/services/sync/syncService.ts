@@ -1,7 +1,114 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { createStore } from 'zustand/vanilla';
+
+import type { ChangeOrigin } from '@/db/database';
+import { needsRestore, rewindCursorsOfUnreadableDocuments } from '@/db/sync/progressQueries';
+import { getBackupCounts, requeueFailedRows } from '@/db/sync/queueQueries';
+import type { ReadonlyStore } from '@/platform/readonlyStore';
+
 import type { AccountContext, BackgroundService } from '../accountContext';
+import { createRetryingTask } from '../retryingTask';
+import { createPassContext, isSignedIn } from './passContext';
+import { isConnectionError } from './syncErrors';
+import { runSyncPass } from './syncPass';
+import { createSyncServer, type SyncServer } from './syncServer';
 
-export interface SyncService extends BackgroundService {}
+/** Lets the screen read and draw first, and joins triggers that come together into one pass. */
+export const PASS_DELAY_MS = 300;
 
-export function createSyncService(context: AccountContext): SyncService {
-  return { async start() {}, async stop() {} };
+interface SyncActivity {
+  /** True from a failed pass until a later one stores something or completes. */
+  hasLastPassFailed: boolean;
+  /** True until the phone holds the household, or the server has confirmed that there is none. */
+  isRestorePending: boolean;
+  /** The number of readings that the restore brings; 0 until the server has counted them. */
+  restoreReadingCount: number;
+}
+
+export interface SyncService extends BackgroundService, ReadonlyStore<SyncActivity> {
+  /** Runs a pass now. Resolves when it has ended, whether or not it succeeded. */
+  synchronize(): Promise<void>;
+  /** Queues the refused rows and the unreadable documents again, then runs a pass. */
+  retry(): Promise<void>;
+}
+
+export function createSyncService(
+  context: AccountContext,
+  server: SyncServer = createSyncServer(context),
+): SyncService {
+  const { appState, database, firebase, logError, network } = context;
+  const store = createStore<SyncActivity>(() => ({
+    hasLastPassFailed: false,
+    isRestorePending: true,
+    restoreReadingCount: 0,
+  }));
+  const task = createRetryingTask(runPass, handleFailure);
+  let passTimer: ReturnType<typeof setTimeout> | undefined;
+  let unsubscribers: (() => void)[] = [];
+
+  function canSync(): boolean {
+    return network.getState().isOnline && isSignedIn(context);
+  }
+
+  async function runPass(signal: AbortSignal): Promise<void> {
+    if (!canSync()) return;
+    const pass = createPassContext(context, server, signal);
+    await runSyncPass(pass, (restoreReadingCount) => store.setState({ restoreReadingCount }));
+    store.setState({ hasLastPassFailed: false });
+  }
+
+  function handleFailure(error: unknown): void {
+    if (!canSync()) return;
+    store.setState({ hasLastPassFailed: true });
+    if (!isConnectionError(error)) logError(error);
+  }
+
+  function schedulePass(): void {
+    clearTimeout(passTimer);
+    if (canSync()) passTimer = setTimeout(synchronize, PASS_DELAY_MS);
+  }
+
+  function synchronize(): Promise<void> {
+    clearTimeout(passTimer);
+    return task.run();
+  }
+
+  async function loadRestoreState(): Promise<void> {
+    store.setState({ isRestorePending: await database.read(needsRestore) });
+  }
+
+  function handleCommit(origin: ChangeOrigin): void {
+    if (origin === 'user') schedulePass();
+    if (origin === 'sync') store.setState({ hasLastPassFailed: false });
+    if (store.getState().isRestorePending) loadRestoreState().catch(logError);
+  }
+
+  return {
+    ...store,
+    synchronize,
+    async retry() {
+      const { failedCount, unreadableCount } = await database.read(getBackupCounts);
+      if (failedCount > 0) await database.write('sync', requeueFailedRows);
+      if (unreadableCount > 0) await database.write('local', rewindCursorsOfUnreadableDocuments);
+      await synchronize();
+    },
+    async start() {
+      unsubscribers = [
+        database.subscribe(handleCommit),
+        network.subscribe((state, previous) => {
+          if (state.isOnline && !previous.isOnline) schedulePass();
+        }),
+        appState.subscribe(({ status }) => {
+          if (status === 'active') schedulePass();
+        }),
+        onAuthStateChanged(firebase.auth, schedulePass),
+      ];
+      await loadRestoreState();
+    },
+    async stop() {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      clearTimeout(passTimer);
+      task.stop();
+    },
+  };
 }

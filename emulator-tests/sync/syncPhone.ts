@@ -1,0 +1,123 @@
+import { collection, type DocumentData, getDocsFromServer, setLogLevel } from 'firebase/firestore';
+
+import { members } from '@/db/schema/members';
+import { readings } from '@/db/schema/readings';
+import { upsertReadings } from '@/db/upsertReadings';
+import type { Member, MemberProfile } from '@/domain/member';
+import { EMPTY_COMPOSITION } from '@/domain/metrics';
+import { calculateManualValues, type Reading } from '@/domain/reading';
+import { createLocalRecord } from '@/domain/syncState';
+import { getLocalInstant } from '@/platform/clock';
+import { createMemberService, type MemberService } from '@/services/members/memberService';
+import { createReadingService, type ReadingService } from '@/services/readings/readingService';
+import { createSyncServer, type SyncServer } from '@/services/sync/syncServer';
+import { createSyncService, type SyncService } from '@/services/sync/syncService';
+import { createSecondPhone, createSignedInPhone } from '@testing/signedInPhone';
+import { addManualReading, addMember, type TestContext } from '@testing/testContext';
+
+// The SDK logs a warning for each refused write.
+setLogLevel('silent');
+
+/** A phone whose sync service is not started, so that a pass runs only when a test asks for it. */
+export interface SyncPhone extends TestContext {
+  members: MemberService;
+  readings: ReadingService;
+  /** The requests that `sync` sends. A test spies on them or makes one fail. */
+  server: SyncServer;
+  sync: SyncService;
+}
+
+interface Household {
+  phone: SyncPhone;
+  member: Member;
+  reading: Reading;
+}
+
+function addServices(context: TestContext): SyncPhone {
+  const server = createSyncServer(context);
+  return {
+    ...context,
+    members: createMemberService(context),
+    readings: createReadingService(context),
+    server,
+    sync: createSyncService(context, server),
+  };
+}
+
+export async function createSyncPhone(): Promise<SyncPhone> {
+  return addServices(await createSignedInPhone());
+}
+
+/** Returns a phone on the same account that has not downloaded anything. */
+export async function createEmptyPhone(phone: SyncPhone): Promise<SyncPhone> {
+  return addServices(await createSecondPhone(phone));
+}
+
+/** Returns a phone that has uploaded one member with one manual reading. */
+export async function createSyncedHousehold(profile?: Partial<MemberProfile>): Promise<Household> {
+  const phone = await createSyncPhone();
+  const member = await addMember(phone, profile);
+  const reading = await addManualReading(phone, member);
+  await synchronizeInOrder(phone);
+  return { phone, member, reading };
+}
+
+/** Like `createSyncedHousehold`, with another phone that has restored it. */
+export async function createTwoPhoneHousehold(
+  profile?: Partial<MemberProfile>,
+): Promise<Household & { otherPhone: SyncPhone }> {
+  const household = await createSyncedHousehold(profile);
+  const otherPhone = await createEmptyPhone(household.phone);
+  await synchronizeInOrder(otherPhone);
+  return { ...household, otherPhone };
+}
+
+/** Runs one pass on each of `phones`, and throws if one fails. */
+export async function synchronizeInOrder(...phones: SyncPhone[]): Promise<void> {
+  for (const { sync, loggedErrors } of phones) {
+    await sync.synchronize();
+    if (sync.getState().hasLastPassFailed) {
+      throw new Error(`The sync pass failed with loggedErrors=[${loggedErrors.join(', ')}]`);
+    }
+  }
+}
+
+/** Queues a reading for each of `weightsKg` in one transaction, without validating them. */
+export async function importWeights(
+  phone: TestContext,
+  member: Member,
+  weightsKg: number[],
+): Promise<void> {
+  const { clock, crypto, database } = phone;
+  const rows = weightsKg.map((weightKg) => ({
+    ...calculateManualValues(member, { ...EMPTY_COMPOSITION, ...getLocalInstant(clock), weightKg }),
+    ...createLocalRecord(crypto.createUuid(), clock.getTime()),
+    needsConfirmation: false,
+  }));
+  await database.write('user', (db) => upsertReadings(db, rows));
+}
+
+/** Returns all rows by id, soft-deleted ones included. */
+export function listLocalMembers({ database }: TestContext): Promise<Member[]> {
+  return database.read((db) => db.select().from(members).orderBy(members.id));
+}
+
+/** Returns all rows by id, soft-deleted ones included. */
+export function listLocalReadings({ database }: TestContext): Promise<Reading[]> {
+  return database.read((db) => db.select().from(readings).orderBy(readings.id));
+}
+
+/** Returns the documents, by id and with their id, of the collection at `path` under the account. */
+export async function listServerDocuments(
+  { firebase, account }: TestContext,
+  path: string,
+): Promise<DocumentData[]> {
+  const snapshot = await getDocsFromServer(
+    collection(firebase.firestore, 'accounts', account.id, path),
+  );
+  return snapshot.docs.map((document) => ({ id: document.id, ...document.data() }));
+}
+
+export function listServerReadings(phone: TestContext, member: Member): Promise<DocumentData[]> {
+  return listServerDocuments(phone, `members/${member.id}/readings`);
+}

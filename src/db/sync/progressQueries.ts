@@ -1,0 +1,63 @@
+/** How far sync has come: cursors, the restore, stale summaries and unreadable documents. */
+import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+
+import type { Db } from '../database';
+import { members } from '../schema/members';
+import { accountSync, memberSync, unreadableDocuments } from '../schema/sync';
+
+type AccountSync = typeof accountSync.$inferSelect;
+export type MemberSync = typeof memberSync.$inferSelect;
+
+export async function getAccountSync(db: Db): Promise<AccountSync> {
+  const row = await db.select().from(accountSync).get();
+  if (!row) throw new Error('The table account_sync has no row');
+  return row;
+}
+
+export async function updateAccountSync(db: Db, change: Partial<AccountSync>): Promise<void> {
+  await db.update(accountSync).set(change);
+}
+
+/** Returns whether the phone holds part of a household, or none without the server confirming it. */
+export async function needsRestore(db: Db): Promise<boolean> {
+  const { isRestored, memberCursor } = await getAccountSync(db);
+  return !isRestored && (memberCursor !== null || (await db.$count(members)) === 0);
+}
+
+/** Returns the rows of the members that are not deleted. */
+export function listMemberSyncs(db: Db): Promise<MemberSync[]> {
+  return db
+    .select(getTableColumns(memberSync))
+    .from(memberSync)
+    .innerJoin(members, and(eq(members.id, memberSync.memberId), eq(members.deleted, false)));
+}
+
+export async function upsertMemberSync(db: Db, row: typeof memberSync.$inferInsert): Promise<void> {
+  await db
+    .insert(memberSync)
+    .values(row)
+    .onConflictDoUpdate({ target: memberSync.memberId, set: row });
+}
+
+/** Records `unreadableIds`, and forgets those of `readableIds` that were unreadable before. */
+export async function updateUnreadableDocuments(
+  db: Db,
+  parentMemberId: string | null,
+  { readableIds, unreadableIds }: { readableIds: string[]; unreadableIds: string[] },
+): Promise<void> {
+  await db.delete(unreadableDocuments).where(inArray(unreadableDocuments.id, readableIds));
+  if (unreadableIds.length === 0) return;
+  const rows = unreadableIds.map((id) => ({ id, parentMemberId }));
+  await db.insert(unreadableDocuments).values(rows).onConflictDoNothing();
+}
+
+/** Makes the next download fetch the unreadable documents again. */
+export async function rewindCursorsOfUnreadableDocuments(db: Db): Promise<void> {
+  const memberIds = db.select({ id: unreadableDocuments.parentMemberId }).from(unreadableDocuments);
+  await db
+    .update(memberSync)
+    .set({ readingCursor: null })
+    .where(inArray(memberSync.memberId, memberIds));
+  await updateAccountSync(db, { memberCursor: null });
+  await db.delete(unreadableDocuments);
+}

@@ -1,0 +1,102 @@
+/** The sync queue: the members and confirmed readings whose `syncState` is not `synced`. */
+import { and, asc, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
+
+import type { Member } from '@/domain/member';
+import type { Reading } from '@/domain/reading';
+import type { BackupCounts } from '@/domain/sync/backupStatus';
+import type { SyncedRecord } from '@/domain/syncState';
+
+import type { Db } from '../database';
+import { members } from '../schema/members';
+import { readings } from '../schema/readings';
+import { memberSync, unreadableDocuments } from '../schema/sync';
+
+// Each condition repeats the text of its partial index, which is how SQLite matches the two.
+const QUEUES = {
+  members: { table: members, isQueued: sql`${members.syncState} <> 'synced'` },
+  readings: {
+    table: readings,
+    isQueued: sql`${readings.syncState} <> 'synced' and ${readings.needsConfirmation} = 0`,
+  },
+};
+
+export type QueueName = keyof typeof QUEUES;
+type QueueState = 'local' | 'failed';
+
+function isInQueue(queueName: QueueName, state: QueueState): SQL {
+  const { table, isQueued } = QUEUES[queueName];
+  return sql`${isQueued} and ${table.syncState} = ${state}`;
+}
+
+export function listPendingMembers(db: Db): Promise<Member[]> {
+  return db
+    .select()
+    .from(members)
+    .where(isInQueue('members', 'local'))
+    .orderBy(asc(members.createdAt));
+}
+
+/**
+ * Returns pending readings whose member is on the server. The latest change comes first, so that a
+ * weigh-in overtakes a large import.
+ */
+export function listPendingReadings(db: Db, limit: number): Promise<Reading[]> {
+  const isMemberOnServer = exists(
+    db.select().from(memberSync).where(eq(memberSync.memberId, readings.memberId)),
+  );
+  return db
+    .select()
+    .from(readings)
+    .where(and(isInQueue('readings', 'local'), isMemberOnServer))
+    .orderBy(desc(readings.updatedAt), desc(readings.memberId))
+    .limit(limit);
+}
+
+export interface UploadResult {
+  accepted: SyncedRecord[];
+  refused: SyncedRecord[];
+}
+
+/** Purges or marks the uploaded rows. A row that changed since it was sent stays pending. */
+export async function applyUploadResult(
+  db: Db,
+  queueName: QueueName,
+  { accepted, refused }: UploadResult,
+): Promise<void> {
+  const { table } = QUEUES[queueName];
+  function isUnchanged(records: SyncedRecord[]): SQL {
+    const json = JSON.stringify(records.map(({ id, revision }) => [id, revision]));
+    return sql`(${table.id}, ${table.revision}) in (select value ->> 0, value ->> 1 from json_each(${json}))`;
+  }
+  await db.delete(table).where(and(isUnchanged(accepted), eq(table.deleted, true)));
+  await db.update(table).set({ syncState: 'synced' }).where(isUnchanged(accepted));
+  await db.update(table).set({ syncState: 'failed' }).where(isUnchanged(refused));
+  if (queueName === 'members') {
+    await db.update(members).set({ changedFields: [] }).where(isUnchanged(accepted));
+  }
+}
+
+export async function requeueFailedRows(db: Db): Promise<void> {
+  await db.update(members).set({ syncState: 'local' }).where(isInQueue('members', 'failed'));
+  await db.update(readings).set({ syncState: 'local' }).where(isInQueue('readings', 'failed'));
+}
+
+async function countQueuedRows(db: Db, state: QueueState): Promise<number> {
+  const memberCount = await db.$count(members, isInQueue('members', state));
+  return memberCount + (await db.$count(readings, isInQueue('readings', state)));
+}
+
+export async function getBackupCounts(db: Db): Promise<BackupCounts> {
+  return {
+    pendingCount: await countQueuedRows(db, 'local'),
+    failedCount: await countQueuedRows(db, 'failed'),
+    unreadableCount: await db.$count(unreadableDocuments),
+  };
+}
+
+/** Counts the changes that exist only on this phone: the queue and the unconfirmed readings. */
+export async function countUnsyncedChanges(db: Db): Promise<number> {
+  const { pendingCount, failedCount } = await getBackupCounts(db);
+  const unconfirmedCount = await db.$count(readings, sql`${readings.needsConfirmation} = 1`);
+  return pendingCount + failedCount + unconfirmedCount;
+}

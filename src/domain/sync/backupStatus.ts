@@ -1,0 +1,25 @@
+/** How many members and readings differ between this phone and the server, by reason. */
+export interface BackupCounts {
+  pendingCount: number;
+  /** Refused by the server. */
+  failedCount: number;
+  /** On the server, but in a form that this release cannot read. */
+  unreadableCount: number;
+}
+
+export interface SyncConnection {
+  isOnline: boolean;
+  hasLastPassFailed: boolean;
+}
+
+export type BackupStatus =
+  'failed' | 'unreadable' | 'offline' | 'unreachable' | 'pending' | 'backedUp';
+
+/** Returns the one status to show: first what needs the user, then what resolves itself. */
+export function getBackupStatus(counts: BackupCounts, connection: SyncConnection): BackupStatus {
+  if (counts.failedCount > 0) return 'failed';
+  if (counts.unreadableCount > 0) return 'unreadable';
+  if (!connection.isOnline) return 'offline';
+  if (connection.hasLastPassFailed) return 'unreachable';
+  return counts.pendingCount > 0 ? 'pending' : 'backedUp';
+}

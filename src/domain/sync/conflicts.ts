@@ -1,0 +1,53 @@
+/** Decides what a downloaded document does to its row: a delete wins, otherwise the later edit. */
+import type { Member, MemberFields } from '../member';
+import type { Reading } from '../reading';
+import { type LiveMemberDocument, type LiveReadingDocument, pickMemberFields } from './documents';
+
+/** Returns whether `document` replaces `reading`. */
+export function shouldReplaceReading(reading: Reading, document: LiveReadingDocument): boolean {
+  if (reading.deleted) return false;
+  const fieldNames = Object.keys(document) as (keyof LiveReadingDocument)[];
+  const isEqual = fieldNames.every((name) => document[name] === reading[name]);
+  if (reading.syncState === 'synced') return !isEqual;
+  // An equal document is this phone's own upload, whose acknowledgement was lost.
+  return isEqual || document.updatedAt > reading.updatedAt;
+}
+
+export function toSyncedReading(
+  id: string,
+  memberId: string,
+  document: LiveReadingDocument,
+): Reading {
+  return { ...document, id, memberId, needsConfirmation: false, syncState: 'synced', revision: 1 };
+}
+
+export function toSyncedMember(id: string, document: LiveMemberDocument): Member {
+  return { ...document, id, changedFields: [], syncState: 'synced', revision: 1 };
+}
+
+/** Takes every field from `document`, except those whose change on this phone is still to upload. */
+export function mergeMember(member: Member, document: LiveMemberDocument): Member {
+  if (member.deleted) return member;
+  const changedFields = getFieldsToUpload(member, document);
+  const syncedMember = toSyncedMember(member.id, document);
+  if (changedFields.length === 0) return syncedMember;
+  return {
+    ...syncedMember,
+    ...pickMemberFields(member, changedFields),
+    changedFields,
+    updatedAt: member.updatedAt,
+    syncState: member.syncState,
+    revision: member.revision,
+  };
+}
+
+function getFieldsToUpload(member: Member, document: LiveMemberDocument): (keyof MemberFields)[] {
+  const names = member.changedFields.filter(
+    (name) =>
+      member[name] !== document[name] && member.updatedAt >= (document.fieldUpdatedAt[name] ?? 0),
+  );
+  if (member.goalSetAt === document.goalSetAt) return names;
+  // The two sides have different goals, and `goalReachedAt` belongs to the goal that is kept.
+  const otherNames = names.filter((name) => name !== 'goalReachedAt');
+  return names.includes('goalSetAt') ? [...otherNames, 'goalReachedAt'] : otherNames;
+}

@@ -1,0 +1,96 @@
+/**
+ * The Firestore documents of members and readings. Every release must read what any other wrote:
+ * the schemas ignore unknown fields, and a field that a later release adds needs a default here.
+ */
+import { z } from 'zod';
+
+import { type Member, MEMBER_COLOURS, type MemberFields, SEXES } from '../member';
+import { mapCompositionKeys } from '../metrics';
+import { type Reading, READING_SOURCES } from '../reading';
+import type { SyncedRecord } from '../syncState';
+
+const optionalNumber = z.number().nullable().default(null);
+const liveRecordFields = {
+  createdAt: z.number(),
+  updatedAt: z.number(),
+  deleted: z.literal(false),
+};
+
+const tombstoneSchema = z.object({ deleted: z.literal(true) });
+
+const liveMemberSchema = z.object({
+  ...liveRecordFields,
+  name: z.string(),
+  sex: z.enum(SEXES),
+  birthDate: z.string(),
+  heightCm: z.number(),
+  colour: z.enum(MEMBER_COLOURS).catch('slate'),
+  targetWeightKg: optionalNumber,
+  sharedWithFriends: z.boolean(),
+  goalSetAt: optionalNumber,
+  goalReachedAt: optionalNumber,
+  /** For each field, the `updatedAt` of the upload that last wrote it. */
+  fieldUpdatedAt: z.record(z.string(), z.number()),
+});
+
+const liveReadingSchema = z.object({
+  ...liveRecordFields,
+  takenAt: z.number(),
+  utcOffsetMinutes: z.number(),
+  source: z.enum(READING_SOURCES),
+  weightKg: z.number(),
+  bmi: z.number(),
+  ...mapCompositionKeys(() => optionalNumber),
+  heightCm: z.number(),
+  impedanceOhm: optionalNumber,
+  formulaVersion: optionalNumber,
+});
+
+export const memberDocumentSchema = z.discriminatedUnion('deleted', [
+  liveMemberSchema,
+  tombstoneSchema,
+]);
+export const readingDocumentSchema = z.discriminatedUnion('deleted', [
+  liveReadingSchema,
+  tombstoneSchema,
+]);
+
+export type LiveMemberDocument = z.infer<typeof liveMemberSchema>;
+export type LiveReadingDocument = z.infer<typeof liveReadingSchema>;
+export type MemberDocument = z.infer<typeof memberDocumentSchema>;
+export type ReadingDocument = z.infer<typeof readingDocumentSchema>;
+
+/** A position in a collection. The writes of a batch share one timestamp, so it includes the id. */
+export interface Cursor {
+  seconds: number;
+  nanoseconds: number;
+  documentId: string;
+}
+
+export function toTombstone({ createdAt, updatedAt }: SyncedRecord): object {
+  return { createdAt, updatedAt, deleted: true };
+}
+
+/** Returns the member's changed fields, to be merged into its document. */
+export function toMemberPatch(member: Member): object {
+  const { createdAt, updatedAt, changedFields } = member;
+  return {
+    ...pickMemberFields(member, changedFields),
+    fieldUpdatedAt: Object.fromEntries(changedFields.map((name) => [name, updatedAt])),
+    createdAt,
+    updatedAt,
+    deleted: false,
+  };
+}
+
+/** Drops the fields that stay on the phone. `reading` must not be deleted. */
+export function toReadingDocument(reading: Reading): LiveReadingDocument {
+  return liveReadingSchema.parse(reading);
+}
+
+export function pickMemberFields(
+  member: MemberFields,
+  names: (keyof MemberFields)[],
+): Partial<MemberFields> {
+  return Object.fromEntries(names.map((name) => [name, member[name]]));
+}

@@ -1,8 +1,52 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { SignOutDialog } from '@/components/backup/SignOutDialog';
+import { Footnote } from '@/components/Footnote';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { getBackupCounts } from '@/db/sync/queueQueries';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useServices } from '@/hooks/useServices';
+import type { StackScreenProps } from '@/routes';
 
-export function BackupScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Backup" />} />;
+import { BackupOverviewCard } from './BackupOverviewCard';
+import { DeleteAccountDialog } from './DeleteAccountDialog';
+
+export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
+  const { account } = useServices();
+  const query = useDatabaseQuery(['backupCounts'], getBackupCounts);
+  const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
+
+  return (
+    <Screen header={<ScreenHeader title="Backup" onBack={navigation.goBack} />}>
+      <QueryView query={query} skeletonHeights={[220]}>
+        {(counts) => <BackupOverviewCard counts={counts} />}
+      </QueryView>
+      <Footnote>
+        Members, goals and readings are backed up. Settings, alarms and the paired scale stay on
+        this phone.
+      </Footnote>
+
+      <SectionHeader title="Your account" />
+      <ListCard>
+        <ListRow icon="mail-outline" title={account.email} subtitle="Signed in" />
+        <ListRow icon="log-out-outline" title="Sign out" onPress={() => setDialog('signOut')} />
+      </ListCard>
+      <ListCard>
+        <ListRow
+          icon="trash-outline"
+          color="danger"
+          title="Delete account"
+          onPress={() => setDialog('deleteAccount')}
+        />
+      </ListCard>
+
+      {dialog === 'signOut' && <SignOutDialog onClose={() => setDialog(null)} />}
+      {dialog === 'deleteAccount' && <DeleteAccountDialog onClose={() => setDialog(null)} />}
+    </Screen>
+  );
 }

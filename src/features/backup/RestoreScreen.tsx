@@ -1,0 +1,76 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { SignOutButton } from '@/components/backup/SignOutButton';
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { FadeInView } from '@/components/FadeInView';
+import { Column } from '@/components/Flex';
+import { AppIcon } from '@/components/Logo';
+import { Screen } from '@/components/Screen';
+import { getHouseholdSize } from '@/db/sync/householdQueries';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { CARD_GAP } from '@/theme/layout';
+
+import { RestoreProgress } from './RestoreProgress';
+
+const TEXTS = {
+  checking: { title: 'One moment', message: 'Checking your account for earlier readings.' },
+  restoring: { title: 'Welcome back', message: 'Bringing your household to this phone.' },
+  offline: {
+    title: 'You’re offline',
+    message: 'Connect to the internet to bring your household to this phone.',
+  },
+  failed: {
+    title: 'Couldn’t get your backup',
+    message: 'Nothing is lost. Check your connection, and update Barefoot if it keeps happening.',
+  },
+};
+
+export function RestoreScreen({ onContinue }: { onContinue(): void }): ReactElement {
+  const { database, network, sync } = useServices();
+  const { isOnline } = useStore(network);
+  const { hasLastPassFailed, restoreReadingCount } = useStore(sync);
+  const retry = useAction(sync.retry, 'Couldn’t start the restore. Try again.');
+  const { data: { memberCount = 0, readingCount = 0 } = {} } = useQuery({
+    queryKey: ['householdSize'],
+    queryFn: () => database.read(getHouseholdSize),
+  });
+  // Weighing needs only the members; their readings keep arriving in the background.
+  const continueButton = memberCount > 0 && (
+    <Button label="Finish in the background" variant="tinted" isSmall onPress={onContinue} />
+  );
+
+  return (
+    <Screen>
+      <Column fills justify="center" gap={CARD_GAP}>
+        <FadeInView>
+          <Card isLeading>
+            {isOnline && !hasLastPassFailed ? (
+              <EmptyState
+                illustration={<AppIcon size={64} />}
+                {...TEXTS[memberCount > 0 ? 'restoring' : 'checking']}
+              >
+                <RestoreProgress restoredCount={readingCount} totalCount={restoreReadingCount} />
+                {continueButton}
+              </EmptyState>
+            ) : (
+              <EmptyState
+                illustration="cloud-offline-outline"
+                color="warning"
+                {...TEXTS[isOnline ? 'failed' : 'offline']}
+              >
+                <Button label="Retry" icon="refresh" isBusy={retry.isPending} onPress={retry.run} />
+                {continueButton}
+              </EmptyState>
+            )}
+          </Card>
+        </FadeInView>
+        <SignOutButton />
+      </Column>
+    </Screen>
+  );
+}

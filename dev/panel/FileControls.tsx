@@ -1,7 +1,37 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { Button } from '@/components/Button';
+import { Text } from '@/components/Text';
+
+import type { SampleFileKind } from '../seed/sampleCsvFiles';
 import type { StandIns } from '../standIns';
+import { ControlSection } from './ControlSection';
 
-export function FileControls({ standIns }: { standIns: StandIns }): ReactElement | null {
-  return null;
+const SAMPLE_FILES: { kind: SampleFileKind; label: string }[] = [
+  { kind: 'onePerson', label: 'Sample with one person' },
+  { kind: 'household', label: 'Sample with a family' },
+  { kind: 'ambiguous', label: 'Sample without a unit' },
+];
+
+export function FileControls({ standIns: { files } }: { standIns: StandIns }): ReactElement {
+  const { stagedFile } = useStore(files.store);
+  return (
+    <ControlSection title="Import">
+      <Text variant="caption">
+        {stagedFile
+          ? `“Choose a file” will pick ${stagedFile.name}.`
+          : '“Choose a file” opens your own files, unless you select a sample first.'}
+      </Text>
+      {SAMPLE_FILES.map(({ kind, label }) => (
+        <Button
+          key={kind}
+          label={label}
+          variant="tinted"
+          isSmall
+          onPress={() => files.stageSampleFile(kind)}
+        />
+      ))}
+    </ControlSection>
+  );
 }

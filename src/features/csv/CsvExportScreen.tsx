@@ -1,8 +1,85 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { listFirstReadingDays } from '@/db/csvQueries';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useMembers } from '@/hooks/useMembers';
+import { useServices } from '@/hooks/useServices';
+import type { StackScreenProps } from '@/routes';
+import { createCsvExport } from '@/services/csv/createCsvExport';
 
-export function CsvExportScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="CsvExport" />} />;
+import { ExportOptions } from './ExportOptions';
+import { ProgressCard } from './ProgressCard';
+import { useLongAction } from './useLongAction';
+
+export function CsvExportScreen({ navigation }: StackScreenProps<'CsvExport'>): ReactElement {
+  const services = useServices();
+  const { files } = services;
+  const members = useMembers();
+  const query = useDatabaseQuery(['firstReadingDays'], listFirstReadingDays);
+  const [chosenId, setChosenId] = useState<string | null>(null);
+  const member = members.length === 1 ? members[0] : members.find(({ id }) => id === chosenId);
+  const memberId = member?.id ?? null;
+
+  const exportReadings = useLongAction(async (options) => {
+    await files.shareCsvFile(await createCsvExport(services, memberId, options));
+  }, 'Couldn’t export. Try again.');
+  useEffect(() => () => files.deleteSharedFiles(), [files]);
+
+  const header = <ScreenHeader title="Export" onBack={navigation.goBack} />;
+  if (exportReadings.percent !== null) {
+    return (
+      <Screen header={header}>
+        <ProgressCard
+          title="Preparing your file"
+          message="Next, you’ll choose where to save or send it."
+          percent={exportReadings.percent}
+          onCancel={exportReadings.cancel}
+        />
+      </Screen>
+    );
+  }
+  const hasReadings = Boolean(query.data?.size);
+  const footer = hasReadings && (
+    <Button
+      label="Save or share file"
+      icon="share-outline"
+      isBusy={exportReadings.isPending}
+      onPress={exportReadings.run}
+    />
+  );
+  return (
+    <Screen header={header} footer={footer}>
+      <QueryView query={query}>
+        {(firstDayByMemberId) =>
+          hasReadings ? (
+            <ExportOptions
+              firstDayByMemberId={firstDayByMemberId}
+              selectedMemberId={memberId}
+              onSelect={setChosenId}
+            />
+          ) : (
+            <Card isLeading>
+              <EmptyState
+                illustration="share-outline"
+                title="Nothing to export yet"
+                message="After your first weigh-in, you can save your readings here as a spreadsheet file."
+              >
+                <Button
+                  label="Enter a reading by hand"
+                  icon="pencil"
+                  onPress={() => navigation.navigate('ManualEntry')}
+                />
+              </EmptyState>
+            </Card>
+          )
+        }
+      </QueryView>
+    </Screen>
+  );
 }

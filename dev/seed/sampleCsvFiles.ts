@@ -1,0 +1,47 @@
+import { format } from 'date-fns';
+import Papa from 'papaparse';
+
+import { calculateScaleValues } from '@/domain/reading';
+import type { Clock } from '@/platform/clock';
+import type { TextFile } from '@/platform/files';
+
+import { FRIEND_HOUSEHOLD, SAMPLE_HOUSEHOLD, type SampleMember } from './sampleHouseholds';
+import { generateMeasurements } from './sampleMeasurements';
+
+export type SampleFileKind = 'onePerson' | 'household' | 'ambiguous';
+
+/** States neither the unit nor the order of day and month. */
+const AMBIGUOUS_TEXT = 'Date,Weight\n03/04/2025,176.8\n10/04/2025,175.9\n02/05/2025,174.6\n';
+
+/** Returns an export as another scale app would write it. */
+export function createSampleCsvFile(kind: SampleFileKind, clock: Clock): TextFile {
+  if (kind === 'ambiguous') return { name: 'weight-log.csv', text: AMBIGUOUS_TEXT };
+  if (kind === 'onePerson') {
+    return { name: 'scale-export.csv', text: Papa.unparse(createRows(SAMPLE_HOUSEHOLD[0], clock)) };
+  }
+  const people = [...SAMPLE_HOUSEHOLD.slice(0, 2), ...FRIEND_HOUSEHOLD.slice(0, 1)];
+  const rows = people.flatMap((person) =>
+    createRows(person, clock).map((row) => ({ 'Family Members': person.profile.name, ...row })),
+  );
+  const invalidRows = [
+    { ...rows[0], 'Family Members': 'Cat', 'Weight (kg)': 4.1 },
+    { ...rows[0], Time: '2025-02-30 07:15:00' },
+    { ...rows[0] },
+  ];
+  return { name: 'family-export.csv', text: Papa.unparse([...rows, ...invalidRows]) };
+}
+
+function createRows(member: SampleMember, clock: Clock): Record<string, string | number | null>[] {
+  return generateMeasurements(member, clock, Infinity).map((measurement) => {
+    const values = calculateScaleValues({ id: '', ...member.profile }, measurement);
+    return {
+      Time: format(values.takenAt, 'yyyy-MM-dd HH:mm:ss'),
+      'Weight (kg)': values.weightKg,
+      'Body Fat (%)': values.fatPct,
+      'Body Water (%)': values.waterPct,
+      'Muscle Mass (kg)': values.muscleMassKg,
+      'Bone Mass (kg)': values.boneMassKg,
+      'BMR (kcal)': values.bmrKcal,
+    };
+  });
+}

@@ -1,0 +1,85 @@
+/** Barefoot's own CSV format. Later releases must keep reading it; see docs/csv.md. */
+import { minutesInHour } from 'date-fns/constants';
+import Papa from 'papaparse';
+
+import { type EpochDay, formatIsoDate, getWallClockMs, type LocalInstant } from '../localTime';
+import type { Member } from '../member';
+import { METRIC_KEYS, type MetricKey, METRICS } from '../metrics';
+import type { ReadingValues } from '../reading';
+
+/** Excel needs it to read the names as UTF-8. */
+const BYTE_ORDER_MARK = '\ufeff';
+const LINE_END = '\r\n';
+/** What a spreadsheet evaluates, and the apostrophe that escapes it, so that escaping is reversible. */
+const FORMULA_START = /^[=+\-@\t\r']/;
+/** Every ASCII character except letters and digits. */
+const FILE_NAME_SEPARATORS = /[^a-z0-9\u0080-\uffff]+/gi;
+
+/** Returns "Barefoot-Sam-2027-01-08.csv". */
+export function formatExportFileName(today: EpochDay, memberName = ''): string {
+  const title = `Barefoot ${memberName} ${formatIsoDate(today)}`;
+  return `${title.replace(FILE_NAME_SEPARATORS, '-')}.csv`;
+}
+
+export function formatExportHeader(): string {
+  const headerCells = [
+    'Time',
+    'Member',
+    ...METRIC_KEYS.map(formatMetricHeader),
+    'Source',
+    'Height (cm)',
+    'Impedance (ohm)',
+    'Formula version',
+  ];
+  return BYTE_ORDER_MARK + formatLines([headerCells]);
+}
+
+export function formatExportRows(memberName: string, readings: ReadingValues[]): string {
+  return formatLines(
+    readings.map((reading) => [
+      formatIsoDateTime(reading),
+      memberName,
+      ...METRIC_KEYS.map((key) => reading[key]),
+      reading.source,
+      reading.heightCm,
+      reading.impedanceOhm,
+      reading.formulaVersion,
+    ]),
+  );
+}
+
+/** Returns each member under a distinct name: a second Sam is "Sam (2)". */
+export function indexByExportName<Item extends Pick<Member, 'name'>>(
+  members: Item[],
+): Map<string, Item> {
+  const memberByName = new Map<string, Item>();
+  for (const member of members) {
+    let name = member.name;
+    for (let suffix = 2; memberByName.has(name); suffix++) name = `${member.name} (${suffix})`;
+    memberByName.set(name, member);
+  }
+  return memberByName;
+}
+
+/** Removes the apostrophe that the export puts before a name such as "=1+1". */
+export function unescapeFormula(text: string): string {
+  return text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? text.slice(1) : text;
+}
+
+function formatLines(rows: (string | number | null)[][]): string {
+  return Papa.unparse(rows, { newline: LINE_END, escapeFormulae: FORMULA_START }) + LINE_END;
+}
+
+function formatMetricHeader(key: MetricKey): string {
+  const { label, unit } = METRICS[key];
+  return unit === '' ? label : `${label} (${unit})`;
+}
+
+/** Returns "2027-01-08T07:12:41.000-05:00". */
+function formatIsoDateTime(instant: LocalInstant): string {
+  const offsetMinutes = Math.abs(instant.utcOffsetMinutes);
+  const sign = instant.utcOffsetMinutes < 0 ? '-' : '+';
+  const hours = String(Math.floor(offsetMinutes / minutesInHour)).padStart(2, '0');
+  const minutes = String(offsetMinutes % minutesInHour).padStart(2, '0');
+  return new Date(getWallClockMs(instant)).toISOString().replace('Z', `${sign}${hours}:${minutes}`);
+}

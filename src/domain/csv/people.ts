@@ -1,0 +1,56 @@
+/** Separates the people in a file and matches them to members. */
+import type { Member } from '../member';
+import { indexByExportName } from './barefootFormat';
+import type { CsvRow } from './row';
+
+export interface Person extends Pick<CsvRow, 'personName' | 'heightCm'> {
+  key: string;
+  /** In file order. */
+  rows: CsvRow[];
+}
+
+/** Zepp Life and Mi Fit mix a household's readings without names; only the height separates them. */
+export function getPersonKey({ personName, heightCm }: CsvRow): string {
+  return personName === null ? `height ${heightCm}` : `name ${personName}`;
+}
+
+/** Returns the people in the order of their first row. */
+export function groupByPerson(rows: CsvRow[]): Person[] {
+  const personByKey = new Map<string, Person>();
+  for (const row of rows) {
+    const key = getPersonKey(row);
+    const { personName, heightCm } = row;
+    const person = personByKey.get(key) ?? { key, personName, heightCm, rows: [] };
+    person.rows.push(row);
+    personByKey.set(key, person);
+  }
+  return [...personByKey.values()];
+}
+
+/** Returns the member with the person's name or, without a name, the only one of that height. */
+function findMatchingMember<Item extends Pick<Member, 'name' | 'heightCm'>>(
+  { personName, heightCm }: Pick<Person, 'personName' | 'heightCm'>,
+  members: Item[],
+): Item | undefined {
+  if (personName === null) {
+    const matches = members.filter((member) => member.heightCm === heightCm);
+    return matches.length === 1 ? matches[0] : undefined;
+  }
+  return (
+    indexByExportName(members).get(personName) ??
+    members.find(({ name }) => foldCase(name) === foldCase(personName))
+  );
+}
+
+/** Returns the member to preselect. An unmatched person among several is skipped until chosen. */
+export function suggestMember<Item extends Pick<Member, 'name' | 'heightCm'>>(
+  person: Pick<Person, 'personName' | 'heightCm'>,
+  personCount: number,
+  { members, selectedMember }: { members: Item[]; selectedMember: Item },
+): Item | null {
+  return findMatchingMember(person, members) ?? (personCount === 1 ? selectedMember : null);
+}
+
+function foldCase(name: string): string {
+  return name.normalize('NFKC').toLowerCase();
+}

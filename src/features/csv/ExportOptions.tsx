@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+
+import { IconBadge } from '@/components/IconBadge';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { Avatar } from '@/components/members/Avatar';
+import { RadioRow } from '@/components/RadioRow';
+import { SectionHeader } from '@/components/SectionHeader';
+import { formatDay } from '@/domain/dateFormat';
+import type { EpochDay } from '@/domain/localTime';
+import { formatCount } from '@/domain/quantity';
+import { useMembers } from '@/hooks/useMembers';
+
+import { type Fact, FactList } from './FactList';
+
+const FILE_FACTS: Fact[] = [
+  {
+    icon: 'grid-outline',
+    title: 'Opens in any spreadsheet',
+    subtitle: 'A CSV file with every item of every reading. Weights are in kilograms.',
+  },
+  {
+    icon: 'refresh-outline',
+    title: 'Doubles as a backup',
+    subtitle: 'Import it to get the same readings back.',
+  },
+  {
+    icon: 'lock-open-outline',
+    title: 'Share it with care',
+    subtitle: 'Anyone who has the file can read it.',
+  },
+];
+
+interface ExportOptionsProps {
+  /** Members without readings have no entry. */
+  firstDayByMemberId: Map<string, EpochDay>;
+  /** Null means everyone. */
+  selectedMemberId: string | null;
+  onSelect(memberId: string | null): void;
+}
+
+export function ExportOptions({
+  firstDayByMemberId,
+  selectedMemberId,
+  onSelect,
+}: ExportOptionsProps): ReactElement {
+  const members = useMembers();
+  return (
+    <>
+      <SectionHeader title="Whose readings" />
+      <ListCard isLeading>
+        {members.length > 1 && (
+          <RadioRow
+            title="Everyone"
+            subtitle={`${formatCount(members.length, 'member')} in one file`}
+            leading={<IconBadge icon="people" isRound />}
+            isSelected={selectedMemberId === null}
+            onPress={() => onSelect(null)}
+          />
+        )}
+        {members.map((member) => {
+          const firstDay = firstDayByMemberId.get(member.id);
+          const row = { title: member.name, leading: <Avatar member={member} /> };
+          return firstDay === undefined ? (
+            <ListRow key={member.id} {...row} subtitle="No readings yet" />
+          ) : (
+            <RadioRow
+              key={member.id}
+              {...row}
+              subtitle={`Since ${formatDay(firstDay, 'monthDayYear')}`}
+              isSelected={member.id === selectedMemberId}
+              onPress={() => onSelect(member.id)}
+            />
+          );
+        })}
+      </ListCard>
+      <FactList title="About the file" facts={FILE_FACTS} />
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { SeparatedList } from '@/components/ListCard';
+import { RadioRow } from '@/components/RadioRow';
+import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
+
+import { ImportPage } from './ImportPage';
+import { type Choice, getQuestionContent } from './questions';
+
+interface QuestionStepProps {
+  question: NotationQuestion;
+  onAnswer(answer: NotationAnswers): void;
+}
+
+export function QuestionStep({ question, onAnswer }: QuestionStepProps): ReactElement {
+  const { icon, title, message, choices } = getQuestionContent(question);
+  const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
+  return (
+    <ImportPage>
+      <Card isLeading>
+        <EmptyState illustration={icon} title={title} message={message}>
+          <SeparatedList>
+            {choices.map((choice) => (
+              <RadioRow
+                key={choice.label}
+                title={choice.label}
+                subtitle={choice.example}
+                isSelected={choice.label === selectedChoice?.label}
+                onPress={() => setSelectedChoice(choice)}
+              />
+            ))}
+          </SeparatedList>
+          <Button
+            label="Continue"
+            disabled={!selectedChoice}
+            onPress={() => selectedChoice && onAnswer(selectedChoice.answer)}
+          />
+        </EmptyState>
+      </Card>
+    </ImportPage>
+  );
+}

@@ -1,0 +1,70 @@
+import type { IconName } from '@/components/Icon';
+import { DATE_ORDERS, type DateOrder } from '@/domain/csv/calendarDate';
+import { createDateTimeParser, toPhoneInstant } from '@/domain/csv/dateTimeCell';
+import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
+import { convertQuantity } from '@/domain/csv/quantityCell';
+import { formatDay } from '@/domain/dateFormat';
+import { getLocalDay } from '@/domain/localTime';
+import { formatMetric, formatNumber } from '@/domain/quantity';
+import { MASS_UNITS, type MassUnit } from '@/domain/units';
+
+export interface Choice {
+  label: string;
+  /** What the file's example means with this answer. */
+  example: string | undefined;
+  answer: NotationAnswers;
+}
+
+interface QuestionContent {
+  icon: IconName;
+  title: string;
+  message: string;
+  choices: Choice[];
+}
+
+const ANSWER_LABELS: Record<MassUnit | DateOrder, string> = {
+  kg: 'Kilograms',
+  lb: 'Pounds',
+  st: 'Stones',
+  dayFirst: 'Day first',
+  monthFirst: 'Month first',
+};
+
+export function getQuestionContent(question: NotationQuestion): QuestionContent {
+  if (question.status === 'needsMassUnit') {
+    const amount = question.exampleWeight;
+    return {
+      icon: 'scale-outline',
+      title: 'Which unit is this file in?',
+      message: `The file doesn’t say. Its first weight is ${formatNumber(amount, 1)}.`,
+      choices: MASS_UNITS.map((unit) => ({
+        label: ANSWER_LABELS[unit],
+        example: formatMetric('weightKg', convertQuantity({ amount, unit }, 'kg'), unit),
+        answer: { massUnit: unit },
+      })),
+    };
+  }
+  return {
+    icon: 'calendar-outline',
+    title: 'Day or month first?',
+    message: `The dates in this file can be read both ways. One of them is ${question.exampleDate}.`,
+    choices: DATE_ORDERS.map((dateOrder) => ({
+      label: ANSWER_LABELS[dateOrder],
+      example: formatExampleDate(question.exampleDate, dateOrder),
+      answer: { dateOrder },
+    })),
+  };
+}
+
+/** Returns "Pounds · Day first", or an empty string when nothing was asked. */
+export function formatAnswers({ massUnit, dateOrder }: NotationAnswers): string {
+  return [massUnit, dateOrder]
+    .flatMap((answer) => (answer ? ANSWER_LABELS[answer] : []))
+    .join(' · ');
+}
+
+function formatExampleDate(text: string, dateOrder: DateOrder): string | undefined {
+  const dateTime = createDateTimeParser(dateOrder)(text);
+  if (!dateTime) return undefined;
+  return formatDay(getLocalDay(toPhoneInstant(dateTime.takenAt)), 'monthDayYear');
+}

@@ -1,13 +1,11 @@
 import { getAuth } from 'firebase-admin/auth';
 import { getFirestore } from 'firebase-admin/firestore';
-import { HttpsError } from 'firebase-functions/https';
 import { z } from 'zod';
 
 import { defineCallable } from '../callable';
 import { getAccountReference, getFriendCodeReference, queryFriendships } from '../documents';
 import { findAuthUser, markDeletionStarted } from './authUser';
-
-const MAX_SIGN_IN_AGE_SECONDS = 300;
+import { requireRecentSignIn } from './requireRecentSignIn';
 
 /**
  * Removes the caller's data and Auth user. The user goes last, so that the caller can repeat a
@@ -27,16 +25,6 @@ export const deleteAccount = defineCallable(
   },
   { timeoutSeconds: 540 },
 );
-
-function requireRecentSignIn(authTimeSeconds: number): void {
-  if (Date.now() / 1000 - authTimeSeconds > MAX_SIGN_IN_AGE_SECONDS) {
-    throw new HttpsError(
-      'failed-precondition',
-      `auth_time=${authTimeSeconds} is more than ${MAX_SIGN_IN_AGE_SECONDS} s old`,
-      { reason: 'recentSignInRequired' },
-    );
-  }
-}
 
 async function deleteAccountAndCode(accountId: string): Promise<void> {
   const accountReference = getAccountReference(accountId);

@@ -1,3 +1,7 @@
+import { countIncomingRequests } from '@/db/friendQueries';
+
+import { useDatabaseQuery } from './useDatabaseQuery';
+
 export function useIncomingRequestCount(): number {
-  return 0;
+  return useDatabaseQuery(['incomingRequestCount'], countIncomingRequests).data ?? 0;
 }

@@ -1,8 +1,122 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { MemberDropdown } from '@/components/members/MemberDropdown';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { findFriend } from '@/db/friendQueries';
+import { findPrimaryMember, type Friend, type SharedMember } from '@/domain/friendship';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { StackScreenProps } from '@/routes';
 
-export function FriendDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="FriendDetail" />} />;
+import { ConnectionNotice } from './ConnectionNotice';
+import { NotLoadedCard } from './NotLoadedCard';
+import { RemoveFriendDialog } from './RemoveFriendDialog';
+import { SharedMemberResults } from './SharedMemberResults';
+
+const SKELETON_HEIGHTS = [100, 250, 280];
+
+export function FriendDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'FriendDetail'>): ReactElement {
+  const { friendId } = route.params;
+  const query = useDatabaseQuery(['friend', friendId], (db) => findFriend(db, friendId));
+  const [memberId, setMemberId] = useState<string>();
+  // The dialog holds its own copy, because the friend leaves the cache before the removal resolves.
+  const [friendToRemove, setFriendToRemove] = useState<Friend | null>(null);
+
+  const members = query.data?.sharedMembers ?? [];
+  const primaryMember = query.data ? findPrimaryMember(query.data) : undefined;
+  const member = members.find(({ id }) => id === memberId) ?? primaryMember;
+
+  function closeScreen(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={query.data?.displayName ?? 'Friend'} onBack={navigation.goBack}>
+          {member && members.length > 1 && (
+            <MemberDropdown member={member} members={members} onSelect={setMemberId} />
+          )}
+        </ScreenHeader>
+      }
+    >
+      <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        {(friend) =>
+          friend ? (
+            <>
+              <FriendResults friend={friend} member={member} />
+              <Button
+                label="Remove friend"
+                icon="person-remove-outline"
+                variant="destructive"
+                onPress={() => setFriendToRemove(friend)}
+              />
+            </>
+          ) : (
+            <FriendshipEndedCard onBack={navigation.goBack} />
+          )
+        }
+      </QueryView>
+      {friendToRemove && (
+        <RemoveFriendDialog
+          friend={friendToRemove}
+          onRemoved={closeScreen}
+          onClose={() => setFriendToRemove(null)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+interface FriendResultsProps {
+  friend: Friend;
+  member: SharedMember | undefined;
+}
+
+function FriendResults({ friend, member }: FriendResultsProps): ReactElement {
+  if (friend.sharedMembers === null) {
+    return (
+      <NotLoadedCard
+        offlineMessage={`Connect to the internet to see what ${friend.displayName} shares.`}
+        skeletonHeights={SKELETON_HEIGHTS}
+      />
+    );
+  }
+  return (
+    <>
+      <ConnectionNotice />
+      {member ? (
+        <SharedMemberResults key={member.id} member={member} />
+      ) : (
+        <Card isLeading>
+          <EmptyState
+            illustration="eye-off-outline"
+            title="Nothing shared yet"
+            message={`Readings appear here when ${friend.displayName} turns on “Share with friends” for a member.`}
+          />
+        </Card>
+      )}
+    </>
+  );
+}
+
+function FriendshipEndedCard({ onBack }: { onBack(): void }): ReactElement {
+  return (
+    <Card isLeading>
+      <EmptyState
+        illustration="people-outline"
+        title="No longer friends"
+        message="You can’t see each other’s readings any more."
+      >
+        <Button label="Back to Friends" onPress={onBack} />
+      </EmptyState>
+    </Card>
+  );
 }

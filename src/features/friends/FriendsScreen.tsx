@@ -1,8 +1,78 @@
 import type { ReactElement } from 'react';
 
+import { ListCard } from '@/components/ListCard';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { findFriendProfile, listFriendships } from '@/db/friendQueries';
+import type { Friend, FriendProfile } from '@/domain/friendship';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+
+import { ConnectionNotice } from './ConnectionNotice';
+import { FriendCodeCard } from './FriendCodeCard';
+import { FriendList } from './FriendList';
+import { FriendSearch } from './FriendSearch';
+import { IncomingRequestCard } from './IncomingRequestCard';
+import { NoFriendsCard } from './NoFriendsCard';
+import { NotLoadedCard } from './NotLoadedCard';
+import { OutgoingRequestRow } from './OutgoingRequestRow';
+
+const SKELETON_HEIGHTS = [130, 48, 180];
 
 export function FriendsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Friends" />} />;
+  const query = useDatabaseQuery(['friends'], async (db) => ({
+    profile: await findFriendProfile(db),
+    friendships: await listFriendships(db),
+  }));
+  return (
+    <Screen header={<ScreenHeader title="Friends" />}>
+      <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
+        {(data) => <FriendsContent {...data} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface FriendsContentProps {
+  profile: FriendProfile | null;
+  friendships: Friend[];
+}
+
+function FriendsContent({ profile, friendships }: FriendsContentProps): ReactElement {
+  if (!profile) {
+    return (
+      <NotLoadedCard
+        offlineMessage="Connect to the internet to get your friend code and add friends."
+        skeletonHeights={SKELETON_HEIGHTS}
+      />
+    );
+  }
+  const incomingRequests = friendships.filter(({ status }) => status === 'incoming');
+  const outgoingRequests = friendships.filter(({ status }) => status === 'outgoing');
+  const friends = friendships.filter(({ status }) => status === 'accepted');
+
+  return (
+    <>
+      <ConnectionNotice />
+      <FriendCodeCard {...profile} />
+      <FriendSearch />
+      {friendships.length === 0 && <NoFriendsCard friendCode={profile.friendCode} />}
+      {incomingRequests.length > 0 && <SectionHeader title="Requests" />}
+      {incomingRequests.map((request, index) => (
+        <IncomingRequestCard key={request.friendId} request={request} isFirst={index === 0} />
+      ))}
+      {friends.length > 0 && <FriendList friends={friends} />}
+      {outgoingRequests.length > 0 && (
+        <>
+          <SectionHeader title="Sent requests" />
+          <ListCard>
+            {outgoingRequests.map((request) => (
+              <OutgoingRequestRow key={request.friendId} request={request} />
+            ))}
+          </ListCard>
+        </>
+      )}
+    </>
+  );
 }

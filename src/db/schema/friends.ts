@@ -1,0 +1,16 @@
+import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
+
+import { FRIENDSHIP_STATUSES, type SharedMember } from '@/domain/friendship';
+
+/** The signed-in account's own code and name. It has at most one row. */
+export const friendProfile = sqliteTable('friend_profile', {
+  friendCode: text().primaryKey(),
+  displayName: text().notNull(),
+});
+
+export const friendships = sqliteTable('friendships', {
+  friendId: text().primaryKey(),
+  displayName: text().notNull(),
+  status: text({ enum: FRIENDSHIP_STATUSES }).notNull(),
+  sharedMembers: text({ mode: 'json' }).$type<SharedMember[]>(),
+});

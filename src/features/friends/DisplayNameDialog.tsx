@@ -1,0 +1,61 @@
+import { useForm } from '@tanstack/react-form';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { getTextFieldProps } from '@/components/formFields';
+import { Notice } from '@/components/Notice';
+import { TextField } from '@/components/TextField';
+import { useToast } from '@/components/Toast';
+import { displayNameSchema } from '@/domain/friendship';
+import { MAX_NAME_LENGTH } from '@/domain/member';
+import { useFormStatus } from '@/hooks/useFormStatus';
+import { useServices } from '@/hooks/useServices';
+
+import { useFriendAction } from './useFriendAction';
+
+interface DisplayNameDialogProps {
+  displayName: string;
+  onClose(): void;
+}
+
+export function DisplayNameDialog({ displayName, onClose }: DisplayNameDialogProps): ReactElement {
+  const { friends } = useServices();
+  const showToast = useToast();
+  const saveName = useFriendAction(async (name: string) => {
+    await friends.changeDisplayName(name);
+    onClose();
+    showToast('Name saved');
+  });
+  const form = useForm({
+    defaultValues: { displayName },
+    canSubmitWhenInvalid: true,
+    onSubmit: ({ value }) => saveName.run(value.displayName),
+  });
+  const { submitForm } = useFormStatus(form);
+
+  return (
+    <Dialog
+      title="Your name"
+      onClose={onClose}
+      actions={<Button label="Save" isBusy={saveName.isPending} onPress={submitForm} />}
+    >
+      <form.Field name="displayName" validators={{ onChange: displayNameSchema }}>
+        {(field) => (
+          <TextField
+            label="Name"
+            hint="Your friends see it, and so does anyone who has your code."
+            autoFocus
+            autoCapitalize="words"
+            autoComplete="name"
+            maxLength={MAX_NAME_LENGTH}
+            enterKeyHint="done"
+            onSubmitEditing={submitForm}
+            {...getTextFieldProps(field)}
+          />
+        )}
+      </form.Field>
+      {saveName.error !== undefined && <Notice title={saveName.error} />}
+    </Dialog>
+  );
+}

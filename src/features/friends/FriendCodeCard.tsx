@@ -1,0 +1,60 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { IconButton } from '@/components/IconButton';
+import { Separator } from '@/components/ListCard';
+import { Text } from '@/components/Text';
+import { TextButton } from '@/components/TextButton';
+import { formatFriendCode } from '@/domain/friendCode';
+import type { FriendProfile } from '@/domain/friendship';
+import { useIsCompact } from '@/hooks/useIsCompact';
+
+import { DisplayNameDialog } from './DisplayNameDialog';
+import { useShareCode } from './useShareCode';
+
+export function FriendCodeCard({ friendCode, displayName }: FriendProfile): ReactElement {
+  const isCompact = useIsCompact();
+  const shareCode = useShareCode(friendCode);
+  const [isRenaming, setIsRenaming] = useState(false);
+
+  return (
+    <Card isLeading style={styles.card}>
+      <Row gap={8} style={styles.codeRow}>
+        <Column fills>
+          <Text variant="overline" color="foregroundSecondary">
+            Your friend code
+          </Text>
+          <Text
+            selectable
+            testID="friend-code"
+            // Spaces make a screen reader spell the code.
+            aria-label={[...friendCode].join(' ')}
+            variant={isCompact ? 'numberMedium' : 'numberLarge'}
+            style={styles.code}
+          >
+            {formatFriendCode(friendCode)}
+          </Text>
+        </Column>
+        <IconButton icon="share-outline" label="Share code" onPress={shareCode} />
+      </Row>
+      <Separator />
+      <Row gap={12} justify="space-between">
+        <Text variant="callout" color="foregroundSecondary">
+          Friends see you as <Text variant="labelStrong">{displayName}</Text>
+        </Text>
+        <TextButton label="Change" aria-label="Change name" onPress={() => setIsRenaming(true)} />
+      </Row>
+      {isRenaming && (
+        <DisplayNameDialog displayName={displayName} onClose={() => setIsRenaming(false)} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 14, paddingBottom: 0 },
+  codeRow: { paddingBottom: 8 },
+  code: { letterSpacing: 3 },
+});

@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Row } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
+import { ListCard } from '@/components/ListCard';
+import { SectionHeader } from '@/components/SectionHeader';
+import { TextButton } from '@/components/TextButton';
+import { describeSharedReadings, type Friend } from '@/domain/friendship';
+import { useMembers } from '@/hooks/useMembers';
+
+import { FriendRow } from './FriendRow';
+import { RemoveFriendDialog } from './RemoveFriendDialog';
+
+export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
+  const navigation = useNavigation();
+  const sharedReadings = describeSharedReadings(useMembers());
+  const [isEditing, setIsEditing] = useState(false);
+  const [friendToRemove, setFriendToRemove] = useState<Friend | null>(null);
+
+  return (
+    <>
+      <Row justify="space-between" style={styles.header}>
+        <SectionHeader title="Friends" />
+        <TextButton
+          label={isEditing ? 'Done' : 'Edit'}
+          onPress={() => setIsEditing(!isEditing)}
+          style={styles.editButton}
+        />
+      </Row>
+      <ListCard>
+        {friends.map((friend) => (
+          <FriendRow
+            key={friend.friendId}
+            friend={friend}
+            isEditing={isEditing}
+            onOpen={() => navigation.navigate('FriendDetail', { friendId: friend.friendId })}
+            onRemove={() => setFriendToRemove(friend)}
+          />
+        ))}
+      </ListCard>
+      <Footnote>
+        Your friends see {sharedReadings}. To change that, edit a member in Account.
+      </Footnote>
+      {friendToRemove && (
+        <RemoveFriendDialog friend={friendToRemove} onClose={() => setFriendToRemove(null)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  /** Keeps the row as tall as a plain section header despite the button's touch target. */
+  header: { marginVertical: -10 },
+  editButton: { alignItems: 'flex-end', paddingTop: 8, paddingHorizontal: 4 },
+});

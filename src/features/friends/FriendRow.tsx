@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { ListRow } from '@/components/ListRow';
+import { Avatar } from '@/components/members/Avatar';
+import { QuantityText } from '@/components/metrics/QuantityText';
+import { Sparkline } from '@/components/Sparkline';
+import { TextButton } from '@/components/TextButton';
+import { getSparklineWeights } from '@/domain/dailyWeights';
+import { formatDayAndTime } from '@/domain/dateFormat';
+import { createAccountAvatar, findPrimaryMember, type Friend } from '@/domain/friendship';
+import type { EpochDay } from '@/domain/localTime';
+import { formatQuantity, getQuantity } from '@/domain/quantity';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+
+interface FriendRowProps {
+  friend: Friend;
+  /** Shows Remove in place of the weight. */
+  isEditing: boolean;
+  onOpen(): void;
+  onRemove(): void;
+}
+
+export function FriendRow({ friend, isEditing, onOpen, onRemove }: FriendRowProps): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const hasSparkline = !useIsCompact() && massUnit !== 'st';
+  const member = findPrimaryMember(friend);
+  const title = friend.displayName;
+  const subtitle = describeLatestReading(friend, useToday());
+  const avatar = <Avatar member={{ ...(member ?? createAccountAvatar(title)), name: title }} />;
+
+  if (isEditing) {
+    const removeButton = (
+      <TextButton label="Remove" aria-label={`Remove ${title}`} color="danger" onPress={onRemove} />
+    );
+    return <ListRow leading={avatar} title={title} subtitle={subtitle} trailing={removeButton} />;
+  }
+  if (!member?.latestReading) {
+    return <ListRow leading={avatar} title={title} subtitle={subtitle} onPress={onOpen} />;
+  }
+
+  const weight = getQuantity('weightKg', member.latestReading.weightKg, massUnit);
+  return (
+    <ListRow
+      leading={avatar}
+      title={title}
+      subtitle={subtitle}
+      aria-label={`${title}, ${formatQuantity(weight)}, ${subtitle}`}
+      onPress={onOpen}
+      trailing={
+        <Row gap={8}>
+          {hasSparkline && (
+            <Sparkline weights={getSparklineWeights(member.dailyWeights)} width={56} height={30} />
+          )}
+          <QuantityText quantity={weight} variant="numberSmall" />
+          <Icon name="chevron-forward" color="foregroundTertiary" size={18} />
+        </Row>
+      }
+    />
+  );
+}
+
+function describeLatestReading(friend: Friend, today: EpochDay): string {
+  if (friend.sharedMembers === null) return 'Not loaded yet';
+  const member = findPrimaryMember(friend);
+  if (!member) return 'Nothing shared yet';
+  if (!member.latestReading) return 'No readings yet';
+  const time = formatDayAndTime(member.latestReading, today);
+  return member.name === friend.displayName ? time : `${member.name} · ${time}`;
+}

@@ -1,0 +1,78 @@
+import { useForm } from '@tanstack/react-form';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Column, Row } from '@/components/Flex';
+import { getFieldError, getTextFieldProps } from '@/components/formFields';
+import { TextField } from '@/components/TextField';
+import { friendCodeSchema } from '@/domain/friendCode';
+import type { FriendProfile } from '@/domain/friendship';
+import { useFormStatus } from '@/hooks/useFormStatus';
+import { useServices } from '@/hooks/useServices';
+
+import { SendRequestDialog } from './SendRequestDialog';
+import { useFriendAction } from './useFriendAction';
+
+export function FriendSearch(): ReactElement {
+  const { friends } = useServices();
+  const [addressee, setAddressee] = useState<FriendProfile | null>(null);
+  const lookUpCode = useFriendAction(async (codeText: string) => {
+    const profile = await friends.lookUpCode(codeText);
+    Keyboard.dismiss();
+    setAddressee(profile);
+  });
+  const form = useForm({
+    defaultValues: { codeText: '' },
+    listeners: { onChange: lookUpCode.clearError },
+    onSubmit: ({ value }) => lookUpCode.run(value.codeText),
+  });
+  const { submitForm } = useFormStatus(form);
+
+  function resetSearch(): void {
+    setAddressee(null);
+    form.reset();
+  }
+
+  return (
+    <View>
+      <Row align="flex-start" gap={8}>
+        <Column fills>
+          <form.Field name="codeText" validators={{ onSubmit: friendCodeSchema }}>
+            {(field) => (
+              <TextField
+                label="Friend’s code"
+                isLabelHidden
+                placeholder="Enter a friend’s code"
+                icon="search"
+                autoCapitalize="characters"
+                autoComplete="off"
+                autoCorrect={false}
+                enterKeyHint="search"
+                onSubmitEditing={submitForm}
+                {...getTextFieldProps(field)}
+                error={getFieldError(field) ?? lookUpCode.error}
+              />
+            )}
+          </form.Field>
+        </Column>
+        <Button
+          label="Find"
+          variant="tinted"
+          isBusy={lookUpCode.isPending}
+          onPress={submitForm}
+          style={styles.button}
+        />
+      </Row>
+      {addressee && (
+        <SendRequestDialog
+          addressee={addressee}
+          onSent={resetSearch}
+          onClose={() => setAddressee(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ button: { minHeight: 48 } });

@@ -1,0 +1,73 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FieldMessage } from '@/components/Field';
+import { Column } from '@/components/Flex';
+import { Grid } from '@/components/Grid';
+import { ListRow } from '@/components/ListRow';
+import { Avatar } from '@/components/members/Avatar';
+import { useToast } from '@/components/Toast';
+import {
+  createAccountAvatar,
+  describeSharedReadings,
+  type Friendship,
+  type RequestResponse,
+} from '@/domain/friendship';
+import { useMembers } from '@/hooks/useMembers';
+import { useServices } from '@/hooks/useServices';
+
+import { useFriendAction } from './useFriendAction';
+
+interface IncomingRequestCardProps {
+  request: Friendship;
+  /** Only the first request has the screen's filled button. */
+  isFirst: boolean;
+}
+
+export function IncomingRequestCard({ request, isFirst }: IncomingRequestCardProps): ReactElement {
+  const { friendId, displayName } = request;
+  const { friends } = useServices();
+  const sharedReadings = describeSharedReadings(useMembers());
+  const showToast = useToast();
+  const [lastResponse, setLastResponse] = useState<RequestResponse>();
+  const sendResponse = useFriendAction(async (response: RequestResponse) => {
+    setLastResponse(response);
+    await friends.respondToRequest(friendId, response);
+    showToast(response === 'accepted' ? `You and ${displayName} are friends` : 'Request declined');
+  });
+
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        leading={<Avatar member={createAccountAvatar(displayName)} />}
+        title={displayName}
+        subtitle={`Would see ${sharedReadings}`}
+      />
+      <Column gap={8}>
+        <Grid columnCount={2} gap={8}>
+          <Button
+            label="Decline"
+            aria-label={`Decline ${displayName}`}
+            variant="tinted"
+            isSmall
+            isBusy={sendResponse.isPending && lastResponse === 'declined'}
+            onPress={() => sendResponse.run('declined')}
+          />
+          <Button
+            label="Accept"
+            aria-label={`Accept ${displayName}`}
+            variant={isFirst ? 'filled' : 'tinted'}
+            isSmall
+            isBusy={sendResponse.isPending && lastResponse === 'accepted'}
+            onPress={() => sendResponse.run('accepted')}
+          />
+        </Grid>
+        <FieldMessage error={sendResponse.error} />
+      </Column>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ card: { paddingTop: 4, paddingBottom: 14 } });

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+
+import { useShareCode } from './useShareCode';
+
+export function NoFriendsCard({ friendCode }: { friendCode: string }): ReactElement {
+  const shareCode = useShareCode(friendCode);
+  return (
+    <Card>
+      <EmptyState
+        illustration="people-outline"
+        title="No friends yet"
+        message="Swap codes with someone who uses Barefoot to follow each other’s progress. They only see the members you choose to share."
+      >
+        <Button label="Invite a friend" icon="share-outline" onPress={shareCode} />
+      </EmptyState>
+    </Card>
+  );
+}

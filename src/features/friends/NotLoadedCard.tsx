@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { ErrorCard } from '@/components/ErrorCard';
+import { Skeleton } from '@/components/QueryView';
+import { useServices } from '@/hooks/useServices';
+
+import { useFriendConnection } from './useFriendConnection';
+
+interface NotLoadedCardProps {
+  offlineMessage: string;
+  skeletonHeights: number[];
+}
+
+/** The loading, offline or failed state of friend data that has no cached copy. */
+export function NotLoadedCard({
+  offlineMessage,
+  skeletonHeights,
+}: NotLoadedCardProps): ReactElement {
+  const { friends } = useServices();
+  const connection = useFriendConnection();
+
+  if (connection === 'failed') {
+    return <ErrorCard title="Couldn’t load this" onRetry={friends.reconnect} />;
+  }
+  if (connection !== 'offline') return <Skeleton heights={skeletonHeights} />;
+  return (
+    <Card isLeading>
+      <EmptyState illustration="cloud-offline-outline" title="Offline" message={offlineMessage}>
+        <Button label="Try again" icon="refresh" variant="tinted" onPress={friends.reconnect} />
+      </EmptyState>
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { Notice } from '@/components/Notice';
+import { useToast } from '@/components/Toast';
+import type { Friendship } from '@/domain/friendship';
+import { useServices } from '@/hooks/useServices';
+
+import { useFriendAction } from './useFriendAction';
+
+interface RemoveFriendDialogProps {
+  friend: Friendship;
+  /** Called after `onClose`. */
+  onRemoved?(): void;
+  onClose(): void;
+}
+
+export function RemoveFriendDialog({
+  friend: { friendId, displayName },
+  onRemoved,
+  onClose,
+}: RemoveFriendDialogProps): ReactElement {
+  const { friends } = useServices();
+  const showToast = useToast();
+  const removeFriend = useFriendAction(async () => {
+    await friends.removeFriend(friendId);
+    onClose();
+    onRemoved?.();
+    showToast(`${displayName} removed`);
+  });
+
+  return (
+    <ConfirmDialog
+      title={`Remove ${displayName}?`}
+      message="You’ll stop seeing each other’s readings straight away. To be friends again, one of you sends a new request."
+      confirmLabel="Remove"
+      isDestructive
+      isBusy={removeFriend.isPending}
+      onConfirm={removeFriend.run}
+      onCancel={onClose}
+    >
+      {removeFriend.error !== undefined && <Notice title={removeFriend.error} />}
+    </ConfirmDialog>
+  );
+}

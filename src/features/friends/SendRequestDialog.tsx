@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { ListRow } from '@/components/ListRow';
+import { Avatar } from '@/components/members/Avatar';
+import { Notice } from '@/components/Notice';
+import { Text } from '@/components/Text';
+import { useToast } from '@/components/Toast';
+import { formatFriendCode } from '@/domain/friendCode';
+import {
+  createAccountAvatar,
+  describeSharedReadings,
+  type FriendProfile,
+} from '@/domain/friendship';
+import { useMembers } from '@/hooks/useMembers';
+import { useServices } from '@/hooks/useServices';
+
+import { useFriendAction } from './useFriendAction';
+
+interface SendRequestDialogProps {
+  addressee: FriendProfile;
+  onSent(): void;
+  onClose(): void;
+}
+
+export function SendRequestDialog({
+  addressee: { friendCode, displayName },
+  onSent,
+  onClose,
+}: SendRequestDialogProps): ReactElement {
+  const { friends } = useServices();
+  const sharedReadings = describeSharedReadings(useMembers());
+  const showToast = useToast();
+  const sendRequest = useFriendAction(async () => {
+    await friends.sendRequest(friendCode);
+    onSent();
+    showToast(`Request sent to ${displayName}`);
+  });
+
+  return (
+    <Dialog
+      title="Add a friend"
+      onClose={onClose}
+      actions={
+        <Button label="Send request" isBusy={sendRequest.isPending} onPress={sendRequest.run} />
+      }
+    >
+      <ListRow
+        leading={<Avatar member={createAccountAvatar(displayName)} size={48} />}
+        title={displayName}
+        subtitle={formatFriendCode(friendCode)}
+      />
+      <Text color="foregroundSecondary">
+        If they accept, they’ll see {sharedReadings}, and you’ll see the readings they share.
+      </Text>
+      {sendRequest.error !== undefined && <Notice title={sendRequest.error} />}
+    </Dialog>
+  );
+}

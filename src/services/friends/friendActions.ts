@@ -1,0 +1,66 @@
+import { doc, getDocFromServer, updateDoc } from 'firebase/firestore';
+import { httpsCallable } from 'firebase/functions';
+import pTimeout from 'p-timeout';
+
+import { findFriendProfile } from '@/db/friendQueries';
+import { friendCodeSchema } from '@/domain/friendCode';
+import { displayNameSchema, type FriendProfile, type RequestResponse } from '@/domain/friendship';
+
+import type { AccountContext } from '../accountContext';
+import type { FriendCache } from './friendCache';
+import { parseFriendCodeEntry } from './friendDocuments';
+import { findFriendFailure, FriendError } from './friendErrors';
+
+const REQUEST_TIMEOUT_MS = 30_000;
+
+/** Each action needs the server. A refusal or a connection failure rejects with `FriendError`. */
+export interface FriendActions {
+  /** Returns the owner of the code in `codeText`, which may have spaces and lower case. */
+  lookUpCode(codeText: string): Promise<FriendProfile>;
+  sendRequest(friendCode: string): Promise<void>;
+  respondToRequest(requesterId: string, status: RequestResponse): Promise<void>;
+  /** Also withdraws a request that was sent to `friendId`. */
+  removeFriend(friendId: string): Promise<void>;
+  changeDisplayName(name: string): Promise<void>;
+}
+
+export function createFriendActions(context: AccountContext, cache: FriendCache): FriendActions {
+  const { account, database, firebase, network } = context;
+
+  async function runRequest<Result>(startRequest: () => Promise<Result>): Promise<Result> {
+    if (!network.getState().isOnline) throw new FriendError('unreachable');
+    try {
+      return await pTimeout(startRequest(), REQUEST_TIMEOUT_MS);
+    } catch (error) {
+      const failure = findFriendFailure(error);
+      throw failure ? new FriendError(failure) : error;
+    }
+  }
+
+  async function callFunction(name: string, input: object): Promise<void> {
+    await runRequest(() => httpsCallable(firebase.functions, name)(input));
+  }
+
+  return {
+    async lookUpCode(codeText) {
+      const friendCode = friendCodeSchema.parse(codeText);
+      const ownProfile = await database.read(findFriendProfile);
+      if (friendCode === ownProfile?.friendCode) throw new FriendError('ownCode');
+      const reference = doc(firebase.firestore, 'friendCodes', friendCode);
+      const profile = parseFriendCodeEntry(await runRequest(() => getDocFromServer(reference)));
+      if (!profile) throw new FriendError('codeNotFound');
+      return profile;
+    },
+    sendRequest: (friendCode) => callFunction('sendFriendRequest', { friendCode }),
+    respondToRequest: (requesterId, status) =>
+      callFunction('respondFriendRequest', { requesterId, status }),
+    async removeFriend(friendId) {
+      await callFunction('removeFriend', { friendId });
+      await cache.eraseFriendship(friendId);
+    },
+    async changeDisplayName(name) {
+      const change = { displayName: displayNameSchema.parse(name) };
+      await runRequest(() => updateDoc(doc(firebase.firestore, 'accounts', account.id), change));
+    },
+  };
+}

@@ -1,8 +1,52 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
+import { Column } from '@/components/Flex';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useToast } from '@/components/Toast';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import type { StackScreenProps } from '@/routes';
 
-export function PasscodeScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Passcode" />} />;
+import { CurrentPasscodeForm } from './CurrentPasscodeForm';
+import { NewPasscodeForm } from './NewPasscodeForm';
+
+const ACTION_TEXTS = {
+  enable: { title: 'Set a passcode', confirmation: 'Passcode is on' },
+  change: { title: 'Change passcode', confirmation: 'Passcode changed' },
+  disable: { title: 'Turn off passcode', confirmation: 'Passcode is off' },
+};
+
+export function PasscodeScreen({ navigation, route }: StackScreenProps<'Passcode'>): ReactElement {
+  const { action } = route.params;
+  const { title, confirmation } = ACTION_TEXTS[action];
+  const { lock } = useServices();
+  const showToast = useToast();
+  const [step, setStep] = useState<'current' | 'new'>(action === 'enable' ? 'new' : 'current');
+
+  function finishAction(): void {
+    showToast(confirmation);
+    navigation.goBack();
+  }
+
+  const disableLock = useAction(async () => {
+    await lock.disableLock();
+    finishAction();
+  }, 'Couldn’t turn off the passcode. Try again.');
+  const continueAction = action === 'disable' ? disableLock.run : () => setStep('new');
+
+  return (
+    <Screen header={<ScreenHeader title={title} onBack={navigation.goBack} />}>
+      <Column fills justify="center">
+        {step === 'new' ? (
+          <NewPasscodeForm onSaved={finishAction} />
+        ) : (
+          <CurrentPasscodeForm
+            onPasscodeVerified={continueAction}
+            onPasswordVerified={continueAction}
+          />
+        )}
+      </Column>
+    </Screen>
+  );
 }

@@ -1,0 +1,94 @@
+import { useMutation } from '@tanstack/react-query';
+import { type ReactElement, useState } from 'react';
+
+import { AuthFailureNotice } from '@/components/AuthFailureNotice';
+import { Button } from '@/components/Button';
+import { Dialog } from '@/components/Dialog';
+import { Notice } from '@/components/Notice';
+import { PasswordField } from '@/components/PasswordField';
+import { Text } from '@/components/Text';
+import { useServices } from '@/hooks/useServices';
+import { getAuthFailure } from '@/services/auth/authErrors';
+import { requestPasswordReset, verifyPassword } from '@/services/auth/authentication';
+
+type AuthRequest = 'signIn' | 'resetPassword';
+
+interface ForgotPasscodeDialogProps {
+  onVerified(): void;
+  onClose(): void;
+}
+
+/** Verifies the signed-in account's password in place of the passcode. */
+export function ForgotPasscodeDialog({
+  onVerified,
+  onClose,
+}: ForgotPasscodeDialogProps): ReactElement {
+  const { account, firebase, logError } = useServices();
+  const [password, setPassword] = useState('');
+  const request = useMutation({
+    mutationFn: (type: AuthRequest) =>
+      type === 'signIn'
+        ? verifyPassword(firebase.auth, password)
+        : requestPasswordReset(firebase.auth, account),
+    onError(error) {
+      if (getAuthFailure(error) === 'unknown') logError(error);
+    },
+    // Releases the password when the dialog closes.
+    gcTime: 0,
+  });
+
+  function submitPassword(): void {
+    if (password !== '') request.mutate('signIn', { onSuccess: onVerified });
+  }
+
+  function sendResetLink(): void {
+    request.mutate('resetPassword');
+  }
+
+  return (
+    <Dialog
+      title="Reset your passcode"
+      onClose={onClose}
+      actions={
+        <>
+          <Button
+            label="Sign in"
+            disabled={password === ''}
+            isBusy={request.isPending && request.variables === 'signIn'}
+            onPress={submitPassword}
+          />
+          <Button
+            label="Forgot password too?"
+            variant="plain"
+            isBusy={request.isPending && request.variables === 'resetPassword'}
+            onPress={sendResetLink}
+          />
+        </>
+      }
+    >
+      <Text color="foregroundSecondary">
+        Sign in again as <Text variant="headline">{account.email}</Text>. All your readings stay.
+      </Text>
+      <PasswordField
+        value={password}
+        onChangeText={setPassword}
+        enterKeyHint="go"
+        onSubmitEditing={submitPassword}
+      />
+      {request.isError && (
+        <AuthFailureNotice
+          failure={getAuthFailure(request.error)}
+          onRetry={request.variables === 'signIn' ? submitPassword : sendResetLink}
+        />
+      )}
+      {request.isSuccess && request.variables === 'resetPassword' && (
+        <Notice
+          icon="mail"
+          color="success"
+          title="Check your inbox"
+          message="A link to set a new password is on its way."
+        />
+      )}
+    </Dialog>
+  );
+}

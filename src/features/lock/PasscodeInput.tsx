@@ -1,0 +1,99 @@
+import { type ReactElement, useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
+
+import { Column } from '@/components/Flex';
+import { Text } from '@/components/Text';
+import { usePlatform } from '@/hooks/usePlatform';
+
+import { Keypad } from './Keypad';
+import { PasscodeDots } from './PasscodeDots';
+
+export interface PasscodePrompt {
+  title: string;
+  hint?: string;
+  /** Replaces `hint`. */
+  error?: string;
+}
+
+interface PasscodeInputProps extends PasscodePrompt {
+  digitCount: number;
+  disabled?: boolean;
+  /** Called with the last digit. Resolves to whether `passcode` was accepted. */
+  onSubmit(passcode: string): Promise<boolean>;
+  /** Shown when `onSubmit` rejects. */
+  failureMessage: string;
+}
+
+export function PasscodeInput({
+  title,
+  hint,
+  error,
+  digitCount,
+  disabled = false,
+  onSubmit,
+  failureMessage,
+}: PasscodeInputProps): ReactElement {
+  const { haptics, logError } = usePlatform();
+  const [digits, setDigits] = useState('');
+  const [rejectionCount, setRejectionCount] = useState(0);
+  const [hasFailed, setHasFailed] = useState(false);
+  const errorMessage = hasFailed ? failureMessage : error;
+  const announcement = errorMessage ?? title;
+
+  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+
+  async function submitPasscode(passcode: string): Promise<void> {
+    setHasFailed(false);
+    try {
+      if (await onSubmit(passcode)) return;
+      haptics.playWarning();
+      setRejectionCount((count) => count + 1);
+    } catch (failure) {
+      logError(failure);
+      setHasFailed(true);
+    } finally {
+      setDigits('');
+    }
+  }
+
+  function appendDigit(digit: string): void {
+    if (digits.length === digitCount) return;
+    haptics.playSelection();
+    const passcode = digits + digit;
+    setDigits(passcode);
+    if (passcode.length === digitCount) void submitPasscode(passcode);
+  }
+
+  return (
+    <Column align="center">
+      <Text role="heading" variant="title" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <PasscodeDots
+        digitCount={digitCount}
+        enteredCount={digits.length}
+        rejectionCount={rejectionCount}
+      />
+      <Column justify="center" style={styles.message}>
+        <Text
+          variant={errorMessage ? 'labelStrong' : 'callout'}
+          color={errorMessage ? 'danger' : 'foregroundSecondary'}
+          align="center"
+        >
+          {errorMessage ?? hint}
+        </Text>
+      </Column>
+      <Keypad
+        disabled={disabled}
+        onDigit={appendDigit}
+        onDelete={() => setDigits(digits.slice(0, -1))}
+      />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginBottom: 20 },
+  // Reserves room for two lines, so that a message never moves the keys.
+  message: { minHeight: 54 },
+});

@@ -1,8 +1,25 @@
 import type { ReactElement } from 'react';
 
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import type { StackScreenProps } from '@/routes';
 
-export function AlarmEditScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="AlarmEdit" />} />;
+import { AlarmForm } from './AlarmForm';
+import { useAlarms } from './useAlarms';
+
+export function AlarmEditScreen({
+  navigation,
+  route,
+}: StackScreenProps<'AlarmEdit'>): ReactElement {
+  const query = useAlarms();
+  if (!query.data) {
+    return (
+      <Screen header={<ScreenHeader title="Alarm" onBack={navigation.goBack} />}>
+        <QueryView query={query}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
+  const alarm = query.data.find(({ id }) => id === route.params?.alarmId) ?? null;
+  return <AlarmForm alarm={alarm} onBack={navigation.goBack} />;
 }

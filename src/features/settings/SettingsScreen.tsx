@@ -9,6 +9,7 @@ import { SwitchRow } from '@/components/SwitchRow';
 import { useSetting } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/routes';
 
+import { AlarmSection } from './AlarmSection';
 import { AppearanceSection } from './AppearanceSection';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
@@ -16,6 +17,7 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
       <AppearanceSection />
+      <AlarmSection />
 
       <SectionHeader title="Privacy" />
       <ListCard>

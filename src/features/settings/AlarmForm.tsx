@@ -1,0 +1,87 @@
+import { useForm } from '@tanstack/react-form';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { FieldMessage } from '@/components/Field';
+import { getFieldError } from '@/components/formFields';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { AppIcon } from '@/components/Logo';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import {
+  type Alarm,
+  ALARM_CONTENT,
+  alarmScheduleSchema,
+  DEFAULT_ALARM_SCHEDULE,
+} from '@/domain/alarm';
+import { useFormStatus } from '@/hooks/useFormStatus';
+
+import { AlarmTimeCard } from './AlarmTimeCard';
+import { DeleteAlarmButton } from './DeleteAlarmButton';
+import { useSaveAlarm } from './useSaveAlarm';
+import { WeekdayPicker } from './WeekdayPicker';
+
+interface AlarmFormProps {
+  /** Null for a new alarm. */
+  alarm: Alarm | null;
+  onBack(): void;
+}
+
+/** Saving switches the alarm on. */
+export function AlarmForm({ alarm, onBack }: AlarmFormProps): ReactElement {
+  const [isFinished, setIsFinished] = useState(false);
+  const saveAlarm = useSaveAlarm(() => setIsFinished(true));
+  const { time, weekdays } = alarm ?? DEFAULT_ALARM_SCHEDULE;
+  const form = useForm({
+    defaultValues: { time, weekdays },
+    validators: { onChange: alarmScheduleSchema },
+    canSubmitWhenInvalid: true,
+    onSubmit: ({ value }) => saveAlarm.run({ ...value, id: alarm?.id, enabled: true }),
+  });
+  const { hasChanges, submitForm } = useFormStatus(form);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={alarm ? 'Edit alarm' : 'New alarm'} onBack={onBack}>
+          {alarm && <DeleteAlarmButton alarm={alarm} onDeleted={() => setIsFinished(true)} />}
+        </ScreenHeader>
+      }
+      footer={
+        <Button
+          label="Save alarm"
+          isBusy={saveAlarm.isPending || isFinished}
+          onPress={submitForm}
+        />
+      }
+    >
+      <form.Field name="time">
+        {(field) => <AlarmTimeCard value={field.state.value} onChange={field.handleChange} />}
+      </form.Field>
+
+      <SectionHeader title="Repeat" />
+      <form.Field name="weekdays">
+        {(field) => (
+          <Card gap={10}>
+            <WeekdayPicker value={field.state.value} onChange={field.handleChange} />
+            <FieldMessage error={getFieldError(field)} />
+          </Card>
+        )}
+      </form.Field>
+
+      <SectionHeader title="What you’ll see" />
+      <ListCard>
+        <ListRow
+          leading={<AppIcon size={38} />}
+          title={ALARM_CONTENT.title}
+          subtitle={ALARM_CONTENT.body}
+        />
+      </ListCard>
+      <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isFinished} />
+    </Screen>
+  );
+}

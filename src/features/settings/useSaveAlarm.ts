@@ -1,0 +1,25 @@
+import { useToast } from '@/components/Toast';
+import { formatTimeUntilAlarm } from '@/domain/alarmFormat';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import type { AlarmInput } from '@/services/alarms/alarmService';
+
+/** Saves an alarm and reports the result. `onStored` runs unless the alarm was refused. */
+export function useSaveAlarm(onStored?: () => void): Action<[AlarmInput]> {
+  const { alarms, clock } = useServices();
+  const showToast = useToast();
+
+  return useAction(async (input: AlarmInput) => {
+    const result = await alarms.saveAlarm(input);
+    if (result === 'limitExceeded') {
+      showToast('Your phone can’t hold more alarms. Turn one off, or choose fewer days.', 'danger');
+      return;
+    }
+    if (result === 'permissionDenied') {
+      showToast('This alarm stays off, because notifications are off', 'danger');
+    } else if (input.enabled) {
+      showToast(`Alarm in ${formatTimeUntilAlarm(input, clock.getTime())}`);
+    }
+    onStored?.();
+  }, 'Couldn’t save this alarm. Try again.');
+}

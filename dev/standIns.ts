@@ -12,7 +12,7 @@ import { ScaleSimulator } from './scale/ScaleSimulator';
 import type { StandInOptions } from './standInOptions';
 
 /** The simulated device capabilities that the development entry and the tests hand to the app. */
-export interface StandIns extends Pick<Platform, 'haptics' | 'systemUi'> {
+export interface StandIns extends Pick<Platform, 'haptics' | 'screenCapture' | 'systemUi'> {
   appState: StoreApi<{ status: AppStatus }>;
   bluetooth: ScaleSimulator;
   files: FakeFiles;
@@ -26,13 +26,14 @@ export interface StandIns extends Pick<Platform, 'haptics' | 'systemUi'> {
 export function createStandIns(options: StandInOptions): StandIns {
   return {
     appState: createStore<{ status: AppStatus }>(() => ({ status: 'active' })),
-    bluetooth: new ScaleSimulator(options),
+    bluetooth: new ScaleSimulator(),
     files: new FakeFiles(options),
     fitnessAuthorization: new FakeFitnessAuthorization(options),
     haptics: { playSuccess() {}, playWarning() {}, playSelection() {} },
     healthStore: new FakeHealthStore(options),
     network: createStore<{ isOnline: boolean }>(() => ({ isOnline: true })),
     notifications: new FakeNotifications(options),
+    screenCapture: { async setBlocked() {} },
     systemActions: new FakeSystemActions(),
     systemUi: { setAppearance() {}, async setRootBackgroundColor() {} },
   };

@@ -1,4 +1,3 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { reloadAppAsync } from 'expo';
 import Constants from 'expo-constants';
 import { Storage } from 'expo-sqlite/kv-store';
@@ -23,7 +22,7 @@ const host = Constants.expoConfig?.hostUri?.split(':')[0];
 const nativePlatform = createNativePlatform(
   connectToEmulators({ persistence: AUTH_PERSISTENCE, host }),
 );
-const simulator = new ScaleSimulator({ clock: nativePlatform.clock, storage: AsyncStorage });
+const simulator = new ScaleSimulator();
 const platform = isScaleSimulated ? { ...nativePlatform, bluetooth: simulator } : nativePlatform;
 const session = createSession(platform);
 

@@ -1,6 +1,7 @@
 import { and, asc, eq } from 'drizzle-orm';
 
 import type { Member, MemberFields } from '@/domain/member';
+import { getNextUpdateTime, getQueuedFields } from '@/domain/syncState';
 
 import type { Db } from './database';
 import { members } from './schema/members';
@@ -39,18 +40,27 @@ export async function updateMemberFields(
   const changedNames = fieldNames.filter((name) => fields[name] !== member[name]);
   if (changedNames.length === 0) return;
   const changedFields = [...new Set([...member.changedFields, ...changedNames])];
-  await queueMemberChange(db, member, { ...fields, changedFields, updatedAt: now });
+  const fieldUpdatedAt = { ...member.fieldUpdatedAt };
+  for (const name of changedNames) {
+    fieldUpdatedAt[name] = getNextUpdateTime(fieldUpdatedAt[name] ?? member.createdAt, now);
+  }
+  await queueMemberChange(db, member, { ...fields, changedFields, fieldUpdatedAt }, now);
 }
 
 /** Soft-deletes the member and removes its readings; the server removes its own copies of them. */
 export async function softDeleteMember(db: Db, member: Member, now: number): Promise<void> {
   await db.delete(readings).where(eq(readings.memberId, member.id));
-  await queueMemberChange(db, member, { deleted: true, updatedAt: now });
+  await queueMemberChange(db, member, { deleted: true }, now);
 }
 
-async function queueMemberChange(db: Db, member: Member, change: Partial<Member>): Promise<void> {
+async function queueMemberChange(
+  db: Db,
+  member: Member,
+  change: Partial<Member>,
+  now: number,
+): Promise<void> {
   await db
     .update(members)
-    .set({ ...change, syncState: 'local', revision: member.revision + 1 })
+    .set({ ...change, ...getQueuedFields(member, now) })
     .where(eq(members.id, member.id));
 }

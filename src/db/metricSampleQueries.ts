@@ -1,5 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { and, between, isNotNull } from 'drizzle-orm';
+import { and, isNotNull } from 'drizzle-orm';
 
 import type { DailyWeight } from '@/domain/dailyWeights';
 import { type Interval, isWithin } from '@/domain/interval';
@@ -8,7 +7,7 @@ import type { MetricKey } from '@/domain/metrics';
 import { getLastSamplePerDay, type MetricSample } from '@/domain/metricSamples';
 
 import type { Db } from './database';
-import { isConfirmedReadingOf, OLDEST_FIRST } from './readingQueries';
+import { isConfirmedReadingOf, isNearLocalDays, OLDEST_FIRST } from './readingQueries';
 import { readings } from './schema/readings';
 
 /** Returns one metric of the member's confirmed readings on the local `days`, oldest first. */
@@ -19,17 +18,11 @@ export async function listMetricSamples(
   days: Interval,
 ): Promise<MetricSample[]> {
   const column = readings[metricKey];
-  // The index is ordered by UTC time, so the range has a margin of one day for any UTC offset.
-  const isNearDays = between(
-    readings.takenAt,
-    (days.min - 1) * millisecondsInDay,
-    (days.max + 2) * millisecondsInDay,
-  );
   const rows = await db.values<[number, number, number]>(
     db
       .select({ takenAt: readings.takenAt, offset: readings.utcOffsetMinutes, value: column })
       .from(readings)
-      .where(and(isConfirmedReadingOf(memberId), isNearDays, isNotNull(column)))
+      .where(and(isConfirmedReadingOf(memberId), isNearLocalDays(days), isNotNull(column)))
       .orderBy(...OLDEST_FIRST),
   );
   return rows

@@ -1,6 +1,9 @@
-import { and, asc, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, asc, between, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 
+import type { Interval } from '@/domain/interval';
 import type { Reading } from '@/domain/reading';
+import { getQueuedFields } from '@/domain/syncState';
 
 import type { Db } from './database';
 import { readings } from './schema/readings';
@@ -25,6 +28,11 @@ export function isListedReadingOf(memberId: string): SQL {
 /** Matches the readings that count for tiles, deltas, charts and the goal. */
 export function isConfirmedReadingOf(memberId: string): SQL {
   return sql`${isListedReadingOf(memberId)} and ${isConfirmed}`;
+}
+
+/** Matches the local `days` and a margin of one day for any UTC offset; the index holds UTC times. */
+export function isNearLocalDays({ min, max }: Interval): SQL {
+  return between(readings.takenAt, (min - 1) * millisecondsInDay, (max + 2) * millisecondsInDay);
 }
 
 export function isOlderThan({ takenAt, createdAt, id }: ReadingCursor): SQL {
@@ -64,6 +72,22 @@ export function findLatestReading(db: Db, memberId: string, filter?: SQL): Promi
   return findFirst(db, [isConfirmedReadingOf(memberId), filter], NEWEST_FIRST);
 }
 
+/** Returns only the weight of `findLatestReading`. */
+export async function findLatestWeight(
+  db: Db,
+  memberId: string,
+  filter?: SQL,
+): Promise<number | null> {
+  const row = await db
+    .select({ weightKg: readings.weightKg })
+    .from(readings)
+    .where(and(isConfirmedReadingOf(memberId), filter))
+    .orderBy(...NEWEST_FIRST)
+    .limit(1)
+    .get();
+  return row?.weightKg ?? null;
+}
+
 /** Returns the member's oldest confirmed reading that matches `filter`. */
 export function findEarliestReading(
   db: Db,
@@ -91,9 +115,10 @@ export async function insertReading(db: Db, reading: Reading): Promise<void> {
 export async function queueReadingChange(
   db: Db,
   reading: Reading,
-  change: Partial<Reading> & Pick<Reading, 'updatedAt'>,
+  change: Partial<Reading>,
+  now: number,
 ): Promise<Reading> {
-  const columns = { ...change, syncState: 'local', revision: reading.revision + 1 } as const;
+  const columns = { ...change, ...getQueuedFields(reading, now) };
   await db.update(readings).set(columns).where(eq(readings.id, reading.id));
   return { ...reading, ...columns };
 }

@@ -44,7 +44,11 @@ export interface MemberFields extends MemberProfile {
 export interface Member extends MemberFields, SyncedRecord {
   /** The fields that changed on this phone since the last upload. */
   changedFields: (keyof MemberFields)[];
+  /** When each field was last edited. A field without an entry dates from `createdAt`. */
+  fieldUpdatedAt: Partial<Record<keyof MemberFields, number>>;
 }
+
+export type MemberIdentity = Pick<Member, 'id' | 'name' | 'colour'>;
 
 /** Returns the completed years of age on `day`. */
 export function getAgeYears(birthDate: string, day: EpochDay): number {

@@ -16,3 +16,17 @@ export interface SyncedRecord {
 export function createLocalRecord(id: string, now: number): SyncedRecord {
   return { id, createdAt: now, updatedAt: now, deleted: false, syncState: 'local', revision: 1 };
 }
+
+/** Update times decide conflicts, so they grow even if this phone's clock is behind. */
+export function getNextUpdateTime(previousTime: number, now: number): number {
+  return Math.max(now, previousTime + 1);
+}
+
+/** Returns the fields that queue a changed `record` for upload. */
+export function getQueuedFields(
+  record: SyncedRecord,
+  now: number,
+): Pick<SyncedRecord, 'updatedAt' | 'syncState' | 'revision'> {
+  const updatedAt = getNextUpdateTime(record.updatedAt, now);
+  return { updatedAt, syncState: 'local', revision: record.revision + 1 };
+}

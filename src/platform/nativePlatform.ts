@@ -1,16 +1,43 @@
+import * as HealthKit from '@kingstinct/react-native-healthkit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
+import * as AuthSession from 'expo-auth-session';
 import * as Crypto from 'expo-crypto';
+import * as DocumentPicker from 'expo-document-picker';
+import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import * as Linking from 'expo-linking';
+import * as Notifications from 'expo-notifications';
+import * as ScreenCapture from 'expo-screen-capture';
 import * as SecureStore from 'expo-secure-store';
+import * as Sharing from 'expo-sharing';
 import * as Sqlite from 'expo-sqlite';
 import * as SystemUi from 'expo-system-ui';
+import * as WebBrowser from 'expo-web-browser';
 import { getReactNativePersistence } from 'firebase/auth';
-import { Appearance, AppState, Platform as NativePlatform, Share } from 'react-native';
+import {
+  Appearance,
+  AppState,
+  PermissionsAndroid,
+  Platform as NativePlatform,
+  Share,
+} from 'react-native';
+import * as BlePlx from 'react-native-ble-plx';
+import * as HealthConnect from 'react-native-health-connect';
 
 import { createAppStateStore } from './appState';
+import { createBleAdapter } from './bluetooth/bleAdapter';
+import {
+  createAndroidBluetoothPermission,
+  IOS_BLUETOOTH_PERMISSION,
+} from './bluetooth/bluetoothPermission';
+import { createFiles } from './files';
+import { createFitnessAuthorization } from './fitnessAuthorization';
+import { createAppleHealth } from './health/appleHealth';
+import { createHealthConnect } from './health/healthConnect';
+import { createNotifications } from './notifications';
+import { createScreenCapture } from './screenCapture';
 import { systemClock } from './clock';
 import { createCrypto } from './crypto';
 import { createDatePicker } from './datePicker';
@@ -27,19 +54,35 @@ export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
 
 /** The only module that imports the device libraries; each adapter receives its library here. */
 export function createNativePlatform(firebase: FirebaseClients): Platform {
+  const systemActions = createSystemActions(Linking, Share);
+  const bluetoothPermission =
+    NativePlatform.OS === 'android'
+      ? createAndroidBluetoothPermission(PermissionsAndroid, NativePlatform.Version)
+      : IOS_BLUETOOTH_PERMISSION;
+  const healthStore =
+    NativePlatform.OS === 'android'
+      ? createHealthConnect(HealthConnect, systemActions)
+      : createAppleHealth(HealthKit, systemActions);
+
   return {
     appState: createAppStateStore(AppState),
+    bluetooth: createBleAdapter(BlePlx, bluetoothPermission),
     clock: systemClock,
     crypto: createCrypto(Crypto),
     datePicker: createDatePicker(DateTimePicker, NativePlatform.OS),
+    files: createFiles(DocumentPicker, FileSystem, Sharing, NativePlatform.OS),
     firebase,
+    fitnessAuthorization: createFitnessAuthorization(AuthSession, WebBrowser),
     haptics: createHaptics(Haptics),
+    healthStore,
     keyValueStore: AsyncStorage,
     network: createNetworkStore(NetInfo),
+    notifications: createNotifications(Notifications, Linking, NativePlatform),
+    screenCapture: createScreenCapture(ScreenCapture, NativePlatform.OS),
     secureStore: createSecureStore(SecureStore),
     sqlite: createSqlite(Sqlite),
-    systemActions: createSystemActions(Linking, Share),
+    systemActions,
     systemUi: createSystemUi(SystemUi, Appearance),
     logError: (error: unknown) => console.error(error),
-  } as unknown as Platform;
+  };
 }

@@ -11,6 +11,7 @@ import type { HealthStore } from './health/healthStore';
 import type { KeyValueStore } from './keyValueStore';
 import type { NetworkStore } from './network';
 import type { Notifications } from './notifications';
+import type { ScreenCapture } from './screenCapture';
 import type { Sqlite } from './sqlite';
 import type { SystemActions } from './systemActions';
 import type { SystemUi } from './systemUi';
@@ -30,6 +31,7 @@ export interface Platform {
   keyValueStore: KeyValueStore;
   network: NetworkStore;
   notifications: Notifications;
+  screenCapture: ScreenCapture;
   secureStore: KeyValueStore;
   sqlite: Sqlite;
   systemActions: SystemActions;

@@ -15,7 +15,8 @@ export const householdMigration = `
     shared_with_friends INTEGER NOT NULL,
     goal_set_at INTEGER,
     goal_reached_at INTEGER,
-    changed_fields TEXT NOT NULL
+    changed_fields TEXT NOT NULL,
+    field_updated_at TEXT NOT NULL
   );
 
   CREATE TABLE readings (

@@ -16,4 +16,5 @@ export const members = sqliteTable('members', {
   goalSetAt: integer(),
   goalReachedAt: integer(),
   changedFields: text({ mode: 'json' }).$type<Member['changedFields']>().notNull(),
+  fieldUpdatedAt: text({ mode: 'json' }).$type<Member['fieldUpdatedAt']>().notNull(),
 });

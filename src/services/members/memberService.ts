@@ -29,6 +29,7 @@ export function createMemberService({ database, clock, crypto }: AccountContext)
           ...fields,
           ...createLocalRecord(crypto.createUuid(), now),
           changedFields: Object.keys(fields) as Member['changedFields'],
+          fieldUpdatedAt: {},
         };
         await insertMember(db, member);
         return member;

@@ -33,8 +33,7 @@ export async function updateReading(
   content: Partial<ReadingContent>,
 ): Promise<Reading> {
   assertValidMetrics({ ...reading, ...content });
-  const updatedAt = context.clock.getTime();
-  const updatedReading = await queueReadingChange(db, reading, { ...content, updatedAt });
+  const updatedReading = await queueReadingChange(db, reading, content, context.clock.getTime());
   await propagateChange(db, context, reading, updatedReading);
   return updatedReading;
 }
@@ -49,7 +48,7 @@ export async function removeReading(
     await purgeReading(db, reading.id);
     return;
   }
-  await queueReadingChange(db, reading, { deleted: true, updatedAt: context.clock.getTime() });
+  await queueReadingChange(db, reading, { deleted: true }, context.clock.getTime());
   await propagateChange(db, context, reading, null);
 }
 

@@ -1,0 +1,73 @@
+import { METRICS } from '@/domain/metrics';
+import type { ScaleFrame } from '@/domain/scale/frameDecoder';
+import type { StableFrame } from '@/domain/scale/savingRules';
+
+/** The scale sends no frames while it measures impedance, which takes about 4 s. */
+const MEASURING_DELAY_MS = 700;
+const RESULT_TIMEOUT_MS = 10_000;
+/** Some units send the stable frame twice, tens of milliseconds apart. */
+const RETRANSMISSION_INTERVAL_MS = 500;
+
+export interface WeighIn {
+  phase: 'weighing' | 'measuring' | 'saved';
+  weightKg: number;
+}
+
+export interface WeighInTracker {
+  handleFrame(frame: ScaleFrame): void;
+  /** Ends the current weigh-in without a result. */
+  reset(): void;
+}
+
+interface WeighInListener {
+  onProgress(weighIn: WeighIn | null): void;
+  onStableFrame(frame: StableFrame): void;
+}
+
+/** Follows the frames of a weigh-in up to its stable frame. */
+export function createWeighInTracker({
+  onProgress,
+  onStableFrame,
+}: WeighInListener): WeighInTracker {
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  let previousFrame: ScaleFrame | undefined;
+
+  function reset(): void {
+    clearTimeout(timer);
+    onProgress(null);
+  }
+
+  function handleUnstableFrame({ weightKg }: ScaleFrame): void {
+    if (weightKg < METRICS.weightKg.validRange.min) {
+      reset();
+      return;
+    }
+    onProgress({ phase: 'weighing', weightKg });
+    timer = setTimeout(() => {
+      onProgress({ phase: 'measuring', weightKg });
+      timer = setTimeout(reset, RESULT_TIMEOUT_MS);
+    }, MEASURING_DELAY_MS);
+  }
+
+  return {
+    reset,
+    handleFrame(frame) {
+      clearTimeout(timer);
+      if (!frame.stable) {
+        handleUnstableFrame(frame);
+      } else if (!isRetransmission(frame, previousFrame)) {
+        onStableFrame({ ...frame, isNewWeighIn: previousFrame?.stable === false });
+      }
+      previousFrame = frame;
+    },
+  };
+}
+
+function isRetransmission(frame: ScaleFrame, previousFrame: ScaleFrame | undefined): boolean {
+  return (
+    previousFrame?.stable === true &&
+    previousFrame.weightKg === frame.weightKg &&
+    previousFrame.impedanceOhm === frame.impedanceOhm &&
+    Math.abs(frame.receivedAt - previousFrame.receivedAt) < RETRANSMISSION_INTERVAL_MS
+  );
+}

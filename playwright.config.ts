@@ -34,7 +34,12 @@ export default defineConfig({
         name: `screenshots-${viewport.width}-${colorScheme}`,
         testMatch: '*.capture.ts',
         timeout: 300_000,
-        use: { viewport, colorScheme, deviceScaleFactor: 2 },
+        use: {
+          viewport,
+          colorScheme,
+          deviceScaleFactor: 2,
+          contextOptions: { reducedMotion: 'reduce' as const },
+        },
       })),
     ),
   ],

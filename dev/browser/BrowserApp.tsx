@@ -12,6 +12,7 @@ import { ControlPanel } from '../panel/ControlPanel';
 import { DeviceControls } from '../panel/DeviceControls';
 import { FileControls } from '../panel/FileControls';
 import { IntegrationControls } from '../panel/IntegrationControls';
+import { NotificationBanner } from '../panel/NotificationBanner';
 import { NotificationControls } from '../panel/NotificationControls';
 import { ScaleControls } from '../panel/ScaleControls';
 
@@ -41,6 +42,7 @@ export default function BrowserApp(): ReactElement {
     <SafeAreaFrameContext value={{ x: 0, y: 0, width, height }}>
       <SafeAreaInsetsContext value={PHONE_INSETS}>
         <App platform={platform} session={session} />
+        <NotificationBanner notifications={platform.notifications} />
         {sidebar ? createPortal(controlPanel, sidebar) : controlPanel}
       </SafeAreaInsetsContext>
     </SafeAreaFrameContext>

@@ -16,6 +16,8 @@ export interface PreviewApi {
   platform: BrowserPlatform;
   /** Resolves when an account is open. */
   getServices(): Promise<AccountServices>;
+  /** Resolves after the queued writes and the screen queries that they trigger. */
+  waitForDatabase(): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
   /** Adds Sam, or a member who differs from Sam by `profile`. */
   addMember(profile?: Partial<MemberProfile>): Promise<Member>;
@@ -32,6 +34,10 @@ declare global {
   var preview: PreviewApi;
 }
 
+function waitForFrame(): Promise<number> {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+}
+
 export function createPreviewApi(platform: BrowserPlatform, session: Session): PreviewApi {
   async function getServices(): Promise<AccountServices> {
     const state = session.getState();
@@ -43,6 +49,12 @@ export function createPreviewApi(platform: BrowserPlatform, session: Session): P
   return {
     platform,
     getServices,
+    async waitForDatabase() {
+      const state = session.getState();
+      if (state.status !== 'open') return;
+      await state.services.database.read(waitForFrame);
+      await state.services.database.read(waitForFrame);
+    },
     signUp: (credentials) => signUp(platform.firebase.auth, credentials),
     async addMember(profile) {
       const defaults = { ...SAMPLE_HOUSEHOLD[0].profile, targetWeightKg: null };

@@ -6,8 +6,10 @@ import type { Settings } from '@/domain/settings';
 import type { TabRoutes } from '@/routes';
 import type { Credentials } from '@/services/auth/authentication';
 import type { PreviewApi } from '@dev/browser/previewApi';
+import { SIMULATED_SCALE } from '@dev/scale/ScaleSimulator';
+import type { WeighInOptions } from '@dev/scale/weighInTimeline';
 
-/** Long enough for every entering animation to end. */
+/** Long enough for the screen to render the results of its queries. */
 const SCREENSHOT_DELAY_MS = 700;
 
 /** One simulated phone: a browser context with the development entry. */
@@ -56,6 +58,19 @@ export class Phone {
       async (values) => (await preview.getServices()).settings.update(values),
       change,
     );
+  }
+
+  /** Pairs the simulated scale without the pairing screen. */
+  async pairScale(): Promise<void> {
+    await this.page.evaluate(
+      async (scale) => (await preview.getServices()).scale.pairScale(scale),
+      SIMULATED_SCALE,
+    );
+  }
+
+  /** Starts a weigh-in, whose stable frame follows in about 7 s. */
+  async stepOnScale(options: WeighInOptions): Promise<void> {
+    await this.page.evaluate((values) => preview.platform.bluetooth.stepOn(values), options);
   }
 
   async setOnline(isOnline: boolean): Promise<void> {
@@ -109,6 +124,7 @@ export class Phone {
   /** Saves `screenshots/<width>-<scheme>/<name>.png`. */
   async saveScreenshot(name: string): Promise<void> {
     const directory = test.info().project.name.replace('-', '/');
+    await this.page.evaluate(() => preview.waitForDatabase());
     await this.page.waitForTimeout(SCREENSHOT_DELAY_MS);
     await this.page.screenshot({
       path: `${directory}/${name}.png`,

@@ -1,10 +1,10 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { Button } from './Button';
 import { Dialog } from './Dialog';
 import { Text } from './Text';
 
-interface ConfirmDialogProps {
+interface ConfirmDialogProps extends PropsWithChildren {
   title: string;
   message: string;
   confirmLabel: string;
@@ -24,6 +24,7 @@ export function ConfirmDialog({
   isBusy,
   onConfirm,
   onCancel,
+  children,
 }: ConfirmDialogProps): ReactElement {
   return (
     <Dialog
@@ -42,6 +43,7 @@ export function ConfirmDialog({
       }
     >
       <Text color="foregroundSecondary">{message}</Text>
+      {children}
     </Dialog>
   );
 }

@@ -63,7 +63,7 @@ interface PickerDialogProps extends PickerOptions {
   onClose(): void;
 }
 
-function PickerDialog({
+export function PickerDialog({
   title,
   value,
   onChange,

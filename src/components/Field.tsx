@@ -57,12 +57,27 @@ export function FieldMessage({
 interface FieldBoxProps extends PropsWithChildren {
   isFocused: boolean;
   isInvalid: boolean;
+  /** For a field that is not inside a card. */
+  isOnBackground?: boolean;
 }
 
-export function FieldBox({ isFocused, isInvalid, children }: FieldBoxProps): ReactElement {
+export function FieldBox({
+  isFocused,
+  isInvalid,
+  isOnBackground,
+  children,
+}: FieldBoxProps): ReactElement {
   const styles = useStyles();
   return (
-    <Row gap={8} style={[styles.box, isFocused && styles.focused, isInvalid && styles.invalid]}>
+    <Row
+      gap={8}
+      style={[
+        styles.box,
+        isOnBackground && styles.onBackground,
+        isFocused && styles.focused,
+        isInvalid && styles.invalid,
+      ]}
+    >
       {children}
     </Row>
   );
@@ -77,6 +92,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surfaceInset,
   },
+  onBackground: { backgroundColor: colors.surface },
   focused: { borderColor: colors.accent, boxShadow: `0 0 0 1px ${colors.accent}` },
   invalid: { borderColor: colors.danger, boxShadow: `0 0 0 1px ${colors.danger}` },
 }));

@@ -18,6 +18,8 @@ interface ScreenProps extends PropsWithChildren {
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
+  /** Covers the content, below the header. */
+  overlay?: ReactNode;
   /** False when the content is a list that scrolls itself; pad it with `useBottomPadding`. */
   isScrollable?: boolean;
   /** The distance that the keyboard keeps from the focused field. */
@@ -33,6 +35,7 @@ export function useBottomPadding(): number {
 export function Screen({
   header,
   footer,
+  overlay,
   isScrollable = true,
   keyboardClearance = FIELD_CLEARANCE,
   children,
@@ -46,21 +49,24 @@ export function Screen({
     <View style={[styles.fill, { paddingTop: insets.top }]}>
       <ScreenBackground />
       {header}
-      {isScrollable ? (
-        <KeyboardAwareScrollView
-          bottomOffset={footerHeight + keyboardClearance}
-          keyboardShouldPersistTaps="handled"
-          showsVerticalScrollIndicator={false}
-          contentContainerStyle={[
-            styles.content,
-            { paddingBottom: footer ? SCREEN_MARGIN : bottomPadding },
-          ]}
-        >
-          {children}
-        </KeyboardAwareScrollView>
-      ) : (
-        <View style={styles.fill}>{children}</View>
-      )}
+      <View style={styles.fill}>
+        {isScrollable ? (
+          <KeyboardAwareScrollView
+            bottomOffset={footerHeight + keyboardClearance}
+            keyboardShouldPersistTaps="handled"
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={[
+              styles.content,
+              { paddingBottom: footer ? SCREEN_MARGIN : bottomPadding },
+            ]}
+          >
+            {children}
+          </KeyboardAwareScrollView>
+        ) : (
+          children
+        )}
+        {overlay}
+      </View>
       {footer && (
         <KeyboardStickyView offset={{ opened: insets.bottom }}>
           <View

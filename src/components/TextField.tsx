@@ -8,6 +8,7 @@ import { TextInput, type TextInputProps } from './TextInput';
 export interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'onBlur' | 'onFocus'> {
   icon?: IconName;
   trailing?: ReactNode;
+  isOnBackground?: boolean;
   onBlur?(): void;
 }
 
@@ -18,6 +19,7 @@ export function TextField({
   error,
   icon,
   trailing,
+  isOnBackground,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
@@ -30,7 +32,7 @@ export function TextField({
 
   return (
     <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error}>
-      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)}>
+      <FieldBox isFocused={isFocused} isInvalid={Boolean(error)} isOnBackground={isOnBackground}>
         {icon && <Icon name={icon} color="foregroundTertiary" size={18} />}
         <TextInput
           aria-label={label}

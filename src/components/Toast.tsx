@@ -37,25 +37,27 @@ export function useToast(): ShowToast {
   return useRequiredContext(ShowToastContext, 'ShowToastContext');
 }
 
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+/** While `isSuspended`, the latest toast waits, because it may hold a name or a weight. */
+export function ToastProvider({
+  isSuspended,
+  children,
+}: PropsWithChildren<{ isSuspended: boolean }>): ReactElement {
   const { haptics } = usePlatform();
-  const [toast, setToast] = useState<Toast | null>(null);
-
+  const [latestToast, setLatestToast] = useState<Toast | null>(null);
+  const toast = isSuspended ? null : latestToast;
   const showToast = useCallback<ShowToast>(
-    (message, tone = 'success') => {
-      setToast({ message, tone });
-      AccessibilityInfo.announceForAccessibility(message);
-      if (tone === 'success') haptics.playSuccess();
-      else haptics.playWarning();
-    },
-    [haptics],
+    (message, tone = 'success') => setLatestToast({ message, tone }),
+    [],
   );
 
   useEffect(() => {
     if (!toast) return undefined;
-    const timer = setTimeout(() => setToast(null), DURATIONS_MS[toast.tone]);
+    AccessibilityInfo.announceForAccessibility(toast.message);
+    if (toast.tone === 'success') haptics.playSuccess();
+    else haptics.playWarning();
+    const timer = setTimeout(() => setLatestToast(null), DURATIONS_MS[toast.tone]);
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [haptics, toast]);
 
   return (
     <ShowToastContext value={showToast}>

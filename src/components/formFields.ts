@@ -21,3 +21,22 @@ export function getTextFieldProps(
     error: getFieldError(field),
   };
 }
+
+export interface ValueFieldProps<Value> {
+  value: Value;
+  error?: string;
+  onChange(value: Value): void;
+  onBlur(): void;
+}
+
+/** Connects a control with `value` and `onChange` props to a field of a TanStack form. */
+export function getFieldProps<Field extends AnyFieldApi>(
+  field: Field,
+): ValueFieldProps<Field['state']['value']> {
+  return {
+    value: field.state.value,
+    onChange: field.handleChange,
+    onBlur: field.handleBlur,
+    error: getFieldError(field),
+  };
+}

@@ -14,7 +14,7 @@ export function getSparklineFirstDay(lastDay: EpochDay): EpochDay {
   return lastDay - SPARKLINE_DAY_COUNT + 1;
 }
 
-/** Returns the last 30 days of `weights`, each as the mean of the days within three days of it. */
+/** Returns the last 30 days of `weights`, smoothed with a triangular moving average. */
 export function getSparklineWeights(weights: DailyWeight[]): DailyWeight[] {
   const firstDay = getSparklineFirstDay(weights.at(-1)?.day ?? 0);
   const recentWeights = weights.filter(({ day }) => day >= firstDay);
@@ -22,10 +22,13 @@ export function getSparklineWeights(weights: DailyWeight[]): DailyWeight[] {
   if (recentWeights.length <= 2 * SMOOTHING_RADIUS_DAYS) return recentWeights;
 
   return recentWeights.map(({ day }) => {
-    const neighbors = recentWeights.filter(
-      (other) => Math.abs(other.day - day) <= SMOOTHING_RADIUS_DAYS,
-    );
-    const totalKg = neighbors.reduce((sum, { weightKg }) => sum + weightKg, 0);
-    return { day, weightKg: totalKg / neighbors.length };
+    let totalKg = 0;
+    let totalInfluence = 0;
+    for (const other of recentWeights) {
+      const influence = Math.max(0, SMOOTHING_RADIUS_DAYS + 1 - Math.abs(other.day - day));
+      totalKg += influence * other.weightKg;
+      totalInfluence += influence;
+    }
+    return { day, weightKg: totalKg / totalInfluence };
   });
 }

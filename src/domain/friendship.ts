@@ -1,6 +1,4 @@
-import { z } from 'zod';
-
-import { MAX_NAME_LENGTH, type Member, MEMBER_COLOURS } from './member';
+import { type Member, MEMBER_COLOURS } from './member';
 import type { MemberSummary } from './memberSummary';
 
 /** How other people find and see an account. */
@@ -29,12 +27,6 @@ export interface Friend extends Friendship {
 }
 
 export type RequestResponse = 'accepted' | 'declined';
-
-export const displayNameSchema = z
-  .string()
-  .trim()
-  .min(1, 'Enter a name')
-  .max(MAX_NAME_LENGTH, `Use ${MAX_NAME_LENGTH} characters or fewer`);
 
 /** Returns the member with the friend's own name, else the first with a reading, else the first. */
 export function findPrimaryMember({

@@ -29,3 +29,12 @@ export function isMorning(instant: LocalInstant): boolean {
 export function formatIsoDate(day: EpochDay): string {
   return new Date(day * millisecondsInDay).toISOString().slice(0, 10);
 }
+
+/** Parses `YYYY-MM-DD`. */
+export function parseIsoDate(isoDate: string): EpochDay {
+  return Date.parse(isoDate) / millisecondsInDay;
+}
+
+export function getFirstDayOfMonth(day: EpochDay): EpochDay {
+  return day - new Date(day * millisecondsInDay).getUTCDate() + 1;
+}

@@ -1,5 +1,5 @@
 import type { MetricKey, MetricValues } from './metrics';
-import { formatCount, formatMetric, formatNumber } from './quantity';
+import { formatCount, formatNumber, formatQuantity, getMassQuantity } from './quantity';
 import type { MassUnit } from './units';
 
 /** Returns the line of context for a metric without reference ranges. A friend's age is null. */
@@ -13,7 +13,7 @@ export function getMetricContext(
   if (value === null) return null;
   switch (key) {
     case 'skeletalMusclePct':
-      return formatMetric('muscleMassKg', (values.weightKg * value) / 100, massUnit);
+      return formatQuantity(getMassQuantity((values.weightKg * value) / 100, massUnit));
     case 'boneMassKg':
       return `${formatNumber((100 * value) / values.weightKg, 1)}% of weight`;
     case 'bmrKcal':

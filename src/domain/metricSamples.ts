@@ -10,7 +10,9 @@ export interface DailySample extends MetricSample {
 }
 
 /** Returns the last of `samples`, which are oldest first, on each local day, in calendar order. */
-export function getLastSamplePerDay(samples: MetricSample[]): DailySample[] {
+export function getLastSamplePerDay<Sample extends LocalInstant>(
+  samples: Sample[],
+): (Sample & { day: EpochDay })[] {
   const sampleByDay = new Map(samples.map((sample) => [getLocalDay(sample), sample]));
   // After westward travel, a later sample can belong to an earlier day.
   return Array.from(sampleByDay, ([day, sample]) => ({ ...sample, day })).sort(

@@ -44,6 +44,11 @@ export function getQuantity(key: MetricKey, value: number | null, massUnit: Mass
   return getMagnitudeQuantity(key, displayValue, massUnit);
 }
 
+/** Formats a part of the body's weight. Like muscle mass, it is never split into stones. */
+export function getMassQuantity(massKg: number, massUnit: MassUnit): Quantity {
+  return getQuantity('muscleMassKg', massKg, massUnit);
+}
+
 /** Formats the absolute value of a `delta` that is in the display unit. */
 export function getMagnitudeQuantity(key: MetricKey, delta: number, massUnit: MassUnit): Quantity {
   const amount = formatNumber(Math.abs(delta), METRICS[key].precision);

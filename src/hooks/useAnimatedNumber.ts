@@ -8,19 +8,27 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 
-const DURATION_MS = 450;
+const DEFAULT_DURATION_MS = 450;
+
+interface AnimationOptions {
+  initialValue?: number;
+  durationMs?: number;
+}
 
 /** Returns a number that counts from the previous `target` to the new one. */
-export function useAnimatedNumber(target: number): number {
+export function useAnimatedNumber(
+  target: number,
+  { initialValue = target, durationMs = DEFAULT_DURATION_MS }: AnimationOptions = {},
+): number {
   const isMotionReduced = useReducedMotion();
-  const animatedValue = useSharedValue(target);
-  const [value, setValue] = useState(target);
+  const animatedValue = useSharedValue(initialValue);
+  const [value, setValue] = useState(initialValue);
 
   useEffect(() => {
     animatedValue.set(
-      withTiming(target, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }),
+      withTiming(target, { duration: durationMs, easing: Easing.out(Easing.cubic) }),
     );
-  }, [animatedValue, target]);
+  }, [animatedValue, durationMs, target]);
   useAnimatedReaction(
     () => animatedValue.get(),
     (currentValue) => scheduleOnRN(setValue, currentValue),

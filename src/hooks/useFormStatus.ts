@@ -1,5 +1,7 @@
 import { type AnyFormApi, useStore } from '@tanstack/react-form';
 
+import { useToast } from '@/components/Toast';
+
 interface FormStatus {
   hasChanges: boolean;
   isSubmitting: boolean;
@@ -17,4 +19,10 @@ export function useFormStatus(form: AnyFormApi): FormStatus {
       if (!form.state.isSubmitting) void form.handleSubmit();
     },
   };
+}
+
+/** Returns the `onSubmitInvalid` handler for a form whose invalid field may be scrolled out of view. */
+export function useInvalidFormToast(): () => void {
+  const showToast = useToast();
+  return () => showToast('Not saved yet. Check the marked fields.', 'danger');
 }

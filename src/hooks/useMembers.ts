@@ -17,6 +17,11 @@ export function useMembers(): Member[] {
   return useRequiredContext(HouseholdContext, 'HouseholdContext').members;
 }
 
+/** Returns undefined once the member is deleted, which another phone can do at any time. */
+export function useMember(memberId: string | undefined): Member | undefined {
+  return useMembers().find(({ id }) => id === memberId);
+}
+
 export function useSelectedMember(): Member {
   return useRequiredContext(HouseholdContext, 'HouseholdContext').selectedMember;
 }

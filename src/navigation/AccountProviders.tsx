@@ -14,9 +14,10 @@ export function AccountProviders({
   const [queryClient] = useState(() => createQueryClient(services));
   const appearance = useStore(services.settings, (settings) => settings.appearance);
   const themeColour = useStore(services.settings, (settings) => settings.themeColour);
+  const isContentHidden = useStore(services.lock, (lock) => lock.isLocked || lock.isCovered);
 
   useEffect(() => {
-    const unsubscribe = services.database.subscribe(() => void refreshQueries(queryClient));
+    const unsubscribe = services.database.subscribe(() => void queryClient.invalidateQueries());
     return () => {
       unsubscribe();
       queryClient.clear();
@@ -26,7 +27,11 @@ export function AccountProviders({
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={queryClient}>
-        <AppShell appearance={appearance} themeColour={themeColour}>
+        <AppShell
+          appearance={appearance}
+          themeColour={themeColour}
+          isContentHidden={isContentHidden}
+        >
           {children}
         </AppShell>
       </QueryClientProvider>
@@ -43,10 +48,4 @@ function createQueryClient({ logError }: AccountServices): QueryClient {
       mutations: { networkMode: 'always' },
     },
   });
-}
-
-async function refreshQueries(queryClient: QueryClient): Promise<void> {
-  // Invalidation does not restart a query's first load, which may have read before the commit.
-  await queryClient.cancelQueries();
-  await queryClient.invalidateQueries();
 }

@@ -8,12 +8,18 @@ import { ThemeProvider, useTheme } from '@/theme/theme';
 
 import { FailureScreen } from './FailureScreen';
 
+interface AppShellProps extends ComponentProps<typeof ThemeProvider> {
+  /** True under the lock screen and the app-switcher cover. */
+  isContentHidden?: boolean;
+}
+
 /** What every screen needs, signed in or not: the theme, toasts and recovery from a render error. */
 export function AppShell({
   children,
   appearance,
   themeColour,
-}: ComponentProps<typeof ThemeProvider>): ReactElement {
+  isContentHidden = false,
+}: AppShellProps): ReactElement {
   const { logError, systemUi } = usePlatform();
   useEffect(() => systemUi.setAppearance(appearance), [appearance, systemUi]);
 
@@ -26,7 +32,7 @@ export function AppShell({
           <FailureScreen title="Something went wrong" onRetry={resetErrorBoundary} />
         )}
       >
-        <ToastProvider>{children}</ToastProvider>
+        <ToastProvider isSuspended={isContentHidden}>{children}</ToastProvider>
       </ErrorBoundary>
     </ThemeProvider>
   );

@@ -70,5 +70,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopWidth: StyleSheet.hairlineWidth,
     borderTopColor: colors.separator,
   },
-  fill: { backgroundColor: withOpacity(colors.surface, HAS_BLUR ? 0.6 : 1) },
+  fill: { backgroundColor: withOpacity(colors.surface, HAS_BLUR ? 0.72 : 1) },
 }));

@@ -5,6 +5,7 @@ import { MEMBER_COLORS } from '@/theme/colors';
 
 import { Column } from '../Flex';
 import { Gloss } from '../Gloss';
+import { Icon } from '../Icon';
 import { Text } from '../Text';
 
 interface AvatarProps {
@@ -14,7 +15,7 @@ interface AvatarProps {
 
 export function Avatar({ member, size = 40 }: AvatarProps): ReactElement {
   // Destructuring iterates by code point, so an emoji is not cut in half.
-  const [initial = ''] = member.name.toLocaleUpperCase();
+  const [initial] = member.name.trim().toLocaleUpperCase();
   const borderRadius = size / 2;
   return (
     <Column
@@ -29,14 +30,18 @@ export function Avatar({ member, size = 40 }: AvatarProps): ReactElement {
       }}
     >
       <Gloss borderRadius={borderRadius} />
-      <Text
-        variant="button"
-        color="onMemberColor"
-        allowFontScaling={false}
-        style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
-      >
-        {initial}
-      </Text>
+      {initial === undefined ? (
+        <Icon name="person" color="onMemberColor" size={size * 0.46} />
+      ) : (
+        <Text
+          variant="button"
+          color="onMemberColor"
+          allowFontScaling={false}
+          style={{ fontSize: size * 0.42, lineHeight: size * 0.56 }}
+        >
+          {initial}
+        </Text>
+      )}
     </Column>
   );
 }

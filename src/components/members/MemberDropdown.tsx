@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 
-import type { Member } from '@/domain/member';
+import type { MemberIdentity } from '@/domain/member';
 import { useSelectedMember, useSelectMember } from '@/hooks/useMembers';
 
 import { DropdownButton } from '../DropdownButton';
@@ -8,11 +8,13 @@ import { Avatar } from './Avatar';
 import { MemberPickerDialog } from './MemberPickerDialog';
 
 interface MemberDropdownProps {
-  member: Member;
+  member: MemberIdentity;
+  /** Defaults to the household. */
+  members?: MemberIdentity[];
   onSelect(memberId: string): void;
 }
 
-export function MemberDropdown({ member, onSelect }: MemberDropdownProps): ReactElement {
+export function MemberDropdown({ member, members, onSelect }: MemberDropdownProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -25,6 +27,7 @@ export function MemberDropdown({ member, onSelect }: MemberDropdownProps): React
       {isOpen && (
         <MemberPickerDialog
           title="Choose a member"
+          members={members}
           selectedMemberId={member.id}
           onSelect={onSelect}
           onClose={() => setIsOpen(false)}

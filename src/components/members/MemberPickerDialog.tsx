@@ -1,46 +1,27 @@
-import type { ReactElement, ReactNode } from 'react';
-
-import { useMembers } from '@/hooks/useMembers';
+import type { ReactElement } from 'react';
 
 import { Dialog } from '../Dialog';
-import { SeparatedList } from '../ListCard';
-import { RadioRow } from '../RadioRow';
-import { Avatar } from './Avatar';
+import { MemberRadioList, type MemberRadioListProps } from './MemberRadioList';
 
-interface MemberPickerDialogProps {
+interface MemberPickerDialogProps extends MemberRadioListProps {
   title: string;
-  selectedMemberId: string | null;
-  /** Called after `onClose`. */
-  onSelect(memberId: string): void;
   onClose(): void;
-  actions?: ReactNode;
 }
 
 export function MemberPickerDialog({
-  selectedMemberId,
+  title,
   onSelect,
-  ...dialogProps
+  onClose,
+  ...listProps
 }: MemberPickerDialogProps): ReactElement {
-  const members = useMembers();
-
   function selectMember(memberId: string): void {
-    dialogProps.onClose();
+    onClose();
     onSelect(memberId);
   }
 
   return (
-    <Dialog {...dialogProps}>
-      <SeparatedList>
-        {members.map((member) => (
-          <RadioRow
-            key={member.id}
-            title={member.name}
-            leading={<Avatar member={member} />}
-            isSelected={member.id === selectedMemberId}
-            onPress={() => selectMember(member.id)}
-          />
-        ))}
-      </SeparatedList>
+    <Dialog title={title} onClose={onClose}>
+      <MemberRadioList onSelect={selectMember} {...listProps} />
     </Dialog>
   );
 }

@@ -22,6 +22,8 @@ export interface QuantityTextProps {
   variant: keyof typeof UNIT_VARIANTS;
   color?: ColorToken;
   hidesUnit?: boolean;
+  /** Reserves this width even without a unit, so that the numbers of a table align. */
+  unitWidth?: number;
 }
 
 /** A number in the numeric typeface, followed by its smaller unit. */
@@ -30,16 +32,21 @@ export function QuantityText({
   variant,
   color,
   hidesUnit = false,
+  unitWidth = 0,
 }: QuantityTextProps): ReactElement {
   return (
     <Row align="baseline" gap={3} accessible aria-label={formatQuantity(quantity)}>
-      {quantity.map(({ amount, unit }) => (
+      {quantity.map(({ amount, unit }, index) => (
         <Fragment key={unit}>
           <Text variant={variant} color={color} style={styles.text}>
             {amount}
           </Text>
-          {unit !== '' && !hidesUnit && (
-            <Text variant={UNIT_VARIANTS[variant]} color="foregroundTertiary" style={styles.text}>
+          {!hidesUnit && (unit !== '' || unitWidth > 0) && (
+            <Text
+              variant={UNIT_VARIANTS[variant]}
+              color="foregroundTertiary"
+              style={[styles.text, index === quantity.length - 1 && { minWidth: unitWidth }]}
+            >
               {unit}
             </Text>
           )}

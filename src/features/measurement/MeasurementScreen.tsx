@@ -1,8 +1,59 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
+import { useStore } from 'zustand';
 
+import { GoalReachedBanner } from '@/components/goal/GoalReachedBanner';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useSelectedMember } from '@/hooks/useMembers';
+import { useServices } from '@/hooks/useServices';
+import { loadMeasurement } from '@/services/readings/loadMeasurement';
+
+import { ConfirmationPrompt } from './ConfirmationPrompt';
+import { LatestReading } from './LatestReading';
+import { MemberSwitcher } from './MemberSwitcher';
+import { NoReadingsCard } from './NoReadingsCard';
+import { ScaleStatusBar } from './ScaleStatusBar';
+import { WeighInOverlay } from './WeighInOverlay';
 
 export function MeasurementScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Measurement" />} />;
+  const member = useSelectedMember();
+  const query = useDatabaseQuery(
+    ['measurement', member.id],
+    (db) => loadMeasurement(db, member.id),
+    { keepsPreviousData: true },
+  );
+  useScaleConnection();
+
+  return (
+    <Screen
+      header={
+        <>
+          <MemberSwitcher />
+          <ScaleStatusBar />
+        </>
+      }
+      overlay={<WeighInOverlay />}
+    >
+      <ConfirmationPrompt />
+      <GoalReachedBanner member={member} />
+      <QueryView query={query} skeletonHeights={[138, 258, 134]}>
+        {(measurement) =>
+          measurement ? <LatestReading measurement={measurement} /> : <NoReadingsCard />
+        }
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** Listens to the paired scale only while this screen is in the foreground. */
+function useScaleConnection(): void {
+  const { scale } = useServices();
+  const device = useStore(scale, (state) => state.device);
+  const isInForeground = useIsInForeground();
+  useEffect(
+    () => (device && isInForeground ? scale.listenForReadings(device.id) : undefined),
+    [device, isInForeground, scale],
+  );
 }

@@ -1,0 +1,70 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { getLocalDay } from '@/domain/localTime';
+import { isMinor, type Member } from '@/domain/member';
+import type { Reading } from '@/domain/reading';
+
+import { Card } from '../Card';
+import { Column, Row } from '../Flex';
+import type { IconName } from '../Icon';
+import { IconBadge } from '../IconBadge';
+import { Text } from '../Text';
+
+interface MissingCompositionCardProps extends PropsWithChildren {
+  reading: Reading;
+  member: Member;
+  isLeading?: boolean;
+}
+
+/** Says why a reading has only weight and BMI. */
+export function MissingCompositionCard({
+  reading,
+  member,
+  isLeading,
+  children,
+}: MissingCompositionCardProps): ReactElement {
+  const { icon, title, message } = getExplanation(reading, member);
+  return (
+    <Card isLeading={isLeading}>
+      <Row align="flex-start" gap={14}>
+        <IconBadge icon={icon} />
+        <Column fills gap={4}>
+          <Text role="heading" variant="headline">
+            {title}
+          </Text>
+          <Text variant="callout" color="foregroundSecondary">
+            {message}
+          </Text>
+          {children}
+        </Column>
+      </Row>
+    </Card>
+  );
+}
+
+function getExplanation(
+  reading: Reading,
+  member: Member,
+): { icon: IconName; title: string; message: string } {
+  if (reading.source === 'manual') {
+    return {
+      icon: 'pencil',
+      title: 'Weight only',
+      message: 'This reading was entered without body fat or the other items.',
+    };
+  }
+  const title = 'Composition unavailable';
+  // With an impedance, only the member's age at the time can have prevented the estimates.
+  if (reading.impedanceOhm !== null || isMinor(member, getLocalDay(reading))) {
+    return {
+      icon: 'happy-outline',
+      title,
+      message: 'The estimates are made for adults, so members under 18 get weight and BMI only.',
+    };
+  }
+  return {
+    icon: 'footsteps',
+    title,
+    message: 'Your weight is saved. For body fat and the rest, step on with bare, dry feet.',
+  };
+}

@@ -1,0 +1,82 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { MetricValues } from '@/domain/metrics';
+import { formatMetric, getMassQuantity } from '@/domain/quantity';
+import { getWeightBreakdown, type WeightPart } from '@/domain/weightParts';
+import { useSetting } from '@/hooks/useServices';
+import { type ColorToken, useTheme } from '@/theme/theme';
+
+import { Card } from '../Card';
+import { Column, Row } from '../Flex';
+import { Gloss } from '../Gloss';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+import { QuantityText } from './QuantityText';
+
+const SEGMENT_RADIUS = 6;
+
+const PARTS: Record<WeightPart['name'], { label: string; color: ColorToken }> = {
+  water: { label: 'Water', color: 'water' },
+  fat: { label: 'Fat', color: 'fat' },
+  protein: { label: 'Protein', color: 'protein' },
+  bone: { label: 'Bone', color: 'bone' },
+  other: { label: 'The rest', color: 'fieldBorder' },
+};
+
+interface WeightBreakdownCardProps {
+  values: MetricValues;
+  isLeading?: boolean;
+}
+
+export function WeightBreakdownCard({
+  values,
+  isLeading,
+}: WeightBreakdownCardProps): ReactElement | null {
+  const massUnit = useSetting('massUnit');
+  const { colors } = useTheme();
+  const breakdown = getWeightBreakdown(values);
+  if (!breakdown) return null;
+  const weight = formatMetric('weightKg', values.weightKg, massUnit);
+
+  return (
+    <Card isLeading={isLeading} gap={10} style={styles.card}>
+      <Text role="heading" variant="overline" color="foregroundSecondary">
+        {breakdown.exceedsWeight ? 'Body composition' : `What ${weight} is made of`}
+      </Text>
+      <Row gap={3} aria-hidden>
+        {breakdown.parts.map(({ name, massKg }) => (
+          <View
+            key={name}
+            style={[styles.segment, { flex: massKg, backgroundColor: colors[PARTS[name].color] }]}
+          >
+            {name !== 'other' && <Gloss borderRadius={SEGMENT_RADIUS} />}
+          </View>
+        ))}
+      </Row>
+      <Row justify="space-between" gap={6} wraps>
+        {breakdown.parts.map(({ name, massKg }) => (
+          <Column key={name} accessible>
+            <Row gap={4}>
+              <Icon name="ellipse" size={9} color={PARTS[name].color} />
+              <Text variant="caption" color="foregroundSecondary">
+                {PARTS[name].label}
+              </Text>
+            </Row>
+            <QuantityText quantity={getMassQuantity(massKg, massUnit)} variant="numberXSmall" />
+          </Column>
+        ))}
+      </Row>
+      {breakdown.exceedsWeight && (
+        <Text variant="caption" color="foregroundTertiary">
+          These add up to more than {weight}, so take them as rough.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 13 },
+  segment: { height: 22, minWidth: 4, borderRadius: SEGMENT_RADIUS },
+});

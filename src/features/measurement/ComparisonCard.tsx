@@ -1,0 +1,106 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Card } from '@/components/Card';
+import { Column, Row } from '@/components/Flex';
+import { DeltaText } from '@/components/metrics/DeltaText';
+import { Text } from '@/components/Text';
+import {
+  COMPARED_METRIC_KEYS,
+  type ComparedReading,
+  COMPARISON_PERIODS,
+  type ComparisonPeriod,
+  type Comparisons,
+} from '@/domain/comparison';
+import { formatShortDay } from '@/domain/dateFormat';
+import { getLocalDay } from '@/domain/localTime';
+import { METRICS } from '@/domain/metrics';
+import { useScaledWidth } from '@/hooks/useIsCompact';
+import { useToday } from '@/hooks/useToday';
+
+const PERIOD_LABELS: Record<ComparisonPeriod, string> = {
+  previous: 'Previous',
+  week: '7 days',
+  month: '30 days',
+};
+/** Below this scaled width, each row's label moves above its values. */
+const MIN_TABLE_WIDTH = 310;
+
+interface ComparisonCardProps {
+  latest: ComparedReading;
+  comparisons: Comparisons | null;
+  targetWeightKg: number | null;
+}
+
+export function ComparisonCard({
+  latest,
+  comparisons,
+  targetWeightKg,
+}: ComparisonCardProps): ReactElement {
+  const today = useToday();
+  const labelStyle = useScaledWidth() < MIN_TABLE_WIDTH ? styles.stackedLabel : styles.label;
+  const heading = (
+    <Text role="heading" variant="overline" color="foregroundSecondary">
+      Change
+    </Text>
+  );
+
+  if (!comparisons) {
+    return (
+      <Card gap={4} style={styles.card}>
+        {heading}
+        <Text variant="callout" color="foregroundSecondary">
+          From your next reading on, you’ll see here how weight, body fat and BMI are changing.
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card testID="comparison-card" gap={4} style={styles.card}>
+      <Row align="flex-start" wraps>
+        <Column style={labelStyle}>{heading}</Column>
+        {COMPARISON_PERIODS.map((period) => (
+          <Column key={period} fills accessible>
+            <Text variant="footnoteStrong" color="foregroundSecondary" align="right">
+              {PERIOD_LABELS[period]}
+            </Text>
+            <Text variant="footnote" color="foregroundTertiary" align="right">
+              {formatShortDay(getLocalDay(comparisons[period]), today)}
+            </Text>
+          </Column>
+        ))}
+      </Row>
+      {COMPARED_METRIC_KEYS.map((metricKey) => (
+        <Row key={metricKey} wraps>
+          <Text variant="callout" color="foregroundSecondary" style={labelStyle}>
+            {METRICS[metricKey].label}
+          </Text>
+          {COMPARISON_PERIODS.map((period) => (
+            <Column
+              key={period}
+              testID={`delta-${metricKey}-${period}`}
+              fills
+              align="flex-end"
+              accessible
+              accessibilityHint={PERIOD_LABELS[period]}
+            >
+              <DeltaText
+                metricKey={metricKey}
+                change={{ from: comparisons[period][metricKey], to: latest[metricKey] }}
+                targetWeightKg={targetWeightKg}
+                variant="numberXSmall"
+                unitWidth={14}
+              />
+            </Column>
+          ))}
+        </Row>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingVertical: 12 },
+  label: { flex: 1 },
+  stackedLabel: { width: '100%' },
+});

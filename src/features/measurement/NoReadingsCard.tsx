@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { EmptyState } from '@/components/EmptyState';
+import { Logo } from '@/components/Logo';
+import { Dial } from '@/components/scale/Dial';
+import { useIsCompact } from '@/hooks/useIsCompact';
+import { useServices } from '@/hooks/useServices';
+
+export function NoReadingsCard(): ReactElement {
+  const navigation = useNavigation();
+  const isPaired = useStore(useServices().scale, ({ device }) => device !== null);
+  const dialSize = useIsCompact() ? 170 : 228;
+  return (
+    <Card isLeading>
+      <EmptyState
+        illustration={
+          <Dial size={dialSize}>
+            <Logo size={dialSize * 0.48} />
+          </Dial>
+        }
+        title="No readings yet"
+        message={
+          isPaired
+            ? 'Your scale is paired. Step on with bare feet and hold still for a few seconds.'
+            : 'Pair your scale once. After that, open the app, step on barefoot, and you’re done.'
+        }
+      >
+        {!isPaired && (
+          <Button
+            label="Pair your scale"
+            icon="bluetooth"
+            onPress={() => navigation.navigate('ScalePairing')}
+          />
+        )}
+        <Button
+          label="Enter a reading by hand"
+          icon="pencil"
+          variant="tinted"
+          onPress={() => navigation.navigate('ManualEntry')}
+        />
+      </EmptyState>
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { findLatestWithComposition, listComparedReadings } from '@/db/comparisonQueries';
+import type { Db } from '@/db/database';
+import { findLatestReading } from '@/db/readingQueries';
+import { type Comparisons, MONTH_MS, selectComparisons } from '@/domain/comparison';
+import { type DailyWeight, getSparklineWeights } from '@/domain/dailyWeights';
+import { hasComposition } from '@/domain/metrics';
+import { getLastSamplePerDay } from '@/domain/metricSamples';
+import type { Reading } from '@/domain/reading';
+
+const YEAR_MS = 365 * millisecondsInDay;
+
+export interface Measurement {
+  latest: Reading;
+  /** Null while `latest` is the only reading. */
+  comparisons: Comparisons | null;
+  recentWeights: DailyWeight[];
+  /** When `latest` has no composition, the newest reading of the year before it that has one. */
+  lastFullReading: Reading | null;
+}
+
+/** Loads what Measurement shows with at most three indexed queries. Null without a reading. */
+export async function loadMeasurement(db: Db, memberId: string): Promise<Measurement | null> {
+  const latest = await findLatestReading(db, memberId);
+  if (!latest) return null;
+  const recentReadings = await listComparedReadings(db, memberId, latest.takenAt - MONTH_MS);
+  return {
+    latest,
+    comparisons: selectComparisons(latest, recentReadings.slice(0, -1)),
+    recentWeights: getSparklineWeights(getLastSamplePerDay(recentReadings)),
+    lastFullReading: hasComposition(latest)
+      ? null
+      : await findLatestWithComposition(db, memberId, latest.takenAt - YEAR_MS),
+  };
+}

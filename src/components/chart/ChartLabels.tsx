@@ -12,8 +12,8 @@ import { PLOT_INSET, toPercentage } from './chartStyle';
 /** Larger labels would overlap each other. */
 const MAX_FONT_SCALE = 1.2;
 const DAY_LABEL_WIDTH = 72;
-/** The share of the plot's height that the goal's label needs. */
-const GOAL_LABEL_HEIGHT = 0.08;
+/** As shares of the plot's size. */
+const GOAL_LABEL_SIZE = { width: 0.35, height: 0.12 };
 
 function AxisLabel({ label }: { label: string }): ReactElement {
   return (
@@ -57,16 +57,17 @@ interface GoalLabelProps {
   label: string;
 }
 
-/** Sits at the start of the goal line, on the side away from the first point if there is room. */
+/** Sits above the start of the goal line, or below it if a point or the plot's top is in the way. */
 export function GoalLabel({ layout, label }: GoalLabelProps): ReactElement | null {
   const { goalY, series } = layout;
-  const [firstPoint] = series.flatMap(({ points }) => points.slice(0, 1));
-  if (goalY === null || !firstPoint) return null;
+  if (goalY === null) return null;
 
-  const hasRoomAbove = goalY < 1 - GOAL_LABEL_HEIGHT;
-  const hasRoomBelow = goalY > GOAL_LABEL_HEIGHT;
-  const isAbove = firstPoint.y < goalY ? hasRoomAbove : !hasRoomBelow;
-  const position = isAbove ? { bottom: toPercentage(goalY) } : { top: toPercentage(1 - goalY) };
+  const { width, height } = GOAL_LABEL_SIZE;
+  const hasPointAbove = series.some(({ points }) =>
+    points.some(({ x, y }) => x < width && y >= goalY && y < goalY + height),
+  );
+  const isBelow = goalY > 1 - height || (hasPointAbove && goalY > height);
+  const position = isBelow ? { top: toPercentage(1 - goalY) } : { bottom: toPercentage(goalY) };
   return (
     <Text
       variant="footnoteStrong"

@@ -66,6 +66,7 @@ function createSelectionGesture(
   // A pan that waits for a long press fails on early movement, so a direct drag needs its own pan.
   const pans = [
     Gesture.Pan()
+      .withTestId('chart-drag')
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD]),
     Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS),

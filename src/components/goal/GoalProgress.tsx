@@ -13,9 +13,9 @@ import { FONTS } from '@/theme/typography';
 
 import { Column, Row } from '../Flex';
 import { Icon } from '../Icon';
+import { ProgressBar } from '../ProgressBar';
 import { Text } from '../Text';
 import { Touchable } from '../Touchable';
-import { GoalProgressBar } from './GoalProgressBar';
 
 /** The footer of the weight tile. It has the same height in every state and opens Goal. */
 export function GoalProgress({ member }: { member: Member }): ReactElement {
@@ -33,7 +33,7 @@ export function GoalProgress({ member }: { member: Member }): ReactElement {
         </Row>
       ) : (
         <Column gap={6}>
-          <GoalProgressBar percent={goal?.progressPercent ?? 0} />
+          <ProgressBar percent={goal?.progressPercent ?? 0} />
           {goal ? (
             <ProgressCaption goal={goal} />
           ) : (

@@ -39,7 +39,7 @@ export function TargetGuidance({ member, targetWeightKg }: TargetGuidanceProps):
       )}
       <Text variant="caption" color="foregroundTertiary">
         {healthyRange
-          ? `At your height, a healthy BMI is ${formatWeight(healthyRange.min)} to ${formatWeight(healthyRange.max)}.`
+          ? `Healthy for your height: ${formatWeight(healthyRange.min)} to ${formatWeight(healthyRange.max)}`
           : 'Under-18s are still growing, so it’s best to agree a target with a doctor.'}
       </Text>
     </Column>

@@ -17,6 +17,8 @@ export async function updateGoalReached(
   const member = reading && (await getMember(db, reading.memberId));
   const target = member && getGoalTarget(member);
   if (!target) return;
+  const isNewReading = change.before === null;
+  if (isNewReading && member.goalReachedAt !== null) return;
 
   // Only the reading that reached the target earlier and the changed reading are candidates.
   const instants = [member.goalReachedAt, change.after?.takenAt].flatMap((value) => value ?? []);

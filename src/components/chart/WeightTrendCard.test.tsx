@@ -1,0 +1,80 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { CartesianChart } from 'victory-native';
+
+import { parseIsoDate } from '@/domain/localTime';
+import { renderWithServices } from '@testing/renderScreen';
+import { createTestContext } from '@testing/testContext';
+
+import { WeightTrendCard } from './WeightTrendCard';
+
+const PLOT_WIDTH = 300;
+const WEIGHTS = [
+  { day: parseIsoDate('2026-12-10'), weightKg: 80 },
+  { day: parseIsoDate('2026-12-25'), weightKg: 79 },
+  { day: parseIsoDate('2027-01-08'), weightKg: 77.5 },
+];
+
+async function renderCard() {
+  const context = await createTestContext();
+  await renderWithServices(context, <WeightTrendCard weights={WEIGHTS} />);
+  const plot = screen.getByTestId('trend-summary');
+  await act(async () =>
+    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: PLOT_WIDTH } } }),
+  );
+  return { context, plot };
+}
+
+/** `fireGestureHandler` always ends the gesture, so a drag in progress calls the handler itself. */
+function dragTo(x) {
+  act(() => getByGestureTestId('chart-drag').handlers.onUpdate({ x }));
+}
+
+it('summarises the chart as text', async () => {
+  const { plot } = await renderCard();
+  expect(plot).toHaveAccessibleName(
+    'Weight, Dec 10 – Jan 8. Daily: 3 points, from 80.0 kg on Dec 10 to 77.5 kg on Jan 8.',
+  );
+});
+
+it('has not enough data in a range with one point', async () => {
+  await renderCard();
+  fireEvent.press(screen.getByRole('radio', { name: '7 days' }));
+  expect(screen.getByText('Not enough data')).toBeOnTheScreen();
+});
+
+it('shows the date and value of the point nearest to a drag', async () => {
+  await renderCard();
+  dragTo(120);
+  expect(screen.getByText('Fri, Dec 25')).toBeOnTheScreen();
+  expect(screen.getByLabelText('79.0 kg')).toBeOnTheScreen();
+});
+
+it('returns to the last point when the drag ends', async () => {
+  await renderCard();
+  dragTo(120);
+  act(() => getByGestureTestId('chart-drag').handlers.onEnd());
+  expect(screen.getByLabelText('77.5 kg')).toBeOnTheScreen();
+});
+
+it('plays one haptic for each point that a drag reaches', async () => {
+  const { context } = await renderCard();
+  const playSelection = jest.spyOn(context.haptics, 'playSelection');
+  [0, 10, 140, 160].forEach(dragTo);
+  expect(playSelection).toHaveBeenCalledTimes(2);
+});
+
+it('does not render the canvas again during a drag', async () => {
+  await renderCard();
+  const propsBefore = screen.UNSAFE_getByType(CartesianChart).props;
+  dragTo(120);
+  expect(screen.UNSAFE_getByType(CartesianChart).props).toBe(propsBefore);
+});
+
+it('steps through the points with a screen reader', async () => {
+  const { plot } = await renderCard();
+  const swipeDown = { nativeEvent: { actionName: 'decrement' } };
+  fireEvent(plot, 'accessibilityAction', swipeDown);
+  fireEvent(plot, 'accessibilityAction', swipeDown);
+  expect(plot).toHaveAccessibilityValue({ text: 'Dec 25, 79.0 kg' });
+});

@@ -1,0 +1,33 @@
+import { calculateProgressPercent, getGoalDirection } from './goalProgress';
+
+describe('getGoalDirection', () => {
+  it('follows the first reference weight', () => {
+    expect(getGoalDirection(70, [70.5, 69.5])).toBe('lose');
+  });
+
+  it('skips a reference weight that equals the target', () => {
+    expect(getGoalDirection(70, [70, 69.5])).toBe('gain');
+  });
+
+  it('is maintain when every reference weight equals the target', () => {
+    expect(getGoalDirection(70, [70])).toBe('maintain');
+  });
+});
+
+describe('calculateProgressPercent towards 70 kg', () => {
+  it.each([
+    ['measures a loss', 'lose', 80, 76, 40],
+    ['measures a gain', 'gain', 60, 67.5, 75],
+    ['clamps a move away from the target to 0', 'lose', 80, 82, 0],
+    ['clamps a weight past the target to 100', 'lose', 80, 65, 100],
+    ['counts equality as 100', 'gain', 60, 70, 100],
+    ['does not round up to 100', 'lose', 80, 70.01, 99],
+    ['gives 100 for a start equal to the target', 'maintain', 70, 70, 100],
+    ['gives 100 while a start past the target stays there', 'lose', 69, 69.5, 100],
+    ['gives 0 after leaving a start past the target', 'lose', 69, 71, 0],
+    ['gives 0 after leaving a start equal to the target', 'maintain', 70, 69, 0],
+  ])('%s', (_, direction, startWeightKg, currentWeightKg, expected) => {
+    const target = { targetWeightKg: 70, direction };
+    expect(calculateProgressPercent(target, startWeightKg, currentWeightKg)).toBe(expected);
+  });
+});

@@ -1,8 +1,82 @@
 import type { ReactElement } from 'react';
 
+import { Row } from '@/components/Flex';
+import { Avatar } from '@/components/members/Avatar';
+import { DeletedReadingCard } from '@/components/metrics/DeletedReadingCard';
+import { MissingCompositionCard } from '@/components/metrics/MissingCompositionCard';
+import { WeightBreakdownCard } from '@/components/metrics/WeightBreakdownCard';
+import { Notice } from '@/components/Notice';
+import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { Text } from '@/components/Text';
+import { formatDayAndTime } from '@/domain/dateFormat';
+import { hasComposition } from '@/domain/metrics';
+import { useAction } from '@/hooks/useAction';
+import { useMember } from '@/hooks/useMembers';
+import { useReading } from '@/hooks/useReading';
+import { useServices } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import type { StackScreenProps } from '@/routes';
 
-export function ReadingDetailScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="ReadingDetail" />} />;
+import { DeleteReadingButton } from './DeleteReadingButton';
+import { IconLabel } from './IconLabel';
+import { MetricTable } from './MetricTable';
+import { ReadingActions } from './ReadingActions';
+import { getStateLabel, SOURCE_LABELS } from './readingLabels';
+
+export function ReadingDetailScreen({
+  navigation,
+  route,
+}: StackScreenProps<'ReadingDetail'>): ReactElement {
+  const { sync } = useServices();
+  const today = useToday();
+  const query = useReading(route.params.readingId);
+  const reading = query.data;
+  const member = useMember(reading?.memberId);
+  const retryBackup = useAction(() => sync.retry(), 'Couldn’t start the backup. Try again.');
+
+  if (!reading || !member) {
+    return (
+      <Screen header={<ScreenHeader title="Reading" onBack={navigation.goBack} />}>
+        <QueryView query={query} skeletonHeights={[150, 540]}>
+          {() => <DeletedReadingCard onBack={navigation.goBack} />}
+        </QueryView>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={formatDayAndTime(reading, today)} onBack={navigation.goBack}>
+          <DeleteReadingButton reading={reading} onDeleted={navigation.goBack} />
+        </ScreenHeader>
+      }
+    >
+      <Row gap={12} wraps>
+        <Row gap={6}>
+          <Avatar member={member} size={22} />
+          <Text variant="captionMedium" color="foregroundSecondary">
+            {member.name}
+          </Text>
+        </Row>
+        <IconLabel {...SOURCE_LABELS[reading.source]} color="foregroundTertiary" />
+        <IconLabel {...getStateLabel(reading)} />
+      </Row>
+      {reading.syncState === 'failed' && (
+        <Notice
+          color="danger"
+          title="Saved only on this phone"
+          action={{ label: 'Retry', onPress: retryBackup.run }}
+        />
+      )}
+      {hasComposition(reading) ? (
+        <WeightBreakdownCard values={reading} isLeading />
+      ) : (
+        <MissingCompositionCard reading={reading} member={member} isLeading />
+      )}
+      <MetricTable reading={reading} member={member} />
+      <ReadingActions reading={reading} member={member} />
+    </Screen>
+  );
 }

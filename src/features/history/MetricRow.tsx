@@ -1,0 +1,77 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/components/Flex';
+import { Icon } from '@/components/Icon';
+import { DeltaText } from '@/components/metrics/DeltaText';
+import { QuantityText } from '@/components/metrics/QuantityText';
+import { RangeLabel } from '@/components/metrics/RangeGauge';
+import { Text } from '@/components/Text';
+import { Touchable } from '@/components/Touchable';
+import type { Member } from '@/domain/member';
+import { type MetricKey, METRICS } from '@/domain/metrics';
+import { getQuantity } from '@/domain/quantity';
+import type { Reading } from '@/domain/reading';
+import { getBodyProfile, matchReferenceRange } from '@/domain/referenceRanges';
+import { useSetting } from '@/hooks/useServices';
+
+interface MetricRowProps {
+  metricKey: MetricKey;
+  reading: Reading;
+  baseline: Reading | null;
+  member: Member;
+  onPress(): void;
+}
+
+export function MetricRow({
+  metricKey,
+  reading,
+  baseline,
+  member,
+  onPress,
+}: MetricRowProps): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const value = reading[metricKey];
+  const match = matchReferenceRange(metricKey, value, getBodyProfile(member, reading));
+  return (
+    <Touchable
+      testID={`metric-row-${metricKey}`}
+      accessibilityHint="Explains this item"
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Row fills justify="space-between" wraps style={styles.label}>
+        <Row gap={4}>
+          <Text variant="callout">{METRICS[metricKey].label}</Text>
+          <Icon name="information-circle-outline" size={13} color="foregroundTertiary" />
+        </Row>
+        {match && <RangeLabel range={match.range} />}
+      </Row>
+      <Column align="flex-end" style={styles.value}>
+        <QuantityText
+          quantity={getQuantity(metricKey, value, massUnit)}
+          variant="numberSmall"
+          color={value === null ? 'foregroundTertiary' : 'foreground'}
+          unitWidth={24}
+        />
+      </Column>
+      <Column align="flex-end" style={styles.delta}>
+        <DeltaText
+          metricKey={metricKey}
+          change={{ from: baseline?.[metricKey] ?? null, to: value }}
+          targetWeightKg={member.targetWeightKg}
+          variant="numberXSmall"
+          color="foregroundSecondary"
+          hidesUnit
+        />
+      </Column>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
+  label: { columnGap: 4 },
+  value: { minWidth: 84 },
+  delta: { minWidth: 40 },
+});

@@ -1,0 +1,93 @@
+import { FlashList } from '@shopify/flash-list';
+import { endOfDay } from 'date-fns';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { DateTimeField } from '@/components/DateTimeField';
+import { Dialog } from '@/components/Dialog';
+import { Footnote } from '@/components/Footnote';
+import { Separator } from '@/components/ListCard';
+import { QueryView } from '@/components/QueryView';
+import { RadioRow } from '@/components/RadioRow';
+import { formatRelativeDay, formatShortDay, formatTime } from '@/domain/dateFormat';
+import { getLocalDay } from '@/domain/localTime';
+import { formatMetric } from '@/domain/quantity';
+import type { Reading } from '@/domain/reading';
+import { useServices, useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import { getLocalInstant } from '@/platform/clock';
+
+import { useHistory } from './useHistory';
+
+const LIST_HEIGHT = 380;
+
+interface ReadingPickerDialogProps {
+  /** The picker lists the other readings of this reading's member. */
+  reading: Reading;
+  selectedId: string | undefined;
+  onSelect(readingId: string): void;
+  onClose(): void;
+}
+
+export function ReadingPickerDialog({
+  reading,
+  selectedId,
+  onSelect,
+  onClose,
+}: ReadingPickerDialogProps): ReactElement {
+  const { clock } = useServices();
+  const massUnit = useSetting('massUnit');
+  const today = useToday();
+  const [endDate, setEndDate] = useState(() => endOfDay(clock.getTime()));
+  const endDay = getLocalDay(getLocalInstant(clock, endDate.getTime()));
+  const { query, loadNextPage } = useHistory(reading.memberId, {
+    takenAt: endDate.getTime() + 1,
+    createdAt: 0,
+    id: '',
+  });
+
+  function selectReading(readingId: string): void {
+    onSelect(readingId);
+    onClose();
+  }
+
+  return (
+    <Dialog title="Compare with" isScrollable={false} onClose={onClose}>
+      <DateTimeField
+        label="Jump to a date"
+        isLabelHidden
+        mode="date"
+        text={endDay === today ? 'Jump to a date' : `${formatShortDay(endDay, today)} and earlier`}
+        value={endDate}
+        maximumDate={endOfDay(clock.getTime())}
+        onChange={(date) => setEndDate(endOfDay(date))}
+      />
+      <View style={styles.list}>
+        <QueryView query={query} skeletonHeights={[LIST_HEIGHT]}>
+          {(entries) => (
+            <FlashList
+              data={entries.filter(
+                ({ id, needsConfirmation }) => id !== reading.id && !needsConfirmation,
+              )}
+              keyExtractor={({ id }) => id}
+              ItemSeparatorComponent={Separator}
+              ListEmptyComponent={<Footnote>No other readings up to this date.</Footnote>}
+              onEndReached={loadNextPage}
+              renderItem={({ item }) => (
+                <RadioRow
+                  title={formatRelativeDay(getLocalDay(item), today)}
+                  subtitle={formatTime(item)}
+                  detail={formatMetric('weightKg', item.weightKg, massUnit)}
+                  isSelected={item.id === selectedId}
+                  onPress={() => selectReading(item.id)}
+                />
+              )}
+            />
+          )}
+        </QueryView>
+      </View>
+    </Dialog>
+  );
+}
+
+const styles = StyleSheet.create({ list: { height: LIST_HEIGHT, flexShrink: 1 } });

@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+
+import { DateTimeField } from '@/components/DateTimeField';
+import { FieldMessage } from '@/components/Field';
+import { Column } from '@/components/Flex';
+import type { ValueFieldProps } from '@/components/formFields';
+import { Grid } from '@/components/Grid';
+import { formatRelativeDay, formatTime } from '@/domain/dateFormat';
+import { getLocalDay, type LocalInstant } from '@/domain/localTime';
+import { applyPickerDate, toPickerDate } from '@/domain/manualEntry';
+import { usePlatform } from '@/hooks/usePlatform';
+import { useToday } from '@/hooks/useToday';
+
+export function InstantFields({
+  value,
+  error,
+  onChange,
+  onBlur,
+}: ValueFieldProps<LocalInstant>): ReactElement {
+  const { clock } = usePlatform();
+  const today = useToday();
+
+  function handlePick(date: Date): void {
+    onChange(applyPickerDate(value, date));
+    onBlur();
+  }
+
+  const pickerProps = { value: toPickerDate(value), isLabelHidden: true, onChange: handlePick };
+  return (
+    <Column gap={5}>
+      <Grid columnCount={2} gap={12}>
+        <DateTimeField
+          label="Date"
+          mode="date"
+          text={formatRelativeDay(getLocalDay(value), today)}
+          maximumDate={new Date(clock.getTime())}
+          {...pickerProps}
+        />
+        <DateTimeField label="Time" mode="time" text={formatTime(value)} {...pickerProps} />
+      </Grid>
+      <FieldMessage error={error} />
+    </Column>
+  );
+}

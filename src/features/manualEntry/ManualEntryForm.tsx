@@ -1,0 +1,117 @@
+import { useForm } from '@tanstack/react-form';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/Button';
+import { Card } from '@/components/Card';
+import { getFieldProps, getTextFieldProps } from '@/components/formFields';
+import { Grid } from '@/components/Grid';
+import { SelectedMemberDropdown } from '@/components/members/MemberDropdown';
+import { Screen } from '@/components/Screen';
+import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { NumberField } from '@/components/TextField';
+import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import {
+  getManualEntryValues,
+  type ManualEntryResult,
+  type ManualEntryValues,
+  parseManualEntry,
+} from '@/domain/manualEntry';
+import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics';
+import type { Reading } from '@/domain/reading';
+import { getDisplayUnit } from '@/domain/units';
+import { useFormStatus, useInvalidFormToast } from '@/hooks/useFormStatus';
+import { useScaledWidth } from '@/hooks/useIsCompact';
+import { useMember, useSelectedMember } from '@/hooks/useMembers';
+import { useServices, useSetting } from '@/hooks/useServices';
+import { getLocalInstant } from '@/platform/clock';
+
+import { InstantFields } from './InstantFields';
+import { useFocusOrder } from './useFocusOrder';
+import { useSaveReading } from './useSaveReading';
+import { WeightEntry } from './WeightEntry';
+
+const MIN_TWO_COLUMN_WIDTH = 300;
+
+interface ManualEntryFormProps {
+  /** The reading being edited; null for a new one. */
+  original: Reading | null;
+  onBack(): void;
+}
+
+export function ManualEntryForm({ original, onBack }: ManualEntryFormProps): ReactElement {
+  const { clock } = useServices();
+  const massUnit = useSetting('massUnit');
+  const selectedMember = useSelectedMember();
+  const member = useMember(original?.memberId) ?? selectedMember;
+  const columnCount = useScaledWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+  const { focusInput, getInputProps } = useFocusOrder(COMPOSITION_KEYS.length);
+  const { saveReading, isSaving, isSaved } = useSaveReading(member, original);
+
+  const parseValues = (values: ManualEntryValues): ManualEntryResult =>
+    parseManualEntry(values, { massUnit, original, now: getLocalInstant(clock) });
+  const [defaultValues] = useState(() =>
+    getManualEntryValues({ massUnit, original, now: getLocalInstant(clock) }),
+  );
+  const form = useForm({
+    defaultValues,
+    canSubmitWhenInvalid: true,
+    validators: { onChange: ({ value }) => ({ fields: parseValues(value).errors }) },
+    onSubmitInvalid: useInvalidFormToast(),
+    onSubmit({ value }) {
+      const { measurement } = parseValues(value);
+      if (measurement) saveReading(measurement);
+    },
+  });
+  const { hasChanges, submitForm } = useFormStatus(form);
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader title={original ? 'Edit reading' : 'Add a reading'} onBack={onBack}>
+          {!original && <SelectedMemberDropdown />}
+        </ScreenHeader>
+      }
+      footer={<Button label="Save reading" isBusy={isSaving || isSaved} onPress={submitForm} />}
+    >
+      <Card isLeading gap={14}>
+        <form.Subscribe selector={(state) => state.values.instant}>
+          {(instant) => (
+            <form.Field name="weight">
+              {(field) => (
+                <WeightEntry
+                  member={member}
+                  original={original}
+                  instant={instant}
+                  onNext={() => focusInput(0)}
+                  {...getFieldProps(field)}
+                />
+              )}
+            </form.Field>
+          )}
+        </form.Subscribe>
+        <form.Field name="instant">
+          {(field) => <InstantFields {...getFieldProps(field)} />}
+        </form.Field>
+      </Card>
+      <SectionHeader title="Body composition" detail="Optional" />
+      <Card>
+        <Grid columnCount={columnCount} gap={12}>
+          {COMPOSITION_KEYS.map((key, index) => (
+            <form.Field key={key} name={key}>
+              {(field) => (
+                <NumberField
+                  label={METRICS[key].label}
+                  unit={getDisplayUnit(key, massUnit) || 'level'}
+                  {...getTextFieldProps(field)}
+                  {...getInputProps(index)}
+                />
+              )}
+            </form.Field>
+          ))}
+        </Grid>
+      </Card>
+      <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isSaved} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+
+import { FieldMessage } from '@/components/Field';
+import { Column, Row } from '@/components/Flex';
+import type { ValueFieldProps } from '@/components/formFields';
+import { Text } from '@/components/Text';
+import { findLatestWeight } from '@/db/readingQueries';
+import { getLocalDay, type LocalInstant } from '@/domain/localTime';
+import { getAgeYears, type Member } from '@/domain/member';
+import { parseWeightInput, type WeightInput } from '@/domain/metricInput';
+import { formatMetric } from '@/domain/quantity';
+import type { Reading } from '@/domain/reading';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useSetting } from '@/hooks/useServices';
+
+import { LargeWeightInput } from './LargeWeightInput';
+import { LiveBmi } from './LiveBmi';
+
+interface WeightEntryProps extends ValueFieldProps<WeightInput> {
+  member: Member;
+  original: Reading | null;
+  instant: LocalInstant;
+  onNext(): void;
+}
+
+/** The weight field with the BMI that follows from it. */
+export function WeightEntry({
+  member,
+  original,
+  instant,
+  ...inputProps
+}: WeightEntryProps): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const { data: lastWeightKg } = useDatabaseQuery(['latestWeight', member.id], (db) =>
+    findLatestWeight(db, member.id),
+  );
+  const weight = parseWeightInput(inputProps.value, { massUnit, initialValue: original?.weightKg });
+  const profile = {
+    sex: member.sex,
+    ageYears: getAgeYears(member.birthDate, getLocalDay(instant)),
+    heightCm: (original ?? member).heightCm,
+  };
+  const hint =
+    lastWeightKg && !original
+      ? `Last: ${formatMetric('weightKg', lastWeightKg, massUnit)}`
+      : 'Required';
+
+  return (
+    <Row align="stretch" gap={16}>
+      <Column fills justify="space-between" gap={4}>
+        <Text variant="overline" color="foregroundSecondary" aria-hidden>
+          Weight
+        </Text>
+        <LargeWeightInput autoFocus={!original} {...inputProps} />
+        <FieldMessage error={inputProps.error} hint={hint} />
+      </Column>
+      <LiveBmi weightKg={weight.value} profile={profile} />
+    </Row>
+  );
+}

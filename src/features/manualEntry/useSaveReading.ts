@@ -1,0 +1,29 @@
+import { useState } from 'react';
+
+import { useToast } from '@/components/Toast';
+import type { Member } from '@/domain/member';
+import type { ManualMeasurement, Reading } from '@/domain/reading';
+import { useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+
+interface SaveReadingState {
+  saveReading(measurement: ManualMeasurement): void;
+  isSaving: boolean;
+  isSaved: boolean;
+}
+
+/** Adds a reading for `member`, or edits `original` if there is one. */
+export function useSaveReading(member: Member, original: Reading | null): SaveReadingState {
+  const { readings } = useServices();
+  const showToast = useToast();
+  const [isSaved, setIsSaved] = useState(false);
+
+  const { run, isPending } = useAction(async (measurement: ManualMeasurement) => {
+    if (original) await readings.editManualReading(original.id, measurement);
+    else await readings.addManualReading(member.id, measurement);
+    showToast(`Saved for ${member.name}`);
+    setIsSaved(true);
+  }, 'Couldn’t save the reading. Try again.');
+
+  return { saveReading: run, isSaving: isPending, isSaved };
+}

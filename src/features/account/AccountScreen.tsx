@@ -1,8 +1,61 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { formatCount } from '@/domain/quantity';
+import { useIncomingRequestCount } from '@/hooks/useIncomingRequestCount';
+import { useServices, useSetting } from '@/hooks/useServices';
+import type { TabScreenProps } from '@/routes';
+import { GOOGLE_HEALTH } from '@/services/exports/fitnessConnection';
 
-export function AccountScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Account" />} />;
+import { HouseholdList } from './HouseholdList';
+
+export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactElement {
+  const isPaired = useStore(useServices().scale, ({ device }) => device !== null);
+  const requestCount = useIncomingRequestCount();
+  const integrationSummary = useIntegrationSummary();
+
+  return (
+    <Screen header={<ScreenHeader title="Account" />}>
+      <HouseholdList />
+      <ListCard>
+        <ListRow
+          icon="people-outline"
+          title="Friends"
+          detail={requestCount > 0 ? formatCount(requestCount, 'request') : undefined}
+          onPress={() => navigation.navigate('Friends')}
+        />
+        <ListRow
+          icon="bluetooth"
+          title="Scale pairing"
+          detail={isPaired ? 'Paired' : 'Not paired'}
+          onPress={() => navigation.navigate('ScalePairing')}
+        />
+        <ListRow
+          icon="heart-outline"
+          title="Integrations"
+          detail={integrationSummary}
+          onPress={() => navigation.navigate('Integrations')}
+        />
+        <ListRow
+          icon="settings-outline"
+          title="Settings"
+          onPress={() => navigation.navigate('Settings')}
+        />
+      </ListCard>
+      <BackupStatusCard />
+    </Screen>
+  );
+}
+
+function useIntegrationSummary(): string | undefined {
+  const { healthStore } = useServices();
+  const healthStoreOn = useSetting('healthStoreOn');
+  const fitnessOn = useSetting('fitnessOn');
+  if (healthStoreOn) return fitnessOn ? 'Both on' : healthStore.name;
+  return fitnessOn ? GOOGLE_HEALTH.name : undefined;
 }

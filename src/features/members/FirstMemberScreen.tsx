@@ -1,8 +1,24 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
+import { SignOutButton } from '@/components/backup/SignOutButton';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { getNewMemberValues } from '@/domain/memberForm';
+import { useServices } from '@/hooks/useServices';
+
+import { MemberForm } from './MemberForm';
 
 export function FirstMemberScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="FirstMember" />} />;
+  const { members } = useServices();
+  return (
+    <MemberForm
+      header={<ScreenHeader title="About you" />}
+      initialValues={getNewMemberValues([])}
+      original={null}
+      isMinimal
+      submitLabel="Continue"
+      onSave={members.addMember}
+    >
+      {() => <SignOutButton />}
+    </MemberForm>
+  );
 }

@@ -1,0 +1,37 @@
+import { MEMBER_COLOURS } from '@/domain/member';
+
+import { test } from '../support/fixtures';
+
+test('members', async ({ phone }) => {
+  await phone.createSampleHousehold();
+  await phone.openTab('Account');
+  await phone.saveScreenshot('account');
+
+  await phone.tapButton('Edit Sam');
+  await phone.saveScreenshot('member-edit');
+
+  await phone.tapButton('Delete member');
+  await phone.saveScreenshot('member-delete');
+
+  await phone.tapButton('Cancel');
+  await phone.tapButton('Back');
+  await phone.tapButton('Add a member');
+  await phone.tapButton('Save member');
+  await phone.saveScreenshot('member-new-invalid');
+});
+
+test('50 members', async ({ phone }) => {
+  await phone.createHousehold(
+    Array.from({ length: 50 }, (_, index) => ({
+      name: `Member ${index + 1}`,
+      colour: MEMBER_COLOURS[index % MEMBER_COLOURS.length],
+      sharedWithFriends: false,
+    })),
+  );
+  await phone.tapButton(/^Member:/);
+  await phone.saveScreenshot('member-picker-50');
+
+  await phone.selectOption('Member 50');
+  await phone.openTab('Account');
+  await phone.saveScreenshot('account-50');
+});

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { Icon } from '@/components/Icon';
+import { IconBadge } from '@/components/IconBadge';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { AddMemberRow } from '@/components/members/AddMemberRow';
+import { Avatar } from '@/components/members/Avatar';
+import { SectionHeader } from '@/components/SectionHeader';
+import { getAgeYears, type Member } from '@/domain/member';
+import { formatCount, formatHeight } from '@/domain/quantity';
+import { useMembers } from '@/hooks/useMembers';
+import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+
+/** A larger household starts collapsed, so that the links below it stay within reach. */
+const COLLAPSED_MEMBER_COUNT = 6;
+
+export function HouseholdList(): ReactElement {
+  const navigation = useNavigation();
+  const members = useMembers();
+  const massUnit = useSetting('massUnit');
+  const today = useToday();
+  const [isExpanded, setIsExpanded] = useState(members.length <= COLLAPSED_MEMBER_COUNT + 1);
+  const visibleMembers = isExpanded ? members : members.slice(0, COLLAPSED_MEMBER_COUNT);
+
+  function describeMember({ birthDate, heightCm, sharedWithFriends }: Member): string {
+    const profile = `${getAgeYears(birthDate, today)} · ${formatHeight(heightCm, massUnit)}`;
+    return sharedWithFriends ? `${profile} · Shared with friends` : profile;
+  }
+
+  return (
+    <>
+      <SectionHeader title="Household" detail={formatCount(members.length, 'member')} />
+      <ListCard isLeading>
+        {visibleMembers.map((member) => (
+          <ListRow
+            key={member.id}
+            title={member.name}
+            subtitle={describeMember(member)}
+            aria-label={`Edit ${member.name}`}
+            leading={<Avatar member={member} />}
+            trailing={<Icon name="create-outline" color="foregroundTertiary" size={22} />}
+            onPress={() => navigation.navigate('MemberEdit', { memberId: member.id })}
+          />
+        ))}
+        {visibleMembers.length < members.length && (
+          <ListRow
+            title={`Show all ${members.length}`}
+            color="accent"
+            leading={<IconBadge icon="chevron-down" isRound />}
+            trailing={null}
+            onPress={() => setIsExpanded(true)}
+          />
+        )}
+        <AddMemberRow />
+      </ListCard>
+    </>
+  );
+}

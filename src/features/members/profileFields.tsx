@@ -1,0 +1,84 @@
+import { format, parseISO, subYears } from 'date-fns';
+import type { ReactElement } from 'react';
+
+import { ColorPicker } from '@/components/ColorPicker';
+import { DateTimeField } from '@/components/DateTimeField';
+import { Field } from '@/components/Field';
+import type { ValueFieldProps } from '@/components/formFields';
+import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
+import { NumberField } from '@/components/TextField';
+import { formatDay } from '@/domain/dateFormat';
+import { parseIsoDate } from '@/domain/localTime';
+import { MEMBER_COLOURS, type MemberColour, type Sex } from '@/domain/member';
+import { EARLIEST_BIRTH_DATE, parseHeightInput } from '@/domain/memberForm';
+import { formatFeetAndInches } from '@/domain/quantity';
+import { useServices, useSetting } from '@/hooks/useServices';
+import { MEMBER_COLORS } from '@/theme/colors';
+
+/** The birth-date picker opens at this age, which is a short scroll for most adults. */
+const INITIAL_AGE_YEARS = 35;
+
+const SEX_OPTIONS: SegmentOption<Sex>[] = [
+  { value: 'female', label: 'Female' },
+  { value: 'male', label: 'Male' },
+];
+
+export function SexField({ value, error, onChange }: ValueFieldProps<Sex | null>): ReactElement {
+  return (
+    <Field label="Sex" error={error}>
+      <SegmentedControl label="Sex" options={SEX_OPTIONS} value={value} onChange={onChange} />
+    </Field>
+  );
+}
+
+export function BirthDateField({
+  value,
+  error,
+  onChange,
+}: ValueFieldProps<string | null>): ReactElement {
+  const now = new Date(useServices().clock.getTime());
+  return (
+    <DateTimeField
+      label="Birth date"
+      mode="date"
+      error={error}
+      text={value === null ? null : formatDay(parseIsoDate(value), 'monthDayYear')}
+      value={value === null ? subYears(now, INITIAL_AGE_YEARS) : parseISO(value)}
+      minimumDate={parseISO(EARLIEST_BIRTH_DATE)}
+      maximumDate={now}
+      onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
+    />
+  );
+}
+
+export function HeightField({ onChange, ...props }: ValueFieldProps<string>): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const heightCm = parseHeightInput(props.value);
+  const hint = massUnit === 'kg' || heightCm === null ? undefined : formatFeetAndInches(heightCm);
+  return (
+    <NumberField
+      label="Height"
+      unit="cm"
+      enterKeyHint="done"
+      hint={hint}
+      onChangeText={onChange}
+      {...props}
+    />
+  );
+}
+
+export function ColourField({ value, onChange }: ValueFieldProps<MemberColour>): ReactElement {
+  return (
+    <Field label="Colour tag">
+      <ColorPicker
+        label="Colour tag"
+        names={MEMBER_COLOURS}
+        value={value}
+        getColor={(name) => MEMBER_COLORS[name]}
+        checkColor="onMemberColor"
+        columnCount={4}
+        onChange={onChange}
+      />
+    </Field>
+  );
+}

@@ -1,0 +1,17 @@
+import { type FunctionsErrorCode, HttpsError } from 'firebase-functions/https';
+
+const ERROR_CODES = {
+  notConfigured: 'failed-precondition',
+  linkInvalid: 'permission-denied',
+  profileMissing: 'failed-precondition',
+  rejected: 'invalid-argument',
+  rateLimited: 'resource-exhausted',
+  outage: 'unavailable',
+} satisfies Record<string, FunctionsErrorCode>;
+
+export type FitnessFailure = keyof typeof ERROR_CODES;
+
+/** The app reads `reason` from the error's details. `message` must hold no token. */
+export function createFitnessError(reason: FitnessFailure, message: string): HttpsError {
+  return new HttpsError(ERROR_CODES[reason], message, { reason });
+}

@@ -1,0 +1,68 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { ConnectionProblem, ConnectionState } from '@/domain/connectionStatus';
+import type { SampleType } from '@/domain/exportSamples';
+import type { HealthAccess, HealthStore } from '@/platform/health/healthStore';
+
+import type { AccountContext } from '../accountContext';
+import type { ExportConnection, ExportWriter } from './exportConnection';
+
+export function createHealthStoreConnection({
+  healthStore,
+  settings,
+}: AccountContext): ExportConnection {
+  const store = createStore<ConnectionState>(() => ({ problem: null, deniedTypes: [] }));
+  let wasRequestDenied = false;
+
+  function getProblem({ availability, permittedTypes }: HealthAccess): ConnectionProblem | null {
+    if (availability !== 'available') return availability;
+    // Health Connect reports a permission that was never requested as it reports a denied one.
+    const isAccessExpected = wasRequestDenied || settings.getState().healthStoreOn;
+    return isAccessExpected && permittedTypes.length === 0 ? 'denied' : null;
+  }
+
+  function publishAccess(access: HealthAccess): void {
+    store.setState({
+      problem: getProblem(access),
+      deniedTypes: healthStore.sampleTypes.filter((type) => !access.permittedTypes.includes(type)),
+    });
+  }
+
+  return {
+    ...store,
+
+    refreshState: async () => publishAccess(await healthStore.getAccess()),
+
+    async switchOn(exportMemberId) {
+      await healthStore.requestAccess();
+      const access = await healthStore.getAccess();
+      wasRequestDenied = access.permittedTypes.length === 0;
+      publishAccess(access);
+      if (!wasRequestDenied) await settings.update({ healthStoreOn: true, exportMemberId });
+    },
+
+    async openWriter() {
+      const access = await healthStore.getAccess();
+      publishAccess(access);
+      const { permittedTypes } = access;
+      return permittedTypes.length > 0 ? createWriter(healthStore, permittedTypes) : null;
+    },
+  };
+}
+
+function createWriter(healthStore: HealthStore, permittedTypes: SampleType[]): ExportWriter {
+  return {
+    permittedTypes,
+    async writeSample(sample, { readingId, writeCount }) {
+      const id = getRecordId(readingId, sample.type);
+      await healthStore.writeRecord({ ...sample, id, version: writeCount });
+      return id;
+    },
+    deleteEntry: ({ type }, { readingId }) =>
+      healthStore.deleteRecord(type, getRecordId(readingId, type)),
+  };
+}
+
+function getRecordId(readingId: string, type: SampleType): string {
+  return `${readingId}.${type}`;
+}

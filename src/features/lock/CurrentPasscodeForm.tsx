@@ -5,7 +5,6 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
 import { Column } from '@/components/Flex';
-import { TextButton } from '@/components/TextButton';
 import { MAX_FAILED_ATTEMPTS } from '@/domain/lock';
 import { formatCount } from '@/domain/quantity';
 import { useServices } from '@/hooks/useServices';
@@ -57,7 +56,7 @@ export function CurrentPasscodeForm({
             onSubmit={submitPasscode}
             failureMessage="Couldn’t check your passcode. Try again."
           />
-          <TextButton label="Forgot passcode?" onPress={() => setIsDialogOpen(true)} />
+          <Button label="Forgot passcode?" variant="plain" onPress={() => setIsDialogOpen(true)} />
         </Column>
       )}
       {isDialogOpen && (

@@ -8,8 +8,8 @@ import { Notice } from '@/components/Notice';
 import { PasswordField } from '@/components/PasswordField';
 import { Text } from '@/components/Text';
 import { useServices } from '@/hooks/useServices';
-import { getAuthFailure } from '@/services/auth/authErrors';
 import { requestPasswordReset, verifyPassword } from '@/services/auth/authentication';
+import { getAuthFailure } from '@/services/auth/authErrors';
 
 type AuthRequest = 'signIn' | 'resetPassword';
 
@@ -47,7 +47,7 @@ export function ForgotPasscodeDialog({
 
   return (
     <Dialog
-      title="Reset your passcode"
+      title="Reset passcode"
       onClose={onClose}
       actions={
         <>
@@ -86,7 +86,7 @@ export function ForgotPasscodeDialog({
           icon="mail"
           color="success"
           title="Check your inbox"
-          message="A link to set a new password is on its way."
+          message="Your reset link is on its way."
         />
       )}
     </Dialog>

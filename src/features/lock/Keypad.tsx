@@ -65,7 +65,12 @@ export function Keypad({ disabled, onDigit, onDelete }: KeypadProps): ReactEleme
 
 const useStyles = createStylesHook(({ colors, cardShadow }) => ({
   key: { alignItems: 'center', borderRadius: RADIUS.pill },
-  digitKey: { backgroundColor: colors.surface, boxShadow: cardShadow },
+  digitKey: {
+    borderWidth: 1,
+    borderColor: colors.separator,
+    backgroundColor: colors.surface,
+    boxShadow: cardShadow,
+  },
   digit: { fontSize: 33, lineHeight: 40, paddingTop: 2 },
   disabled: { opacity: 0.4 },
 }));

@@ -1,8 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { BackHandler, Keyboard } from 'react-native';
 
+import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
 import { TextField } from '@/components/TextField';
+import { useToast } from '@/components/Toast';
 import { createLockService } from '@/services/lock/lockService';
 import { enterPasscode } from '@testing/passcodeInput';
 import { renderWithServices } from '@testing/renderScreen';
@@ -23,6 +25,11 @@ afterEach(() => jest.restoreAllMocks());
 
 function renderGuard(content = <TextField label="Weight" />) {
   return renderWithServices(context, <LockGuard>{content}</LockGuard>);
+}
+
+function ToastButton() {
+  const showToast = useToast();
+  return <Button label="Save" onPress={() => showToast('Saved for Sam')} />;
 }
 
 function reopenAfterTwoMinutes() {
@@ -50,6 +57,15 @@ it('keeps typed text while locked', async () => {
 it('hides an open dialog while locked', async () => {
   await renderGuard(<Dialog title="Is this Sam?" onClose={jest.fn()} />);
   expect(screen.queryByText('Is this Sam?', { includeHiddenElements: true })).toBeNull();
+});
+
+it('hides a toast while locked', async () => {
+  await renderGuard(<ToastButton />);
+  await enterPasscode(PASSCODE);
+  fireEvent.press(screen.getByLabelText('Save'));
+  expect(screen.getByText('Saved for Sam')).toBeOnTheScreen();
+  reopenAfterTwoMinutes();
+  expect(screen.queryByText('Saved for Sam')).toBeNull();
 });
 
 it('dismisses the keyboard when it locks', async () => {

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/Button';
 import { Column } from '@/components/Flex';
 import { SegmentedControl } from '@/components/SegmentedControl';
-import { TextButton } from '@/components/TextButton';
 import { PASSCODE_LENGTHS } from '@/domain/lock';
 import { useServices } from '@/hooks/useServices';
 
@@ -39,18 +39,14 @@ export function NewPasscodeForm({ onSaved }: { onSaved(): void }): ReactElement 
       <PasscodeInput
         key={digitCount}
         title={isConfirming ? 'Enter it again' : 'Choose a new passcode'}
-        hint={
-          isConfirming
-            ? 'Once more, to be sure.'
-            : 'You’ll need it when Barefoot opens,\nand after a minute away.'
-        }
+        hint={isConfirming ? 'Once more, to be sure.' : 'You’ll need it to open Barefoot.'}
         error={hasMismatch ? 'Those didn’t match. Try again.' : undefined}
         digitCount={digitCount}
         onSubmit={submitEntry}
         failureMessage="Couldn’t save your passcode. Try again."
       />
       {isConfirming ? (
-        <TextButton label="Start again" onPress={() => setFirstEntry(null)} />
+        <Button label="Start again" variant="plain" onPress={() => setFirstEntry(null)} />
       ) : (
         <SegmentedControl
           label="Passcode length"

@@ -21,5 +21,5 @@ export function AlarmEditScreen({
     );
   }
   const alarm = query.data.find(({ id }) => id === route.params?.alarmId) ?? null;
-  return <AlarmForm alarm={alarm} onBack={navigation.goBack} />;
+  return <AlarmForm initialAlarm={alarm} onBack={navigation.goBack} />;
 }

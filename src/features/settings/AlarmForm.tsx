@@ -27,12 +27,14 @@ import { WeekdayPicker } from './WeekdayPicker';
 
 interface AlarmFormProps {
   /** Null for a new alarm. */
-  alarm: Alarm | null;
+  initialAlarm: Alarm | null;
   onBack(): void;
 }
 
 /** Saving switches the alarm on. */
-export function AlarmForm({ alarm, onBack }: AlarmFormProps): ReactElement {
+export function AlarmForm({ initialAlarm, onBack }: AlarmFormProps): ReactElement {
+  // Keeps showing a deleted alarm while the screen closes.
+  const [alarm] = useState(initialAlarm);
   const [isFinished, setIsFinished] = useState(false);
   const saveAlarm = useSaveAlarm(() => setIsFinished(true));
   const { time, weekdays } = alarm ?? DEFAULT_ALARM_SCHEDULE;

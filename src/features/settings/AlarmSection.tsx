@@ -1,46 +1,60 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { ListCard } from '@/components/ListCard';
 import { ListRow } from '@/components/ListRow';
 import { QueryView } from '@/components/QueryView';
 import { SectionHeader } from '@/components/SectionHeader';
+import type { Alarm } from '@/domain/alarm';
+import { usePlatform } from '@/hooks/usePlatform';
+import { useServices } from '@/hooks/useServices';
 
 import { AlarmPermissionNotice } from './AlarmPermissionNotice';
 import { AlarmRow } from './AlarmRow';
+import { ExactAlarmRow } from './ExactAlarmRow';
 import { useAlarms } from './useAlarms';
 
 export function AlarmSection(): ReactElement {
-  const navigation = useNavigation();
   const query = useAlarms();
   return (
     <>
       <SectionHeader title="Alarms" />
       <QueryView query={query} skeletonHeights={[60]}>
-        {(alarms) => (
-          <>
-            <AlarmPermissionNotice alarms={alarms} />
-            <ListCard>
-              {alarms.map((alarm) => (
-                <AlarmRow
-                  key={alarm.id}
-                  alarm={alarm}
-                  onEdit={() => navigation.navigate('AlarmEdit', { alarmId: alarm.id })}
-                />
-              ))}
-              <ListRow
-                title="Add an alarm"
-                subtitle={alarms.length === 0 ? 'A reminder to step on the scale' : undefined}
-                icon="add"
-                color="accent"
-                trailing={null}
-                aria-label="Add an alarm"
-                onPress={() => navigation.navigate('AlarmEdit')}
-              />
-            </ListCard>
-          </>
-        )}
+        {(alarms) => <AlarmList alarms={alarms} />}
       </QueryView>
+    </>
+  );
+}
+
+function AlarmList({ alarms }: { alarms: Alarm[] }): ReactElement {
+  const navigation = useNavigation();
+  const { needsExactAlarmPermission } = usePlatform().notifications;
+  const { hasPermission } = useStore(useServices().alarms);
+  const hasAlarms = alarms.length > 0;
+  return (
+    <>
+      {/* The permission is not requested until the first alarm is saved. */}
+      {hasAlarms && !hasPermission && <AlarmPermissionNotice />}
+      <ListCard>
+        {alarms.map((alarm) => (
+          <AlarmRow
+            key={alarm.id}
+            alarm={alarm}
+            onEdit={() => navigation.navigate('AlarmEdit', { alarmId: alarm.id })}
+          />
+        ))}
+        <ListRow
+          title="Add an alarm"
+          subtitle={hasAlarms ? undefined : 'A reminder to step on the scale'}
+          icon="add"
+          color="accent"
+          trailing={null}
+          aria-label="Add an alarm"
+          onPress={() => navigation.navigate('AlarmEdit')}
+        />
+        {needsExactAlarmPermission && alarms.some(({ enabled }) => enabled) && <ExactAlarmRow />}
+      </ListCard>
     </>
   );
 }

@@ -73,7 +73,7 @@ describe('with a disabled alarm', () => {
     await context.notifications.setPermission('denied');
     await renderSettings();
     await userEvent.press(screen.getByLabelText(ALARM_SWITCH));
-    expect(await screen.findByText(/^This alarm stays off/)).toBeOnTheScreen();
+    expect(await screen.findByText('Allow notifications to turn this alarm on')).toBeOnTheScreen();
     expect(screen.getByLabelText(ALARM_SWITCH)).not.toBeChecked();
   });
 
@@ -96,8 +96,7 @@ describe('with a disabled alarm', () => {
     context.notifications.needsExactAlarmPermission = true;
     await renderSettings();
     await userEvent.press(screen.getByLabelText(ALARM_SWITCH));
-    await screen.findByText('Alarms arriving late?');
-    await userEvent.press(screen.getByText('Open Settings'));
+    await userEvent.press(await screen.findByText('Keep alarms on time'));
     expect(context.notifications.hasOpenedExactAlarmSettings).toBe(true);
   });
 });

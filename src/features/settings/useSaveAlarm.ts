@@ -16,7 +16,7 @@ export function useSaveAlarm(onStored?: () => void): Action<[AlarmInput]> {
       return;
     }
     if (result === 'permissionDenied') {
-      showToast('This alarm stays off, because notifications are off', 'danger');
+      showToast('Allow notifications to turn this alarm on', 'danger');
     } else if (input.enabled) {
       showToast(`Alarm in ${formatTimeUntilAlarm(input, clock.getTime())}`);
     }

@@ -14,6 +14,7 @@ export function ProgressBar({ percent }: { percent: number }): ReactElement {
       aria-hidden
       progress={percent / 100}
       animated={!useReducedMotion()}
+      useNativeDriver
       width={null}
       height={BAR_HEIGHT}
       borderWidth={0}

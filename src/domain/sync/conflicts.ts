@@ -1,7 +1,13 @@
 /** Decides what a downloaded document does to its row: a delete wins, otherwise the later edit. */
 import type { Member, MemberFields } from '../member';
 import type { Reading } from '../reading';
-import { type LiveMemberDocument, type LiveReadingDocument, pickMemberFields } from './documents';
+import {
+  getFieldUpdatedAt,
+  type LiveMemberDocument,
+  type LiveReadingDocument,
+  pickFieldTimes,
+  pickMemberFields,
+} from './documents';
 
 /** Returns whether `document` replaces `reading`. */
 export function shouldReplaceReading(reading: Reading, document: LiveReadingDocument): boolean {
@@ -34,6 +40,7 @@ export function mergeMember(member: Member, document: LiveMemberDocument): Membe
   return {
     ...syncedMember,
     ...pickMemberFields(member, changedFields),
+    fieldUpdatedAt: { ...document.fieldUpdatedAt, ...pickFieldTimes(member, changedFields) },
     changedFields,
     updatedAt: member.updatedAt,
     syncState: member.syncState,
@@ -43,8 +50,7 @@ export function mergeMember(member: Member, document: LiveMemberDocument): Membe
 
 function getFieldsToUpload(member: Member, document: LiveMemberDocument): (keyof MemberFields)[] {
   const names = member.changedFields.filter(
-    (name) =>
-      member[name] !== document[name] && member.updatedAt >= (document.fieldUpdatedAt[name] ?? 0),
+    (name) => getFieldUpdatedAt(member, name) > getFieldUpdatedAt(document, name),
   );
   if (member.goalSetAt === document.goalSetAt) return names;
   // The two sides have different goals, and `goalReachedAt` belongs to the goal that is kept.

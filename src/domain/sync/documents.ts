@@ -29,7 +29,6 @@ const liveMemberSchema = z.object({
   sharedWithFriends: z.boolean(),
   goalSetAt: optionalNumber,
   goalReachedAt: optionalNumber,
-  /** For each field, the `updatedAt` of the upload that last wrote it. */
   fieldUpdatedAt: z.record(z.string(), z.number()),
 });
 
@@ -76,7 +75,7 @@ export function toMemberPatch(member: Member): object {
   const { createdAt, updatedAt, changedFields } = member;
   return {
     ...pickMemberFields(member, changedFields),
-    fieldUpdatedAt: Object.fromEntries(changedFields.map((name) => [name, updatedAt])),
+    fieldUpdatedAt: pickFieldTimes(member, changedFields),
     createdAt,
     updatedAt,
     deleted: false,
@@ -93,4 +92,18 @@ export function pickMemberFields(
   names: (keyof MemberFields)[],
 ): Partial<MemberFields> {
   return Object.fromEntries(names.map((name) => [name, member[name]]));
+}
+
+export function getFieldUpdatedAt(
+  member: Pick<Member, 'fieldUpdatedAt' | 'createdAt'>,
+  name: keyof MemberFields,
+): number {
+  return member.fieldUpdatedAt[name] ?? member.createdAt;
+}
+
+export function pickFieldTimes(
+  member: Member,
+  names: (keyof MemberFields)[],
+): Member['fieldUpdatedAt'] {
+  return Object.fromEntries(names.map((name) => [name, getFieldUpdatedAt(member, name)]));
 }

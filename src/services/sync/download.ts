@@ -105,10 +105,12 @@ async function applyReadings(
       changedReadings.push(toSyncedReading(id, memberId, document));
     }
   }
-  const editedIds = changedReadings.map(({ id }) => id).filter((id) => rowsById.has(id));
 
   await upsertReadings(db, changedReadings);
-  await queueExportRewrites(db, editedIds);
+  await queueExportRewrites(
+    db,
+    changedReadings.map(({ id }) => id),
+  );
   await queueExportDeletes(db, deletedIds);
   await purgeReadings(db, deletedIds);
 }

@@ -1,14 +1,23 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { AuthFailureNotice } from '@/components/AuthFailureNotice';
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
+import { Notice } from '@/components/Notice';
 import { PasswordField } from '@/components/PasswordField';
 import { Text } from '@/components/Text';
 import { useServices } from '@/hooks/useServices';
 import { deleteAccount } from '@/services/account/deleteAccount';
-import { getAuthFailure } from '@/services/auth/authErrors';
+import {
+  AUTH_FAILURE_MESSAGES,
+  type AuthFailure,
+  getAuthFailure,
+} from '@/services/auth/authErrors';
+
+const PASSWORD_ERRORS: Partial<Record<AuthFailure, string>> = {
+  wrongCredentials: 'Wrong password',
+  tooManyRequests: AUTH_FAILURE_MESSAGES.tooManyRequests,
+};
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElement {
   const services = useServices();
@@ -21,10 +30,8 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
     // Releases the password when the dialog closes.
     gcTime: 0,
   });
-
-  function startDeletion(): void {
-    if (password !== '' && !deletion.isPending) deletion.mutate();
-  }
+  const failure = deletion.isError ? getAuthFailure(deletion.error) : null;
+  const passwordError = failure ? PASSWORD_ERRORS[failure] : undefined;
 
   /** A deletion cannot be cancelled, so closing the dialog during one would mislead. */
   function closeUnlessDeleting(): void {
@@ -42,7 +49,7 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
             variant="destructive"
             disabled={password === ''}
             isBusy={deletion.isPending}
-            onPress={startDeletion}
+            onPress={deletion.mutate}
           />
           <Button label="Cancel" variant="plain" disabled={deletion.isPending} onPress={onClose} />
         </>
@@ -54,12 +61,13 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
       </Text>
       <PasswordField
         hint="Enter your password to confirm"
+        error={passwordError}
         value={password}
         onChangeText={setPassword}
         enterKeyHint="done"
       />
-      {deletion.isError && (
-        <AuthFailureNotice failure={getAuthFailure(deletion.error)} onRetry={startDeletion} />
+      {failure && passwordError === undefined && (
+        <Notice title="Couldn’t finish deleting" message="Check your connection and try again." />
       )}
     </Dialog>
   );

@@ -1,0 +1,77 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { getLocalDay } from '@/domain/localTime';
+import { EMPTY_COMPOSITION } from '@/domain/metrics';
+import { closePhones } from '@testing/signedInPhone';
+import { addManualReading, addMember } from '@testing/testContext';
+
+import { createSyncedHousehold, listServerDocuments, synchronizeInOrder } from './syncPhone';
+
+const SHARED = { sharedWithFriends: true };
+
+afterEach(closePhones);
+
+async function listSummariesAfterPass(phone) {
+  await synchronizeInOrder(phone);
+  return listServerDocuments(phone, 'memberSummaries');
+}
+
+it('holds only the name, colour, latest reading and daily weights', async () => {
+  const { phone, member, reading } = await createSyncedHousehold(SHARED);
+  const { takenAt, utcOffsetMinutes, weightKg, bmi } = reading;
+  expect(await listSummariesAfterPass(phone)).toEqual([
+    {
+      id: member.id,
+      name: 'Sam',
+      colour: 'blue',
+      latestReading: { takenAt, utcOffsetMinutes, weightKg, bmi, ...EMPTY_COMPOSITION },
+      dailyWeights: [{ day: getLocalDay(reading), weightKg }],
+    },
+  ]);
+});
+
+it('covers the 365 days that end with the latest reading', async () => {
+  const { phone, member, reading } = await createSyncedHousehold(SHARED);
+  await addManualReading(phone, member, {
+    weightKg: 65,
+    takenAt: reading.takenAt - 365 * millisecondsInDay,
+  });
+  await addManualReading(phone, member, {
+    weightKg: 64,
+    takenAt: reading.takenAt - 364 * millisecondsInDay,
+  });
+  const [{ dailyWeights }] = await listSummariesAfterPass(phone);
+  expect(dailyWeights).toMatchObject([{ weightKg: 64 }, { weightKg: 76.4 }]);
+});
+
+it('is emptied when the only reading is deleted', async () => {
+  const { phone, reading } = await createSyncedHousehold(SHARED);
+  await phone.readings.deleteReading(reading.id);
+  expect(await listSummariesAfterPass(phone)).toMatchObject([
+    { latestReading: null, dailyWeights: [] },
+  ]);
+});
+
+it('does not exist for an unshared member', async () => {
+  const { phone } = await createSyncedHousehold();
+  expect(await listSummariesAfterPass(phone)).toEqual([]);
+});
+
+it('is written when sharing is turned on', async () => {
+  const { phone, member } = await createSyncedHousehold();
+  await phone.members.editMember(member.id, SHARED);
+  expect(await listSummariesAfterPass(phone)).toHaveLength(1);
+});
+
+it('is removed when sharing is turned off', async () => {
+  const { phone, member } = await createSyncedHousehold(SHARED);
+  await phone.members.editMember(member.id, { sharedWithFriends: false });
+  expect(await listSummariesAfterPass(phone)).toEqual([]);
+});
+
+it('is removed when the member is deleted', async () => {
+  const { phone, member } = await createSyncedHousehold(SHARED);
+  await addMember(phone);
+  await phone.members.deleteMember(member.id);
+  expect(await listSummariesAfterPass(phone)).toEqual([]);
+});

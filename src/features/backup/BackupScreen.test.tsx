@@ -1,0 +1,72 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+
+import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
+import { updateUnreadableDocuments } from '@/db/sync/progressQueries';
+import { applyUploadResult } from '@/db/sync/queueQueries';
+import { renderScreen } from '@testing/renderScreen';
+import { addMember, createTestContext } from '@testing/testContext';
+
+import { BackupScreen } from './BackupScreen';
+
+/** Renders `component` for one member whose upload is `accepted`, `refused` or still `pending`. */
+async function renderAfterUpload(component, outcome) {
+  const context = await createTestContext();
+  const result = { accepted: [], refused: [], [outcome]: [await addMember(context)] };
+  await context.database.write('sync', (db) => applyUploadResult(db, 'members', result));
+  const rendered = await renderScreen(context, component);
+  // No pass runs, because Firebase has no signed-in user.
+  act(() => context.network.setState({ isOnline: true }));
+  return { context, ...rendered };
+}
+
+describe('the card on the Account tab', () => {
+  it.each([
+    ['accepted', 'Everything is backed up'],
+    ['pending', '1 change pending'],
+    ['refused', '1 change not backed up'],
+  ])('describes an upload that is %s', async (outcome, expected) => {
+    await renderAfterUpload(BackupStatusCard, outcome);
+    expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('keeps the pending count while offline', async () => {
+    const { context } = await renderAfterUpload(BackupStatusCard, 'pending');
+    act(() => context.network.setState({ isOnline: false }));
+    expect(await screen.findByText('Offline · 1 change pending')).toBeOnTheScreen();
+  });
+
+  it('queues a refused change again on Retry', async () => {
+    await renderAfterUpload(BackupStatusCard, 'refused');
+    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    expect(await screen.findByText('1 change pending')).toBeOnTheScreen();
+  });
+
+  it('opens the Backup screen', async () => {
+    const { openedRoutes } = await renderAfterUpload(BackupStatusCard, 'accepted');
+    fireEvent.press(await screen.findByText('Everything is backed up'));
+    expect(openedRoutes).toMatchObject([{ name: 'Backup' }]);
+  });
+});
+
+describe('the Backup screen', () => {
+  it('reports a document that could not be restored', async () => {
+    const { context } = await renderAfterUpload(BackupScreen, 'accepted');
+    const ids = { readableIds: [], unreadableIds: ['unreadable'] };
+    await act(() =>
+      context.database.write('sync', (db) => updateUnreadableDocuments(db, null, ids)),
+    );
+    expect(await screen.findByText('1 item not restored')).toBeOnTheScreen();
+  });
+
+  it('states the pending count before sign-out', async () => {
+    await renderAfterUpload(BackupScreen, 'pending');
+    fireEvent.press(await screen.findByText('Sign out'));
+    expect(await screen.findByText(/^1 change isn’t backed up yet/)).toBeOnTheScreen();
+  });
+
+  it('needs the password before it deletes the account', async () => {
+    await renderAfterUpload(BackupScreen, 'accepted');
+    fireEvent.press(await screen.findByText('Delete account'));
+    expect(await screen.findByRole('button', { name: 'Delete everything' })).toBeDisabled();
+  });
+});

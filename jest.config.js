@@ -45,7 +45,7 @@ module.exports = {
       setupFilesAfterEnv: [
         '@shopify/react-native-skia/jestSetup.js',
         'react-native-gesture-handler/jestSetup.js',
-        '<rootDir>/testing/screenSetup.js',
+        '<rootDir>/testing/screenSetup.ts',
       ],
       transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
     },

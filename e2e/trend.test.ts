@@ -1,5 +1,5 @@
 import { expect, test } from './support/fixtures';
-import { addPastReadings, dragAcrossChart, getChart } from './support/trendSteps';
+import { addPastReadings, getChart } from './support/trendSteps';
 
 test('acceptance 5: AM/PM plots a 07:00 and a 21:00 reading in separate series', async ({
   phone,

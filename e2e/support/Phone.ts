@@ -83,6 +83,13 @@ export class Phone {
     await this.tapButton('Sign in');
   }
 
+  async fillMemberForm(name: string): Promise<void> {
+    await this.getField('Name').fill(name);
+    await this.selectOption('Male');
+    await this.pickDateTime('Birth date', '1987-05-14');
+    await this.getField('Height').fill('178');
+  }
+
   getTab(name: keyof TabRoutes): Locator {
     return this.page.getByRole('tab', { name });
   }

@@ -1,5 +1,6 @@
 import type NativeDateTimePicker from '@react-native-community/datetimepicker';
-import type { ComponentType, ReactElement } from 'react';
+import type { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { type ComponentType, type ReactElement, useEffect, useEffectEvent } from 'react';
 
 export interface DatePickerProps {
   mode: 'date' | 'time';
@@ -21,22 +22,45 @@ export interface DatePicker {
   Picker: ComponentType<DatePickerProps>;
 }
 
-export function createDatePicker(
-  NativePicker: typeof NativeDateTimePicker,
-  operatingSystem: string,
-): DatePicker {
-  const isAndroid = operatingSystem === 'android';
-
+export function createIosDatePicker(NativePicker: typeof NativeDateTimePicker): DatePicker {
   function Picker({ colorScheme, onChange, ...props }: DatePickerProps): ReactElement {
     return (
       <NativePicker
         {...props}
-        display={isAndroid ? 'default' : 'spinner'}
+        display="spinner"
         themeVariant={colorScheme}
         onValueChange={(_event, value) => onChange(value)}
       />
     );
   }
+  return { presentation: 'inline', Picker };
+}
 
-  return { presentation: isAndroid ? 'systemDialog' : 'inline', Picker };
+/** Uses the imperative API, because the library's component resets the open dialog at each render. */
+export function createAndroidDatePicker(library: typeof DateTimePickerAndroid): DatePicker {
+  function Picker({
+    mode,
+    value,
+    minimumDate,
+    maximumDate,
+    onChange,
+    onDismiss,
+  }: DatePickerProps): null {
+    const openDialog = useEffectEvent(() =>
+      library.open({
+        mode,
+        value,
+        minimumDate,
+        maximumDate,
+        onDismiss,
+        onValueChange: (_event, date) => onChange(date),
+      }),
+    );
+    useEffect(() => {
+      openDialog();
+      return () => void library.dismiss(mode);
+    }, [mode]);
+    return null;
+  }
+  return { presentation: 'systemDialog', Picker };
 }

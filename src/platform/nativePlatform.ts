@@ -1,6 +1,6 @@
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import * as AuthSession from 'expo-auth-session';
 import * as Crypto from 'expo-crypto';
@@ -32,22 +32,22 @@ import {
   createAndroidBluetoothPermission,
   IOS_BLUETOOTH_PERMISSION,
 } from './bluetooth/bluetoothPermission';
-import { createFiles } from './files';
-import { createFitnessAuthorization } from './fitnessAuthorization';
-import { createAppleHealth } from './health/appleHealth';
-import { createHealthConnect } from './health/healthConnect';
-import { createNotifications } from './notifications';
-import { createScreenCapture } from './screenCapture';
 import { systemClock } from './clock';
 import { createCrypto } from './crypto';
-import { createDatePicker } from './datePicker';
+import { createAndroidDatePicker, createIosDatePicker } from './datePicker';
+import { createFiles } from './files';
 import type { FirebaseClients } from './firebase';
+import { createFitnessAuthorization } from './fitnessAuthorization';
 import { createHaptics } from './haptics';
+import { createAppleHealth } from './health/appleHealth';
+import { createHealthConnect } from './health/healthConnect';
 import { createNetworkStore } from './network';
+import { createNotifications } from './notifications';
 import type { Platform } from './platform';
+import { createScreenCapture } from './screenCapture';
 import { createSecureStore } from './secureStore';
 import { createSqlite } from './sqlite';
-import { createSystemActions } from './systemActions';
+import { createSystemActions, type SystemActions } from './systemActions';
 import { createSystemUi } from './systemUi';
 
 export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
@@ -55,26 +55,18 @@ export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
 /** The only module that imports the device libraries; each adapter receives its library here. */
 export function createNativePlatform(firebase: FirebaseClients): Platform {
   const systemActions = createSystemActions(Linking, Share);
-  const bluetoothPermission =
-    NativePlatform.OS === 'android'
-      ? createAndroidBluetoothPermission(PermissionsAndroid, NativePlatform.Version)
-      : IOS_BLUETOOTH_PERMISSION;
-  const healthStore =
-    NativePlatform.OS === 'android'
-      ? createHealthConnect(HealthConnect, systemActions)
-      : createAppleHealth(HealthKit, systemActions);
 
   return {
+    ...(NativePlatform.OS === 'android'
+      ? createAndroidAdapters(NativePlatform.Version, systemActions)
+      : createIosAdapters(systemActions)),
     appState: createAppStateStore(AppState),
-    bluetooth: createBleAdapter(BlePlx, bluetoothPermission),
     clock: systemClock,
     crypto: createCrypto(Crypto),
-    datePicker: createDatePicker(DateTimePicker, NativePlatform.OS),
     files: createFiles(DocumentPicker, FileSystem, Sharing, NativePlatform.OS),
     firebase,
     fitnessAuthorization: createFitnessAuthorization(AuthSession, WebBrowser),
     haptics: createHaptics(Haptics),
-    healthStore,
     keyValueStore: AsyncStorage,
     network: createNetworkStore(NetInfo),
     notifications: createNotifications(Notifications, Linking, NativePlatform),
@@ -83,6 +75,30 @@ export function createNativePlatform(firebase: FirebaseClients): Platform {
     sqlite: createSqlite(Sqlite),
     systemActions,
     systemUi: createSystemUi(SystemUi, Appearance),
-    logError: (error: unknown) => console.error(error),
+    logError: (error) => console.error(error),
+  };
+}
+
+type SystemSpecificAdapters = Pick<Platform, 'bluetooth' | 'datePicker' | 'healthStore'>;
+
+function createAndroidAdapters(
+  apiLevel: number,
+  systemActions: SystemActions,
+): SystemSpecificAdapters {
+  return {
+    bluetooth: createBleAdapter(
+      BlePlx,
+      createAndroidBluetoothPermission(PermissionsAndroid, apiLevel),
+    ),
+    datePicker: createAndroidDatePicker(DateTimePickerAndroid),
+    healthStore: createHealthConnect(HealthConnect, systemActions),
+  };
+}
+
+function createIosAdapters(systemActions: SystemActions): SystemSpecificAdapters {
+  return {
+    bluetooth: createBleAdapter(BlePlx, IOS_BLUETOOTH_PERMISSION),
+    datePicker: createIosDatePicker(DateTimePicker),
+    healthStore: createAppleHealth(HealthKit, systemActions),
   };
 }

@@ -3,10 +3,10 @@ import { recordQueryPlans } from '@testing/queryPlans';
 import { addManualReading, addMember, addScaleReading } from '@testing/testContext';
 import { addDailyReadings, createWeightHistory } from '@testing/weightHistory';
 
-import { createMemberService } from '../members/memberService';
-import { createReadingService } from '../readings/readingService';
 import { claimGoalBanner } from './goalBanner';
 import { updateGoalReached } from './goalChanges';
+import { createMemberService } from '../members/memberService';
+import { createReadingService } from '../readings/readingService';
 
 async function createGoalOf70Kg(weightsKg) {
   const { context, member, readings } = await createWeightHistory(weightsKg, {

@@ -4,8 +4,8 @@ import { recordQueryPlans } from '@testing/queryPlans';
 import { addManualReading, addScaleReading } from '@testing/testContext';
 import { addDailyReadings, createWeightHistory, STEADY_LOSS_KG } from '@testing/weightHistory';
 
-import { createReadingService } from '../readings/readingService';
 import { loadGoal } from './loadGoal';
+import { createReadingService } from '../readings/readingService';
 
 const TARGET = { targetWeightKg: 70 };
 

@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/EmptyState';
 import { SeparatedList } from '@/components/ListCard';
 import { RadioRow } from '@/components/RadioRow';
 import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
+import { useSetting } from '@/hooks/useServices';
 
 import { ImportPage } from './ImportPage';
 import { type Choice, getQuestionContent } from './questions';
@@ -16,7 +17,7 @@ interface QuestionStepProps {
 }
 
 export function QuestionStep({ question, onAnswer }: QuestionStepProps): ReactElement {
-  const { icon, title, message, choices } = getQuestionContent(question);
+  const { icon, title, message, choices } = getQuestionContent(question, useSetting('massUnit'));
   const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
   return (
     <ImportPage>

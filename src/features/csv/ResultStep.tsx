@@ -56,6 +56,6 @@ function describeResult({ addedCount, duplicateCount }: ImportResult): {
     message:
       duplicateCount === 0
         ? 'Your history and trends are up to date.'
-        : `Barefoot left out ${formatCount(duplicateCount, 'reading')} that it already had.`,
+        : `You already had ${formatCount(duplicateCount, 'other')}.`,
   };
 }

@@ -30,7 +30,10 @@ const ANSWER_LABELS: Record<MassUnit | DateOrder, string> = {
   monthFirst: 'Month first',
 };
 
-export function getQuestionContent(question: NotationQuestion): QuestionContent {
+export function getQuestionContent(
+  question: NotationQuestion,
+  displayUnit: MassUnit,
+): QuestionContent {
   if (question.status === 'needsMassUnit') {
     const amount = question.exampleWeight;
     return {
@@ -39,7 +42,7 @@ export function getQuestionContent(question: NotationQuestion): QuestionContent 
       message: `The file doesn’t say. Its first weight is ${formatNumber(amount, 1)}.`,
       choices: MASS_UNITS.map((unit) => ({
         label: ANSWER_LABELS[unit],
-        example: formatMetric('weightKg', convertQuantity({ amount, unit }, 'kg'), unit),
+        example: formatExampleWeight(amount, unit, displayUnit),
         answer: { massUnit: unit },
       })),
     };
@@ -61,6 +64,14 @@ export function formatAnswers({ massUnit, dateOrder }: NotationAnswers): string 
   return [massUnit, dateOrder]
     .flatMap((answer) => (answer ? ANSWER_LABELS[answer] : []))
     .join(' · ');
+}
+
+/** Returns "176.8 lb", or "176.8 lb is 80.2 kg" for a user who weighs in another unit. */
+function formatExampleWeight(amount: number, unit: MassUnit, displayUnit: MassUnit): string {
+  const text = `${formatNumber(amount, 1)} ${unit}`;
+  if (unit === displayUnit) return text;
+  const weightKg = convertQuantity({ amount, unit }, 'kg');
+  return `${text} is ${formatMetric('weightKg', weightKg, displayUnit)}`;
 }
 
 function formatExampleDate(text: string, dateOrder: DateOrder): string | undefined {

@@ -1,0 +1,96 @@
+import type { SampleFileKind } from '@dev/seed/sampleCsvFiles';
+
+import { chooseCsvFile, openCsvScreen } from '../support/csvScreens';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh.';
+
+async function chooseSampleFile(phone: Phone, kind: SampleFileKind): Promise<void> {
+  await phone.page.evaluate((value) => preview.platform.files.stageSampleFile(value), kind);
+  await phone.tapButton(/ file$/);
+}
+
+/** Playwright's file chooser takes minutes to transfer a large file, so this stages it. */
+async function chooseLargeFile(
+  phone: Phone,
+  file: { name?: string; text?: string; sizeBytes?: number },
+): Promise<void> {
+  await phone.page.evaluate((value) => preview.platform.files.stageFile(value), file);
+  await phone.tapButton(/ file$/);
+}
+
+async function captureState(phone: Phone, text: string | RegExp, name: string): Promise<void> {
+  await expect(phone.getText(text).last()).toBeVisible();
+  await phone.saveScreenshot(`csv-${name}`);
+}
+
+test('import', async ({ phone }) => {
+  await phone.createSampleHousehold(10);
+  await openCsvScreen(phone, 'Import from another app');
+  await phone.setOnline(false);
+  await captureState(phone, 'Bring your history', 'import-start');
+
+  await chooseSampleFile(phone, 'onePerson');
+  await captureState(phone, 'Whole file', 'import-preview');
+  await chooseSampleFile(phone, 'household');
+  await captureState(phone, 'Jonas', 'import-people');
+  await phone.scrollToEnd();
+  await captureState(phone, 'Skipped rows', 'import-people-end');
+  await phone.tapButton('Member for Jonas: Skip');
+  await captureState(phone, 'Whose readings?', 'import-people-picker');
+  await phone.tapButton('Close');
+  await phone.tapButton(/^Import \d/);
+  await captureState(phone, / imported$/, 'import-result');
+
+  await chooseSampleFile(phone, 'ambiguous');
+  await captureState(phone, 'Pounds', 'import-question-unit');
+  await phone.selectOption(/^Pounds/);
+  await phone.tapButton('Continue');
+  await phone.selectOption(/^Day first/);
+  await captureState(phone, 'Day first', 'import-question-date');
+  await phone.updateSettings({ massUnit: 'lb' });
+  await phone.tapButton('Continue');
+  await captureState(phone, 'You chose', 'import-preview-lb');
+});
+
+test('import limits', async ({ phone }) => {
+  await phone.createHousehold([{ name: LONG_NAME }]);
+  await phone.updateSettings({ massUnit: 'st' });
+  await openCsvScreen(phone, 'Import from another app');
+  await phone.setOnline(false);
+
+  await chooseCsvFile(phone, 'Date,Steps\n2025-03-17,9000');
+  await captureState(phone, 'No “Weight” column', 'limit-missing-column');
+  await chooseLargeFile(phone, { sizeBytes: 30_000_000 });
+  await captureState(phone, 'This file is too large', 'limit-too-large');
+  await chooseCsvFile(
+    phone,
+    `Date,Weight (kg)\n${'2025-03-17,\n2099-01-01,80\n2025-03-18,812\n'.repeat(9)}`,
+  );
+  await captureState(phone, 'No readings to import', 'limit-no-readings');
+  await phone.tapButton('Show all 27');
+  await captureState(phone, 'Line 6', 'limit-skipped-rows');
+  await phone.tapButton('Close');
+
+  const lines = Array.from({ length: 109_500 }, (_, index) => {
+    const weightKg = 240 + 10 * Math.sin(index / 9000);
+    return `${800_000_000 + index * 8640},${LONG_NAME},${weightKg.toFixed(1)}`;
+  });
+  const fileName = 'thirty-years-of-readings-from-the-bathroom-scale.csv';
+  await chooseLargeFile(phone, {
+    name: fileName,
+    text: `Time,Name,Weight (kg)\n${lines.join('\n')}`,
+  });
+  await captureState(phone, fileName, 'limit-long-name');
+  await phone.tapButton('Import 109,500 readings');
+  await captureState(phone, 'Importing 109,500 readings', 'limit-progress');
+});
+
+test('export', async ({ phone }) => {
+  await phone.createHousehold([{ name: LONG_NAME, colour: 'green' }]);
+  await openCsvScreen(phone, 'Export readings');
+  await captureState(phone, 'Nothing to export yet', 'export-empty');
+  await phone.page.evaluate(() => preview.addSampleHousehold(45));
+  await captureState(phone, 'Everyone', 'export');
+});

@@ -1,0 +1,54 @@
+import { formatExportFileName, formatExportHeader, formatExportRows } from './barefootFormat';
+import { parseReadingsCsv } from './parseReadingsCsv';
+import { calculateImportedValues } from './row';
+
+const READING = {
+  memberId: 'sam',
+  takenAt: Date.parse('2027-01-08T12:12:41.250Z'),
+  utcOffsetMinutes: -210,
+  weightKg: 76.4,
+  bmi: 24.1,
+  fatPct: 20.4,
+  visceralLevel: 7,
+  waterPct: 57.5,
+  skeletalMusclePct: 51.4,
+  muscleMassKg: 57.8,
+  boneMassKg: 3.04,
+  proteinPct: 18.2,
+  bmrKcal: 1683,
+  bodyAge: 37,
+  source: 'scale',
+  heightCm: 178,
+  impedanceOhm: 520,
+  formulaVersion: 1,
+};
+
+/** Users keep their exports, so this text must stay readable when the format changes. */
+const FIRST_RELEASE_EXPORT =
+  '\ufeffTime,Member,Weight (kg),BMI,Body fat (%),Visceral fat,Body water (%),Skeletal muscle (%),Muscle mass (kg),Bone mass (kg),Protein (%),BMR (kcal),Body age (yrs),Source,Height (cm),Impedance (ohm),Formula version\r\n' +
+  '2027-01-08T08:42:41.250-03:30,Sam,76.4,24.1,20.4,7,57.5,51.4,57.8,3.04,18.2,1683,37,scale,178,520,1\r\n';
+
+it('writes every value, with units in the header and the local time', () => {
+  expect(formatExportHeader() + formatExportRows('Sam', [READING])).toBe(FIRST_RELEASE_EXPORT);
+});
+
+it('restores an export of the first release', () => {
+  const [row] = parseReadingsCsv(FIRST_RELEASE_EXPORT).rows;
+  expect(calculateImportedValues({ id: 'sam', heightCm: 150 }, row)).toEqual(READING);
+});
+
+it.each(['=1+1', '+1', '-1', '@Sam'])('keeps the name %s from being evaluated', (name) => {
+  expect(formatExportRows(name, [READING])).toContain(`,"'${name}",`);
+});
+
+it.each(['=1+1', "'=1+1", "'t Hart", 'Sam, "Jr."', 'Zoë 👣', 'Date'])(
+  'restores the name %s',
+  (name) => {
+    const { rows } = parseReadingsCsv(formatExportHeader() + formatExportRows(name, [READING]));
+    expect(rows[0].personName).toBe(name);
+  },
+);
+
+it('keeps path characters out of the file name', () => {
+  expect(formatExportFileName(0, '../Zoë: 100%')).toBe('Barefoot-Zoë-100-1970-01-01.csv');
+});

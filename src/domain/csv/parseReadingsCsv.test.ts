@@ -1,0 +1,143 @@
+import { parseReadingsCsv, parseReadingsCsvInSteps } from './parseReadingsCsv';
+
+const HEADER = 'Date,Weight (kg),Body fat (%)';
+const FILE = `${HEADER}\n2025-03-17 06:45,81.25,24.5\n2025-03-18 21:10,80.9,\n`;
+
+function mapLines(text, mapLine) {
+  return text.split('\n').map(mapLine).join('\n');
+}
+
+function parseWeights(text, options?) {
+  return parseReadingsCsv(text, options).rows.map(({ weightKg }) => weightKg);
+}
+
+describe('a file saved again', () => {
+  it.each([
+    ['semicolons and decimal commas', FILE.replaceAll(',', ';').replaceAll('.', ',')],
+    ['tabs', FILE.replaceAll(',', '\t')],
+    ['upper case', FILE.toUpperCase()],
+    ['a byte-order mark', `\ufeff${FILE}`],
+    ['Windows line ends', FILE.replaceAll('\n', '\r\n')],
+    ['mixed line ends', FILE.replace('\n', '\r')],
+    ['empty rows', FILE.replaceAll('\n', '\n\n,,\n')],
+    ['a title above the header', `Weight\nExported 2025-03-19,,\n${FILE}`],
+    ['spaces around cells', FILE.replaceAll(',', ' , ')],
+    ['quoted cells', mapLines(FILE, (line) => `"${line.replaceAll(',', '","')}"`)],
+    ['reversed columns', mapLines(FILE, (line) => line.split(',').reverse().join(','))],
+    ['a row of units', FILE.replace(HEADER, 'Date,Weight,Body fat\n,kg,%')],
+    ['a repeated header', FILE.replace('24.5\n', `24.5\n${HEADER}\n`)],
+  ])('with %s gives the same result', (_, text) => {
+    expect(parseReadingsCsv(text)).toEqual(parseReadingsCsv(FILE));
+  });
+});
+
+describe('mass unit', () => {
+  it('is asked for when the file states none', () => {
+    expect(parseReadingsCsv('Date,Weight\n2025-03-17,180')).toEqual({
+      status: 'needsMassUnit',
+      exampleWeight: 180,
+    });
+  });
+
+  it('is asked for when only some cells state it', () => {
+    expect(parseReadingsCsv('Date,Weight\n2025-03-17,80kg\n2025-03-18,180').status).toBe(
+      'needsMassUnit',
+    );
+  });
+
+  it('applies to every mass without a unit', () => {
+    const { rows } = parseReadingsCsv('Date,Weight,Bone\n2025-03-17,200,10', { massUnit: 'lb' });
+    expect(rows).toMatchObject([{ weightKg: 90.718, boneMassKg: 4.536 }]);
+  });
+
+  it('comes from the header rather than the answer', () => {
+    expect(parseWeights(FILE, { massUnit: 'lb' })).toEqual([81.25, 80.9]);
+  });
+
+  it('comes from a line above the header', () => {
+    expect(parseWeights('#Units:lbs\n#date;weight\n2025-03-17;200')).toEqual([90.718]);
+  });
+
+  it('changes at a second header', () => {
+    expect(parseWeights(`${FILE}Date,Weight (lb)\n2025-03-19,200`)).toEqual([81.25, 80.9, 90.718]);
+  });
+});
+
+describe('date order', () => {
+  function parseDates(dates, dateOrder?) {
+    return parseReadingsCsv([HEADER, ...dates.map((date) => `${date},80`)].join('\n'), {
+      dateOrder,
+    });
+  }
+
+  it('is asked for when no date proves it', () => {
+    expect(parseDates(['01/01/2025', '03/04/2025'])).toEqual({
+      status: 'needsDateOrder',
+      exampleDate: '03/04/2025',
+    });
+  });
+
+  it('is asked for when dates contradict each other', () => {
+    expect(parseDates(['13/04/2025', '04/14/2025']).status).toBe('needsDateOrder');
+  });
+
+  it('is not asked for when both orders give the same dates', () => {
+    expect(parseDates(['05/05/2025']).status).toBe('parsed');
+  });
+
+  it('follows the answer', () => {
+    expect(parseDates(['03/04/2025'], 'monthFirst').rows[0].takenAt).toBe(
+      Date.parse('2025-03-04T12:00'),
+    );
+  });
+
+  it('is proven by a later row', () => {
+    expect(parseDates(['03/04/2025', '03/25/2025']).rows[0].takenAt).toBe(
+      Date.parse('2025-03-04T12:00'),
+    );
+  });
+});
+
+describe('skipped rows', () => {
+  it.each([
+    ['2025-02-30,80', { reason: 'invalidDate', cellText: '2025-02-30' }],
+    ['Average,80', { reason: 'invalidDate', cellText: 'Average' }],
+    ['2025-04-02,80', { reason: 'futureDate', cellText: '2025-04-02' }],
+    ['2025-03-19,--', { reason: 'missingWeight' }],
+    ['2025-03-19,about 80', { reason: 'notANumber', metricKey: 'weightKg', cellText: 'about 80' }],
+    ['2025-03-19,4.9', { reason: 'outOfRange', metricKey: 'weightKg', cellText: '4.9' }],
+    ['2025-03-19,80,76', { reason: 'outOfRange', metricKey: 'fatPct', cellText: '76' }],
+    ['2025-03-19,80,5,24,5', { reason: 'extraCells' }],
+    ['2025-03-17 06:45:00.9,81.25', { reason: 'duplicate' }],
+  ])('include "%s" with its line and reason', (line, problem) => {
+    const { skippedRows } = parseReadingsCsv(FILE + line, { now: Date.parse('2025-04-01') });
+    expect(skippedRows).toEqual([{ ...problem, lineNumber: 4 }]);
+  });
+
+  it('exclude equal rows of different people', () => {
+    expect(parseWeights('Date,Name,Weight (kg)\n2025-03-17,Sam,80\n2025-03-17,Maya,80')).toEqual([
+      80, 80,
+    ]);
+  });
+});
+
+it.each([
+  ['Date,Steps\n2025-03-17,9000', ['weight']],
+  ['Day number;Weight\n1;80', ['date']],
+  ['', ['date', 'weight']],
+])('names the columns that %j lacks', (text, missingColumns) => {
+  expect(parseReadingsCsv(text)).toEqual({ status: 'unsupported', missingColumns });
+});
+
+it('keeps an offset other than UTC as the local time', () => {
+  const { rows } = parseReadingsCsv(`${HEADER}\n2025-03-17T06:45:00+05:30,80`);
+  expect(rows[0].utcOffsetMinutes).toBe(330);
+});
+
+it('yields rising progress through a long file', () => {
+  const text = `${HEADER}\n${'2025-03-17,80\n'.repeat(2000)}`;
+  const percentages = Array.from(parseReadingsCsvInSteps(text, {}), (progress) =>
+    Math.round(progress * 100),
+  );
+  expect(percentages).toEqual([20, 40, 60, 80, 100]);
+});

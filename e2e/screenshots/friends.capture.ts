@@ -63,6 +63,9 @@ test('before the first connection', async ({ phone }) => {
   await phone.openTab('Friends');
   await phone.saveScreenshot('friends-loading');
 
+  await expect(phone.getText('Couldn’t get your friend code')).toBeVisible();
+  await phone.saveScreenshot('friends-error');
+
   await phone.setOnline(false);
   await phone.saveScreenshot('friends-offline-first-use');
 });
@@ -151,4 +154,6 @@ test('long names and other units', async ({ phone }) => {
 
   await phone.tapButton(new RegExp(`^${LONG_NAME}, `));
   await phone.saveScreenshot('friends-long-detail');
+  await phone.tapButton(`Member: ${LONG_NAME}`);
+  await phone.saveScreenshot('friends-member-picker');
 });

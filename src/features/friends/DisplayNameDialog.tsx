@@ -7,8 +7,8 @@ import { getTextFieldProps } from '@/components/formFields';
 import { Notice } from '@/components/Notice';
 import { TextField } from '@/components/TextField';
 import { useToast } from '@/components/Toast';
-import { displayNameSchema } from '@/domain/friendship';
 import { MAX_NAME_LENGTH } from '@/domain/member';
+import { getNameError } from '@/domain/memberForm';
 import { useFormStatus } from '@/hooks/useFormStatus';
 import { useServices } from '@/hooks/useServices';
 
@@ -30,7 +30,7 @@ export function DisplayNameDialog({ displayName, onClose }: DisplayNameDialogPro
   const form = useForm({
     defaultValues: { displayName },
     canSubmitWhenInvalid: true,
-    onSubmit: ({ value }) => saveName.run(value.displayName),
+    onSubmit: ({ value }) => saveName.run(value.displayName.trim()),
   });
   const { submitForm } = useFormStatus(form);
 
@@ -40,7 +40,10 @@ export function DisplayNameDialog({ displayName, onClose }: DisplayNameDialogPro
       onClose={onClose}
       actions={<Button label="Save" isBusy={saveName.isPending} onPress={submitForm} />}
     >
-      <form.Field name="displayName" validators={{ onChange: displayNameSchema }}>
+      <form.Field
+        name="displayName"
+        validators={{ onChange: ({ value }) => getNameError(value.trim()) }}
+      >
         {(field) => (
           <TextField
             label="Name"

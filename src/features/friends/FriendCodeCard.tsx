@@ -41,7 +41,7 @@ export function FriendCodeCard({ friendCode, displayName }: FriendProfile): Reac
       </Row>
       <Separator />
       <Row gap={12} justify="space-between">
-        <Text variant="callout" color="foregroundSecondary">
+        <Text variant="callout" color="foregroundSecondary" style={styles.name}>
           Friends see you as <Text variant="labelStrong">{displayName}</Text>
         </Text>
         <TextButton label="Change" aria-label="Change name" onPress={() => setIsRenaming(true)} />
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
   card: { paddingTop: 14, paddingBottom: 0 },
   codeRow: { paddingBottom: 8 },
   code: { letterSpacing: 3 },
+  name: { paddingVertical: 10 },
 });

@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { EmptyState } from '@/components/EmptyState';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { MemberDropdown } from '@/components/members/MemberDropdown';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -52,12 +54,15 @@ export function FriendDetailScreen({
           friend ? (
             <>
               <FriendResults friend={friend} member={member} />
-              <Button
-                label="Remove friend"
-                icon="person-remove-outline"
-                variant="destructive"
-                onPress={() => setFriendToRemove(friend)}
-              />
+              <ListCard>
+                <ListRow
+                  title="Remove friend"
+                  icon="person-remove-outline"
+                  color="danger"
+                  trailing={null}
+                  onPress={() => setFriendToRemove(friend)}
+                />
+              </ListCard>
             </>
           ) : (
             <FriendshipEndedCard onBack={navigation.goBack} />
@@ -93,7 +98,7 @@ function FriendResults({ friend, member }: FriendResultsProps): ReactElement {
     <>
       <ConnectionNotice />
       {member ? (
-        <SharedMemberResults key={member.id} member={member} />
+        <SharedMemberResults key={member.id} friendName={friend.displayName} member={member} />
       ) : (
         <Card isLeading>
           <EmptyState
@@ -113,7 +118,7 @@ function FriendshipEndedCard({ onBack }: { onBack(): void }): ReactElement {
       <EmptyState
         illustration="people-outline"
         title="No longer friends"
-        message="You can’t see each other’s readings any more."
+        message="Their readings are gone from this phone, and they can’t see yours."
       >
         <Button label="Back to Friends" onPress={onBack} />
       </EmptyState>

@@ -43,6 +43,7 @@ export function FriendSearch(): ReactElement {
               <TextField
                 label="Friend’s code"
                 isLabelHidden
+                isOnBackground
                 placeholder="Enter a friend’s code"
                 icon="search"
                 autoCapitalize="characters"

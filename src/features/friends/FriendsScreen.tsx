@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
+import { ErrorCard } from '@/components/ErrorCard';
 import { ListCard } from '@/components/ListCard';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
@@ -8,6 +10,7 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { findFriendProfile, listFriendships } from '@/db/friendQueries';
 import type { Friend, FriendProfile } from '@/domain/friendship';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useServices } from '@/hooks/useServices';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { FriendCodeCard } from './FriendCodeCard';
@@ -17,6 +20,7 @@ import { IncomingRequestCard } from './IncomingRequestCard';
 import { NoFriendsCard } from './NoFriendsCard';
 import { NotLoadedCard } from './NotLoadedCard';
 import { OutgoingRequestRow } from './OutgoingRequestRow';
+import { useFriendConnection } from './useFriendConnection';
 
 const SKELETON_HEIGHTS = [130, 48, 180];
 
@@ -40,14 +44,7 @@ interface FriendsContentProps {
 }
 
 function FriendsContent({ profile, friendships }: FriendsContentProps): ReactElement {
-  if (!profile) {
-    return (
-      <NotLoadedCard
-        offlineMessage="Connect to the internet to get your friend code and add friends."
-        skeletonHeights={SKELETON_HEIGHTS}
-      />
-    );
-  }
+  if (!profile) return <MissingProfileCard />;
   const incomingRequests = friendships.filter(({ status }) => status === 'incoming');
   const outgoingRequests = friendships.filter(({ status }) => status === 'outgoing');
   const friends = friendships.filter(({ status }) => status === 'accepted');
@@ -74,5 +71,22 @@ function FriendsContent({ profile, friendships }: FriendsContentProps): ReactEle
         </>
       )}
     </>
+  );
+}
+
+/** A new account gets its friend code from the first sync pass that succeeds. */
+function MissingProfileCard(): ReactElement {
+  const { sync } = useServices();
+  const hasSyncFailed = useStore(sync, (state) => state.hasLastPassFailed);
+  const connection = useFriendConnection();
+
+  if (connection === 'live' && hasSyncFailed) {
+    return <ErrorCard title="Couldn’t get your friend code" onRetry={sync.synchronize} />;
+  }
+  return (
+    <NotLoadedCard
+      offlineMessage="Connect to the internet to get your friend code and add friends."
+      skeletonHeights={SKELETON_HEIGHTS}
+    />
   );
 }

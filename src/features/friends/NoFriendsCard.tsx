@@ -13,7 +13,7 @@ export function NoFriendsCard({ friendCode }: { friendCode: string }): ReactElem
       <EmptyState
         illustration="people-outline"
         title="No friends yet"
-        message="Swap codes with someone who uses Barefoot to follow each other’s progress. They only see the members you choose to share."
+        message="Swap codes to follow each other’s progress. You choose which members your friends can see."
       >
         <Button label="Invite a friend" icon="share-outline" onPress={shareCode} />
       </EmptyState>

@@ -8,7 +8,15 @@ import { SectionHeader } from '@/components/SectionHeader';
 import { getSparklineWeights } from '@/domain/dailyWeights';
 import type { SharedMember } from '@/domain/friendship';
 
-export function SharedMemberResults({ member }: { member: SharedMember }): ReactElement {
+interface SharedMemberResultsProps {
+  friendName: string;
+  member: SharedMember;
+}
+
+export function SharedMemberResults({
+  friendName,
+  member,
+}: SharedMemberResultsProps): ReactElement {
   const { name, latestReading, dailyWeights } = member;
   if (!latestReading) {
     return (
@@ -23,7 +31,7 @@ export function SharedMemberResults({ member }: { member: SharedMember }): React
   }
   return (
     <>
-      <SectionHeader title={`${name}’s latest reading`} />
+      <SectionHeader title={name === friendName ? 'Latest reading' : `${name}’s latest reading`} />
       <ReadingTiles
         values={latestReading}
         profile={null}

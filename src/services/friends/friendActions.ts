@@ -4,7 +4,7 @@ import pTimeout from 'p-timeout';
 
 import { findFriendProfile } from '@/db/friendQueries';
 import { friendCodeSchema } from '@/domain/friendCode';
-import { displayNameSchema, type FriendProfile, type RequestResponse } from '@/domain/friendship';
+import type { FriendProfile, RequestResponse } from '@/domain/friendship';
 
 import type { AccountContext } from '../accountContext';
 import type { FriendCache } from './friendCache';
@@ -21,7 +21,7 @@ export interface FriendActions {
   respondToRequest(requesterId: string, status: RequestResponse): Promise<void>;
   /** Also withdraws a request that was sent to `friendId`. */
   removeFriend(friendId: string): Promise<void>;
-  changeDisplayName(name: string): Promise<void>;
+  changeDisplayName(displayName: string): Promise<void>;
 }
 
 export function createFriendActions(context: AccountContext, cache: FriendCache): FriendActions {
@@ -58,9 +58,7 @@ export function createFriendActions(context: AccountContext, cache: FriendCache)
       await callFunction('removeFriend', { friendId });
       await cache.eraseFriendship(friendId);
     },
-    async changeDisplayName(name) {
-      const change = { displayName: displayNameSchema.parse(name) };
-      await runRequest(() => updateDoc(doc(firebase.firestore, 'accounts', account.id), change));
-    },
+    changeDisplayName: (displayName) =>
+      runRequest(() => updateDoc(doc(firebase.firestore, 'accounts', account.id), { displayName })),
   };
 }

@@ -7,6 +7,7 @@ import {
   or,
   query,
   type QuerySnapshot,
+  type SnapshotMetadata,
   type Unsubscribe,
   where,
 } from 'firebase/firestore';
@@ -14,6 +15,7 @@ import {
 import type { AccountContext } from '../accountContext';
 import type { FriendCache } from './friendCache';
 import { parseAccount, parseFriendships, parseSharedMembers } from './friendDocuments';
+import { isRefusal } from '../sync/syncErrors';
 
 // Without this, Firestore reports neither a lost connection nor its return.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -21,7 +23,8 @@ const LISTEN_OPTIONS = { includeMetadataChanges: true };
 interface ListenerOptions {
   context: AccountContext;
   cache: FriendCache;
-  onConnectionChange(isConnected: boolean): void;
+  /** Receives the metadata of each snapshot of the friendships. */
+  onMetadata(metadata: SnapshotMetadata): void;
   onError(error: unknown): void;
 }
 
@@ -48,7 +51,7 @@ function listenToProfile({ context, cache, onError }: ListenerOptions): Unsubscr
 }
 
 function listenToFriendships(options: ListenerOptions): Unsubscribe {
-  const { context, cache, onConnectionChange, onError } = options;
+  const { context, cache, onMetadata, onError } = options;
   const accountId = context.account.id;
   const summaryListeners = new Map<string, Unsubscribe>();
 
@@ -67,16 +70,16 @@ function listenToFriendships(options: ListenerOptions): Unsubscribe {
   }
 
   async function storeSnapshot(snapshot: QuerySnapshot): Promise<void> {
-    if (snapshot.metadata.fromCache) return onConnectionChange(false);
+    onMetadata(snapshot.metadata);
+    if (snapshot.metadata.fromCache) return;
     const friendships = parseFriendships(snapshot, accountId);
     const friends = friendships.filter(({ status }) => status === 'accepted');
     updateSummaryListeners(friends.map(({ friendId }) => friendId));
-    onConnectionChange(true);
     await cache.saveFriendships(friendships);
   }
 
   function handleError(error: FirestoreError): void {
-    if (error.code === 'permission-denied') cache.saveFriendships([]).catch(context.logError);
+    if (isRefusal(error)) cache.saveFriendships([]).catch(context.logError);
     onError(error);
   }
 
@@ -107,7 +110,7 @@ function listenToSummaries(
 
   /** A denial is no failure: it can arrive before the snapshot that removes the friendship. */
   function handleError(error: FirestoreError): void {
-    if (error.code !== 'permission-denied') return onError(error);
+    if (!isRefusal(error)) return onError(error);
     onDenied();
     cache.saveSharedMembers(friendId, []).catch(onError);
   }

@@ -1,14 +1,21 @@
 import { onAuthStateChanged } from 'firebase/auth';
+import type { SnapshotMetadata } from 'firebase/firestore';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
 import type { AccountContext, BackgroundService } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
-import { isSignedIn } from '../sync/passContext';
 import { createFriendActions, type FriendActions } from './friendActions';
 import { createFriendCache } from './friendCache';
 import { listenToFriends } from './friendListeners';
+import { isSignedIn } from '../sync/passContext';
+
+/**
+ * How long `connecting` lasts before it becomes `offline`. Firestore also answers from its cache
+ * while it confirms that a friendship was removed, and that must not show as offline.
+ */
+export const CONNECTION_TIMEOUT_MS = 5000;
 
 /** The cached friend data is current only while the connection is `live`. */
 export type FriendConnection = 'connecting' | 'live' | 'offline' | 'failed';
@@ -33,10 +40,25 @@ export function createFriendService(context: AccountContext): FriendService {
   const subscriptions: (() => void)[] = [];
   let stopListening: (() => void) | undefined;
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
+  let connectionTimer: ReturnType<typeof setTimeout> | undefined;
   let failureCount = 0;
+
+  function setConnection(connection: FriendConnection): void {
+    clearTimeout(connectionTimer);
+    if (connection === 'connecting') {
+      connectionTimer = setTimeout(() => setConnection('offline'), CONNECTION_TIMEOUT_MS);
+    }
+    store.setState({ connection });
+  }
+
+  function handleMetadata({ fromCache }: SnapshotMetadata): void {
+    if (!fromCache) setConnection('live');
+    else if (store.getState().connection === 'live') setConnection('connecting');
+  }
 
   function disconnect(): void {
     clearTimeout(retryTimer);
+    clearTimeout(connectionTimer);
     stopListening?.();
     stopListening = undefined;
   }
@@ -44,13 +66,12 @@ export function createFriendService(context: AccountContext): FriendService {
   function reconnect(): void {
     disconnect();
     const { isOnline } = network.getState();
-    store.setState({ connection: isOnline ? 'connecting' : 'offline' });
+    setConnection(isOnline ? 'connecting' : 'offline');
     if (!isOnline || !isSignedIn(context)) return;
     stopListening = listenToFriends({
       context,
       cache,
-      onConnectionChange: (isConnected) =>
-        store.setState({ connection: isConnected ? 'live' : 'offline' }),
+      onMetadata: handleMetadata,
       onError: scheduleRetry,
     });
   }
@@ -60,7 +81,7 @@ export function createFriendService(context: AccountContext): FriendService {
     // A cache write can fail after its listener has stopped.
     if (!stopListening) return;
     disconnect();
-    store.setState({ connection: 'failed' });
+    setConnection('failed');
     failureCount += 1;
     retryTimer = setTimeout(reconnect, getBackoffDelayMs(failureCount));
   }
@@ -81,7 +102,7 @@ export function createFriendService(context: AccountContext): FriendService {
     ...createFriendActions(context, cache),
     reconnect: resetConnection,
     async start() {
-      if (!network.getState().isOnline) store.setState({ connection: 'offline' });
+      setConnection(network.getState().isOnline ? 'connecting' : 'offline');
       subscriptions.push(
         network.subscribe(({ isOnline }, previous) => {
           if (isOnline !== previous.isOnline) resetConnection();

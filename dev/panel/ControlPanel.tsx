@@ -18,7 +18,7 @@ export function ControlPanel({ platform, isCollapsed, children }: ControlPanelPr
   const [isOpen, setIsOpen] = useState(false);
   return (
     <PlatformContext value={platform}>
-      <ToastProvider>
+      <ToastProvider isSuspended={false}>
         {isCollapsed ? (
           <Pressable
             testID="control-panel-handle"

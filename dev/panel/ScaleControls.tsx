@@ -6,9 +6,9 @@ import { Grid } from '@/components/Grid';
 import { NumberField } from '@/components/TextField';
 import { parseNumberInput } from '@/domain/numberInput';
 
-import type { ScaleSimulator } from '../scale/ScaleSimulator';
 import { ControlSection } from './ControlSection';
 import { ControlSwitch } from './ControlSwitch';
+import type { ScaleSimulator } from '../scale/ScaleSimulator';
 
 export function ScaleControls({ scale }: { scale: ScaleSimulator }): ReactElement {
   const { isPoweredOn, isPermitted, isLocationOn } = useStore(scale.radio);

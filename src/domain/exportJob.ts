@@ -47,6 +47,17 @@ export function getExportScope(settings: Settings, destination: ExportDestinatio
   return { destination, memberId: isOn ? settings.exportMemberId : null };
 }
 
+/** A new member switches the other destination off, because its record is someone else's. */
+export function getSwitchOnChange(
+  settings: Settings,
+  destination: ExportDestination,
+  exportMemberId: string,
+): Partial<Settings> {
+  const isSameMember = settings.exportMemberId === exportMemberId;
+  const reset = isSameMember ? {} : { healthStoreOn: false, fitnessOn: false };
+  return { ...reset, exportMemberId, [SWITCH_SETTINGS[destination]]: true };
+}
+
 /** Returns the entries to delete: those of an earlier revision and those that had no answer. */
 export function getStaleEntries({ entries, revision }: ExportJob): ExportEntry[] {
   return entries.filter((entry) => entry.revision !== revision || entry.externalId === null);

@@ -6,7 +6,7 @@ export const SAMPLE_LABELS = {
   weight: 'Weight',
   bmi: 'BMI',
   bodyFat: 'Body fat',
-  leanMass: 'Lean body mass',
+  leanMass: 'Lean mass',
   boneMass: 'Bone mass',
   waterMass: 'Body water',
   bmr: 'BMR',

@@ -1,8 +1,89 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/Flex';
+import { Footnote } from '@/components/Footnote';
+import { Icon } from '@/components/Icon';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
+import { AppIcon } from '@/components/Logo';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { Text } from '@/components/Text';
+import { useAction } from '@/hooks/useAction';
+import { usePlatform } from '@/hooks/usePlatform';
+import type { StackScreenProps } from '@/routes';
 
-export function AboutScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="About" />} />;
+import { type Topic, TopicList } from './TopicList';
+import { version } from '../../../package.json';
+
+const TOPICS: Topic[] = [
+  {
+    icon: 'analytics-outline',
+    title: 'The values are estimates',
+    text: 'The scale measures weight and impedance. Body fat, muscle and the rest follow your weight, height, age and sex far more than your impedance.',
+  },
+  {
+    icon: 'medkit-outline',
+    title: 'Not a medical device',
+    text: 'Barefoot doesn’t diagnose or treat anything. Talk to a doctor before you act on its numbers.',
+  },
+];
+
+const CREDITS = [
+  {
+    title: 'etekcity_esf551_ble',
+    subtitle: 'Body-composition formulas · MIT licence',
+    url: 'https://github.com/ronnnnnnnnnnnnn/etekcity_esf551_ble',
+  },
+  {
+    title: 'Funnel Display, Onest, Rajdhani',
+    subtitle: 'Typefaces · SIL Open Font Licence',
+    url: 'https://fonts.google.com',
+  },
+  { title: 'Ionicons', subtitle: 'Icons · MIT licence', url: 'https://ionic.io/ionicons' },
+  {
+    title: 'Expo and React Native',
+    subtitle: 'App framework · MIT licence',
+    url: 'https://expo.dev',
+  },
+];
+
+export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactElement {
+  const openUrl = useAction(usePlatform().systemActions.openUrl, 'Couldn’t open the link.').run;
+  return (
+    <Screen header={<ScreenHeader title="About" onBack={navigation.goBack} />}>
+      <Column align="center" style={styles.brand}>
+        <AppIcon size={68} />
+        <Text variant="screenTitle" style={styles.name}>
+          Barefoot
+        </Text>
+        <Text variant="callout" color="foregroundSecondary" selectable>
+          Version {version}
+        </Text>
+      </Column>
+      <TopicList topics={TOPICS} isLeading />
+      <SectionHeader title="Credits" />
+      <ListCard>
+        {CREDITS.map(({ url, ...credit }) => (
+          <ListRow
+            key={url}
+            {...credit}
+            role="link"
+            trailing={<Icon name="open-outline" color="foregroundTertiary" size={18} />}
+            onPress={() => openUrl(url)}
+          />
+        ))}
+      </ListCard>
+      <Footnote>
+        Barefoot is an independent app for the ESF-551 scale. It is not affiliated with Etekcity.
+      </Footnote>
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  brand: { paddingTop: 4, paddingBottom: 8 },
+  name: { marginTop: 10 },
+});

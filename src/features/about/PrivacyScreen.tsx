@@ -2,7 +2,26 @@ import type { ReactElement } from 'react';
 
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import { SAMPLE_LABELS } from '@/domain/exportSamples';
+import { usePlatform } from '@/hooks/usePlatform';
+import type { StackScreenProps } from '@/routes';
 
-export function PrivacyScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Privacy" />} />;
+import { CHOICE_TOPICS, getSharingTopics, PRIVACY_SUMMARY, STORAGE_TOPICS } from './privacyTopics';
+import { TopicList } from './TopicList';
+
+export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactElement {
+  const { healthStore } = usePlatform();
+  const itemLabels = healthStore.sampleTypes.map((type) => SAMPLE_LABELS[type]);
+  return (
+    <Screen header={<ScreenHeader title="Privacy" onBack={navigation.goBack} />}>
+      <TopicList topics={[PRIVACY_SUMMARY]} isLeading />
+      <SectionHeader title="What is kept" />
+      <TopicList topics={STORAGE_TOPICS} />
+      <SectionHeader title="What is shared" />
+      <TopicList topics={getSharingTopics(healthStore.name, itemLabels)} />
+      <SectionHeader title="Your choices" />
+      <TopicList topics={CHOICE_TOPICS} />
+    </Screen>
+  );
 }

@@ -1,8 +1,35 @@
 import type { ReactElement } from 'react';
 
+import { Footnote } from '@/components/Footnote';
+import { ListCard } from '@/components/ListCard';
+import { ListRow } from '@/components/ListRow';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { SectionHeader } from '@/components/SectionHeader';
+import type { StackScreenProps } from '@/routes';
 
-export function IntegrationsScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Integrations" />} />;
+import { ExportMemberCard } from './ExportMemberCard';
+import { IntegrationCard } from './IntegrationCard';
+
+export function IntegrationsScreen({ navigation }: StackScreenProps<'Integrations'>): ReactElement {
+  return (
+    <Screen header={<ScreenHeader title="Integrations" onBack={navigation.goBack} />}>
+      <ExportMemberCard />
+      <SectionHeader title="On this phone" />
+      <IntegrationCard destination="healthStore" />
+      <SectionHeader title="Fitness platform" />
+      <IntegrationCard destination="fitness" />
+      <ListCard>
+        <ListRow
+          icon="shield-checkmark-outline"
+          title="Privacy"
+          onPress={() => navigation.navigate('Privacy')}
+        />
+      </ListCard>
+      <Footnote>
+        Edit or delete a reading in Barefoot and it changes there too. Earlier readings, imports and
+        readings from other phones aren’t sent.
+      </Footnote>
+    </Screen>
+  );
 }

@@ -61,7 +61,7 @@ export function createAppleHealth(
       const quantity = unit === '%' ? value / 100 : value;
       const date = new Date(takenAt);
       const sample = await library.saveQuantitySample(identifier, unit, quantity, date, date, {
-        // The library's types suggest shorter names for these two keys, which HealthKit ignores.
+        // The library's types suggest shorter keys, but only these are reported to deduplicate.
         HKMetadataKeySyncIdentifier: id,
         HKMetadataKeySyncVersion: version,
         HKWasUserEntered: source === 'manual',

@@ -73,6 +73,13 @@ it('writes only the permitted types', async () => {
   expect(context.loggedErrors).toEqual([]);
 });
 
+it('switches the other destination off when the export member changes', async () => {
+  const { context, maya, service } = await startExporting();
+  await context.settings.update({ fitnessOn: true });
+  await service.switchOn('healthStore', maya.id);
+  expect(context.settings.getState()).toMatchObject({ healthStoreOn: true, fitnessOn: false });
+});
+
 it('switches export off when the export member is deleted', async () => {
   const { context, sam, members } = await startExporting();
   await context.settings.update({ fitnessOn: true });

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { ConnectionProblem, ConnectionState } from '@/domain/connectionStatus';
+import { getSwitchOnChange } from '@/domain/exportJob';
 import type { FitnessClient } from '@/platform/fitnessAuthorization';
 
 import type { AccountContext } from '../accountContext';
@@ -77,14 +78,14 @@ export function createFitnessConnection(context: AccountContext): FitnessConnect
       if (canCallFunctions()) await fetchClient();
     },
 
-    async switchOn(exportMemberId) {
+    async switchOn(memberId) {
       const client = await fetchClient();
       const grant = client && (await fitnessAuthorization.requestGrant(client));
       if (!grant) return;
       try {
         await runExclusively(async () => {
           await secureStore.setItem(tokenKey, await trackRequest(functions.linkFitness(grant)));
-          await settings.update({ fitnessOn: true, exportMemberId });
+          await settings.update(getSwitchOnChange(settings.getState(), 'fitness', memberId));
         });
       } catch (error) {
         // A problem reaches the user through the connection's state.

@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
 import type { ConnectionProblem, ConnectionState } from '@/domain/connectionStatus';
+import { getSwitchOnChange } from '@/domain/exportJob';
 import type { SampleType } from '@/domain/exportSamples';
 import type { HealthAccess, HealthStore } from '@/platform/health/healthStore';
 
@@ -33,12 +34,13 @@ export function createHealthStoreConnection({
 
     refreshState: async () => publishAccess(await healthStore.getAccess()),
 
-    async switchOn(exportMemberId) {
+    async switchOn(memberId) {
       await healthStore.requestAccess();
       const access = await healthStore.getAccess();
       wasRequestDenied = access.permittedTypes.length === 0;
       publishAccess(access);
-      if (!wasRequestDenied) await settings.update({ healthStoreOn: true, exportMemberId });
+      if (wasRequestDenied) return;
+      await settings.update(getSwitchOnChange(settings.getState(), 'healthStore', memberId));
     },
 
     async openWriter() {

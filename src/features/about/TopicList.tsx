@@ -1,0 +1,41 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Column, Row } from '@/components/Flex';
+import { Icon, type IconName } from '@/components/Icon';
+import { ListCard } from '@/components/ListCard';
+import { Text } from '@/components/Text';
+
+export interface Topic {
+  icon: IconName;
+  title: string;
+  text: string;
+}
+
+interface TopicListProps {
+  topics: Topic[];
+  isLeading?: boolean;
+}
+
+/** A card of short, titled paragraphs. */
+export function TopicList({ topics, isLeading }: TopicListProps): ReactElement {
+  return (
+    <ListCard isLeading={isLeading}>
+      {topics.map(({ icon, title, text }) => (
+        <Row key={title} align="flex-start" gap={12} style={styles.topic}>
+          <Icon name={icon} size={22} />
+          <Column fills gap={3}>
+            <Text role="heading" variant="headline">
+              {title}
+            </Text>
+            <Text variant="callout" color="foregroundSecondary">
+              {text}
+            </Text>
+          </Column>
+        </Row>
+      ))}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({ topic: { paddingVertical: 14 } });

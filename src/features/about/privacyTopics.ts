@@ -1,0 +1,64 @@
+import type { Topic } from './TopicList';
+
+export const PRIVACY_SUMMARY: Topic = {
+  icon: 'shield-checkmark-outline',
+  title: 'Your readings are yours',
+  text: 'Barefoot uses them to show your results and to back them up. It has no adverts, analytics or trackers, and it doesn’t sell your data.',
+};
+
+export const STORAGE_TOPICS: Topic[] = [
+  {
+    icon: 'phone-portrait-outline',
+    title: 'On this phone',
+    text: 'Each member’s name, sex, birth date, height, goal and readings, and a copy of what friends share with you. Your scale, alarms, settings and passcode stay here.',
+  },
+  {
+    icon: 'cloud-outline',
+    title: 'In your account',
+    text: 'Your e-mail address, name, friends, members and readings are stored with Google’s Firebase service, so that your other phones can restore them.',
+  },
+  {
+    icon: 'bluetooth',
+    title: 'Never your location',
+    text: 'Bluetooth is used only to find your scale and receive its readings. Older Android phones ask for the location permission for that, but Barefoot doesn’t read where you are.',
+  },
+];
+
+/** `itemLabels` lists what the health store called `healthStoreName` takes. */
+export function getSharingTopics(healthStoreName: string, itemLabels: string[]): Topic[] {
+  return [
+    {
+      icon: 'people-outline',
+      title: 'Friends',
+      text: 'Anyone with your friend code can see your name. Friends also see the name, colour, latest reading and a year of weights of each member you share. They never see birth dates or your e-mail address.',
+    },
+    {
+      icon: 'heart-outline',
+      title: healthStoreName,
+      text: `If you switch it on, Barefoot adds these items from one member’s new readings, to keep their health record up to date: ${itemLabels.join(', ')}. It reads nothing, and changes or removes only what it added.`,
+    },
+    {
+      icon: 'pulse-outline',
+      title: 'Google Health',
+      text: 'If you switch it on, that member’s weight and body fat go to Google Health through Barefoot’s server, for the same purpose. Google’s permission is kept on this phone; the server uses it and doesn’t store it. Barefoot can see only what it added.',
+    },
+  ];
+}
+
+export const CHOICE_TOPICS: Topic[] = [
+  {
+    icon: 'toggle-outline',
+    title: 'Stop sharing',
+    text: 'Remove a friend, stop sharing a member or switch a health app off at any time.',
+  },
+  {
+    icon: 'share-outline',
+    title: 'Take your readings with you',
+    text: 'Export readings, in Settings, gives you a spreadsheet file.',
+  },
+  {
+    icon: 'trash-outline',
+    title: 'Delete them',
+    text: 'Deleting a reading or a member removes their values from your account, your phones and the health apps that Barefoot still has access to. Deleting your account erases it from the server and this phone; what is already in a health app stays until you delete it there.',
+  },
+];

@@ -4,6 +4,7 @@ import * as Sqlite from 'expo-sqlite';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { createCrypto } from '@/platform/crypto';
+import { logError } from '@/platform/errorLog';
 import type { Platform } from '@/platform/platform';
 import { createSqlite } from '@/platform/sqlite';
 
@@ -30,6 +31,6 @@ export function createBrowserPlatform(): BrowserPlatform {
     keyValueStore: AsyncStorage,
     secureStore: AsyncStorage,
     sqlite: createSqlite(Sqlite),
-    logError: (error) => console.error(error),
+    logError,
   };
 }

@@ -1,4 +1,8 @@
+import { initializeApp } from 'firebase/app';
+import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
 
 import {
   requestPasswordReset,
@@ -14,7 +18,7 @@ const credentials = { email: `${randomUUID()}@example.com`, password: 'correct-p
 const unknownEmail = `${randomUUID()}@example.com`;
 
 beforeAll(() => signUp(auth, credentials));
-afterEach(() => jest.restoreAllMocks());
+afterEach(() => jest.useRealTimers());
 
 it('signs in with spaces and capitals in the address', async () => {
   await signIn(auth, { ...credentials, email: ` ${credentials.email.toUpperCase()} ` });
@@ -35,8 +39,17 @@ it('reports a second sign-up with the same address', async () => {
 });
 
 it('reports a network failure', async () => {
-  jest.spyOn(globalThis, 'fetch').mockRejectedValue(new TypeError('fetch failed'));
-  expect(await signIn(auth, credentials).catch(getAuthFailure)).toBe('unreachable');
+  // The SDK leaves its 30 s timeout pending after a failed request.
+  jest.useFakeTimers({ advanceTimers: true });
+  const server = createServer(({ socket }) => socket.destroy())
+    .listen(0, '127.0.0.1')
+    .unref();
+  await once(server, 'listening');
+  const unreachableAuth = getAuth(initializeApp(auth.app.options, randomUUID()));
+  const serverUrl = `http://127.0.0.1:${server.address().port}`;
+  connectAuthEmulator(unreachableAuth, serverUrl, { disableWarnings: true });
+
+  expect(await signIn(unreachableAuth, credentials).catch(getAuthFailure)).toBe('unreachable');
 });
 
 it('does not reveal an unknown address on a password reset', async () => {

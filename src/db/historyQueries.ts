@@ -1,4 +1,3 @@
-import { millisecondsInMinute } from 'date-fns/constants';
 import { and, avg, sql } from 'drizzle-orm';
 
 import type { HistoryReading } from '@/domain/history';
@@ -13,10 +12,23 @@ import {
   isOlderThan,
   NEWEST_FIRST,
   type ReadingCursor,
+  wallClockMs,
 } from './readingQueries';
 import { readings } from './schema/readings';
 
 const MAX_DAYS_IN_MONTH = 31;
+
+const HISTORY_COLUMNS = {
+  id: readings.id,
+  createdAt: readings.createdAt,
+  takenAt: readings.takenAt,
+  utcOffsetMinutes: readings.utcOffsetMinutes,
+  source: readings.source,
+  weightKg: readings.weightKg,
+  fatPct: readings.fatPct,
+  syncState: readings.syncState,
+  needsConfirmation: readings.needsConfirmation,
+};
 
 /** Returns up to `rowCount` readings that are older than `cursor`, newest first. */
 export function listHistoryReadings(
@@ -25,29 +37,8 @@ export function listHistoryReadings(
   cursor: ReadingCursor | null,
   rowCount: number,
 ): Promise<HistoryReading[]> {
-  const {
-    id,
-    createdAt,
-    takenAt,
-    utcOffsetMinutes,
-    source,
-    weightKg,
-    fatPct,
-    syncState,
-    needsConfirmation,
-  } = readings;
   return db
-    .select({
-      id,
-      createdAt,
-      takenAt,
-      utcOffsetMinutes,
-      source,
-      weightKg,
-      fatPct,
-      syncState,
-      needsConfirmation,
-    })
+    .select(HISTORY_COLUMNS)
     .from(readings)
     .where(and(isListedReadingOf(memberId), cursor ? isOlderThan(cursor) : undefined))
     .orderBy(...NEWEST_FIRST)
@@ -60,10 +51,7 @@ export async function getMonthlyAverages(
   memberId: string,
   months: Interval,
 ): Promise<Map<EpochDay, number>> {
-  const wallClockMs = sql`${readings.takenAt} + ${readings.utcOffsetMinutes} * ${millisecondsInMinute}`;
-  const month = sql<string>`date((${wallClockMs}) / 1000, 'unixepoch', 'start of month')`.as(
-    'month',
-  );
+  const month = sql<string>`date(${wallClockMs} / 1000, 'unixepoch', 'start of month')`.as('month');
   const days = { min: months.min, max: months.max + MAX_DAYS_IN_MONTH - 1 };
   const rows = await db
     .select({ month, averageKg: avg(readings.weightKg).mapWith(Number) })

@@ -1,4 +1,4 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, asc, between, count, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/interval';
@@ -12,6 +12,9 @@ import { readings } from './schema/readings';
 const isNotDeleted = sql`${readings.deleted} = 0`;
 const isConfirmed = sql`${readings.needsConfirmation} = 0`;
 const isUnconfirmed = sql`${readings.needsConfirmation} = 1`;
+
+/** The SQL form of `getWallClockMs`. */
+export const wallClockMs = sql`(${readings.takenAt} + ${readings.utcOffsetMinutes} * ${millisecondsInMinute})`;
 
 /** Both orders follow the index `readings_by_member_time`. */
 export const NEWEST_FIRST = [desc(readings.takenAt), desc(readings.createdAt), desc(readings.id)];

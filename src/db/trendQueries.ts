@@ -1,13 +1,11 @@
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, lt, sql } from 'drizzle-orm';
+import { millisecondsInDay } from 'date-fns/constants';
+import { and, lt } from 'drizzle-orm';
 
 import { type EpochDay, getLocalDay } from '@/domain/localTime';
 
 import type { Db } from './database';
-import { findLatestReading } from './readingQueries';
+import { findLatestReading, wallClockMs } from './readingQueries';
 import { readings } from './schema/readings';
-
-const wallClockMs = sql`${readings.takenAt} + ${readings.utcOffsetMinutes} * ${millisecondsInMinute}`;
 
 /** Returns the local day of the member's last confirmed reading before `day`. */
 export async function findReadingDayBefore(

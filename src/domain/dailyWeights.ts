@@ -1,4 +1,5 @@
 import type { EpochDay } from './localTime';
+import { addSmoothedValues } from './trend/smoothing';
 
 /** The last weight of a local day. */
 export interface DailyWeight {
@@ -7,28 +8,19 @@ export interface DailyWeight {
 }
 
 const SPARKLINE_DAY_COUNT = 30;
-const SMOOTHING_RADIUS_DAYS = 3;
+const SMOOTHING_DEVIATION_DAYS = 1.5;
+/** Smoothing would flatten a shorter series. */
+const MIN_SMOOTHED_DAY_COUNT = 7;
 
-/** Returns the first day of the sparkline that ends on `lastDay`. */
-export function getSparklineFirstDay(lastDay: EpochDay): EpochDay {
-  return lastDay - SPARKLINE_DAY_COUNT + 1;
-}
-
-/** Returns the last 30 days of `weights`, smoothed with a triangular moving average. */
+/** Returns the last 30 days of `weights`, smoothed. */
 export function getSparklineWeights(weights: DailyWeight[]): DailyWeight[] {
-  const firstDay = getSparklineFirstDay(weights.at(-1)?.day ?? 0);
-  const recentWeights = weights.filter(({ day }) => day >= firstDay);
-  // Averaging a series that is shorter than the window would flatten it.
-  if (recentWeights.length <= 2 * SMOOTHING_RADIUS_DAYS) return recentWeights;
+  const lastDay = weights.at(-1)?.day ?? 0;
+  const recentWeights = weights.filter(({ day }) => lastDay - day < SPARKLINE_DAY_COUNT);
+  if (recentWeights.length < MIN_SMOOTHED_DAY_COUNT) return recentWeights;
 
-  return recentWeights.map(({ day }) => {
-    let totalKg = 0;
-    let totalInfluence = 0;
-    for (const other of recentWeights) {
-      const influence = Math.max(0, SMOOTHING_RADIUS_DAYS + 1 - Math.abs(other.day - day));
-      totalKg += influence * other.weightKg;
-      totalInfluence += influence;
-    }
-    return { day, weightKg: totalKg / totalInfluence };
-  });
+  const points = recentWeights.map(({ day, weightKg }) => ({ day, value: weightKg }));
+  return addSmoothedValues(points, SMOOTHING_DEVIATION_DAYS).map(({ day, smoothedValue }) => ({
+    day,
+    weightKg: smoothedValue,
+  }));
 }

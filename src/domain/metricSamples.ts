@@ -5,10 +5,6 @@ export interface MetricSample extends LocalInstant {
   value: number;
 }
 
-export interface DailySample extends MetricSample {
-  day: EpochDay;
-}
-
 /** Returns the last of `samples`, which are oldest first, on each local day, in calendar order. */
 export function getLastSamplePerDay<Sample extends LocalInstant>(
   samples: Sample[],

@@ -35,6 +35,7 @@ import {
 import { systemClock } from './clock';
 import { createCrypto } from './crypto';
 import { createAndroidDatePicker, createIosDatePicker } from './datePicker';
+import { logError } from './errorLog';
 import { createFiles } from './files';
 import type { FirebaseClients } from './firebase';
 import { createFitnessAuthorization } from './fitnessAuthorization';
@@ -75,7 +76,7 @@ export function createNativePlatform(firebase: FirebaseClients): Platform {
     sqlite: createSqlite(Sqlite),
     systemActions,
     systemUi: createSystemUi(SystemUi, Appearance),
-    logError: (error) => console.error(error),
+    logError,
   };
 }
 

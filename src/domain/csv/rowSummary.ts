@@ -2,6 +2,7 @@ import type { DailyWeight } from '../dailyWeights';
 import type { Interval } from '../interval';
 import { getLocalDay } from '../localTime';
 import { COMPOSITION_KEYS, type CompositionKey } from '../metrics';
+import { getExtent } from '../statistics';
 import type { CsvRow } from './row';
 
 /** What the preview shows about one person's rows. */
@@ -26,14 +27,6 @@ export function summarizeRows(rows: CsvRow[]): RowSummary {
     weightRangeKg: getExtent(weights.map(({ weightKg }) => weightKg)),
     chartWeights: downsampleWeights(weights, days),
     compositionKeys: COMPOSITION_KEYS.filter((key) => rows.some((row) => row[key] !== null)),
-  };
-}
-
-/** Returns the smallest interval that contains `values`, which may be too many to spread. */
-export function getExtent(values: number[]): Interval {
-  return {
-    min: values.reduce((min, value) => Math.min(min, value)),
-    max: values.reduce((max, value) => Math.max(max, value)),
   };
 }
 

@@ -3,7 +3,7 @@ import { daysInWeek } from 'date-fns/constants';
 import type { DailyWeight } from '../dailyWeights';
 import { formatDay } from '../dateFormat';
 import { type EpochDay, getFirstDayOfMonth } from '../localTime';
-import { calculateMean } from '../trend/statistics';
+import { calculateMean } from '../statistics';
 
 /** The pace is measured over this many days, ending today. */
 export const PACE_DAY_COUNT = 30;

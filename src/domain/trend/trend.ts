@@ -4,7 +4,7 @@ import { type EpochDay, isMorning, type LocalInstant } from '../localTime';
 import type { MetricKey } from '../metrics';
 import { getLastSamplePerDay, type MetricSample } from '../metricSamples';
 import { addSmoothedValues, type DayValue } from './smoothing';
-import { calculateMean } from './statistics';
+import { calculateMean } from '../statistics';
 import type { RangeDayCount, TrendPeriod } from './trendPeriod';
 
 export type TrendMode = 'daily' | 'halfDay';

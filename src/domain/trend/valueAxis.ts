@@ -4,7 +4,7 @@ import { formatNumber, splitPounds } from '../quantity';
 import { floorTo, roundTo } from '../rounding';
 import type { MassUnit } from '../units';
 import type { Axis } from './axis';
-import { getExtent } from './statistics';
+import { getExtent } from '../statistics';
 
 /** Ticks are `step` apart, and the first is a multiple of `alignment`. */
 interface TickSpacing {

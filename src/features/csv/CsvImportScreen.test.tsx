@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import { countReadings, findLatestReading } from '@/db/readingQueries';
 import { renderScreen } from '@testing/renderScreen';
@@ -19,8 +19,6 @@ beforeEach(async () => {
   sam = await addMember(context);
   maya = await addMember(context, { name: 'Maya' });
 });
-
-afterEach(() => jest.useRealTimers());
 
 async function pressButton(name) {
   await userEvent.press(await screen.findByRole('button', { name }));
@@ -137,11 +135,13 @@ it('returns to the preview with a message when saving fails', async () => {
 
 it('adds nothing when the import is cancelled', async () => {
   await chooseFile({ text: ONE_PERSON });
-  const importButton = await screen.findByText('Import 2 readings');
-  jest.useFakeTimers();
-  await act(async () => fireEvent.press(importButton));
-  fireEvent.press(screen.getByText('Cancel'));
-  await act(() => jest.runOnlyPendingTimersAsync());
+  await screen.findByText('Import 2 readings');
+  let releaseDatabase;
+  void context.database.read(() => new Promise((resolve) => (releaseDatabase = resolve)));
+  await pressButton('Import 2 readings');
+  await pressButton('Cancel');
+  releaseDatabase();
+  await screen.findByText('Import 2 readings');
   expect(await countReadingsByMember()).toEqual({ sam: 0, maya: 0 });
 });
 

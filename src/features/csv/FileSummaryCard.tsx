@@ -8,10 +8,10 @@ import { QuantityText } from '@/components/metrics/QuantityText';
 import { Text } from '@/components/Text';
 import { TextButton } from '@/components/TextButton';
 import { countRows } from '@/domain/csv/row';
-import { getExtent } from '@/domain/csv/rowSummary';
 import { formatDay } from '@/domain/dateFormat';
 import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics';
 import { formatCount, formatNumber } from '@/domain/quantity';
+import { getExtent } from '@/domain/statistics';
 import type { CsvPreview, PersonPreview } from '@/services/csv/previewCsv';
 
 import { PreviewChart } from './PreviewChart';

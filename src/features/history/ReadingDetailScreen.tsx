@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { DeleteButton } from '@/components/DeleteButton';
 import { Row } from '@/components/Flex';
 import { Avatar } from '@/components/members/Avatar';
 import { DeletedReadingCard } from '@/components/metrics/DeletedReadingCard';
@@ -12,14 +13,14 @@ import { ScreenHeader } from '@/components/ScreenHeader';
 import { Text } from '@/components/Text';
 import { formatDayAndTime } from '@/domain/dateFormat';
 import { hasComposition } from '@/domain/metrics';
+import { formatMetric } from '@/domain/quantity';
 import { useAction } from '@/hooks/useAction';
 import { useMember } from '@/hooks/useMembers';
 import { useReading } from '@/hooks/useReading';
-import { useServices } from '@/hooks/useServices';
+import { useServices, useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { StackScreenProps } from '@/routes';
 
-import { DeleteReadingButton } from './DeleteReadingButton';
 import { IconLabel } from './IconLabel';
 import { MetricTable } from './MetricTable';
 import { ReadingActions } from './ReadingActions';
@@ -29,7 +30,8 @@ export function ReadingDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'ReadingDetail'>): ReactElement {
-  const { sync } = useServices();
+  const { readings, sync } = useServices();
+  const massUnit = useSetting('massUnit');
   const today = useToday();
   const query = useReading(route.params.readingId);
   const reading = query.data;
@@ -49,7 +51,12 @@ export function ReadingDetailScreen({
     <Screen
       header={
         <ScreenHeader title={formatDayAndTime(reading, today)} onBack={navigation.goBack}>
-          <DeleteReadingButton reading={reading} onDeleted={navigation.goBack} />
+          <DeleteButton
+            itemName="Reading"
+            message={`The reading of ${formatMetric('weightKg', reading.weightKg, massUnit)} is removed from all your phones, and from any health app that Barefoot sent it to.`}
+            deleteItem={() => readings.deleteReading(reading.id)}
+            onDeleted={navigation.goBack}
+          />
         </ScreenHeader>
       }
     >

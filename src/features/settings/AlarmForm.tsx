@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
+import { DeleteButton } from '@/components/DeleteButton';
 import { FieldMessage } from '@/components/Field';
 import { getFieldError } from '@/components/formFields';
 import { ListCard } from '@/components/ListCard';
@@ -18,10 +19,11 @@ import {
   alarmScheduleSchema,
   DEFAULT_ALARM_SCHEDULE,
 } from '@/domain/alarm';
+import { formatAlarmTime } from '@/domain/alarmFormat';
 import { useFormStatus } from '@/hooks/useFormStatus';
+import { useServices } from '@/hooks/useServices';
 
 import { AlarmTimeCard } from './AlarmTimeCard';
-import { DeleteAlarmButton } from './DeleteAlarmButton';
 import { useSaveAlarm } from './useSaveAlarm';
 import { WeekdayPicker } from './WeekdayPicker';
 
@@ -33,6 +35,7 @@ interface AlarmFormProps {
 
 /** Saving switches the alarm on. */
 export function AlarmForm({ initialAlarm, onBack }: AlarmFormProps): ReactElement {
+  const { alarms } = useServices();
   // Keeps showing a deleted alarm while the screen closes.
   const [alarm] = useState(initialAlarm);
   const [isFinished, setIsFinished] = useState(false);
@@ -50,7 +53,14 @@ export function AlarmForm({ initialAlarm, onBack }: AlarmFormProps): ReactElemen
     <Screen
       header={
         <ScreenHeader title={alarm ? 'Edit alarm' : 'New alarm'} onBack={onBack}>
-          {alarm && <DeleteAlarmButton alarm={alarm} onDeleted={() => setIsFinished(true)} />}
+          {alarm && (
+            <DeleteButton
+              itemName="Alarm"
+              message={`It won’t remind you at ${formatAlarmTime(alarm.time)} any more.`}
+              deleteItem={() => alarms.deleteAlarm(alarm.id)}
+              onDeleted={() => setIsFinished(true)}
+            />
+          )}
         </ScreenHeader>
       }
       footer={

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { type Statistic, StatisticTiles } from '@/components/metrics/StatisticTiles';
 import { calculateDelta } from '@/domain/delta';
 import { getDeltaQuantity, getQuantity } from '@/domain/quantity';
-import { getExtent } from '@/domain/trend/statistics';
+import { getExtent } from '@/domain/statistics';
 import { calculateAverage, listPoints, type Trend } from '@/domain/trend/trend';
 import { useSetting } from '@/hooks/useServices';
 

@@ -8,6 +8,7 @@ import {
   indexByExportName,
 } from '@/domain/csv/barefootFormat';
 import { getLocalDay } from '@/domain/localTime';
+import { calculateSum } from '@/domain/statistics';
 import { getLocalInstant } from '@/platform/clock';
 import type { TextFile } from '@/platform/files';
 
@@ -26,7 +27,7 @@ export function createCsvExport(
       .map(([name, { id }]) => ({ id, name }))
       .filter(({ id }) => memberId === null || id === memberId);
     const counts = await Promise.all(members.map(({ id }) => countReadings(db, id)));
-    const rowCount = counts.reduce((sum, count) => sum + count, 0);
+    const rowCount = calculateSum(counts);
     const chunks = [formatExportHeader()];
     let exportedCount = 0;
 

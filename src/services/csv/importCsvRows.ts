@@ -23,11 +23,12 @@ export interface ImportResult {
  * Saves the rows in one transaction, so a failure or an abort changes nothing. They are queued for
  * sync, but they reach no goal and no health service.
  */
-export function importCsvRows(
+export async function importCsvRows(
   { clock, crypto, database }: AccountContext,
   assignments: RowAssignment[],
   options: ProgressOptions = {},
 ): Promise<ImportResult> {
+  await reportProgress(options, 0);
   return database.write('user', async (db) => {
     const rowCount = countRows(assignments);
     // Creation time orders readings with the same `takenAt`, so it rises in file order up to now.

@@ -1,6 +1,7 @@
 import { listMembers } from '@/db/memberQueries';
 import { getAccountSync, listMemberSyncs, updateAccountSync } from '@/db/sync/progressQueries';
 import { getBackupCounts } from '@/db/sync/queueQueries';
+import { calculateSum } from '@/domain/statistics';
 
 import { downloadMembers, downloadReadings } from './download';
 import type { PassContext } from './passContext';
@@ -37,7 +38,7 @@ async function restoreReadings(pass: PassContext, onRestoreStart: OnRestoreStart
   const readingCounts = await Promise.all(
     members.map(({ memberId }) => pass.request((server) => server.countReadings(memberId))),
   );
-  onRestoreStart(readingCounts.reduce((sum, count) => sum + count, 0));
+  onRestoreStart(calculateSum(readingCounts));
   await downloadReadings(pass, members);
   await pass.write((db) => updateAccountSync(db, { isRestored: true }));
 }

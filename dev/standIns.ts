@@ -12,7 +12,10 @@ import { ScaleSimulator } from './scale/ScaleSimulator';
 import type { StandInOptions } from './standInOptions';
 
 /** The simulated device capabilities that the development entry and the tests hand to the app. */
-export interface StandIns extends Pick<Platform, 'haptics' | 'screenCapture' | 'systemUi'> {
+export interface StandIns extends Pick<
+  Platform,
+  'haptics' | 'screenCapture' | 'systemUi' | 'wakeLock'
+> {
   appState: StoreApi<{ status: AppStatus }>;
   bluetooth: ScaleSimulator;
   files: FakeFiles;
@@ -36,5 +39,6 @@ export function createStandIns(options: StandInOptions): StandIns {
     screenCapture: { async setBlocked() {} },
     systemActions: new FakeSystemActions(),
     systemUi: { setAppearance() {}, async setRootBackgroundColor() {} },
+    wakeLock: { async acquire() {}, async release() {} },
   };
 }

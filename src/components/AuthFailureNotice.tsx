@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AUTH_FAILURE_MESSAGES, type AuthFailure } from '@/services/auth/authErrors';
 
 import { Notice } from './Notice';
@@ -11,6 +12,7 @@ interface AuthFailureNoticeProps {
 
 export function AuthFailureNotice({ failure, onRetry }: AuthFailureNoticeProps): ReactElement {
   const title = AUTH_FAILURE_MESSAGES[failure];
+  useAnnouncement(title);
   return failure === 'unreachable' ? (
     <Notice title={title} icon="cloud-offline" action={{ label: 'Retry', onPress: onRetry }} />
   ) : (

@@ -6,11 +6,11 @@ import type { DatePickerProps } from '@/platform/datePicker';
 import { useTheme } from '@/theme/theme';
 
 import { Button } from './Button';
-import { useContentVisibility } from './contentVisibility';
 import { Dialog } from './Dialog';
 import { Field, FieldBox, type FieldProps } from './Field';
 import { Column } from './Flex';
 import { Icon } from './Icon';
+import { useContentVisibility } from './ProtectedView';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 

@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -7,13 +7,11 @@ import { CARD_GAP, RADIUS, SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
 import { Card } from './Card';
-import { useContentVisibility } from './contentVisibility';
 import { FadeInView } from './FadeInView';
 import { Column, Row } from './Flex';
 import { IconButton } from './IconButton';
-import { PrivacyCover } from './PrivacyCover';
+import { QueuedModal } from './QueuedModal';
 import { Text } from './Text';
-import { ToastOutlet } from './Toast';
 
 const DIALOG_PADDING = 20;
 
@@ -26,7 +24,7 @@ interface DialogProps extends PropsWithChildren {
   isScrollable?: boolean;
 }
 
-/** A centered dialog, open while it is mounted. Mount one at a time: iOS presents no second modal. */
+/** A centered dialog, open while it is mounted. */
 export function Dialog({
   title,
   onClose,
@@ -36,16 +34,9 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const visibility = useContentVisibility();
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      visible={visibility !== 'locked'}
-      onRequestClose={onClose}
-    >
+    <QueuedModal onClose={onClose}>
       <Pressable
         accessible={false}
         focusable={false}
@@ -91,9 +82,7 @@ export function Dialog({
           </Card>
         </FadeInView>
       </KeyboardAvoidingView>
-      <ToastOutlet />
-      {visibility === 'covered' && <PrivacyCover />}
-    </Modal>
+    </QueuedModal>
   );
 }
 

@@ -1,5 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
@@ -39,9 +40,10 @@ export function FieldMessage({
   hint,
   error,
 }: Pick<FieldProps, 'hint' | 'error'>): ReactElement | null {
+  useAnnouncement(error);
   if (error) {
     return (
-      <Text role="alert" aria-live="polite" variant="caption" color="danger">
+      <Text role="alert" variant="caption" color="danger">
         {error}
       </Text>
     );

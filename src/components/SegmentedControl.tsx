@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type StyleProp, View, type ViewStyle } from 'react-native';
+import { type StyleProp, useWindowDimensions, View, type ViewStyle } from 'react-native';
 
 import { usePlatform } from '@/hooks/usePlatform';
 import { RADIUS } from '@/theme/layout';
@@ -20,6 +20,8 @@ interface SegmentedControlProps<Value> {
   options: readonly SegmentOption<Value>[];
   value: Value | null;
   onChange(value: Value): void;
+  /** At the standard text size. Without it the control fills its parent, also in a row. */
+  width?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -28,10 +30,12 @@ export function SegmentedControl<Value>({
   options,
   value,
   onChange,
+  width,
   style,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = usePlatform();
+  const { fontScale } = useWindowDimensions();
 
   function selectOption(option: SegmentOption<Value>): void {
     haptics.playSelection();
@@ -39,7 +43,11 @@ export function SegmentedControl<Value>({
   }
 
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View
+      role="radiogroup"
+      aria-label={label}
+      style={[styles.track, { width: width && width * fontScale }, style]}
+    >
       {options.map((option) => {
         const isSelected = option.value === value;
         return (
@@ -68,11 +76,12 @@ export function SegmentedControl<Value>({
 
 const useStyles = createStylesHook(({ colors }) => ({
   track: {
+    maxWidth: '100%',
     flexDirection: 'row',
     borderRadius: RADIUS.control,
     backgroundColor: colors.progressTrack,
   },
-  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 10 },
+  segment: { flexGrow: 1, flexShrink: 1, paddingHorizontal: 6 },
   selection: {
     position: 'absolute',
     inset: 3,

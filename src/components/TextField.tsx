@@ -52,6 +52,8 @@ export function NumberField({ unit, ...props }: TextFieldProps & { unit: string 
     <TextField
       variant="numberSmall"
       inputMode="decimal"
+      // The decimal pad of iOS has a return key only when its type is set.
+      enterKeyHint="done"
       maxLength={12}
       accessibilityHint={unit}
       trailing={

@@ -1,14 +1,17 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { useContentVisibility } from '@/components/contentVisibility';
+import { useContentVisibility } from '@/components/ProtectedView';
 
 import { usePlatform } from './usePlatform';
 
-/** Returns whether this screen is focused, the app is active and the lock is open. */
+/**
+ * Returns whether this screen is focused, the app is on screen and the lock is open. The `inactive`
+ * status counts, so that a system alert on iOS does not interrupt a weigh-in.
+ */
 export function useIsInForeground(): boolean {
   const isFocused = useIsFocused();
   const { status } = useStore(usePlatform().appState);
   const visibility = useContentVisibility();
-  return isFocused && status === 'active' && visibility === 'visible';
+  return isFocused && status !== 'background' && visibility !== 'locked';
 }

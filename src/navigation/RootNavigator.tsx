@@ -32,6 +32,9 @@ import { TabBar } from './TabBar';
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
 
+/** On iOS 26, a swipe back from anywhere on the screen would compete with a drag across a chart. */
+const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
   const navigationTheme = useMemo(
@@ -45,7 +48,7 @@ export function RootNavigator(): ReactElement {
 
   return (
     <NavigationContainer theme={navigationTheme}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={STACK_OPTIONS}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="AlarmEdit" component={AlarmEditScreen} />

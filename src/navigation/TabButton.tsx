@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { Gloss } from '@/components/Gloss';
 import { Icon } from '@/components/Icon';
@@ -12,6 +12,8 @@ import { createStylesHook } from '@/theme/theme';
 
 const TAB_HEIGHT = 52;
 const MAX_LABEL_SCALE = 1.2;
+/** VoiceOver has no trait for a single tab. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const TAB_ICONS = {
   Trend: 'analytics',
   History: 'time',
@@ -40,7 +42,7 @@ export function TabButton({
   const label = requestCount > 0 ? `${name}, ${formatCount(requestCount, 'request')}` : name;
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={label}
       aria-selected={isSelected}
       onPress={onPress}
@@ -76,7 +78,7 @@ export function HomeTabButton({ isSelected, onPress }: HomeTabButtonProps): Reac
   const styles = useStyles();
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       feedback="scale"
       aria-label="Measurement"
       aria-selected={isSelected}

@@ -7,6 +7,7 @@ import * as Crypto from 'expo-crypto';
 import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
+import * as KeepAwake from 'expo-keep-awake';
 import * as Linking from 'expo-linking';
 import * as Notifications from 'expo-notifications';
 import * as ScreenCapture from 'expo-screen-capture';
@@ -50,6 +51,7 @@ import { createSecureStore } from './secureStore';
 import { createSqlite } from './sqlite';
 import { createSystemActions, type SystemActions } from './systemActions';
 import { createSystemUi } from './systemUi';
+import { createWakeLock } from './wakeLock';
 
 export const AUTH_PERSISTENCE = getReactNativePersistence(AsyncStorage);
 
@@ -76,6 +78,7 @@ export function createNativePlatform(firebase: FirebaseClients): Platform {
     sqlite: createSqlite(Sqlite),
     systemActions,
     systemUi: createSystemUi(SystemUi, Appearance),
+    wakeLock: createWakeLock(KeepAwake),
     logError,
   };
 }

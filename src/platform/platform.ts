@@ -15,6 +15,7 @@ import type { ScreenCapture } from './screenCapture';
 import type { Sqlite } from './sqlite';
 import type { SystemActions } from './systemActions';
 import type { SystemUi } from './systemUi';
+import type { WakeLock } from './wakeLock';
 
 /** Every device capability that the app uses. The entry point creates the adapters. */
 export interface Platform {
@@ -36,6 +37,7 @@ export interface Platform {
   sqlite: Sqlite;
   systemActions: SystemActions;
   systemUi: SystemUi;
+  wakeLock: WakeLock;
   /** Records the technical cause of a failure that the user sees in plain words. */
   logError(error: unknown): void;
 }

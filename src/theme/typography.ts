@@ -14,16 +14,28 @@ function createVariant(fontFamily: string, fontSize: number, lineHeight: number)
   return { fontFamily, fontSize, lineHeight };
 }
 
+/** Rajdhani's ascent plus descent, as a multiple of the font size. */
+const NUMBER_LINE_HEIGHT_RATIO = 1.276;
+
+/** iOS raises text whose line height is below the font's own, so margins reduce it to `height`. */
+function createNumberVariant(fontSize: number, height: number): TextStyle {
+  const lineHeight = Math.ceil(fontSize * NUMBER_LINE_HEIGHT_RATIO);
+  return {
+    ...createVariant(FONTS.number, fontSize, lineHeight),
+    marginVertical: (height - lineHeight) / 2,
+  };
+}
+
 export const TEXT_VARIANTS = {
-  brand: createVariant(FONTS.title, 38, 46),
+  brand: createVariant(FONTS.title, 38, 48),
   screenTitle: createVariant(FONTS.title, 28, 35),
   title: createVariant(FONTS.title, 22, 28),
-  numberHero: createVariant(FONTS.number, 76, 84),
-  numberXLarge: createVariant(FONTS.number, 58, 64),
-  numberLarge: createVariant(FONTS.number, 40, 46),
-  numberMedium: createVariant(FONTS.number, 28, 31),
-  numberSmall: createVariant(FONTS.number, 22, 26),
-  numberXSmall: createVariant(FONTS.number, 18, 22),
+  numberHero: createNumberVariant(76, 84),
+  numberXLarge: createNumberVariant(58, 64),
+  numberLarge: createNumberVariant(40, 46),
+  numberMedium: createNumberVariant(28, 31),
+  numberSmall: createNumberVariant(22, 26),
+  numberXSmall: createNumberVariant(18, 22),
   button: createVariant(FONTS.bold, 16, 22),
   headline: createVariant(FONTS.semibold, 15, 20),
   body: createVariant(FONTS.regular, 15, 21),

@@ -20,7 +20,7 @@ interface PeriodPagerProps {
 export function PeriodPager({ period, hasEarlierData, onShowDay }: PeriodPagerProps): ReactElement {
   const today = useToday();
   return (
-    <Row justify="space-between" style={styles.pager}>
+    <Row aria-live="polite" justify="space-between" style={styles.pager}>
       <IconButton
         icon="chevron-back"
         label="Previous period"
@@ -28,7 +28,7 @@ export function PeriodPager({ period, hasEarlierData, onShowDay }: PeriodPagerPr
         disabled={!hasEarlierData}
         onPress={() => onShowDay(period.min - 1)}
       />
-      <Text aria-live="polite" variant="labelStrong" align="center">
+      <Text variant="labelStrong" align="center">
         {formatPeriod(period, today)}
       </Text>
       <IconButton

@@ -15,6 +15,7 @@ const RANGE_OPTIONS: SegmentOption<RangeDayCount>[] = [
 interface RangePickerProps {
   value: RangeDayCount;
   onChange(dayCount: RangeDayCount): void;
+  width?: number;
   style?: StyleProp<ViewStyle>;
 }
 

@@ -1,8 +1,8 @@
-import { type ReactElement, useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { describeAchievement } from '@/domain/goal/goalText';
 import type { Member } from '@/domain/member';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useGoal } from '@/hooks/useGoal';
 import { useSetting } from '@/hooks/useServices';
 import { withOpacity } from '@/theme/colors';
@@ -28,9 +28,7 @@ export function GoalReachedBanner({ member }: { member: Member }): ReactElement 
   const { data: goal } = useGoal(member);
   const { isOpen, closeBanner } = useGoalBanner(member);
 
-  useEffect(() => {
-    if (isOpen) AccessibilityInfo.announceForAccessibility(TITLE);
-  }, [isOpen]);
+  useAnnouncement(isOpen ? TITLE : undefined);
 
   if (!isOpen || !goal) return null;
   return (

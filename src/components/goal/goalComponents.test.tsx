@@ -5,7 +5,7 @@ import { isGoalBannerDue } from '@/services/goal/goalBanner';
 import { renderScreen } from '@testing/renderScreen';
 import { createWeightHistory, STEADY_LOSS_KG } from '@testing/weightHistory';
 
-import { ContentVisibilityContext } from '../contentVisibility';
+import { ProtectionContext } from '../ProtectedView';
 import { GoalProgress } from './GoalProgress';
 import { GoalReachedBanner } from './GoalReachedBanner';
 import { GoalSummaryCard } from './GoalSummaryCard';
@@ -13,11 +13,11 @@ import { GoalSummaryCard } from './GoalSummaryCard';
 function GoalComponents({ route }) {
   const member = useSelectedMember();
   return (
-    <ContentVisibilityContext value={route.params.visibility}>
+    <ProtectionContext value={route.params}>
       <GoalReachedBanner member={member} />
       <GoalProgress member={member} />
       <GoalSummaryCard member={member} />
-    </ContentVisibilityContext>
+    </ProtectionContext>
   );
 }
 

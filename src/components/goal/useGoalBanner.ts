@@ -6,7 +6,7 @@ import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
 import { claimGoalBanner, isGoalBannerDue } from '@/services/goal/goalBanner';
 
-import { useContentVisibility } from '../contentVisibility';
+import { useContentVisibility } from '../ProtectedView';
 
 interface GoalBannerState {
   isOpen: boolean;

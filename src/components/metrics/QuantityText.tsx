@@ -35,7 +35,7 @@ export function QuantityText({
   unitWidth = 0,
 }: QuantityTextProps): ReactElement {
   return (
-    <Row align="baseline" gap={3} accessible aria-label={formatQuantity(quantity)}>
+    <Row align="baseline" gap={3} aria-label={formatQuantity(quantity)}>
       {quantity.map(({ amount, unit }, index) => (
         <Fragment key={unit}>
           <Text variant={variant} color={color} style={styles.text}>

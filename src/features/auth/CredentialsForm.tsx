@@ -67,6 +67,7 @@ export function CredentialsForm({
             autoCapitalize="none"
             autoCorrect={false}
             enterKeyHint={hasPassword ? 'next' : 'send'}
+            submitBehavior={hasPassword ? 'submit' : 'blurAndSubmit'}
             onSubmitEditing={hasPassword ? () => passwordRef.current?.focus() : submitForm}
             {...getTextFieldProps(field)}
           />

@@ -48,7 +48,6 @@ export function DisplayNameDialog({ displayName, onClose }: DisplayNameDialogPro
           <TextField
             label="Name"
             hint="Your friends see it, and so does anyone who has your code."
-            autoFocus
             autoCapitalize="words"
             autoComplete="name"
             maxLength={MAX_NAME_LENGTH}

@@ -13,7 +13,7 @@ export function IconLabel({
   isLabelHidden = false,
 }: IconLabelProps & { isLabelHidden?: boolean }): ReactElement {
   return (
-    <Row gap={4} role="img" aria-label={label} accessible>
+    <Row gap={4} role="img" aria-label={label}>
       <Icon name={icon} color={color} size={14} />
       {!isLabelHidden && (
         <Text variant="captionMedium" color={color}>

@@ -71,6 +71,6 @@ const useStyles = createStylesHook(({ colors, cardShadow }) => ({
     backgroundColor: colors.surface,
     boxShadow: cardShadow,
   },
-  digit: { fontSize: 33, lineHeight: 40, paddingTop: 2 },
+  digit: { fontSize: 33, lineHeight: 43, paddingTop: 2 },
   disabled: { opacity: 0.4 },
 }));

@@ -1,5 +1,5 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { BackHandler, Keyboard } from 'react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { BackHandler, Keyboard, Modal } from 'react-native';
 
 import { Button } from '@/components/Button';
 import { Dialog } from '@/components/Dialog';
@@ -54,9 +54,11 @@ it('keeps typed text while locked', async () => {
   expect(screen.getByLabelText('Weight')).toHaveDisplayValue('76.4');
 });
 
-it('hides an open dialog while locked', async () => {
+it('draws the lock screen inside the native modal of an open dialog', async () => {
   await renderGuard(<Dialog title="Is this Sam?" onClose={jest.fn()} />);
-  expect(screen.queryByText('Is this Sam?', { includeHiddenElements: true })).toBeNull();
+  const modal = within(screen.UNSAFE_getByType(Modal));
+  // The query treats the modal as hidden with its parent, but a phone gives it its own window.
+  expect(modal.getByText('Enter your passcode', { includeHiddenElements: true })).toBeDefined();
 });
 
 it('hides a toast while locked', async () => {

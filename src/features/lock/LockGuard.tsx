@@ -1,19 +1,20 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ContentVisibilityContext } from '@/components/contentVisibility';
 import { PrivacyCover } from '@/components/PrivacyCover';
+import { ProtectedView, type Protection, ProtectionContext } from '@/components/ProtectedView';
 import { useServices, useSetting } from '@/hooks/useServices';
 
 import { LockScreen } from './LockScreen';
 
-/** Draws the lock screen and the app-switcher cover. `children` stay mounted, so no input is lost. */
+const VISIBLE: Protection = { visibility: 'visible' };
+const COVERED: Protection = { visibility: 'covered', overlay: <PrivacyCover /> };
+
+/** Puts the lock screen and the app-switcher cover above `children` and their dialogs. */
 export function LockGuard({ children }: PropsWithChildren): ReactElement {
   const { lock, logError, screenCapture } = useServices();
   const lockEnabled = useSetting('lockEnabled');
   const { isLocked, isCovered, timeoutCount } = useStore(lock);
-  const visibility = isCovered ? 'covered' : 'visible';
 
   useEffect(() => {
     if (!lockEnabled) return undefined;
@@ -21,28 +22,20 @@ export function LockGuard({ children }: PropsWithChildren): ReactElement {
     return () => void screenCapture.setBlocked(false).catch(logError);
   }, [lockEnabled, logError, screenCapture]);
 
+  const switcherProtection = isCovered ? COVERED : VISIBLE;
+  const lockScreen = (
+    <ProtectionContext value={switcherProtection}>
+      {/* The key discards an abandoned passcode reset. */}
+      <LockScreen key={timeoutCount} />
+      {switcherProtection.overlay}
+    </ProtectionContext>
+  );
+
   return (
-    <>
-      <ContentVisibilityContext value={isLocked ? 'locked' : visibility}>
-        {/* A view that is flattened only while unlocked would reattach its native children. */}
-        <View
-          collapsable={false}
-          aria-hidden={isLocked}
-          style={[styles.content, isLocked && styles.hidden]}
-        >
-          {children}
-        </View>
-      </ContentVisibilityContext>
-      <ContentVisibilityContext value={visibility}>
-        {/* The key discards an abandoned passcode reset. */}
-        {isLocked && <LockScreen key={timeoutCount} />}
-      </ContentVisibilityContext>
-      {isCovered && <PrivacyCover />}
-    </>
+    <ProtectionContext
+      value={isLocked ? { visibility: 'locked', overlay: lockScreen } : switcherProtection}
+    >
+      <ProtectedView>{children}</ProtectedView>
+    </ProtectionContext>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flex: 1 },
-  hidden: { opacity: 0, pointerEvents: 'none' },
-});

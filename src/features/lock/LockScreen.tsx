@@ -18,7 +18,10 @@ export function LockScreen(): ReactElement {
   // Neither typing nor Android Back may reach the screens underneath.
   useEffect(() => {
     Keyboard.dismiss();
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => true);
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
     return () => subscription.remove();
   }, []);
 

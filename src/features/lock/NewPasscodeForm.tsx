@@ -53,6 +53,7 @@ export function NewPasscodeForm({ onSaved }: { onSaved(): void }): ReactElement 
           options={LENGTH_OPTIONS}
           value={digitCount}
           onChange={setDigitCount}
+          width={236}
         />
       )}
     </Column>

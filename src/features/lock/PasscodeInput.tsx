@@ -1,8 +1,9 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Column } from '@/components/Flex';
 import { Text } from '@/components/Text';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlatform } from '@/hooks/usePlatform';
 
 import { Keypad } from './Keypad';
@@ -38,9 +39,8 @@ export function PasscodeInput({
   const [rejectionCount, setRejectionCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
   const errorMessage = hasFailed ? failureMessage : error;
-  const announcement = errorMessage ?? title;
 
-  useEffect(() => AccessibilityInfo.announceForAccessibility(announcement), [announcement]);
+  useAnnouncement(errorMessage ?? title);
 
   async function submitPasscode(passcode: string): Promise<void> {
     setHasFailed(false);

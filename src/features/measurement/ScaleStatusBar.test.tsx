@@ -63,3 +63,8 @@ it('disconnects while the app is in the background', () => {
   act(() => context.appState.setState({ status: 'background' }));
   expect(screen.getByText('Off')).toBeOnTheScreen();
 });
+
+it('stays connected under a system alert', () => {
+  act(() => context.appState.setState({ status: 'inactive' }));
+  expect(screen.getByText('Connected')).toBeOnTheScreen();
+});

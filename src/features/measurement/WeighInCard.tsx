@@ -9,6 +9,7 @@ import { Dial } from '@/components/scale/Dial';
 import { Text } from '@/components/Text';
 import { getQuantity } from '@/domain/quantity';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import type { WeighIn } from '@/services/scale/weighInTracker';
@@ -44,10 +45,12 @@ const STEP_LABELS = ['Weight', 'Composition', 'Saved'];
 export function WeighInCard({ weighIn }: { weighIn: WeighIn }): ReactElement {
   const styles = useStyles();
   const { title, hint, completedStepCount } = PHASES[weighIn.phase];
+  // The status bar announces the saved reading.
+  useAnnouncement(weighIn.phase === 'saved' ? undefined : hint);
   return (
     <Card isLeading gap={4} style={styles.card}>
       <WeightDial weighIn={weighIn} />
-      <Text role="heading" aria-live="polite" variant="title" align="center" style={styles.title}>
+      <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
       <Text color="foregroundSecondary" align="center">

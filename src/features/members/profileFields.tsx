@@ -55,16 +55,7 @@ export function HeightField({ onChange, ...props }: ValueFieldProps<string>): Re
   const massUnit = useSetting('massUnit');
   const heightCm = parseHeightInput(props.value);
   const hint = massUnit === 'kg' || heightCm === null ? undefined : formatFeetAndInches(heightCm);
-  return (
-    <NumberField
-      label="Height"
-      unit="cm"
-      enterKeyHint="done"
-      hint={hint}
-      onChangeText={onChange}
-      {...props}
-    />
-  );
+  return <NumberField label="Height" unit="cm" hint={hint} onChangeText={onChange} {...props} />;
 }
 
 export function ColourField({ value, onChange }: ValueFieldProps<MemberColour>): ReactElement {

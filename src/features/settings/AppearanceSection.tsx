@@ -51,6 +51,7 @@ export function AppearanceSection(): ReactElement {
             options={APPEARANCE_OPTIONS}
             value={appearance}
             onChange={(value) => updateSettings.run({ appearance: value })}
+            width={154}
             style={styles.control}
           />
           <SegmentedControl
@@ -58,6 +59,7 @@ export function AppearanceSection(): ReactElement {
             options={MASS_UNIT_OPTIONS}
             value={massUnit}
             onChange={(value) => updateSettings.run({ massUnit: value })}
+            width={132}
             style={styles.control}
           />
         </Row>

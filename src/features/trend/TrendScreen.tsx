@@ -52,12 +52,18 @@ export function TrendScreen({ navigation, route }: TabScreenProps<'Trend'>): Rea
         onChange={(key) => navigation.setParams({ metricKey: key })}
       />
       <Row gap={TILE_GAP} wraps>
-        <RangePicker value={period.dayCount} onChange={selectRange} style={styles.rangePicker} />
+        <RangePicker
+          value={period.dayCount}
+          onChange={selectRange}
+          width={188}
+          style={styles.rangePicker}
+        />
         <SegmentedControl
           label="View"
           options={MODE_OPTIONS}
           value={mode}
           onChange={setMode}
+          width={128}
           style={styles.modePicker}
         />
       </Row>

@@ -182,3 +182,24 @@ describe('pairing', () => {
     expect(await getDeviceAfterRestart()).toBeNull();
   });
 });
+
+describe('the wake lock', () => {
+  it('is acquired when listening starts', () => {
+    stopListening();
+    const acquire = jest.spyOn(context.wakeLock, 'acquire');
+    scale.listenForReadings(SIMULATED_SCALE.id);
+    expect(acquire).toHaveBeenCalledTimes(1);
+  });
+
+  it('is released when listening stops', () => {
+    const release = jest.spyOn(context.wakeLock, 'release');
+    stopListening();
+    expect(release).toHaveBeenCalledTimes(1);
+  });
+
+  it('is released after three minutes', async () => {
+    const release = jest.spyOn(context.wakeLock, 'release');
+    await advanceTime(180_000);
+    expect(release).toHaveBeenCalledTimes(1);
+  });
+});

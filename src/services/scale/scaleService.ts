@@ -13,6 +13,8 @@ import { createScanner } from './scanner';
 
 /** The pairing belongs to the phone, not to an account, and is never synced. */
 const DEVICE_KEY = 'scaleDevice';
+/** A display that times out ends the connection, and the scale does not repeat its stable frame. */
+const WAKE_LOCK_DURATION_MS = 180_000;
 
 export interface ScaleDevice {
   id: string;
@@ -38,7 +40,7 @@ export interface ScaleService extends BackgroundService, ReadonlyStore<ScaleStat
 }
 
 export function createScaleService(context: AccountContext): ScaleService {
-  const { bluetooth, clock, database, keyValueStore } = context;
+  const { bluetooth, clock, database, keyValueStore, logError, wakeLock } = context;
   const store = createStore<ScaleState>(() => ({
     device: null,
     status: 'off',
@@ -47,6 +49,7 @@ export function createScaleService(context: AccountContext): ScaleService {
   const scanner = createScanner(bluetooth, clock);
   const recorder = createFrameRecorder(context);
   let cancelConnection: Cancel | undefined;
+  let wakeLockTimer: ReturnType<typeof setTimeout> | undefined;
 
   const listener: ScaleListener = {
     onFrame: recorder.handleFrame,
@@ -57,7 +60,18 @@ export function createScaleService(context: AccountContext): ScaleService {
     },
   };
 
+  function acquireWakeLock(): void {
+    wakeLock.acquire().catch(logError);
+    wakeLockTimer = setTimeout(releaseWakeLock, WAKE_LOCK_DURATION_MS);
+  }
+
+  function releaseWakeLock(): void {
+    clearTimeout(wakeLockTimer);
+    wakeLock.release().catch(logError);
+  }
+
   function stopListening(): void {
+    releaseWakeLock();
     cancelConnection?.();
     cancelConnection = undefined;
     listener.onStatus('off');
@@ -78,6 +92,7 @@ export function createScaleService(context: AccountContext): ScaleService {
     listenForReadings(deviceId) {
       const connect = (): Cancel => maintainConnection(context, scanner, deviceId, listener);
       recorder.clearResult();
+      acquireWakeLock();
       cancelConnection ??= runWhileReady(bluetooth, connect, listener.onStatus);
       return stopListening;
     },

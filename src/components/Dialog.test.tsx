@@ -1,0 +1,40 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
+
+import { renderWithServices } from '@testing/renderScreen';
+import { createTestContext } from '@testing/testContext';
+
+import { Dialog } from './Dialog';
+
+function ClosableDialog(props) {
+  const [isOpen, setIsOpen] = useState(true);
+  return isOpen && <Dialog onClose={() => setIsOpen(false)} {...props} />;
+}
+
+describe('a dialog beside an open one', () => {
+  beforeEach(async () => {
+    const dialogs = ['First', 'Second'].map((title) => (
+      <ClosableDialog key={title} title={title} />
+    ));
+    await renderWithServices(await createTestContext(), <>{dialogs}</>);
+  });
+
+  it('is not presented', () => {
+    expect(screen.getByRole('heading')).toHaveTextContent('First');
+  });
+
+  it('is presented after the other closes', () => {
+    fireEvent.press(screen.getByLabelText('Close'));
+    expect(screen.getByRole('heading')).toHaveTextContent('Second');
+  });
+});
+
+it('presents a nested dialog at once', async () => {
+  await renderWithServices(
+    await createTestContext(),
+    <ClosableDialog title="Outer">
+      <ClosableDialog title="Inner" />
+    </ClosableDialog>,
+  );
+  expect(screen.getByText('Inner')).toBeOnTheScreen();
+});

@@ -1,6 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, eq, gte, inArray, lt, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, between, eq, gte, inArray, not, or, type SQL, sql } from 'drizzle-orm';
 
+import { MONTH_MS } from '@/domain/comparison';
 import type { GoalTarget } from '@/domain/goal/goalProgress';
 import type { Reading } from '@/domain/reading';
 
@@ -25,9 +26,10 @@ export function findStartReading(db: Db, target: GoalTarget): Promise<Reading | 
   return findEarliestReading(db, target.memberId, isSinceGoal(target));
 }
 
-export function findReadingBeforeGoal(db: Db, target: GoalTarget): Promise<Reading | null> {
-  const isBeforeGoal = and(lt(readings.takenAt, target.goalSetAt), not(isSinceGoal(target)));
-  return findLatestReading(db, target.memberId, isBeforeGoal);
+/** Looks back 30 days. An older weight, such as an imported one, gives no reliable direction. */
+export function findRecentReadingBeforeGoal(db: Db, target: GoalTarget): Promise<Reading | null> {
+  const isRecent = between(readings.takenAt, target.goalSetAt - MONTH_MS, target.goalSetAt);
+  return findLatestReading(db, target.memberId, and(isRecent, not(isSinceGoal(target))));
 }
 
 /** Returns the goal's readings whose `takenAt` is one of `instants`, oldest first. */

@@ -33,3 +33,7 @@ export function toStoredValue(key: MetricKey, displayValue: number, massUnit: Ma
     ? roundTo(displayValue * KG_PER_POUND, 3)
     : displayValue;
 }
+
+export function getDifferenceGrams(firstKg: number, secondKg: number): number {
+  return Math.abs(toGrams(firstKg) - toGrams(secondKg));
+}

@@ -4,11 +4,13 @@ import { StyleSheet } from 'react-native';
 
 import type { Goal } from '@/domain/goal/goal';
 import { describeRemainder } from '@/domain/goal/goalText';
-import type { Member } from '@/domain/member';
+import { isMinor, type Member } from '@/domain/member';
 import { formatNumber } from '@/domain/quantity';
 import { toDisplayValue } from '@/domain/units';
 import { useGoal } from '@/hooks/useGoal';
 import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 import { FONTS } from '@/theme/typography';
 
 import { Column, Row } from '../Flex';
@@ -20,7 +22,20 @@ import { Touchable } from '../Touchable';
 /** The footer of the weight tile. It has the same height in every state and opens Goal. */
 export function GoalProgress({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
+  const today = useToday();
   const { data: goal } = useGoal(member);
+
+  // A child is not invited to set a goal. An adult can still enter one in Member edit.
+  if (member.targetWeightKg === null && isMinor(member, today)) {
+    return (
+      <Row gap={6} style={styles.remark}>
+        <Icon name="leaf-outline" size={16} color="foregroundTertiary" />
+        <Text variant="caption" color="foregroundTertiary">
+          Still growing
+        </Text>
+      </Row>
+    );
+  }
   return (
     <Touchable accessibilityHint="Opens the goal" onPress={() => navigation.navigate('Goal')}>
       {member.targetWeightKg === null ? (
@@ -68,6 +83,7 @@ function ProgressCaption({ goal }: { goal: Goal }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  remark: { minHeight: MIN_TOUCH_SIZE },
   caption: { columnGap: 6 },
   percent: { fontFamily: FONTS.bold },
 });

@@ -39,7 +39,7 @@ describe('GoalProgress', () => {
   });
 
   it('does not display a remainder of 0.0', async () => {
-    await renderComponents([75, 73.02]);
+    await renderComponents([75, 73.04], { targetWeightKg: 72.96 });
     expect(await screen.findByText('Almost there')).toBeOnTheScreen();
   });
 

@@ -1,6 +1,9 @@
 import { clampTo } from '../interval';
 import type { Member } from '../member';
-import { toGrams } from '../units';
+import { getDifferenceGrams } from '../units';
+
+/** A target that was typed in pounds is a few grams from the weight with the same display. */
+const EQUALITY_TOLERANCE_GRAMS = 50;
 
 /** `maintain`: every weight that could give a direction equals the target. */
 export type GoalDirection = 'lose' | 'gain' | 'maintain';
@@ -27,7 +30,7 @@ export function getGoalDirection(
   targetWeightKg: number,
   referenceWeightsKg: number[],
 ): GoalDirection {
-  const weightKg = referenceWeightsKg.find((value) => toGrams(value) !== toGrams(targetWeightKg));
+  const weightKg = referenceWeightsKg.find((value) => !isEqualWeight(value, targetWeightKg));
   if (weightKg === undefined) return 'maintain';
   return weightKg > targetWeightKg ? 'lose' : 'gain';
 }
@@ -37,9 +40,8 @@ export function isAtTarget(
   { targetWeightKg, direction }: DirectedTarget,
   weightKg: number,
 ): boolean {
-  const excessGrams = toGrams(weightKg) - toGrams(targetWeightKg);
-  if (excessGrams === 0) return true;
-  return direction === (excessGrams > 0 ? 'gain' : 'lose');
+  if (isEqualWeight(weightKg, targetWeightKg)) return true;
+  return direction === (weightKg > targetWeightKg ? 'gain' : 'lose');
 }
 
 /** Returns a whole number from 0 to 100. Only a weight at the target gives 100. */
@@ -53,4 +55,8 @@ export function calculateProgressPercent(
   if (isAtTarget(target, startWeightKg)) return 0;
   const ratio = (startWeightKg - currentWeightKg) / (startWeightKg - target.targetWeightKg);
   return clampTo(Math.round(100 * ratio), { min: 0, max: 99 });
+}
+
+function isEqualWeight(firstKg: number, secondKg: number): boolean {
+  return getDifferenceGrams(firstKg, secondKg) < EQUALITY_TOLERANCE_GRAMS;
 }

@@ -5,15 +5,20 @@ import { GoalSummaryCard } from '@/components/goal/GoalSummaryCard';
 import { QueryView } from '@/components/QueryView';
 import type { Goal } from '@/domain/goal/goal';
 import { describeRemainder } from '@/domain/goal/goalText';
-import type { Member } from '@/domain/member';
+import { isMinor, type Member } from '@/domain/member';
 import { formatMetric } from '@/domain/quantity';
 import { useGoal } from '@/hooks/useGoal';
 import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
 
-/** Opens Goal. It shows the arrival date, else the progress, else an invitation to set a goal. */
-export function TrendGoalCard({ member }: { member: Member }): ReactElement {
+/** Opens Goal. It shows the arrival date, else the progress, else an invitation for an adult. */
+export function TrendGoalCard({ member }: { member: Member }): ReactElement | null {
+  const query = useGoal(member);
+  const today = useToday();
+  if (member.targetWeightKg === null && isMinor(member, today)) return null;
+
   return (
-    <QueryView query={useGoal(member)} skeletonHeights={[60]}>
+    <QueryView query={query} skeletonHeights={[60]}>
       {(goal) =>
         goal ? (
           <GoalSummaryCard member={member} fallback={<ProgressCard goal={goal} />} />

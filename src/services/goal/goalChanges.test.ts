@@ -25,7 +25,7 @@ async function createGoalOf70Kg(weightsKg) {
 
 describe('goalReachedAt', () => {
   it('stays null just short of the target', async () => {
-    const { readReachedAt } = await createGoalOf70Kg([72, 70.01]);
+    const { readReachedAt } = await createGoalOf70Kg([72, 70.05]);
     expect(await readReachedAt()).toBeNull();
   });
 

@@ -70,6 +70,12 @@ it('takes the direction from the last reading before the goal', async () => {
   expect(await readGoal(context, memberWithGoal)).toMatchObject({ direction: 'lose' });
 });
 
+it('ignores a reading from more than 30 days before the goal for its direction', async () => {
+  const { context, member } = await createWeightHistory([80], TARGET);
+  await addManualReading(context, member, { takenAt: Date.parse('2021-03-01'), weightKg: 68 });
+  expect(await readGoal(context, member)).toMatchObject({ direction: 'lose', progressPercent: 0 });
+});
+
 it('forecasts from the last 30 days only', async () => {
   const { context, member } = await createWeightHistory(
     [...STEADY_LOSS_KG, ...Array(30).fill(75)],

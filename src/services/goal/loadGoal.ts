@@ -1,5 +1,5 @@
 import type { Db } from '@/db/database';
-import { findReadingBeforeGoal, findStartReading } from '@/db/goalQueries';
+import { findRecentReadingBeforeGoal, findStartReading } from '@/db/goalQueries';
 import { listDailyWeights } from '@/db/metricSampleQueries';
 import { findLatestReading } from '@/db/readingQueries';
 import type { Goal } from '@/domain/goal/goal';
@@ -34,7 +34,7 @@ export async function loadGoalStart(
   target: GoalTarget,
 ): Promise<Pick<Goal, 'targetWeightKg' | 'direction' | 'startReading'>> {
   const { targetWeightKg } = target;
-  const previousReading = await findReadingBeforeGoal(db, target);
+  const previousReading = await findRecentReadingBeforeGoal(db, target);
   const startReading = await findStartReading(db, target);
   const weightsKg = [previousReading, startReading].flatMap((reading) => reading?.weightKg ?? []);
   return { targetWeightKg, direction: getGoalDirection(targetWeightKg, weightsKg), startReading };

@@ -34,7 +34,8 @@ it('writes every value, with units in the header and the local time', () => {
 
 it('restores an export of the first release', () => {
   const [row] = parseReadingsCsv(FIRST_RELEASE_EXPORT).rows;
-  expect(calculateImportedValues({ id: 'sam', heightCm: 150 }, row)).toEqual(READING);
+  const member = { id: 'sam', birthDate: '1987-05-14', heightCm: 150 };
+  expect(calculateImportedValues(member, row)).toEqual(READING);
 });
 
 it.each(['=1+1', '+1', '-1', '@Sam'])('keeps the name %s from being evaluated', (name) => {

@@ -7,6 +7,8 @@ export type CsvUnit = Metric['unit'] | MassUnit | 'g' | 'cm' | 'ohm';
 export type CsvField =
   | CompositionKey
   | 'weightKg'
+  | 'weightUnit'
+  | 'weightStones'
   | 'dateTime'
   | 'date'
   | 'time'
@@ -30,6 +32,7 @@ const COLUMNS: (ColumnMeaning & { names: string[] })[] = [
   { field: 'time',              unit: '',     names: ['time'] },
   { field: 'personName',        unit: '',     names: ['member', 'family members', 'name', 'person', 'user'] },
   { field: 'weightKg',          unit: null,   names: ['weight', 'body weight'] },
+  { field: 'weightUnit',        unit: '',     names: ['unit', 'units', 'weight unit'] },
   { field: 'fatPct',            unit: '%',    names: ['fat', 'body fat', 'fat rate'] },
   { field: 'fatPct',            unit: null,   names: ['fat mass', 'body fat mass'] },
   { field: 'visceralLevel',     unit: '',     names: ['visceral fat', 'visceral fat level'] },

@@ -32,12 +32,22 @@ const KILOGRAM_SIGNATURES = [
 /** `declaredUnit` is the mass unit that the file states above the header. */
 export function createLayout(headerCells: string[], declaredUnit: CsvUnit | null = null): Layout {
   const columns: Layout['columns'] = {};
-  headerCells.forEach((headerCell, index) => {
+  const knownColumns = headerCells.flatMap((headerCell, index) => {
     const meaning = findColumnMeaning(headerCell);
-    if (meaning && getPriority(meaning) > getPriority(columns[meaning.field])) {
-      columns[meaning.field] = { ...meaning, index };
-    }
+    return meaning ? [{ ...meaning, index }] : [];
   });
+  for (const column of knownColumns) {
+    if (getPriority(column) > getPriority(columns[column.field])) columns[column.field] = column;
+  }
+
+  const [stones, pounds] = ['st', 'lb'].map((unit) =>
+    knownColumns.find((column) => column.field === 'weightKg' && column.unit === unit),
+  );
+  if (stones && pounds && columns.weightKg?.unit !== 'kg') {
+    columns.weightKg = pounds;
+    columns.weightStones = stones;
+  }
+
   return {
     headerCells,
     columns,

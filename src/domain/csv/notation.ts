@@ -2,7 +2,7 @@
 import type { MassUnit } from '../units';
 import { DATE_ORDERS, type DateOrder, detectDateOrder } from './calendarDate';
 import { parseQuantityCell } from './quantityCell';
-import { type DataRecord, getCell } from './table';
+import { type DataRecord, getWeightText } from './table';
 
 /** The user's answers. Each applies only where the file does not settle the question. */
 export interface NotationAnswers {
@@ -50,6 +50,6 @@ export function findProvenDateOrder({ dates }: NotationEvidence): DateOrder | un
 function findWeightWithoutUnit(record: DataRecord): number | undefined {
   // A total below the readings has no date, and often no unit.
   if (record.layout.weightUnit !== null || !/\d/.test(record.dateTimeText)) return undefined;
-  const weight = parseQuantityCell(getCell(record, 'weightKg'), null);
+  const weight = parseQuantityCell(getWeightText(record), null);
   return weight?.unit === null && weight.amount > 0 ? weight.amount : undefined;
 }

@@ -54,6 +54,20 @@ describe('mass unit', () => {
     expect(parseWeights(FILE, { massUnit: 'lb' })).toEqual([81.25, 80.9]);
   });
 
+  it('comes from a unit column', () => {
+    expect(parseWeights('Date,Weight,Unit\n2025-03-17,80,kg\n2025-03-18,200,lb')).toEqual([
+      80, 90.718,
+    ]);
+  });
+
+  it.each([
+    ['a remainder in pounds', '12,13', 82.1],
+    ['no remainder', '12,', 76.204],
+    ['the whole weight in pounds', '12.9,181', 82.1],
+  ])('is stones in one column with %s in another', (_, cells, expected) => {
+    expect(parseWeights(`Date,Weight (st),Weight (lb)\n2025-03-17,${cells}`)).toEqual([expected]);
+  });
+
   it('comes from a line above the header', () => {
     expect(parseWeights('#Units:lbs\n#date;weight\n2025-03-17;200')).toEqual([90.718]);
   });
@@ -140,4 +154,10 @@ it('yields rising progress through a long file', () => {
     Math.round(progress * 100),
   );
   expect(percentages).toEqual([20, 40, 60, 80, 100]);
+});
+
+it('distinguishes today’s date without a time from a future date before noon', () => {
+  const text = 'Date,Weight (kg)\n2027-01-08,84\n2027-01-09,84';
+  const { skippedRows } = parseReadingsCsv(text, { now: Date.parse('2027-01-08T05:50') });
+  expect(skippedRows).toMatchObject([{ reason: 'todayWithoutTime' }, { reason: 'futureDate' }]);
 });

@@ -25,6 +25,16 @@ it.each([
   expect(suggestMember(person, 2, HOUSEHOLD)).toBe(expected);
 });
 
-it('suggests the selected member for the only person in a file', () => {
-  expect(suggestMember({ personName: 'Jonas' }, 1, HOUSEHOLD)).toBe(SAM);
+describe('the only person in a file', () => {
+  it('is the selected member when the file has no name', () => {
+    expect(suggestMember({ personName: null }, 1, HOUSEHOLD)).toBe(SAM);
+  });
+
+  it('is the only member of a household, whatever the name', () => {
+    expect(suggestMember({ personName: 'Jonas' }, 1, { ...HOUSEHOLD, members: [SAM] })).toBe(SAM);
+  });
+
+  it('is no one when the name matches none of several members', () => {
+    expect(suggestMember({ personName: 'Jonas' }, 1, HOUSEHOLD)).toBeNull();
+  });
 });

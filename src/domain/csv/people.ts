@@ -42,13 +42,14 @@ function findMatchingMember<Item extends Pick<Member, 'name' | 'heightCm'>>(
   );
 }
 
-/** Returns the member to preselect. An unmatched person among several is skipped until chosen. */
+/** Returns the member to preselect, or null where the file may be someone else's. */
 export function suggestMember<Item extends Pick<Member, 'name' | 'heightCm'>>(
   person: Pick<Person, 'personName' | 'heightCm'>,
   personCount: number,
   { members, selectedMember }: { members: Item[]; selectedMember: Item },
 ): Item | null {
-  return findMatchingMember(person, members) ?? (personCount === 1 ? selectedMember : null);
+  const isOwnFile = personCount === 1 && (person.personName === null || members.length === 1);
+  return findMatchingMember(person, members) ?? (isOwnFile ? selectedMember : null);
 }
 
 function foldCase(name: string): string {

@@ -1,10 +1,16 @@
+import { isSameDay } from 'date-fns';
 import { millisecondsInSecond } from 'date-fns/constants';
 
 import { isValidImpedance } from '../composition';
 import { isWithin } from '../interval';
-import type { LocalInstant } from '../localTime';
-import { HEIGHT_RANGE_CM, type Member } from '../member';
-import { calculateManualValues, type ManualMeasurement, type ReadingValues } from '../reading';
+import { getLocalDay, type LocalInstant } from '../localTime';
+import { HEIGHT_RANGE_CM, isMinor, type Member } from '../member';
+import {
+  calculateManualValues,
+  calculateScaleValues,
+  type ManualMeasurement,
+  type ReadingValues,
+} from '../reading';
 import { type MassUnit, toGrams } from '../units';
 import { unescapeFormula } from './barefootFormat';
 import type { CsvField, CsvUnit } from './columns';
@@ -25,7 +31,7 @@ export interface CsvRow extends ManualMeasurement {
 
 export type RowProblem =
   | MetricProblem
-  | { reason: 'extraCells' | 'duplicate' }
+  | { reason: 'extraCells' | 'duplicate' | 'todayWithoutTime' }
   | { reason: 'invalidDate' | 'futureDate'; cellText: string };
 
 export interface RowOptions {
@@ -42,7 +48,13 @@ export function parseRow(record: DataRecord, options: RowOptions): CsvRow | RowP
 
   const dateTime = options.parseDateTime(dateTimeText);
   if (!dateTime) return { reason: 'invalidDate', cellText: dateTimeText };
-  if (dateTime.takenAt > options.now) return { reason: 'futureDate', cellText: dateTimeText };
+  if (dateTime.takenAt > options.now) {
+    const isTodayWithoutTime =
+      isSameDay(dateTime.takenAt, options.now) && !dateTimeText.includes(':');
+    return isTodayWithoutTime
+      ? { reason: 'todayWithoutTime' }
+      : { reason: 'futureDate', cellText: dateTimeText };
+  }
 
   const metrics = parseRowMetrics(record, options.massUnit);
   if ('reason' in metrics) return metrics;
@@ -57,13 +69,16 @@ export function parseRow(record: DataRecord, options: RowOptions): CsvRow | RowP
   };
 }
 
-/** A row from another app becomes a manual reading; a row from an export is restored as it was. */
-export function calculateImportedValues(
-  member: Pick<Member, 'id' | 'heightCm'>,
-  row: CsvRow,
-): ReadingValues {
+/**
+ * A row from another app becomes a manual reading. A row from an export is restored as it was,
+ * except that a minor gets no estimates.
+ */
+export function calculateImportedValues(member: Member, row: CsvRow): ReadingValues {
   if (!row.origin) return calculateManualValues(member, row);
   const heightCm = row.heightCm ?? member.heightCm;
+  if (row.origin.source === 'scale' && isMinor(member, getLocalDay(row))) {
+    return calculateScaleValues({ ...member, heightCm }, { ...row, ...row.origin });
+  }
   return { ...calculateManualValues({ id: member.id, heightCm }, row), ...row.origin };
 }
 

@@ -9,7 +9,7 @@ import {
 import { roundTo } from '../rounding';
 import type { MassUnit } from '../units';
 import { type CellQuantity, convertQuantity, parseQuantityCell } from './quantityCell';
-import { type DataRecord, getCell } from './table';
+import { type DataRecord, getCell, getWeightText } from './table';
 
 type ImportedKey = CompositionKey | 'weightKg';
 
@@ -30,7 +30,7 @@ export function parseRowMetrics(
   massUnit: MassUnit | null,
 ): RowMetrics | MetricProblem {
   const { columns, weightUnit } = record.layout;
-  const weight = parseQuantityCell(getCell(record, 'weightKg'), weightUnit ?? massUnit);
+  const weight = parseQuantityCell(getWeightText(record), weightUnit ?? massUnit);
   if (!weight) return { reason: 'missingWeight' };
   const weightKg = toMetricValue(record, 'weightKg', weight);
   if (!isValidMetricValue('weightKg', weightKg)) return createProblem(record, 'weightKg', weightKg);

@@ -1,4 +1,5 @@
 /** Finds the table of readings among the titles, comments and other sections of a file. */
+import { POUNDS_PER_STONE } from '../units';
 import { type CsvField, type CsvUnit, findColumnMeaning, findUnit } from './columns';
 import { createLayout, type Layout, listMissingColumns, type RequiredColumn } from './layout';
 import { type CsvRecord, readRecords, splitCells, splitLines } from './records';
@@ -64,6 +65,17 @@ export function* readDataRecords(table: Table): Generator<DataRecord> {
 export function getCell(record: Pick<DataRecord, 'cells' | 'layout'>, field: CsvField): string {
   const column = record.layout.columns[field];
   return column ? (record.cells[column.index] ?? '').trim() : '';
+}
+
+/** Returns the weight cell, joined with a separate cell for its unit or its stones. */
+export function getWeightText(record: DataRecord): string {
+  const weightText = getCell(record, 'weightKg');
+  const stonesText = getCell(record, 'weightStones');
+  // From 14 up, the pounds are the whole weight and not the remainder after the stones.
+  if (stonesText !== '' && parseFloat(weightText || '0') < POUNDS_PER_STONE) {
+    return `${stonesText} st ${weightText}`.trim();
+  }
+  return /\d$/.test(weightText) ? weightText + getCell(record, 'weightUnit') : weightText;
 }
 
 function getDateTimeText(record: Pick<DataRecord, 'cells' | 'layout'>): string {

@@ -120,7 +120,7 @@ it('says how many readings were already there', async () => {
   await addManualReading(context, sam, { takenAt: Date.parse('2025-03-17T12:00'), weightKg: 81 });
   await chooseFile({ text: ONE_PERSON });
   await confirmImport();
-  expect(screen.getByText('You already had 1 other.')).toBeOnTheScreen();
+  expect(screen.getByText('Skipped 1 reading that you already had.')).toBeOnTheScreen();
 });
 
 it('returns to the preview with a message when saving fails', async () => {

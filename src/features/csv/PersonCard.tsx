@@ -54,7 +54,7 @@ export function PersonCard({
         </Column>
         <DropdownButton
           label={`Member for ${title}`}
-          value={member?.name ?? 'Skip'}
+          value={member?.name ?? (isOnlyPerson ? 'Choose' : 'Skip')}
           leading={member ? <Avatar member={member} size={28} /> : <SkipBadge size={28} />}
           onPress={() => setIsPickerOpen(true)}
         />

@@ -56,6 +56,6 @@ function describeResult({ addedCount, duplicateCount }: ImportResult): {
     message:
       duplicateCount === 0
         ? 'Your history and trends are up to date.'
-        : `You already had ${formatCount(duplicateCount, 'other')}.`,
+        : `Skipped ${formatCount(duplicateCount, 'reading')} that you already had.`,
   };
 }

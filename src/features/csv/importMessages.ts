@@ -54,6 +54,8 @@ export function explainSkippedRow(row: SkippedRow, massUnit: MassUnit): string {
       return row.cellText === '' ? 'No date' : `${quoteCell(row.cellText)} isn’t a date`;
     case 'futureDate':
       return `${quoteCell(row.cellText)} is in the future`;
+    case 'todayWithoutTime':
+      return 'No time, so it counts as noon. Import it again this afternoon.';
     case 'notANumber':
       return `${METRICS[row.metricKey].label} ${quoteCell(row.cellText)} isn’t a number`;
     case 'outOfRange': {

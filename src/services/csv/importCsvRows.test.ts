@@ -4,6 +4,7 @@ import { parseReadingsCsv } from '@/domain/csv/parseReadingsCsv';
 import { recordQueryPlans } from '@testing/queryPlans';
 import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
 
+import { createCsvExport } from './createCsvExport';
 import { importCsvRows } from './importCsvRows';
 import { BATCH_ROW_COUNT } from './progress';
 
@@ -37,6 +38,14 @@ it('saves a manual reading with the BMI for the member’s height', async () => 
   expect(await listReadings()).toMatchObject([
     { source: 'manual', weightKg: 65, heightCm: 170, bmi: 22.5 },
   ]);
+});
+
+it('drops the estimates of an exported reading that goes to a minor', async () => {
+  await addScaleReading(context, member);
+  const { text } = await createCsvExport(context, null);
+  member = await addMember(context, { birthDate: '2019-06-21' });
+  await importRows(parseReadingsCsv(text).rows);
+  expect(await listReadings()).toMatchObject([{ source: 'scale', weightKg: 76.4, fatPct: null }]);
 });
 
 it('queues the readings for sync', async () => {

@@ -44,3 +44,14 @@ test('signing in again replaces a forgotten passcode and keeps the readings', as
   await enterPasscode(phone, '1397');
   await expect(phone.getText('76.4').first()).toBeVisible();
 });
+
+test('a dialog is hidden by the lock and returns after the passcode', async ({ phone }) => {
+  await phone.tapButton('Add an alarm');
+  await phone.tapButton(/^Time/);
+  await reopenAppAfter(phone, 120_000);
+  await expect(phone.getButton('Done')).toBeHidden();
+
+  await enterPasscode(phone, '2580');
+
+  await expect(phone.getButton('Done')).toBeVisible();
+});

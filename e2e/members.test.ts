@@ -18,3 +18,28 @@ test('acceptance 6: a 4th and a 5th member are saved and selectable', async ({ p
     await expect(phone.getButton(`Member: ${name}`)).toBeVisible();
   }
 });
+
+test('a member who is added from the switcher becomes the selected one', async ({ phone }) => {
+  await phone.createHousehold();
+  await phone.tapButton('Member: Sam');
+
+  await phone.tapButton('Add a member');
+  await phone.fillMemberForm('Jonas');
+  await phone.tapButton('Save member');
+
+  await expect(phone.getButton('Member: Jonas')).toBeVisible();
+});
+
+test('a reading can move to a member who is added from its dialog', async ({ phone, page }) => {
+  await phone.createHousehold();
+  await phone.addReading('Sam', { weightKg: 76.4 });
+  await phone.openTab('History');
+  await page.getByTestId('history-row').click();
+  await phone.tapButton('Move to another member');
+
+  await phone.tapButton('Add a member');
+  await phone.fillMemberForm('Jonas');
+  await phone.tapButton('Save member');
+
+  await expect(phone.getButton('Move to Jonas')).toBeVisible();
+});

@@ -23,7 +23,7 @@ export type StackRoutes = {
   Goal: undefined;
   Integrations: undefined;
   ManualEntry: { readingId: string } | undefined;
-  MemberEdit: { memberId: string } | undefined;
+  MemberEdit: { memberId?: string; selectsNewMember?: boolean } | undefined;
   Passcode: { action: 'enable' | 'change' | 'disable' };
   Privacy: undefined;
   ReadingDetail: { readingId: string };

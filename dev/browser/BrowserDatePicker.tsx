@@ -1,4 +1,4 @@
-import { format, isValid, parse } from 'date-fns';
+import { format, isValid } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import type { DatePickerProps } from '@/platform/datePicker';
@@ -20,7 +20,12 @@ export function BrowserDatePicker({
   const pattern = INPUT_PATTERNS[mode];
 
   function handleInput(text: string): void {
-    const date = parse(text, pattern, value);
+    const parts = {
+      date: format(value, INPUT_PATTERNS.date),
+      time: format(value, INPUT_PATTERNS.time),
+      [mode]: text,
+    };
+    const date = new Date(`${parts.date}T${parts.time}`);
     if (isValid(date)) onChange(date);
   }
 

@@ -84,7 +84,7 @@ test('import limits', async ({ phone }) => {
   });
   await captureState(phone, fileName, 'limit-long-name');
   await phone.tapButton('Import 109,500 readings');
-  await captureState(phone, 'Importing 109,500 readings', 'limit-progress');
+  await phone.saveScreenshot('csv-limit-progress', { isLoading: true });
 });
 
 test('export', async ({ phone }) => {

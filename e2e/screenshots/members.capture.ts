@@ -35,3 +35,15 @@ test('50 members', async ({ phone }) => {
   await phone.openTab('Account');
   await phone.saveScreenshot('account-50');
 });
+
+test('member deleted elsewhere', async ({ phone }) => {
+  await phone.createHousehold();
+  const { id } = await phone.page.evaluate(() => preview.addMember({ name: 'Maya' }));
+  await phone.openTab('Account');
+  await phone.tapButton('Edit Maya');
+  await phone.page.evaluate(
+    async (memberId) => (await preview.getServices()).members.deleteMember(memberId),
+    id,
+  );
+  await phone.saveScreenshot('member-deleted');
+});

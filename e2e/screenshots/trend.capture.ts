@@ -87,7 +87,7 @@ test('loading and error', async ({ phone }) => {
     return deferred;
   });
   await phone.openTab('Trend');
-  await phone.saveScreenshot('trend-state-loading');
+  await phone.saveScreenshot('trend-state-loading', { isLoading: true });
 
   await lock.evaluate(({ resolve }) => resolve());
   await expect(phone.getButton('Try again')).toBeVisible();

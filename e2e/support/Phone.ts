@@ -98,6 +98,10 @@ export class Phone {
     return this.page.getByRole('button', { name, exact: true });
   }
 
+  getOption(name: string | RegExp): Locator {
+    return this.page.getByRole('radio', { name, exact: true });
+  }
+
   getField(name: string): Locator {
     return this.page.getByRole('textbox', { name, exact: true });
   }
@@ -118,7 +122,7 @@ export class Phone {
   }
 
   async selectOption(name: string | RegExp): Promise<void> {
-    await this.page.getByRole('radio', { name, exact: true }).last().click();
+    await this.getOption(name).last().click();
   }
 
   /** Sets the date or time field called `label` to `value`, given as `YYYY-MM-DD` or `HH:mm`. */
@@ -129,9 +133,9 @@ export class Phone {
   }
 
   /** Saves `screenshots/<width>-<scheme>/<name>.png`. */
-  async saveScreenshot(name: string): Promise<void> {
+  async saveScreenshot(name: string, { isLoading = false } = {}): Promise<void> {
     const directory = test.info().project.name.replace('-', '/');
-    await this.page.evaluate(() => preview.waitForDatabase());
+    if (!isLoading) await this.page.evaluate(() => preview.waitForDatabase());
     await this.page.waitForTimeout(SCREENSHOT_DELAY_MS);
     await this.page.screenshot({
       path: `${directory}/${name}.png`,

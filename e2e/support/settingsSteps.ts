@@ -13,7 +13,7 @@ export function getSwitch(phone: Phone, name: string | RegExp): Locator {
 }
 
 export async function enterPasscode(phone: Phone, passcode: string): Promise<void> {
-  await expect(phone.page.getByRole('img', { name: /^0 of \d digits/ })).toBeVisible();
+  await expect(phone.page.getByRole('img', { name: /^0 of \d digits/ }).last()).toBeVisible();
   for (const digit of passcode) await phone.tapButton(digit);
 }
 

@@ -11,7 +11,7 @@ import { readings } from './schema/readings';
 // The constants are literals: SQLite matches a partial index against the text of the condition.
 const isNotDeleted = sql`${readings.deleted} = 0`;
 const isConfirmed = sql`${readings.needsConfirmation} = 0`;
-const isUnconfirmed = sql`${readings.needsConfirmation} = 1`;
+export const isUnconfirmed = sql`${readings.needsConfirmation} = 1`;
 
 /** The SQL form of `getWallClockMs`. */
 export const wallClockMs = sql`(${readings.takenAt} + ${readings.utcOffsetMinutes} * ${millisecondsInMinute})`;
@@ -100,9 +100,9 @@ export function findEarliestReading(
   return findFirst(db, [isConfirmedReadingOf(memberId), filter], OLDEST_FIRST);
 }
 
-/** Returns the household's oldest reading that waits for "Is this {name}?". */
-export function findUnconfirmedReading(db: Db): Promise<Reading | null> {
-  return findFirst(db, [isUnconfirmed], [asc(readings.takenAt)]);
+/** Returns the household's readings that wait for "Is this {name}?", oldest first. */
+export function listUnconfirmedReadings(db: Db): Promise<Reading[]> {
+  return db.select().from(readings).where(isUnconfirmed).orderBy(readings.takenAt);
 }
 
 export async function countReadings(db: Db, memberId: string): Promise<number> {

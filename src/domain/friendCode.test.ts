@@ -1,11 +1,11 @@
-import { formatFriendCode, friendCodeSchema } from './friendCode';
+import { formatFriendCode, formatInvitation, friendCodeSchema } from './friendCode';
 
 function getError(text: string): string | undefined {
   return friendCodeSchema.safeParse(text).error?.issues[0]?.message;
 }
 
-it('ignores case and spaces', () => {
-  expect(friendCodeSchema.parse(' k7qm 4Xhd\n')).toBe('K7QM4XHD');
+it.each([' k7qm 4Xhd\n', 'K7QM-4XHD', formatInvitation('K7QM4XHD')])('parses %j', (text) => {
+  expect(friendCodeSchema.parse(text)).toBe('K7QM4XHD');
 });
 
 it.each(['', 'K7QM4XH', 'K7QM4XHDD', 'K7QM/XHD'])('rejects the format of "%s"', (text) => {

@@ -1,12 +1,7 @@
 import { TEST_PROFILE } from '@testing/testContext';
 
 import { parseIsoDate } from './localTime';
-import {
-  getMemberValues,
-  getNewMemberValues,
-  getProfileChanges,
-  parseMemberForm,
-} from './memberForm';
+import { getMemberValues, getNewMemberValues, parseMemberForm } from './memberForm';
 
 function parseValues(values) {
   const options = { massUnit: 'kg', today: parseIsoDate('2027-01-08'), original: null };
@@ -51,11 +46,5 @@ describe('getNewMemberValues', () => {
 
   it('selects an unused colour', () => {
     expect(getNewMemberValues([{ colour: 'blue' }, { colour: 'amber' }]).colour).toBe('pink');
-  });
-});
-
-it('getProfileChanges returns only the edited fields', () => {
-  expect(getProfileChanges(TEST_PROFILE, { ...TEST_PROFILE, heightCm: 180 })).toEqual({
-    heightCm: 180,
   });
 });

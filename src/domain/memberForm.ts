@@ -97,18 +97,6 @@ export function parseMemberForm(
   };
 }
 
-/** Returns the fields that the user changed, so that saving keeps changes synced in the meantime. */
-export function getProfileChanges(
-  original: MemberProfile,
-  edited: MemberProfile,
-): Partial<MemberProfile> {
-  return Object.fromEntries(
-    Object.entries(edited).filter(
-      ([name, value]) => value !== original[name as keyof MemberProfile],
-    ),
-  );
-}
-
 export function getNameError(name: string): string | undefined {
   if (name === '') return 'Enter a name';
   return name.length > MAX_NAME_LENGTH ? `Use ${MAX_NAME_LENGTH} characters or fewer` : undefined;

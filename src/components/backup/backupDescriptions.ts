@@ -37,6 +37,13 @@ export function describeBackup(status: BackupStatus, counts: BackupCounts): Back
         summary: pendingText,
         message: 'Your changes are saved on this phone and on their way to your account.',
       };
+    case 'unconfirmed':
+      return {
+        icon: 'help-circle-outline',
+        color: 'warning',
+        title: `${formatCount(counts.unconfirmedCount, 'reading')} to confirm`,
+        message: 'Say on Measurement who weighed in. Everything else is backed up.',
+      };
     case 'offline':
       return {
         icon: 'cloud-offline-outline',

@@ -15,9 +15,9 @@ const WEIGHTS = [
   { day: parseIsoDate('2027-01-08'), weightKg: 77.5 },
 ];
 
-async function renderCard() {
+async function renderCard(weights = WEIGHTS) {
   const context = await createTestContext();
-  await renderWithServices(context, <WeightTrendCard weights={WEIGHTS} />);
+  await renderWithServices(context, <WeightTrendCard weights={weights} />);
   const plot = screen.getByTestId('trend-summary');
   await act(async () =>
     fireEvent(plot, 'layout', { nativeEvent: { layout: { width: PLOT_WIDTH } } }),
@@ -35,6 +35,14 @@ it('summarises the chart as text', async () => {
   expect(plot).toHaveAccessibleName(
     'Weight, Dec 10 – Jan 8. Daily: 3 points, from 80.0 kg on Dec 10 to 77.5 kg on Jan 8.',
   );
+});
+
+it('includes a weight whose date is ahead of the phone’s', async () => {
+  const { plot } = await renderCard([
+    ...WEIGHTS,
+    { day: parseIsoDate('2027-01-09'), weightKg: 77 },
+  ]);
+  expect(plot).toHaveAccessibleName(/77\.0 kg on Jan 9/);
 });
 
 it('has not enough data in a range with one point', async () => {

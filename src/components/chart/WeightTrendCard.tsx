@@ -2,6 +2,7 @@ import { type ReactElement, useMemo } from 'react';
 
 import type { DailyWeight } from '@/domain/dailyWeights';
 import { buildWeightTrend, hasEnoughPoints } from '@/domain/trend/trend';
+import { useToday } from '@/hooks/useToday';
 import { CARD_GAP } from '@/theme/layout';
 
 import { Card } from '../Card';
@@ -14,7 +15,9 @@ import { useTrendPeriod } from './useTrendPeriod';
 
 /** A read-only chart of `weights`, which are oldest first, with its own range picker. */
 export function WeightTrendCard({ weights }: { weights: DailyWeight[] }): ReactElement {
-  const { period, selectRange, showDay } = useTrendPeriod();
+  // The date of a friend in another time zone can be ahead of this phone's.
+  const lastDay = Math.max(useToday(), weights.at(-1)?.day ?? 0);
+  const { period, selectRange, showDay } = useTrendPeriod(lastDay);
   const trend = useMemo(() => buildWeightTrend(weights, period), [period, weights]);
   const hasEarlierData = weights.some(({ day }) => day < period.min);
   const emptyMessage = hasEarlierData

@@ -2,23 +2,21 @@ import { useMemo, useState } from 'react';
 
 import type { EpochDay } from '@/domain/localTime';
 import { getTrendPeriod, type RangeDayCount, type TrendPeriod } from '@/domain/trend/trendPeriod';
-import { useToday } from '@/hooks/useToday';
 
 interface TrendPeriodState {
   period: TrendPeriod;
-  /** Shows the period of that length that ends today. */
+  /** Shows the latest period of that length. */
   selectRange(dayCount: RangeDayCount): void;
-  /** Shows the period that contains `day`. Null follows today. */
+  /** Shows the period that contains `day`. Null shows the latest. */
   showDay(day: EpochDay | null): void;
 }
 
-export function useTrendPeriod(): TrendPeriodState {
-  const today = useToday();
+export function useTrendPeriod(lastDay: EpochDay): TrendPeriodState {
   const [dayCount, setDayCount] = useState<RangeDayCount>(30);
   const [visibleDay, setVisibleDay] = useState<EpochDay | null>(null);
   const period = useMemo(
-    () => getTrendPeriod(dayCount, today, visibleDay ?? today),
-    [dayCount, today, visibleDay],
+    () => getTrendPeriod(dayCount, lastDay, visibleDay ?? lastDay),
+    [dayCount, lastDay, visibleDay],
   );
 
   function selectRange(selectedDayCount: RangeDayCount): void {

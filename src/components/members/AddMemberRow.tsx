@@ -4,13 +4,19 @@ import type { ReactElement } from 'react';
 import { IconBadge } from '../IconBadge';
 import { ListRow } from '../ListRow';
 
-/** The last row of a member list. A dialog closes itself in `onBeforeOpen`. */
-export function AddMemberRow({ onBeforeOpen }: { onBeforeOpen?(): void }): ReactElement {
+interface AddMemberRowProps {
+  selectsNewMember?: boolean;
+  /** A dialog closes itself here. */
+  onBeforeOpen?(): void;
+}
+
+/** The last row of a member list. */
+export function AddMemberRow({ selectsNewMember, onBeforeOpen }: AddMemberRowProps): ReactElement {
   const navigation = useNavigation();
 
   function openMemberForm(): void {
     onBeforeOpen?.();
-    navigation.navigate('MemberEdit');
+    navigation.navigate('MemberEdit', { selectsNewMember });
   }
 
   return (

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { formatDayAndTime } from '@/domain/dateFormat';
@@ -5,6 +6,7 @@ import { calculateDelta } from '@/domain/delta';
 import type { Member } from '@/domain/member';
 import { formatMetric, formatQuantity, getMagnitudeQuantity, getQuantity } from '@/domain/quantity';
 import type { Reading } from '@/domain/reading';
+import { requiresConfirmation } from '@/domain/scale/savingRules';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -38,12 +40,15 @@ export function ReadingOwnerDialog({
   owner,
   onResolve,
   onClose,
-}: ReadingOwnerDialogProps): ReactElement {
+}: ReadingOwnerDialogProps): ReactElement | null {
+  const isFocused = useIsFocused();
   const massUnit = useSetting('massUnit');
   const query = useDatabaseQuery(['memberCandidates', reading.weightKg], (db) =>
     loadMemberCandidates(db, reading.weightKg),
   );
   const [chosenMember, setChosenMember] = useState<Member | null>(null);
+  // The dialog gives way to the form for a new member, and then offers that member too.
+  if (!isFocused) return null;
   const candidates = query.data ?? [];
   const others = candidates.filter(({ member }) => member.id !== owner.id);
   const target = chosenMember ?? others[0]?.member;
@@ -88,7 +93,7 @@ export function ReadingOwnerDialog({
                 onPress={() => setChosenMember(candidate.member)}
               />
             ))}
-            <AddMemberRow onBeforeOpen={onClose} />
+            <AddMemberRow />
           </SeparatedList>
         )}
       </QueryView>
@@ -105,7 +110,8 @@ function ReadingSummary({ reading, ownerCandidate }: ReadingSummaryProps): React
   const massUnit = useSetting('massUnit');
   const today = useToday();
   const change = { from: ownerCandidate?.lastWeightKg ?? null, to: reading.weightKg };
-  const delta = reading.needsConfirmation ? calculateDelta('weightKg', change, massUnit) : null;
+  const isUnexpected = reading.needsConfirmation && requiresConfirmation(change.to, change.from);
+  const delta = isUnexpected ? calculateDelta('weightKg', change, massUnit) : null;
   return (
     <Column>
       <Row justify="space-between" wraps>

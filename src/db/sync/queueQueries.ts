@@ -7,6 +7,7 @@ import type { BackupCounts } from '@/domain/sync/backupStatus';
 import type { SyncedRecord } from '@/domain/syncState';
 
 import type { Db } from '../database';
+import { isUnconfirmed } from '../readingQueries';
 import { members } from '../schema/members';
 import { readings } from '../schema/readings';
 import { memberSync, unreadableDocuments } from '../schema/sync';
@@ -91,12 +92,12 @@ export async function getBackupCounts(db: Db): Promise<BackupCounts> {
     pendingCount: await countQueuedRows(db, 'local'),
     failedCount: await countQueuedRows(db, 'failed'),
     unreadableCount: await db.$count(unreadableDocuments),
+    unconfirmedCount: await db.$count(readings, isUnconfirmed),
   };
 }
 
 /** Counts the changes that exist only on this phone: the queue and the unconfirmed readings. */
 export async function countUnsyncedChanges(db: Db): Promise<number> {
-  const { pendingCount, failedCount } = await getBackupCounts(db);
-  const unconfirmedCount = await db.$count(readings, sql`${readings.needsConfirmation} = 1`);
+  const { pendingCount, failedCount, unconfirmedCount } = await getBackupCounts(db);
   return pendingCount + failedCount + unconfirmedCount;
 }

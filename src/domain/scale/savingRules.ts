@@ -1,6 +1,6 @@
 import { isValidImpedance } from '../composition';
 import type { Reading } from '../reading';
-import { toGrams } from '../units';
+import { getDifferenceGrams } from '../units';
 import type { ScaleFrame } from './frameDecoder';
 
 const DUPLICATE_INTERVAL_MS = 60_000;
@@ -12,10 +12,6 @@ export type FrameSummary = Pick<ScaleFrame, 'weightKg' | 'receivedAt'>;
 export interface StableFrame extends ScaleFrame {
   /** Whether unstable frames arrived since the previous stable frame. */
   isNewWeighIn: boolean;
-}
-
-function getDifferenceGrams(firstKg: number, secondKg: number): number {
-  return Math.abs(toGrams(firstKg) - toGrams(secondKg));
 }
 
 /** Both bounds are inclusive. */

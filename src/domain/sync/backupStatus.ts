@@ -5,6 +5,8 @@ export interface BackupCounts {
   failedCount: number;
   /** On the server, but in a form that this release cannot read. */
   unreadableCount: number;
+  /** Held back until "Is this {name}?" is answered. */
+  unconfirmedCount: number;
 }
 
 export interface SyncConnection {
@@ -13,7 +15,7 @@ export interface SyncConnection {
 }
 
 export type BackupStatus =
-  'failed' | 'unreadable' | 'offline' | 'unreachable' | 'pending' | 'backedUp';
+  'failed' | 'unreadable' | 'offline' | 'unreachable' | 'pending' | 'unconfirmed' | 'backedUp';
 
 /** Returns the one status to show: first what needs the user, then what resolves itself. */
 export function getBackupStatus(counts: BackupCounts, connection: SyncConnection): BackupStatus {
@@ -21,5 +23,6 @@ export function getBackupStatus(counts: BackupCounts, connection: SyncConnection
   if (counts.unreadableCount > 0) return 'unreadable';
   if (!connection.isOnline) return 'offline';
   if (connection.hasLastPassFailed) return 'unreachable';
-  return counts.pendingCount > 0 ? 'pending' : 'backedUp';
+  if (counts.pendingCount > 0) return 'pending';
+  return counts.unconfirmedCount > 0 ? 'unconfirmed' : 'backedUp';
 }

@@ -4,19 +4,20 @@ import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
 import { updateUnreadableDocuments } from '@/db/sync/progressQueries';
 import { applyUploadResult } from '@/db/sync/queueQueries';
 import { renderScreen } from '@testing/renderScreen';
-import { addMember, createTestContext } from '@testing/testContext';
+import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
 
 import { BackupScreen } from './BackupScreen';
 
 /** Renders `component` for one member whose upload is `accepted`, `refused` or still `pending`. */
 async function renderAfterUpload(component, outcome) {
   const context = await createTestContext();
-  const result = { accepted: [], refused: [], [outcome]: [await addMember(context)] };
+  const member = await addMember(context);
+  const result = { accepted: [], refused: [], [outcome]: [member] };
   await context.database.write('sync', (db) => applyUploadResult(db, 'members', result));
   const rendered = await renderScreen(context, component);
   // No pass runs, because Firebase has no signed-in user.
   act(() => context.network.setState({ isOnline: true }));
-  return { context, ...rendered };
+  return { context, member, ...rendered };
 }
 
 describe('the card on the Account tab', () => {
@@ -27,6 +28,12 @@ describe('the card on the Account tab', () => {
   ])('describes an upload that is %s', async (outcome, expected) => {
     await renderAfterUpload(BackupStatusCard, outcome);
     expect(await screen.findByText(expected)).toBeOnTheScreen();
+  });
+
+  it('does not call an unconfirmed reading backed up', async () => {
+    const { context, member } = await renderAfterUpload(BackupStatusCard, 'accepted');
+    await act(() => addScaleReading(context, member, { needsConfirmation: true }));
+    expect(await screen.findByText('1 reading to confirm')).toBeOnTheScreen();
   });
 
   it('keeps the pending count while offline', async () => {

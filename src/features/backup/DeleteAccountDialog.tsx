@@ -67,7 +67,10 @@ export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElem
         enterKeyHint="done"
       />
       {failure && passwordError === undefined && (
-        <Notice title="Couldn’t finish deleting" message="Check your connection and try again." />
+        <Notice
+          title="Couldn’t finish deleting"
+          message="Check your connection, or try again in a few minutes."
+        />
       )}
     </Dialog>
   );

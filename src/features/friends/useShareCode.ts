@@ -1,10 +1,10 @@
-import { formatFriendCode } from '@/domain/friendCode';
+import { formatInvitation } from '@/domain/friendCode';
 import { useAction } from '@/hooks/useAction';
 import { usePlatform } from '@/hooks/usePlatform';
 
 /** Returns the function that opens the system share sheet with an invitation. */
 export function useShareCode(friendCode: string): () => void {
   const { systemActions } = usePlatform();
-  const invitation = `Add me on Barefoot. My friend code is ${formatFriendCode(friendCode)}`;
+  const invitation = formatInvitation(friendCode);
   return useAction(() => systemActions.shareText(invitation), 'Couldn’t share. Try again.').run;
 }

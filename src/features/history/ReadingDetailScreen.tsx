@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { DeleteButton } from '@/components/DeleteButton';
+import { DeletedItemCard } from '@/components/DeletedItemCard';
 import { Row } from '@/components/Flex';
 import { Avatar } from '@/components/members/Avatar';
-import { DeletedReadingCard } from '@/components/metrics/DeletedReadingCard';
 import { MissingCompositionCard } from '@/components/metrics/MissingCompositionCard';
 import { WeightBreakdownCard } from '@/components/metrics/WeightBreakdownCard';
 import { Notice } from '@/components/Notice';
@@ -42,7 +42,7 @@ export function ReadingDetailScreen({
     return (
       <Screen header={<ScreenHeader title="Reading" onBack={navigation.goBack} />}>
         <QueryView query={query} skeletonHeights={[150, 540]}>
-          {() => <DeletedReadingCard onBack={navigation.goBack} />}
+          {() => <DeletedItemCard item="reading" onBack={navigation.goBack} />}
         </QueryView>
       </Screen>
     );

@@ -47,6 +47,7 @@ export function LargeWeightInput({
             aria-label="Weight, stones"
             variant={stoneVariant}
             placeholder={formatNumber(0)}
+            style={styles.stones}
             onSubmitEditing={() => poundsRef.current?.focus()}
             {...amountProps}
           />
@@ -100,6 +101,7 @@ function AmountInput({ unit, ...props }: TextInputProps & { unit: string }): Rea
 const useStyles = createStylesHook(({ colors }) => ({
   underline: { marginTop: -6, borderBottomWidth: 2, borderBottomColor: colors.accent },
   invalid: { borderBottomColor: colors.danger },
-  pounds: { flex: 1.6 },
+  stones: { textAlign: 'right' },
+  pounds: { flex: 1.6, textAlign: 'right' },
   unit: { flexShrink: 0, marginBottom: 12 },
 }));

@@ -5,9 +5,7 @@ import { Button } from '@/components/Button';
 import { Card } from '@/components/Card';
 import { getFieldProps, getTextFieldProps } from '@/components/formFields';
 import { Grid } from '@/components/Grid';
-import { SelectedMemberDropdown } from '@/components/members/MemberDropdown';
 import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
 import { SectionHeader } from '@/components/SectionHeader';
 import { NumberField } from '@/components/TextField';
 import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
@@ -17,12 +15,12 @@ import {
   type ManualEntryValues,
   parseManualEntry,
 } from '@/domain/manualEntry';
+import type { Member } from '@/domain/member';
 import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics';
 import type { Reading } from '@/domain/reading';
 import { getDisplayUnit } from '@/domain/units';
 import { useFormStatus, useInvalidFormToast } from '@/hooks/useFormStatus';
 import { useScaledWidth } from '@/hooks/useIsCompact';
-import { useMember, useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
 import { getLocalInstant } from '@/platform/clock';
 
@@ -34,16 +32,17 @@ import { WeightEntry } from './WeightEntry';
 const MIN_TWO_COLUMN_WIDTH = 300;
 
 interface ManualEntryFormProps {
+  header: ReactElement;
+  member: Member;
   /** The reading being edited; null for a new one. */
-  original: Reading | null;
-  onBack(): void;
+  reading: Reading | null;
 }
 
-export function ManualEntryForm({ original, onBack }: ManualEntryFormProps): ReactElement {
+export function ManualEntryForm({ header, member, reading }: ManualEntryFormProps): ReactElement {
   const { clock } = useServices();
   const massUnit = useSetting('massUnit');
-  const selectedMember = useSelectedMember();
-  const member = useMember(original?.memberId) ?? selectedMember;
+  // The form edits the reading as it was when the screen opened, whatever sync changes meanwhile.
+  const [original] = useState(reading);
   const columnCount = useScaledWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
   const { focusInput, getInputProps } = useFocusOrder(COMPOSITION_KEYS.length);
   const { saveReading, isSaving, isSaved } = useSaveReading(member, original);
@@ -67,11 +66,7 @@ export function ManualEntryForm({ original, onBack }: ManualEntryFormProps): Rea
 
   return (
     <Screen
-      header={
-        <ScreenHeader title={original ? 'Edit reading' : 'Add a reading'} onBack={onBack}>
-          {!original && <SelectedMemberDropdown />}
-        </ScreenHeader>
-      }
+      header={header}
       footer={<Button label="Save reading" isBusy={isSaving || isSaved} onPress={submitForm} />}
     >
       <Card isLeading gap={14}>

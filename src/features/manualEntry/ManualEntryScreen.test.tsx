@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { readings } from '@/db/schema/readings';
 import { renderScreen } from '@testing/renderScreen';
@@ -62,4 +62,21 @@ it('edits an existing reading in place', async () => {
   await userEvent.press(getSaveButton());
   await waitFor(() => expect(isClosed()).toBe(true));
   expect(await listReadings()).toMatchObject([{ id, weightKg: 76.43, fatPct: 21 }]);
+});
+
+it('keeps a change that arrived while the form was open', async () => {
+  const { id } = await addManualReading(context, sam);
+  const { services, isClosed } = await renderScreen(context, ManualEntryScreen, { readingId: id });
+  await enterText('Weight', '75');
+  await act(() => services.readings.editManualReading(id, { fatPct: 22 }));
+  await userEvent.press(getSaveButton());
+  await waitFor(() => expect(isClosed()).toBe(true));
+  expect(await listReadings()).toMatchObject([{ weightKg: 75, fatPct: 22 }]);
+});
+
+it('does not switch to another member when its member is deleted', async () => {
+  await addMember(context, { name: 'Maya' });
+  const { services } = await renderScreen(context, ManualEntryScreen);
+  await act(() => services.members.deleteMember(sam.id));
+  expect(await screen.findByText('This member is gone')).toBeOnTheScreen();
 });

@@ -1,9 +1,11 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-import { DeletedReadingCard } from '@/components/metrics/DeletedReadingCard';
+import { DeletedItemCard } from '@/components/DeletedItemCard';
+import { MemberDropdown } from '@/components/members/MemberDropdown';
 import { QueryView } from '@/components/QueryView';
 import { Screen } from '@/components/Screen';
 import { ScreenHeader } from '@/components/ScreenHeader';
+import { useMember, useSelectedMember, useSelectMember } from '@/hooks/useMembers';
 import { useReading } from '@/hooks/useReading';
 import type { StackScreenProps } from '@/routes';
 
@@ -14,18 +16,54 @@ export function ManualEntryScreen({
   route,
 }: StackScreenProps<'ManualEntry'>): ReactElement {
   return route.params ? (
-    <ReadingEditor readingId={route.params.readingId} onBack={navigation.goBack} />
+    <ExistingReading readingId={route.params.readingId} onBack={navigation.goBack} />
   ) : (
-    <ManualEntryForm original={null} onBack={navigation.goBack} />
+    <NewReading onBack={navigation.goBack} />
   );
 }
 
-function ReadingEditor({ readingId, onBack }: { readingId: string; onBack(): void }): ReactElement {
-  const query = useReading(readingId);
-  if (query.data) return <ManualEntryForm original={query.data} onBack={onBack} />;
+function NewReading({ onBack }: { onBack(): void }): ReactElement {
+  const selectMember = useSelectMember();
+  // The selection falls back to another member when this one is deleted; the form must not follow.
+  const [memberId, setMemberId] = useState(useSelectedMember().id);
+  const member = useMember(memberId);
+
+  function changeMember(selectedMemberId: string): void {
+    setMemberId(selectedMemberId);
+    selectMember(selectedMemberId);
+  }
+
+  const header = (
+    <ScreenHeader title="Add a reading" onBack={onBack}>
+      {member && <MemberDropdown member={member} onSelect={changeMember} />}
+    </ScreenHeader>
+  );
+  if (member) return <ManualEntryForm header={header} member={member} reading={null} />;
   return (
-    <Screen header={<ScreenHeader title="Edit reading" onBack={onBack} />}>
-      <QueryView query={query}>{() => <DeletedReadingCard onBack={onBack} />}</QueryView>
+    <Screen header={header}>
+      <DeletedItemCard item="member" onBack={onBack} />
+    </Screen>
+  );
+}
+
+function ExistingReading({
+  readingId,
+  onBack,
+}: {
+  readingId: string;
+  onBack(): void;
+}): ReactElement {
+  const query = useReading(readingId);
+  const member = useMember(query.data?.memberId);
+
+  const header = <ScreenHeader title="Edit reading" onBack={onBack} />;
+  if (query.data && member)
+    return <ManualEntryForm header={header} member={member} reading={query.data} />;
+  return (
+    <Screen header={header}>
+      <QueryView query={query}>
+        {() => <DeletedItemCard item="reading" onBack={onBack} />}
+      </QueryView>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { useToast } from '@/components/Toast';
+import { getChangedFields } from '@/domain/changedFields';
 import type { Member } from '@/domain/member';
 import type { ManualMeasurement, Reading } from '@/domain/reading';
 import { useAction } from '@/hooks/useAction';
@@ -19,7 +20,8 @@ export function useSaveReading(member: Member, original: Reading | null): SaveRe
   const [isSaved, setIsSaved] = useState(false);
 
   const { run, isPending } = useAction(async (measurement: ManualMeasurement) => {
-    if (original) await readings.editManualReading(original.id, measurement);
+    if (original)
+      await readings.editManualReading(original.id, getChangedFields(original, measurement));
     else await readings.addManualReading(member.id, measurement);
     showToast(`Saved for ${member.name}`);
     setIsSaved(true);

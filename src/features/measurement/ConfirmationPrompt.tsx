@@ -1,9 +1,9 @@
-import { useIsFocused } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/Notice';
-import { findUnconfirmedReading } from '@/db/readingQueries';
+import { listUnconfirmedReadings } from '@/db/readingQueries';
 import { formatMetric } from '@/domain/quantity';
+import type { Reading } from '@/domain/reading';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useMember } from '@/hooks/useMembers';
 import { useSetting } from '@/hooks/useServices';
@@ -13,18 +13,22 @@ import { ReassignDialog } from './ReassignDialog';
 /** Asks about the oldest unconfirmed reading. Closing the dialog leaves a notice that reopens it. */
 export function ConfirmationPrompt(): ReactElement | null {
   const massUnit = useSetting('massUnit');
-  const isFocused = useIsFocused();
-  const { data: reading } = useDatabaseQuery(['unconfirmedReading'], findUnconfirmedReading);
+  const { data: readings = [] } = useDatabaseQuery(
+    ['unconfirmedReadings'],
+    listUnconfirmedReadings,
+  );
+  const [reading] = readings;
   const owner = useMember(reading?.memberId);
-  const [dismissedReadingId, setDismissedReadingId] = useState<string | null>(null);
+  // A further unconfirmed reading changes `readings`, which opens the dialog again.
+  const [dismissedReadings, setDismissedReadings] = useState<Reading[] | null>(null);
   if (!reading || !owner) return null;
 
-  if (isFocused && reading.id !== dismissedReadingId) {
+  if (readings !== dismissedReadings) {
     return (
       <ReassignDialog
         key={reading.id}
         reading={reading}
-        onClose={() => setDismissedReadingId(reading.id)}
+        onClose={() => setDismissedReadings(readings)}
       />
     );
   }
@@ -33,7 +37,7 @@ export function ConfirmationPrompt(): ReactElement | null {
       icon="help-circle"
       title={`Is this ${owner.name}?`}
       message={formatMetric('weightKg', reading.weightKg, massUnit)}
-      action={{ label: 'Answer', onPress: () => setDismissedReadingId(null) }}
+      action={{ label: 'Answer', onPress: () => setDismissedReadings(null) }}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { act, screen, userEvent } from '@testing-library/react-native';
 
 import { TEST_TIME } from '@testing/FakeClock';
 import { renderScreen } from '@testing/renderScreen';
@@ -14,6 +14,13 @@ import { MeasurementScreen } from './MeasurementScreen';
 let context, sam;
 const renderMeasurement = () => renderScreen(context, MeasurementScreen);
 const pressButton = async (name) => userEvent.press(await screen.findByRole('button', { name }));
+
+async function renderMinor() {
+  const leo = await addMember(context, { name: 'Leo', birthDate: '2019-06-21' });
+  await addScaleReading(context, leo);
+  await renderMeasurement();
+  await pressButton('Switch to Leo');
+}
 
 beforeEach(async () => {
   context = await createTestContext();
@@ -40,11 +47,13 @@ describe('the latest reading', () => {
   });
 
   it('explains that a minor gets no composition', async () => {
-    const leo = await addMember(context, { name: 'Leo', birthDate: '2019-06-21' });
-    await addScaleReading(context, leo);
-    await renderMeasurement();
-    await pressButton('Switch to Leo');
+    await renderMinor();
     expect(await screen.findByText(/members under 18/)).toBeOnTheScreen();
+  });
+
+  it('does not invite a minor to set a goal', async () => {
+    await renderMinor();
+    expect(await screen.findByText('Still growing')).toBeOnTheScreen();
   });
 
   it('does not call the composition of a manual reading unavailable', async () => {
@@ -88,6 +97,19 @@ describe('an unconfirmed reading', () => {
   it('becomes the latest reading when it is confirmed', async () => {
     await pressButton('Yes, it’s Sam');
     expect(await screen.findByLabelText('Weight, 61.8 kg')).toBeOnTheScreen();
+  });
+
+  it('opens its closed dialog again when another one arrives', async () => {
+    await pressButton('Close');
+    await act(() => addScaleReading(context, sam, { weightKg: 62.5, needsConfirmation: true }));
+    expect(await screen.findByText('Discard reading')).toBeOnTheScreen();
+  });
+
+  it('keeps its dialog closed after an unrelated change', async () => {
+    await pressButton('Close');
+    await act(() => addManualReading(context, sam, { weightKg: 75 }));
+    await screen.findByLabelText('Weight, 75.0 kg');
+    expect(screen.queryByText('Discard reading')).toBeNull();
   });
 
   it('is offered again after its dialog is closed', async () => {

@@ -66,7 +66,7 @@ export function MemberSwitcher(): ReactElement {
             onSelect={selectMember}
             onClose={() => setIsPickerOpen(false)}
           >
-            <AddMemberRow onBeforeOpen={() => setIsPickerOpen(false)} />
+            <AddMemberRow selectsNewMember onBeforeOpen={() => setIsPickerOpen(false)} />
           </MemberPickerDialog>
         )}
       </Row>

@@ -41,6 +41,14 @@ it('says that a duplicate is already saved', async () => {
   expect(await screen.findByText('Already saved')).toBeOnTheScreen();
 });
 
+it('does not tell another member that a reading is already saved', async () => {
+  await sendFrame();
+  await sendFrame({ weightKg: 70.1 });
+  await act(() => addMember(context, { name: 'Maya' }));
+  await userEvent.press(await screen.findByRole('button', { name: 'Switch to Maya' }));
+  expect(await screen.findByText('Step on the scale')).toBeOnTheScreen();
+});
+
 it('names the valid range for a weight outside it', async () => {
   await sendFrame({ weightKg: 3 });
   expect(await screen.findByText('Not saved: outside 5 to 250 kg')).toBeOnTheScreen();

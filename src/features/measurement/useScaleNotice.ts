@@ -7,7 +7,7 @@ import { formatRange } from '@/domain/metricInput';
 import { METRICS } from '@/domain/metrics';
 import { formatMetric } from '@/domain/quantity';
 import type { Reading } from '@/domain/reading';
-import { useMember } from '@/hooks/useMembers';
+import { useMember, useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
 
 const OFF_NOTICE = { title: 'Off', icon: 'bluetooth', color: 'foregroundSecondary' } as const;
@@ -16,6 +16,7 @@ const OFF_NOTICE = { title: 'Off', icon: 'bluetooth', color: 'foregroundSecondar
 export function useScaleNotice(onMoveReading: (reading: Reading) => void): NoticeProps {
   const navigation = useNavigation();
   const { scale } = useServices();
+  const selectedMember = useSelectedMember();
   const massUnit = useSetting('massUnit');
   const { device, status, hasConnectionFailures } = useStore(scale);
   const result = useStore(scale.recorder, (state) => state.lastResult);
@@ -54,7 +55,7 @@ export function useScaleNotice(onMoveReading: (reading: Reading) => void): Notic
       action,
     };
   }
-  if (result?.type === 'duplicate')
+  if (result?.type === 'duplicate' && result.memberId === selectedMember.id)
     return { ...notice, icon: 'checkmark-circle', message: 'Already saved' };
   if (result?.type === 'outOfRange') {
     const range = formatRange('weightKg', METRICS.weightKg.validRange, massUnit);

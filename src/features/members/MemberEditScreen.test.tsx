@@ -39,3 +39,10 @@ it('keeps a change that arrived while the form was open', async () => {
     sharedWithFriends: false,
   });
 });
+
+it('says so when the member is deleted elsewhere', async () => {
+  await addMember(context, { name: 'Maya' });
+  const { services } = await renderEditor();
+  await act(() => services.members.deleteMember(sam.id));
+  expect(await screen.findByText('This member is gone')).toBeOnTheScreen();
+});

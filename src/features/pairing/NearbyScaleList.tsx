@@ -24,7 +24,7 @@ export function NearbyScaleList({ scales, onPair }: NearbyScaleListProps): React
           <ListRow
             key={scale.id}
             title={scale.name}
-            subtitle={`${scale.rssi >= MIN_STRONG_RSSI ? 'Strong' : 'Weak'} signal · ${scale.id.slice(-5)}`}
+            subtitle={`${scale.rssi >= MIN_STRONG_RSSI ? 'Strong' : 'Weak'} signal · ID ${scale.id.replaceAll(':', '').slice(-4)}`}
             leading={<IconBadge icon="bluetooth" />}
             trailing={
               <Button

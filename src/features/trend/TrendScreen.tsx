@@ -12,6 +12,7 @@ import { SegmentedControl, type SegmentOption } from '@/components/SegmentedCont
 import type { TrendMode } from '@/domain/trend/trend';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSelectedMember } from '@/hooks/useMembers';
+import { useToday } from '@/hooks/useToday';
 import type { TabScreenProps } from '@/routes';
 import { loadTrend } from '@/services/trend/loadTrend';
 import { TILE_GAP } from '@/theme/layout';
@@ -29,7 +30,7 @@ export function TrendScreen({ navigation, route }: TabScreenProps<'Trend'>): Rea
   // The route holds the metric, so that a tile and a chip change the same value.
   const metricKey = route.params?.metricKey ?? 'weightKg';
   const [mode, setMode] = useState<TrendMode>('daily');
-  const { period, selectRange, showDay } = useTrendPeriod();
+  const { period, selectRange, showDay } = useTrendPeriod(useToday());
   const query = useDatabaseQuery(
     ['trend', member.id, metricKey, period],
     (db) => loadTrend(db, member.id, metricKey, period),

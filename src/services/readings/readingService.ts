@@ -13,7 +13,7 @@ import { createReading, removeReading, updateReading } from './readingChanges';
 export interface ReadingService {
   addManualReading(memberId: string, measurement: ManualMeasurement): Promise<Reading>;
   /** Keeps the height that the reading was saved with. Rejects a scale reading. */
-  editManualReading(readingId: string, measurement: ManualMeasurement): Promise<Reading>;
+  editManualReading(readingId: string, change: Partial<ManualMeasurement>): Promise<Reading>;
   /** Answers "Is this {name}?" with yes. */
   confirmReading(readingId: string): Promise<Reading>;
   /** Deletes the reading and returns a new one that is recalculated for `memberId`. */
@@ -36,10 +36,11 @@ export function createReadingService(context: AccountContext): ReadingService {
         return createReading(db, context, { ...values, needsConfirmation: false });
       }),
 
-    editManualReading: (readingId, measurement) =>
+    editManualReading: (readingId, change) =>
       database.write('user', async (db) => {
-        assertNotInFuture(measurement);
         const reading = await getReading(db, readingId);
+        const measurement = { ...reading, ...change };
+        assertNotInFuture(measurement);
         if (reading.source !== 'manual') {
           throw new Error(`Reading id=${readingId} has source=${reading.source}; expected manual`);
         }

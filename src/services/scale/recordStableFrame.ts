@@ -19,7 +19,9 @@ import type { AccountContext } from '../accountContext';
 import { createReading, updateReading } from '../readings/readingChanges';
 
 export type RecordingResult =
-  { type: 'saved'; reading: Reading } | { type: 'duplicate' } | { type: 'outOfRange' };
+  | { type: 'saved'; reading: Reading }
+  | { type: 'duplicate'; memberId: string | undefined }
+  | { type: 'outOfRange' };
 
 /** Applies the saving rules to `frame` in one transaction. */
 export async function recordStableFrame(
@@ -53,7 +55,9 @@ async function mergeDuplicate(
   frame: StableFrame,
   earlierReading: Reading | null,
 ): Promise<RecordingResult> {
-  if (!earlierReading || !addsMissingImpedance(frame, earlierReading)) return { type: 'duplicate' };
+  if (!earlierReading || !addsMissingImpedance(frame, earlierReading)) {
+    return { type: 'duplicate', memberId: earlierReading?.memberId };
+  }
   const member = await getMember(db, earlierReading.memberId);
   const values = calculateScaleValues(member, {
     ...earlierReading,

@@ -29,6 +29,13 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testMatch: '*.test.ts' },
+    {
+      name: 'benchmark',
+      testDir: 'bench',
+      testMatch: '*.bench.ts',
+      timeout: 0,
+      use: { contextOptions: { reducedMotion: 'reduce' } },
+    },
     ...SCREENSHOT_SIZES.flatMap((viewport) =>
       (['light', 'dark'] as const).map((colorScheme) => ({
         name: `screenshots-${viewport.width}-${colorScheme}`,

@@ -8,6 +8,7 @@ import type { Session } from '@/services/auth/session';
 import { createReading } from '@/services/readings/readingChanges';
 
 import type { BrowserPlatform } from './browserPlatform';
+import { storeLongHistory } from '../seed/longHistory';
 import { SAMPLE_HOUSEHOLD } from '../seed/sampleHouseholds';
 import { storeHousehold } from '../seed/storeHousehold';
 
@@ -18,6 +19,8 @@ export interface PreviewApi {
   getServices(): Promise<AccountServices>;
   /** Resolves after the queued writes and the screen queries that they trigger. */
   waitForDatabase(): Promise<void>;
+  /** Resolves after the first frame in which an element matches the CSS `selector`. */
+  waitForPaint(selector: string): Promise<void>;
   signUp(credentials: Credentials): Promise<void>;
   /** Adds Sam, or a member who differs from Sam by `profile`. */
   addMember(profile?: Partial<MemberProfile>): Promise<Member>;
@@ -28,6 +31,8 @@ export interface PreviewApi {
   ): Promise<Reading>;
   /** Adds Sam, Maya, Leo and Rosa with up to `dayCount` days of readings. */
   addSampleHousehold(dayCount?: number): Promise<void>;
+  /** Adds five members with two readings on each of `dayCount` days. */
+  addLongHistory(dayCount: number): Promise<void>;
 }
 
 declare global {
@@ -36,6 +41,13 @@ declare global {
 
 function waitForFrame(): Promise<number> {
   return new Promise((resolve) => requestAnimationFrame(resolve));
+}
+
+async function waitForPaint(selector: string): Promise<void> {
+  do await waitForFrame();
+  while (!document.querySelector(selector)?.checkVisibility({ opacityProperty: true }));
+  // A frame callback runs before its frame is painted, and a timer after it.
+  await new Promise((resolve) => setTimeout(resolve));
 }
 
 export function createPreviewApi(platform: BrowserPlatform, session: Session): PreviewApi {
@@ -49,6 +61,7 @@ export function createPreviewApi(platform: BrowserPlatform, session: Session): P
   return {
     platform,
     getServices,
+    waitForPaint,
     async waitForDatabase() {
       const state = session.getState();
       if (state.status !== 'open') return;
@@ -75,5 +88,7 @@ export function createPreviewApi(platform: BrowserPlatform, session: Session): P
     },
     addSampleHousehold: async (dayCount) =>
       storeHousehold(await getServices(), SAMPLE_HOUSEHOLD, dayCount),
+
+    addLongHistory: async (dayCount) => storeLongHistory(await getServices(), dayCount),
   };
 }

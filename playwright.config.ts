@@ -33,7 +33,7 @@ export default defineConfig({
       name: 'benchmark',
       testDir: 'bench',
       testMatch: '*.bench.ts',
-      timeout: 0,
+      timeout: 1_800_000,
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
     ...SCREENSHOT_SIZES.flatMap((viewport) =>

@@ -1,3 +1,5 @@
+import pTimeout from 'p-timeout';
+
 import { listMembers } from '@/db/memberQueries';
 import type { Member, MemberProfile } from '@/domain/member';
 import { calculateScaleValues, type Reading, type ScaleMeasurement } from '@/domain/reading';
@@ -11,6 +13,8 @@ import type { BrowserPlatform } from './browserPlatform';
 import { storeLongHistory } from '../seed/longHistory';
 import { SAMPLE_HOUSEHOLD } from '../seed/sampleHouseholds';
 import { storeHousehold } from '../seed/storeHousehold';
+
+const PAINT_TIMEOUT_MS = 30_000;
 
 /** Shortcuts for the browser console and the Playwright tests, available as `preview`. */
 export interface PreviewApi {
@@ -61,7 +65,12 @@ export function createPreviewApi(platform: BrowserPlatform, session: Session): P
   return {
     platform,
     getServices,
-    waitForPaint,
+    waitForPaint: (selector) =>
+      pTimeout(
+        waitForPaint(selector),
+        PAINT_TIMEOUT_MS,
+        `No visible element matches selector=${selector}`,
+      ),
     async waitForDatabase() {
       const state = session.getState();
       if (state.status !== 'open') return;

@@ -26,7 +26,10 @@ export interface Database {
 }
 
 export async function openDatabase(connection: SqliteConnection): Promise<Database> {
-  await connection.executeScript('PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON');
+  // Without `recursive_triggers`, INSERT OR REPLACE skips the delete trigger of the replaced row.
+  await connection.executeScript(
+    'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA recursive_triggers = ON',
+  );
   await migrateDatabase(connection);
 
   const db = drizzle(

@@ -51,6 +51,13 @@ it.each(MIGRATIONS.map((_, index) => index + 1))(
   },
 );
 
+it('counts the readings that a database had before version 8', async () => {
+  const { connection, selectValues } = await openAtVersion(7);
+  await connection.executeScript(VERSION_1_ROWS);
+  await migrateDatabase(connection);
+  expect(await selectValues('SELECT * FROM reading_counts')).toEqual(['m', 1]);
+});
+
 it('rolls back a migration that fails', async () => {
   const { connection, selectValues } = await openAtVersion();
   const migrations = [...MIGRATIONS, 'DROP TABLE readings; invalid statement;'];

@@ -7,6 +7,7 @@ import { syncMigration } from './migrations/004_sync';
 import { friendsMigration } from './migrations/005_friends';
 import { alarmsMigration } from './migrations/006_alarms';
 import { exportsMigration } from './migrations/007_exports';
+import { readingCountsMigration } from './migrations/008_readingCounts';
 
 /** Append only: `PRAGMA user_version` holds the number of entries that a database has applied. */
 export const MIGRATIONS = [
@@ -17,6 +18,7 @@ export const MIGRATIONS = [
   friendsMigration,
   alarmsMigration,
   exportsMigration,
+  readingCountsMigration,
 ];
 
 /** Applies the pending `migrations` in one transaction. */

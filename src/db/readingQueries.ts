@@ -1,11 +1,12 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, asc, between, count, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/interval';
 import type { Reading } from '@/domain/reading';
 import { getQueuedFields } from '@/domain/syncState';
 
 import type { Db } from './database';
+import { readingCounts } from './schema/readingCounts';
 import { readings } from './schema/readings';
 
 // The constants are literals: SQLite matches a partial index against the text of the condition.
@@ -106,8 +107,8 @@ export function listUnconfirmedReadings(db: Db): Promise<Reading[]> {
 }
 
 export async function countReadings(db: Db, memberId: string): Promise<number> {
-  const query = db.select({ rowCount: count() }).from(readings).where(isListedReadingOf(memberId));
-  return (await query.get())?.rowCount ?? 0;
+  const query = db.select().from(readingCounts).where(eq(readingCounts.memberId, memberId));
+  return (await query.get())?.readingCount ?? 0;
 }
 
 export async function insertReading(db: Db, reading: Reading): Promise<void> {

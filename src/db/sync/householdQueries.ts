@@ -3,10 +3,12 @@ import { eq, inArray } from 'drizzle-orm';
 
 import type { Member } from '@/domain/member';
 import type { Reading } from '@/domain/reading';
+import { calculateSum } from '@/domain/statistics';
 
 import type { Db } from '../database';
 import { updateAccountSync } from './progressQueries';
 import { members } from '../schema/members';
+import { readingCounts } from '../schema/readingCounts';
 import { readings } from '../schema/readings';
 import { unreadableDocuments } from '../schema/sync';
 
@@ -38,9 +40,10 @@ export async function purgeReadings(db: Db, readingIds: string[]): Promise<void>
 
 /** Counts the rows that are not deleted. */
 export async function getHouseholdSize(db: Db): Promise<HouseholdSize> {
+  const rows = await db.select().from(readingCounts);
   return {
     memberCount: await db.$count(members, eq(members.deleted, false)),
-    readingCount: await db.$count(readings, eq(readings.deleted, false)),
+    readingCount: calculateSum(rows.map(({ readingCount }) => readingCount)),
   };
 }
 

@@ -1,17 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Crypto from 'expo-crypto';
-import * as Sqlite from 'expo-sqlite';
 import { browserLocalPersistence } from 'firebase/auth';
 
 import { createCrypto } from '@/platform/crypto';
 import { logError } from '@/platform/errorLog';
 import type { Platform } from '@/platform/platform';
-import { createSqlite } from '@/platform/sqlite';
 
 import { connectToEmulators } from '../emulators';
 import { AdjustableClock } from '../fakes/AdjustableClock';
 import { createStandIns, type StandIns } from '../standIns';
 import { BrowserDatePicker } from './BrowserDatePicker';
+import { createBrowserSqlite } from './browserSqlite';
 import { simulateConnectivity } from './connectivity';
 
 export type BrowserPlatform = Platform & StandIns & { clock: AdjustableClock };
@@ -30,7 +29,7 @@ export function createBrowserPlatform(): BrowserPlatform {
     firebase,
     keyValueStore: AsyncStorage,
     secureStore: AsyncStorage,
-    sqlite: createSqlite(Sqlite),
+    sqlite: createBrowserSqlite(),
     logError,
   };
 }

@@ -27,15 +27,15 @@ test('a goal under way', async ({ phone }) => {
   await phone.saveScreenshot('goal-reached-in-stones');
 });
 
-test('a new goal for a child', async ({ phone }) => {
-  await phone.createHousehold([{ name: LONG_NAME, birthDate: '2019-06-21', heightCm: 124 }]);
+test('a new goal', async ({ phone }) => {
+  await phone.createHousehold([{ name: LONG_NAME }]);
   await phone.updateSettings({ massUnit: 'lb' });
-  await phone.addReading(LONG_NAME, { weightKg: 21 });
+  await phone.addReading(LONG_NAME, { weightKg: 82 });
   await phone.saveScreenshot('goal-measurement-unset');
   await phone.tapButton('Set a goal');
   await phone.saveScreenshot('goal-unset');
 
-  await phone.getField('Target weight').fill('52');
+  await phone.getField('Target weight').fill('168');
   await phone.tapButton('Save goal');
   await expect(phone.getText('Goal saved')).toBeVisible();
   await expect(phone.getText('Goal saved')).toBeHidden();

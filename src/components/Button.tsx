@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { withOpacity } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import { type ColorToken, createStylesHook, useTheme } from '@/theme/theme';
@@ -22,6 +23,7 @@ interface ButtonProps extends Pick<TouchableProps, 'style' | 'aria-label' | 'dis
   onPress(): void;
   /** A screen has at most one `filled` button. */
   variant?: keyof typeof CONTENT_COLORS;
+  /** Left out on a compact screen, where the label needs the width. */
   icon?: IconName;
   isBusy?: boolean;
   isSmall?: boolean;
@@ -40,6 +42,7 @@ export function Button({
 }: ButtonProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isCompact = useIsCompact();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -59,7 +62,7 @@ export function Button({
     >
       {variant === 'filled' && <Gloss borderRadius={RADIUS.card} />}
       {isBusy && <ActivityIndicator color={colors[color]} />}
-      {!isBusy && icon && <Icon name={icon} color={color} size={19} />}
+      {!isBusy && !isCompact && icon && <Icon name={icon} color={color} size={19} />}
       <Text
         variant={isSmall || variant === 'plain' ? 'headline' : 'button'}
         color={color}

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
@@ -7,6 +8,8 @@ import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+
+const MAX_WIDTH_RATIO = 0.37;
 
 interface DropdownButtonProps {
   /** What is being chosen; only screen readers announce it. */
@@ -24,9 +27,10 @@ export function DropdownButton({
   onPress,
 }: DropdownButtonProps): ReactElement {
   const styles = useStyles();
+  const maxWidth = useSafeAreaFrame().width * MAX_WIDTH_RATIO;
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress}>
-      <Row style={styles.pill}>
+      <Row style={[styles.pill, { maxWidth }]}>
         {leading}
         <Text
           variant="labelStrong"
@@ -45,7 +49,6 @@ export function DropdownButton({
 const useStyles = createStylesHook(({ colors }) => ({
   pill: {
     minHeight: 40,
-    maxWidth: 140,
     paddingLeft: 5,
     paddingRight: 10,
     borderRadius: RADIUS.pill,

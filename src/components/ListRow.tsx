@@ -13,6 +13,8 @@ export interface ListRowProps extends Pick<
   'role' | 'aria-label' | 'aria-checked' | 'disabled'
 > {
   title: string;
+  /** Truncates the title, for a name or address that would otherwise break inside a word. */
+  maxTitleLineCount?: number;
   subtitle?: string;
   /** Short status text before the trailing element. */
   detail?: string;
@@ -27,6 +29,7 @@ export interface ListRowProps extends Pick<
 
 export function ListRow({
   title,
+  maxTitleLineCount,
   subtitle,
   detail,
   icon,
@@ -42,7 +45,11 @@ export function ListRow({
       {leading}
       {icon && <Icon name={icon} color={color} size={22} />}
       <Column fills gap={1}>
-        <Text variant={subtitle || color ? 'headline' : 'bodyMedium'} color={color}>
+        <Text
+          variant={subtitle || color ? 'headline' : 'bodyMedium'}
+          color={color}
+          numberOfLines={maxTitleLineCount}
+        >
           {title}
         </Text>
         {subtitle !== undefined && (

@@ -18,7 +18,11 @@ export function BackupStatusCard(): ReactElement {
   const navigation = useNavigation();
   const { account } = useServices();
   const { data: counts } = useDatabaseQuery(['backupCounts'], getBackupCounts);
-  const rowProps = { title: account.email, onPress: () => navigation.navigate('Backup') };
+  const rowProps = {
+    title: account.email,
+    maxTitleLineCount: 1,
+    onPress: () => navigation.navigate('Backup'),
+  };
   return (
     <ListCard>
       {counts ? (

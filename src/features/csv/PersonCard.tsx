@@ -45,7 +45,7 @@ export function PersonCard({
     <Card gap={10}>
       <Row gap={10}>
         <Column fills gap={1} accessible>
-          <Text variant="headline" numberOfLines={3}>
+          <Text variant="headline" numberOfLines={2}>
             {title}
           </Text>
           <Text variant="caption" color="foregroundTertiary">

@@ -47,6 +47,7 @@ export function FriendRow({ friend, isEditing, onOpen, onRemove }: FriendRowProp
     <ListRow
       leading={avatar}
       title={title}
+      maxTitleLineCount={1}
       subtitle={subtitle}
       aria-label={`${title}, ${formatQuantity(weight)}, ${subtitle}`}
       onPress={onOpen}

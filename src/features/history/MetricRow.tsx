@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
@@ -13,6 +13,7 @@ import { type MetricKey, METRICS } from '@/domain/metrics';
 import { getQuantity } from '@/domain/quantity';
 import type { Reading } from '@/domain/reading';
 import { getBodyProfile, matchReferenceRange } from '@/domain/referenceRanges';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 
 interface MetricRowProps {
@@ -31,6 +32,7 @@ export function MetricRow({
   onPress,
 }: MetricRowProps): ReactElement {
   const massUnit = useSetting('massUnit');
+  const isCompact = useIsCompact();
   const value = reading[metricKey];
   const match = matchReferenceRange(metricKey, value, getBodyProfile(member, reading));
   return (
@@ -40,13 +42,13 @@ export function MetricRow({
       onPress={onPress}
       style={styles.row}
     >
-      <Row fills justify="space-between" wraps style={styles.label}>
+      <View style={[styles.label, !isCompact && styles.inlineLabel]}>
         <Row gap={4}>
           <Text variant="callout">{METRICS[metricKey].label}</Text>
           <Icon name="information-circle-outline" size={13} color="foregroundTertiary" />
         </Row>
         {match && <RangeLabel range={match.range} />}
-      </Row>
+      </View>
       <Column align="flex-end" style={styles.value}>
         <QuantityText
           quantity={getQuantity(metricKey, value, massUnit)}
@@ -71,7 +73,14 @@ export function MetricRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
-  label: { columnGap: 4 },
+  label: { flex: 1 },
+  inlineLabel: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: 4,
+  },
   value: { minWidth: 84 },
   delta: { minWidth: 40 },
 });

@@ -7,6 +7,7 @@ import { formatRange } from '@/domain/metricInput';
 import { METRICS } from '@/domain/metrics';
 import { formatMetric } from '@/domain/quantity';
 import type { Reading } from '@/domain/reading';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useMember, useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
 
@@ -17,6 +18,7 @@ export function useScaleNotice(onMoveReading: (reading: Reading) => void): Notic
   const navigation = useNavigation();
   const { scale } = useServices();
   const selectedMember = useSelectedMember();
+  const isCompact = useIsCompact();
   const massUnit = useSetting('massUnit');
   const { device, status, hasConnectionFailures } = useStore(scale);
   const result = useStore(scale.recorder, (state) => state.lastResult);
@@ -51,7 +53,7 @@ export function useScaleNotice(onMoveReading: (reading: Reading) => void): Notic
     return {
       ...notice,
       icon: 'checkmark-circle',
-      message: `Saved for ${savedMember.name}`,
+      message: isCompact ? 'Saved' : `Saved for ${savedMember.name}`,
       action,
     };
   }

@@ -49,7 +49,7 @@ test('weigh-in', async ({ phone }) => {
   await expect(phone.getText('Measuring body composition')).toBeVisible();
   await phone.saveScreenshot('measurement-on-the-scale');
 
-  await expect(phone.getText('Saved for Sam')).toBeVisible();
+  await expect(phone.getButton('Not Sam?')).toBeVisible();
   await phone.saveScreenshot('measurement-saved');
 
   await sendStableFrame(phone, { weightKg: 61.8, impedanceOhm: 540 });

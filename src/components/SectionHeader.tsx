@@ -11,7 +11,7 @@ interface SectionHeaderProps {
 
 export function SectionHeader({ title, detail }: SectionHeaderProps): ReactElement {
   return (
-    <Row justify="space-between" gap={8} style={styles.header}>
+    <Row justify="space-between" wraps style={styles.header}>
       <Text role="heading" variant="overline" color="foregroundSecondary">
         {title}
       </Text>
@@ -25,5 +25,5 @@ export function SectionHeader({ title, detail }: SectionHeaderProps): ReactEleme
 }
 
 const styles = StyleSheet.create({
-  header: { paddingHorizontal: 4, paddingTop: 6, marginBottom: -2 },
+  header: { columnGap: 8, paddingHorizontal: 4, paddingTop: 6, marginBottom: -2 },
 });

@@ -8,6 +8,9 @@ import { createStylesHook } from '@/theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+/** Above this scale, three labels in a row would break inside a word. */
+const MAX_FONT_SCALE = 1.5;
+
 export interface SegmentOption<Value> {
   value: Value;
   label: string;
@@ -35,7 +38,7 @@ export function SegmentedControl<Value>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const { haptics } = usePlatform();
-  const { fontScale } = useWindowDimensions();
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
 
   function selectOption(option: SegmentOption<Value>): void {
     haptics.playSelection();
@@ -64,6 +67,7 @@ export function SegmentedControl<Value>({
               variant="labelStrong"
               color={isSelected ? 'accent' : 'foregroundSecondary'}
               align="center"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {option.label}
             </Text>

@@ -82,5 +82,5 @@ const styles = StyleSheet.create({
     columnGap: 4,
   },
   value: { minWidth: 84 },
-  delta: { minWidth: 40 },
+  delta: { minWidth: 40, paddingLeft: 8 },
 });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { DeleteButton } from '@/components/DeleteButton';
 import { DeletedItemCard } from '@/components/DeletedItemCard';
@@ -61,7 +62,7 @@ export function ReadingDetailScreen({
       }
     >
       <Row gap={12} wraps>
-        <Row gap={6}>
+        <Row gap={6} style={styles.member}>
           <Avatar member={member} size={22} />
           <Text variant="captionMedium" color="foregroundSecondary">
             {member.name}
@@ -87,3 +88,7 @@ export function ReadingDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  member: { maxWidth: '100%' },
+});

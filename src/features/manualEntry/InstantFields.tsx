@@ -16,7 +16,8 @@ export function InstantFields({
   error,
   onChange,
   onBlur,
-}: ValueFieldProps<LocalInstant>): ReactElement {
+  columnCount,
+}: ValueFieldProps<LocalInstant> & { columnCount: number }): ReactElement {
   const { clock } = usePlatform();
   const today = useToday();
 
@@ -28,7 +29,7 @@ export function InstantFields({
   const pickerProps = { value: toPickerDate(value), isLabelHidden: true, onChange: handlePick };
   return (
     <Column gap={5}>
-      <Grid columnCount={2} gap={12}>
+      <Grid columnCount={columnCount} gap={12}>
         <DateTimeField
           label="Date"
           mode="date"

@@ -86,7 +86,7 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
           )}
         </form.Subscribe>
         <form.Field name="instant">
-          {(field) => <InstantFields {...getFieldProps(field)} />}
+          {(field) => <InstantFields columnCount={columnCount} {...getFieldProps(field)} />}
         </form.Field>
       </Card>
       <SectionHeader title="Body composition" detail="Optional" />

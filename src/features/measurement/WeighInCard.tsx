@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -94,7 +94,7 @@ function Steps({ completedStepCount }: { completedStepCount: number }): ReactEle
   return (
     <Row gap={5} justify="center" wraps style={styles.steps} aria-hidden>
       {STEP_LABELS.map((label, index) => (
-        <Fragment key={label}>
+        <Row key={label} gap={5}>
           {index > 0 && <View style={styles.connector} />}
           <Icon
             name={getStepIcon(index)}
@@ -107,7 +107,7 @@ function Steps({ completedStepCount }: { completedStepCount: number }): ReactEle
           >
             {label}
           </Text>
-        </Fragment>
+        </Row>
       ))}
     </Row>
   );

@@ -8,8 +8,8 @@ import { createStylesHook } from '@/theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Above this scale, three labels in a row would break inside a word. */
-const MAX_FONT_SCALE = 1.5;
+/** Above this scale, three labels in a row no longer fit. */
+const MAX_FONT_SCALE = 1.4;
 
 export interface SegmentOption<Value> {
   value: Value;
@@ -67,6 +67,8 @@ export function SegmentedControl<Value>({
               variant="labelStrong"
               color={isSelected ? 'accent' : 'foregroundSecondary'}
               align="center"
+              numberOfLines={1}
+              adjustsFontSizeToFit
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
               {option.label}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/Card';
@@ -38,7 +38,6 @@ export function ComparisonCard({
   targetWeightKg,
 }: ComparisonCardProps): ReactElement {
   const today = useToday();
-  const labelStyle = useScaledWidth() < MIN_TABLE_WIDTH ? styles.stackedLabel : styles.label;
   const heading = (
     <Text role="heading" variant="overline" color="foregroundSecondary">
       Change
@@ -57,8 +56,7 @@ export function ComparisonCard({
   }
   return (
     <Card testID="comparison-card" gap={4} style={styles.card}>
-      <Row align="flex-start" wraps>
-        <Column style={labelStyle}>{heading}</Column>
+      <TableRow label={heading} align="flex-start">
         {COMPARISON_PERIODS.map((period) => (
           <Column key={period} fills accessible>
             <Text variant="footnoteStrong" color="foregroundSecondary" align="right">
@@ -69,12 +67,16 @@ export function ComparisonCard({
             </Text>
           </Column>
         ))}
-      </Row>
+      </TableRow>
       {COMPARED_METRIC_KEYS.map((metricKey) => (
-        <Row key={metricKey} wraps>
-          <Text variant="callout" color="foregroundSecondary" style={labelStyle}>
-            {METRICS[metricKey].label}
-          </Text>
+        <TableRow
+          key={metricKey}
+          label={
+            <Text variant="callout" color="foregroundSecondary">
+              {METRICS[metricKey].label}
+            </Text>
+          }
+        >
           {COMPARISON_PERIODS.map((period) => (
             <Column
               key={period}
@@ -93,14 +95,30 @@ export function ComparisonCard({
               />
             </Column>
           ))}
-        </Row>
+        </TableRow>
       ))}
     </Card>
   );
 }
 
+interface TableRowProps extends PropsWithChildren {
+  label: ReactElement;
+  align?: 'flex-start';
+}
+
+function TableRow({ label, align, children }: TableRowProps): ReactElement {
+  const isStacked = useScaledWidth() < MIN_TABLE_WIDTH;
+  return (
+    <Column>
+      {isStacked && label}
+      <Row align={align}>
+        {!isStacked && <Column fills>{label}</Column>}
+        {children}
+      </Row>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
-  label: { flex: 1 },
-  stackedLabel: { width: '100%' },
 });

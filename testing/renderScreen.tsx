@@ -32,7 +32,7 @@ afterEach(async () => {
 });
 
 /** Renders `element` on a signed-out phone. */
-export function renderOnPhone(platform: Platform, element: ReactElement): void {
+function renderOnPhone(platform: Platform, element: ReactElement): void {
   render(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={PHONE_METRICS}>

@@ -19,7 +19,7 @@ import { createTestPlatform, type TestPlatform } from './testPlatform';
 
 export type TestContext = AccountContext & TestPlatform;
 
-export const TEST_ACCOUNT: SignedInAccount = { id: 'test-account', email: 'sam@example.com' };
+const TEST_ACCOUNT: SignedInAccount = { id: 'test-account', email: 'sam@example.com' };
 
 export const TEST_PROFILE: MemberProfile = {
   name: 'Sam',

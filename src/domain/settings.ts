@@ -5,7 +5,7 @@ import { MASS_UNITS } from './units';
 export const THEME_COLOURS = ['teal', 'blue', 'violet', 'rose', 'orange', 'slate'] as const;
 export type ThemeColour = (typeof THEME_COLOURS)[number];
 
-export const APPEARANCES = ['auto', 'light', 'dark'] as const;
+const APPEARANCES = ['auto', 'light', 'dark'] as const;
 
 /** One account's settings on this phone. A missing or unknown value takes its default. */
 export const settingsSchema = z.object({

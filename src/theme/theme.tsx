@@ -15,7 +15,7 @@ export interface Theme {
   getTint(color: ColorToken): { backgroundColor: string; borderColor: string };
 }
 
-export function createTheme(scheme: ColorScheme, themeColour: ThemeColour): Theme {
+function createTheme(scheme: ColorScheme, themeColour: ThemeColour): Theme {
   const colors = { ...BASE_COLORS[scheme], accent: ACCENT_COLORS[themeColour][scheme] };
   return {
     scheme,

@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withEntitlementsPlist } from 'expo/config-plugins';
 
 import { version } from './package.json';
 
@@ -81,4 +82,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications adds the push entitlement, but alarms are local notifications.
+export default withEntitlementsPlist(config, (entitlements) => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

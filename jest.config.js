@@ -53,6 +53,7 @@ module.exports = {
       ...commonOptions,
       displayName: 'emulator',
       testMatch: ['<rootDir>/**/*.emulator.test.ts'],
+      setupFilesAfterEnv: ['<rootDir>/emulator-tests/setup.ts'],
     },
   ],
 };

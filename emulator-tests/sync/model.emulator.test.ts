@@ -1,5 +1,6 @@
 /** Random sequences of edits and faults on two phones. `SYNC_MODEL_RUNS` sets their number. */
 import fc from 'fast-check';
+import { onLog } from 'firebase/app';
 
 import { findLatestReading } from '@/db/readingQueries';
 import { toReadingDocument } from '@/domain/sync/documents';
@@ -33,6 +34,8 @@ const stepArbitrary = fc.record({
   isConcurrent: fc.boolean(),
 });
 
+// A retry could hide a race, which is what this test looks for.
+jest.retryTimes(0);
 afterEach(closePhones);
 
 /** A concurrent download can remove the action's target, and the last member cannot be deleted. */
@@ -124,11 +127,29 @@ async function checkSequence(steps, clockSkewMs) {
   await expectCurrentSummaries(phones[0]);
 }
 
+/** Replaces a sequence that failed because the emulator corrupted a gRPC stream. */
+async function checkOrDiscardSequence(steps, clockSkewMs) {
+  let isStreamCorrupt = false;
+  onLog(({ message }) => {
+    isStreamCorrupt ||= message.includes('Received message larger than max');
+  });
+  try {
+    await checkSequence(steps, clockSkewMs);
+  } catch (error) {
+    fc.pre(!isStreamCorrupt);
+    throw error;
+  }
+}
+
 it(
   'leaves both phones and the server in agreement after any sequence of edits and faults',
   async () => {
     const steps = fc.array(stepArbitrary, { minLength: 15, maxLength: 30 });
-    const property = fc.asyncProperty(steps, fc.constantFrom(0, CLOCK_SKEW_MS), checkSequence);
+    const property = fc.asyncProperty(
+      steps,
+      fc.constantFrom(0, CLOCK_SKEW_MS),
+      checkOrDiscardSequence,
+    );
     await fc.assert(property.afterEach(closePhones), {
       seed: SEED,
       numRuns: RUN_COUNT,

@@ -1,4 +1,11 @@
-import { collection, type DocumentData, getDocsFromServer, setLogLevel } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
+import {
+  collection,
+  connectFirestoreEmulator,
+  type DocumentData,
+  getDocs,
+  getFirestore,
+} from 'firebase/firestore/lite';
 
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
@@ -12,11 +19,12 @@ import { createMemberService, type MemberService } from '@/services/members/memb
 import { createReadingService, type ReadingService } from '@/services/readings/readingService';
 import { createSyncServer, type SyncServer } from '@/services/sync/syncServer';
 import { createSyncService, type SyncService } from '@/services/sync/syncService';
+import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/emulators';
 import { createSecondPhone, createSignedInPhone } from '@testing/signedInPhone';
 import { addManualReading, addMember, type TestContext } from '@testing/testContext';
 
 // The SDK logs a warning for each refused write.
-setLogLevel('silent');
+setLogLevel('error');
 
 /** A phone whose sync service is not started, so that a pass runs only when a test asks for it. */
 export interface SyncPhone extends TestContext {
@@ -112,9 +120,10 @@ export async function listServerDocuments(
   { firebase, account }: TestContext,
   path: string,
 ): Promise<DocumentData[]> {
-  const snapshot = await getDocsFromServer(
-    collection(firebase.firestore, 'accounts', account.id, path),
-  );
+  // The lite client has no cache, so the result does not depend on what the phone has read.
+  const firestore = getFirestore(firebase.auth.app);
+  connectFirestoreEmulator(firestore, LOOPBACK_HOST, EMULATOR_PORTS.firestore);
+  const snapshot = await getDocs(collection(firestore, 'accounts', account.id, path));
   return snapshot.docs.map((document) => ({ id: document.id, ...document.data() }));
 }
 

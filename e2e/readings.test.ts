@@ -35,6 +35,18 @@ test('the tiles and comparisons fit a 390 by 844 pt screen without scrolling', a
   expect(card.y + card.height).toBeLessThanOrEqual(tabBar.y);
 });
 
+test('the comparison columns keep their width in the layout for large text', async ({
+  phone,
+  page,
+}) => {
+  await page.setViewportSize({ width: 300, height: 844 });
+  await phone.createSampleHousehold(5);
+
+  const column = await page.getByTestId('delta-weightKg-week').boundingBox();
+
+  expect(column.width).toBeGreaterThan(60);
+});
+
 test('History loads older pages while it scrolls', async ({ phone }) => {
   await phone.createSampleHousehold();
   await phone.addReading('Sam', { weightKg: 90, takenAt: Date.parse('2020-03-05T12:00:00Z') });

@@ -4,6 +4,7 @@ import {
   useInfiniteQuery,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
 
 import type { ReadingCursor } from '@/db/readingQueries';
 import type { HistoryEntry } from '@/domain/history';
@@ -22,20 +23,26 @@ function joinPages({ pages }: InfiniteData<HistoryPage>): HistoryEntry[] {
 /** Pages through the member's readings that are older than `firstCursor`, newest first. */
 export function useHistory(memberId: string, firstCursor: ReadingCursor | null = null): History {
   const { database } = useServices();
+  const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: ['history', memberId, firstCursor],
     queryFn: ({ pageParam }) => database.read((db) => loadHistoryPage(db, memberId, pageParam)),
     initialPageParam: firstCursor,
     getNextPageParam: (page) => page.nextCursor,
     select: joinPages,
-    subscribed: useIsFocused(),
+    subscribed: isFocused,
   });
 
-  async function loadNextPage(): Promise<void> {
-    // Fetching a page cancels a running refresh, which would leave the loaded pages outdated.
-    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
-    if (query.hasNextPage) await query.fetchNextPage({ cancelRefetch: false });
-  }
+  // A commit cancels the page that is loading, and a list reports its end only once. A request
+  // therefore stays pending until the last entry changes.
+  const lastEntryId = query.data?.at(-1)?.id;
+  const [requestedAfterId, setRequestedAfterId] = useState<string>();
+  const isRequestPending = isFocused && query.hasNextPage && requestedAfterId === lastEntryId;
+  useEffect(() => {
+    if (isRequestPending && query.isSuccess && !query.isFetching) {
+      void query.fetchNextPage({ cancelRefetch: false });
+    }
+  }, [isRequestPending, query]);
 
-  return { query, loadNextPage };
+  return { query, loadNextPage: () => setRequestedAfterId(lastEntryId) };
 }

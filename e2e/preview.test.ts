@@ -14,3 +14,14 @@ test('the preview opens its database once another tab has closed it', async ({
 
   await expect(secondTab.getByText('No readings yet')).toBeVisible();
 });
+
+test('the preview uses the write-ahead log that the app requests', async ({ phone, page }) => {
+  await phone.createHousehold();
+
+  const rows = await page.evaluate(async () => {
+    const { database } = await preview.getServices();
+    return database.read((db) => db.values('PRAGMA journal_mode'));
+  });
+
+  expect(rows).toEqual([['wal']]);
+});

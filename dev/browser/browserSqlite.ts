@@ -15,7 +15,13 @@ export function createBrowserSqlite(): Sqlite {
   const unlocking = waitUntilFilesAreUnlocked();
   return {
     ...sqlite,
-    openConnection: (fileName) => unlocking.then(() => sqlite.openConnection(fileName)),
+    async openConnection(fileName) {
+      await unlocking;
+      const connection = await sqlite.openConnection(fileName);
+      // Without shared memory, SQLite allows the app's write-ahead log only under an exclusive lock.
+      await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE');
+      return connection;
+    },
   };
 }
 

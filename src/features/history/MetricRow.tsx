@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/Flex';
 import { Icon } from '@/components/Icon';
@@ -35,6 +35,15 @@ export function MetricRow({
   const isCompact = useIsCompact();
   const value = reading[metricKey];
   const match = matchReferenceRange(metricKey, value, getBodyProfile(member, reading));
+  const label = (
+    <>
+      <Row gap={4}>
+        <Text variant="callout">{METRICS[metricKey].label}</Text>
+        <Icon name="information-circle-outline" size={13} color="foregroundTertiary" />
+      </Row>
+      {match && <RangeLabel range={match.range} />}
+    </>
+  );
   return (
     <Touchable
       testID={`metric-row-${metricKey}`}
@@ -42,13 +51,13 @@ export function MetricRow({
       onPress={onPress}
       style={styles.row}
     >
-      <View style={[styles.label, !isCompact && styles.inlineLabel]}>
-        <Row gap={4}>
-          <Text variant="callout">{METRICS[metricKey].label}</Text>
-          <Icon name="information-circle-outline" size={13} color="foregroundTertiary" />
+      {isCompact ? (
+        <Column fills>{label}</Column>
+      ) : (
+        <Row fills justify="space-between" wraps style={styles.label}>
+          {label}
         </Row>
-        {match && <RangeLabel range={match.range} />}
-      </View>
+      )}
       <Column align="flex-end" style={styles.value}>
         <QuantityText
           quantity={getQuantity(metricKey, value, massUnit)}
@@ -73,14 +82,7 @@ export function MetricRow({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
-  label: { flex: 1 },
-  inlineLabel: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    columnGap: 4,
-  },
+  label: { columnGap: 4 },
   value: { minWidth: 84 },
   delta: { minWidth: 40, paddingLeft: 8 },
 });

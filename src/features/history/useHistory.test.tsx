@@ -42,9 +42,9 @@ it('loads one page for repeated requests at the same end of the list', async () 
 
 it('loads a page whose query a commit cancels', async () => {
   const commit = commitTransaction();
-  act(() => void history.loadNextPage());
+  act(() => history.loadNextPage());
   await act(() => commit);
-  await waitFor(() => expect(history.query.data).toHaveLength(2 * HISTORY_PAGE_SIZE));
+  await waitForPageCount(2);
 });
 
 it('loads a page that is requested during a refresh', async () => {
@@ -52,5 +52,5 @@ it('loads a page that is requested during a refresh', async () => {
     await commitTransaction();
     history.loadNextPage();
   });
-  await waitFor(() => expect(history.query.data).toHaveLength(2 * HISTORY_PAGE_SIZE));
+  await waitForPageCount(2);
 });

@@ -1,12 +1,57 @@
 const { defineConfig, globalIgnores } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
+const { readdirSync } = require('node:fs');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}'];
 
-const DEVELOPMENT_CODE = {
-  group: ['@dev/*', '@testing/*'],
-  message: 'The release must build without dev/ and testing/.',
+/** From the top down. Each entry of src/ imports only itself and the rows below it. */
+const LAYERS = [
+  ['App.tsx'],
+  ['navigation'],
+  ['features'],
+  ['components'],
+  ['hooks'],
+  ['theme'],
+  ['services'],
+  ['db', 'platform'],
+  ['domain'],
+];
+
+const LAYER_ZONES = LAYERS.flatMap((names, index) =>
+  names.map((name) => ({
+    target: `src/${name}`,
+    from: [
+      'index.ts',
+      ...LAYERS.slice(0, index + 1)
+        .flat()
+        .filter((otherName) => otherName !== name)
+        .map((otherName) => `src/${otherName}`),
+    ],
+    message: 'A layer imports only the layers below it. See docs/architecture.md.',
+  })),
+);
+
+const FEATURES = readdirSync('src/features').map((name) => `src/features/${name}`);
+
+const FEATURE_ZONES = FEATURES.map((feature) => ({
+  target: ['src/App.tsx', 'src/navigation', ...FEATURES.filter((other) => other !== feature)],
+  from: feature,
+  except: ['./index.ts'],
+  message: 'Import a feature through its index.ts.',
+}));
+
+const RELEASE_ZONE = {
+  target: ['index.ts', 'src'],
+  from: ['bench', 'dev', 'e2e', 'emulator-tests', 'functions', 'testing'],
+  message: 'The release must build from index.ts and src/ alone.',
 };
+
+const DATABASE_ZONE = {
+  target: ['src/{components,navigation}/**', 'src/features/**/!(queries.ts)'],
+  from: 'src/db',
+  message: 'Only the queries.ts of a feature imports src/db.',
+};
+
 const UI_FRAMEWORKS = {
   group: ['react', 'react-native*', 'expo', 'expo-*', '@react-navigation/*'],
   message: 'This layer runs without React; device capabilities come from src/platform.',
@@ -18,28 +63,22 @@ const DATA_FRAMEWORKS = {
 const UNTHEMED_TEXT = {
   group: ['react-native'],
   importNames: ['Text', 'Alert'],
-  message: 'Use Text or Dialog from src/components.',
+  message: 'Use Text or Dialog from src/components/ui.',
+};
+const QUERY_MUTATIONS = {
+  group: ['@tanstack/react-query'],
+  importNames: ['useMutation'],
+  message: 'Use useAction.',
 };
 
-/** Forbids `files` to import the directories of src/ in `layers` and the `patterns`. */
-function restrictImports(files, layers, ...patterns) {
-  const higherLayers = {
-    group: layers.map((layer) => `@/${layer}/*`),
-    message: 'A layer imports only the layers below it. See docs/architecture.md.',
-  };
+/** Forbids `files` to import the packages in `patterns`. */
+function restrictPackages(files, ...patterns) {
   return {
     files: [files],
     ignores: TEST_FILES,
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { patterns: [DEVELOPMENT_CODE, higherLayers, ...patterns].filter((p) => p.group.length) },
-      ],
-    },
+    rules: { 'no-restricted-imports': ['error', { patterns }] },
   };
 }
-
-const UI_LAYERS = ['navigation', 'features', 'components', 'hooks', 'theme'];
 
 module.exports = defineConfig([
   globalIgnores(['**/dist', '**/.expo', 'android', 'ios', 'functions/lib', 'dev/public']),
@@ -83,17 +122,20 @@ module.exports = defineConfig([
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
-  restrictImports('src/**', [], UNTHEMED_TEXT),
-  restrictImports('src/features/**', ['features'], UNTHEMED_TEXT),
-  restrictImports('src/{components,hooks,theme}/**', ['navigation', 'features'], UNTHEMED_TEXT),
-  restrictImports('src/components/Text.tsx', ['navigation', 'features']),
-  restrictImports('src/services/**', UI_LAYERS, UI_FRAMEWORKS),
-  restrictImports('src/db/**', [...UI_LAYERS, 'services', 'platform'], UI_FRAMEWORKS),
-  restrictImports('src/platform/**', [...UI_LAYERS, 'services', 'db']),
-  restrictImports(
-    'src/domain/**',
-    [...UI_LAYERS, 'services', 'db', 'platform'],
-    UI_FRAMEWORKS,
-    DATA_FRAMEWORKS,
-  ),
+  {
+    files: ['index.ts', 'src/**'],
+    ignores: TEST_FILES,
+    settings: { 'import/resolver': { typescript: true } },
+    rules: {
+      'import/no-cycle': ['error', { ignoreExternal: true }],
+      'import/no-restricted-paths': [
+        'error',
+        { zones: [...LAYER_ZONES, ...FEATURE_ZONES, RELEASE_ZONE, DATABASE_ZONE] },
+      ],
+    },
+  },
+  restrictPackages('src/**', UNTHEMED_TEXT, QUERY_MUTATIONS),
+  restrictPackages('src/components/ui/Text.tsx', QUERY_MUTATIONS),
+  restrictPackages('src/{services,db}/**', UI_FRAMEWORKS),
+  restrictPackages('src/domain/**', UI_FRAMEWORKS, DATA_FRAMEWORKS),
 ]);

@@ -27,7 +27,7 @@ service cloud.firestore {
       return value is string && value.size() >= 1 && value.size() <= 30;
     }
 
-    function isColour(value) {
+    function isColor(value) {
       return value in ['blue', 'pink', 'amber', 'violet', 'green', 'red', 'teal', 'slate'];
     }
 
@@ -76,7 +76,7 @@ service cloud.firestore {
         && data.sex in ['male', 'female']
         && data.birthDate.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
         && isInRange(data.heightCm, 90, 230)
-        && isColour(data.colour)
+        && isColor(data.colour)
         && isNullOrInRange(data.targetWeightKg, 5, 250)
         && data.sharedWithFriends is bool
         && isNullOrNumber(data.goalSetAt)
@@ -127,7 +127,7 @@ service cloud.firestore {
     function isSummary(data) {
       return hasExactFields(data, ['name', 'colour', 'latestReading', 'dailyWeights'])
         && isName(data.name)
-        && isColour(data.colour)
+        && isColor(data.colour)
         && (data.latestReading == null || isLatestReading(data.latestReading))
         && data.dailyWeights is list
         && data.dailyWeights.size() <= 365;

@@ -5,14 +5,14 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { ScreenBackground } from './components/ScreenBackground';
-import { DEFAULT_SETTINGS } from './domain/settings';
-import { SignInScreen } from './features/auth/SignInScreen';
+import { FailureScreen } from './components/ui/FailureScreen';
+import { ScreenBackground } from './components/ui/ScreenBackground';
+import { DEFAULT_SETTINGS } from './domain/settings/settings';
+import { SignInScreen } from './features/auth';
 import { PlatformContext } from './hooks/usePlatform';
 import { AccountProviders } from './navigation/AccountProviders';
 import { AccountRoot } from './navigation/AccountRoot';
 import { AppShell } from './navigation/AppShell';
-import { FailureScreen } from './navigation/FailureScreen';
 import type { Platform } from './platform/platform';
 import type { Session } from './services/auth/session';
 import { FONT_FILES } from './theme/fontFiles';

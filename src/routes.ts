@@ -2,7 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { MetricKey } from './domain/metrics';
+import type { MetricKey } from './domain/metrics/metrics';
 
 export type TabRoutes = {
   Trend: { metricKey: MetricKey } | undefined;

@@ -1,6 +1,6 @@
 import initSqlJs, { type Database } from 'sql.js';
 
-import type { SqliteConnection, SqlValue } from '@/domain/sqlite';
+import type { SqliteConnection, SqlValue } from '@/domain/storage/sqlite';
 import type { Sqlite } from '@/platform/sqlite';
 
 /** Real SQLite in memory. A database outlives its connections, so a test can restart the app. */

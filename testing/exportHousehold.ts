@@ -1,4 +1,4 @@
-import type { Member } from '@/domain/member';
+import type { Member } from '@/domain/members/member';
 import { createExportService, type ExportService } from '@/services/exports/exportService';
 import { createMemberService, type MemberService } from '@/services/members/memberService';
 import { createReadingService, type ReadingService } from '@/services/readings/readingService';

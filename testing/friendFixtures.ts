@@ -1,6 +1,6 @@
-import type { FriendProfile, Friendship, SharedMember } from '@/domain/friendship';
-import { getLocalDay } from '@/domain/localTime';
-import { EMPTY_COMPOSITION } from '@/domain/metrics';
+import type { FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
+import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
+import { getLocalDay } from '@/domain/time/localTime';
 
 import { TEST_TIME } from './FakeClock';
 

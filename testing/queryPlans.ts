@@ -1,4 +1,4 @@
-import type { SqlValue } from '@/domain/sqlite';
+import type { SqlValue } from '@/domain/storage/sqlite';
 import { getDatabaseFileName } from '@/services/accountContext';
 
 import type { TestContext } from './testContext';

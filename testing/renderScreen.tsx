@@ -10,9 +10,9 @@ import type { ComponentType, ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { HouseholdGuard } from '@/features/members';
 import { PlatformContext } from '@/hooks/usePlatform';
 import { AccountProviders } from '@/navigation/AccountProviders';
-import { HouseholdGuard } from '@/navigation/HouseholdGuard';
 import type { Platform } from '@/platform/platform';
 import { type AccountServices, startAccountServices } from '@/services/accountServices';
 

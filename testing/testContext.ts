@@ -1,11 +1,11 @@
-import type { Member, MemberProfile } from '@/domain/member';
-import { EMPTY_COMPOSITION } from '@/domain/metrics';
+import type { Member, MemberProfile } from '@/domain/members/member';
+import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
 import {
   calculateScaleValues,
   type ManualMeasurement,
   type Reading,
   type ScaleMeasurement,
-} from '@/domain/reading';
+} from '@/domain/readings/reading';
 import {
   type AccountContext,
   openAccountContext,

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { Member, MemberProfile } from '@/domain/member';
-import type { Reading } from '@/domain/reading';
+import type { Member, MemberProfile } from '@/domain/members/member';
+import type { Reading } from '@/domain/readings/reading';
 
 import { addMember, addScaleReading, createTestContext, type TestContext } from './testContext';
 

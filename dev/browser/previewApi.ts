@@ -1,8 +1,12 @@
 import pTimeout from 'p-timeout';
 
 import { listMembers } from '@/db/memberQueries';
-import type { Member, MemberProfile } from '@/domain/member';
-import { calculateScaleValues, type Reading, type ScaleMeasurement } from '@/domain/reading';
+import type { Member, MemberProfile } from '@/domain/members/member';
+import {
+  calculateScaleValues,
+  type Reading,
+  type ScaleMeasurement,
+} from '@/domain/readings/reading';
 import { getLocalInstant } from '@/platform/clock';
 import type { AccountServices } from '@/services/accountServices';
 import { type Credentials, signUp } from '@/services/auth/authentication';

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { SampleType } from '@/domain/exportSamples';
+import type { SampleType } from '@/domain/exports/exportSamples';
 import { APPLE_HEALTH } from '@/platform/health/appleHealth';
 import type { HealthAccess, HealthRecord, HealthStore } from '@/platform/health/healthStore';
 

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { getNextOccurrence, WEEKDAYS } from '@/domain/alarm';
+import { getNextOccurrence, WEEKDAYS } from '@/domain/alarms/alarm';
 import type { NotificationRequest, Notifications } from '@/platform/notifications';
 
 import type { StandInOptions } from '../standInOptions';

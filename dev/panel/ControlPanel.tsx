@@ -1,9 +1,9 @@
 import { type PropsWithChildren, type ReactElement, useState } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 
-import { Dialog } from '@/components/Dialog';
-import { Column } from '@/components/Flex';
-import { ToastProvider } from '@/components/Toast';
+import { Dialog } from '@/components/ui/Dialog';
+import { Column } from '@/components/ui/Flex';
+import { ToastProvider } from '@/components/ui/Toast';
 import { PlatformContext } from '@/hooks/usePlatform';
 import type { Platform } from '@/platform/platform';
 import { CARD_GAP, SCREEN_MARGIN } from '@/theme/layout';

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Text } from '@/components/ui/Text';
 
 export function ControlSection({
   title,

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Flex';
-import { Switch, type SwitchProps } from '@/components/Switch';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/ui/Flex';
+import { Switch, type SwitchProps } from '@/components/ui/Switch';
+import { Text } from '@/components/ui/Text';
 
 export function ControlSwitch(props: SwitchProps): ReactElement {
   return (

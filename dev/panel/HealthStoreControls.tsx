@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { SAMPLE_LABELS } from '@/domain/exportSamples';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SAMPLE_LABELS } from '@/domain/exports/exportSamples';
 import { APPLE_HEALTH } from '@/platform/health/appleHealth';
 import { HEALTH_CONNECT } from '@/platform/health/healthConnect';
 

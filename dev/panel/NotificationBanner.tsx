@@ -2,12 +2,12 @@ import { type ReactElement, useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { FadeInView } from '@/components/FadeInView';
-import { Column, Row } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { AppIcon } from '@/components/Logo';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { AppIcon } from '@/components/ui/Logo';
 
 import type { FakeNotifications } from '../fakes/FakeNotifications';
 

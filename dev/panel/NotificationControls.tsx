@@ -2,8 +2,8 @@ import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Text } from '@/components/ui/Text';
 
 import { ControlSection } from './ControlSection';
 import { ControlSwitch } from './ControlSwitch';

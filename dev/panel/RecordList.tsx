@@ -1,9 +1,9 @@
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Flex';
-import { Text } from '@/components/Text';
-import { formatCount } from '@/domain/quantity';
+import { Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { formatCount } from '@/domain/units/quantity';
 
 const MAX_VISIBLE_RECORDS = 12;
 

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Grid } from '@/components/Grid';
-import { NumberField } from '@/components/TextField';
-import { parseNumberInput } from '@/domain/numberInput';
+import { Button } from '@/components/ui/Button';
+import { Grid } from '@/components/ui/Grid';
+import { NumberField } from '@/components/ui/TextField';
+import { parseNumberInput } from '@/domain/units/numberInput';
 
 import { ControlSection } from './ControlSection';
 import { ControlSwitch } from './ControlSwitch';

@@ -1,4 +1,4 @@
-import { roundTo } from '@/domain/rounding';
+import { roundTo } from '@/domain/math/rounding';
 
 import type { MeasurementFields } from './frameEncoder';
 

@@ -3,10 +3,10 @@ import seedrandom from 'seedrandom';
 
 import { updateMemberFields } from '@/db/memberQueries';
 import { upsertReadings } from '@/db/upsertReadings';
-import type { MemberProfile } from '@/domain/member';
-import { calculateScaleValues, type ScaleMeasurement } from '@/domain/reading';
-import { roundTo } from '@/domain/rounding';
-import { createLocalRecord, type SyncState } from '@/domain/syncState';
+import { roundTo } from '@/domain/math/rounding';
+import type { MemberProfile } from '@/domain/members/member';
+import { calculateScaleValues, type ScaleMeasurement } from '@/domain/readings/reading';
+import { createLocalRecord, type SyncState } from '@/domain/sync/syncState';
 import { type Clock, getLocalInstant } from '@/platform/clock';
 import type { AccountContext } from '@/services/accountContext';
 import { createMemberService } from '@/services/members/memberService';

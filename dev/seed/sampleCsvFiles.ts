@@ -1,7 +1,7 @@
 import { format } from 'date-fns';
 import Papa from 'papaparse';
 
-import { calculateScaleValues } from '@/domain/reading';
+import { calculateScaleValues } from '@/domain/readings/reading';
 import type { Clock } from '@/platform/clock';
 import type { TextFile } from '@/platform/files';
 

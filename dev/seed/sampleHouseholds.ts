@@ -1,4 +1,4 @@
-import type { MemberProfile } from '@/domain/member';
+import type { MemberProfile } from '@/domain/members/member';
 
 export interface SampleMember {
   profile: MemberProfile;

@@ -1,9 +1,9 @@
 import { addSeconds, startOfDay, subDays } from 'date-fns';
 import seedrandom from 'seedrandom';
 
-import { isWithin } from '@/domain/interval';
-import type { ScaleMeasurement } from '@/domain/reading';
-import { roundTo } from '@/domain/rounding';
+import { isWithin } from '@/domain/math/interval';
+import { roundTo } from '@/domain/math/rounding';
+import type { ScaleMeasurement } from '@/domain/readings/reading';
 import { type Clock, getLocalInstant } from '@/platform/clock';
 
 import type { SampleMember } from './sampleHouseholds';

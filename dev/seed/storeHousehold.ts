@@ -2,8 +2,8 @@ import { subDays } from 'date-fns';
 
 import { getMember, updateMemberFields } from '@/db/memberQueries';
 import { upsertReadings } from '@/db/upsertReadings';
-import { calculateScaleValues } from '@/domain/reading';
-import { createLocalRecord } from '@/domain/syncState';
+import { calculateScaleValues } from '@/domain/readings/reading';
+import { createLocalRecord } from '@/domain/sync/syncState';
 import type { AccountContext } from '@/services/accountContext';
 import { createMemberService } from '@/services/members/memberService';
 

@@ -1,4 +1,4 @@
-import { THEME_COLOURS } from '@/domain/settings';
+import { THEME_COLORS } from '@/domain/settings/settings';
 import { HEALTH_CONNECT } from '@/platform/health/healthConnect';
 import type { FakeHealthState } from '@dev/fakes/FakeHealthStore';
 import type { FitnessFault } from '@dev/fitness/controlClient';
@@ -40,7 +40,7 @@ test('connecting', async ({ phone }) => {
   await captureState(phone, 'choose-member', 'Continue');
   await phone.tapButton('Continue');
   await switchIntegrationOn(phone, 'Google Health');
-  for (const themeColour of THEME_COLOURS) {
+  for (const themeColour of THEME_COLORS) {
     await phone.updateSettings({ themeColour });
     await captureState(phone, `connected-${themeColour}`, 'Connected');
   }

@@ -1,4 +1,4 @@
-import { THEME_COLOURS } from '@/domain/settings';
+import { THEME_COLORS } from '@/domain/settings/settings';
 
 import { expect, test } from '../support/fixtures';
 import { enterPasscode, getSwitch, openSettings, reopenAppAfter } from '../support/settingsSteps';
@@ -31,7 +31,7 @@ test('lock screen', async ({ phone }) => {
 
   await reopenAppAfter(phone, 120_000);
   await enterPasscode(phone, '111');
-  for (const themeColour of THEME_COLOURS) {
+  for (const themeColour of THEME_COLORS) {
     await phone.updateSettings({ themeColour });
     await phone.saveScreenshot(`lock-accent-${themeColour}`);
   }

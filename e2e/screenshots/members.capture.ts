@@ -1,4 +1,4 @@
-import { MEMBER_COLOURS } from '@/domain/member';
+import { MEMBER_COLORS } from '@/domain/members/member';
 
 import { test } from '../support/fixtures';
 
@@ -24,7 +24,7 @@ test('50 members', async ({ phone }) => {
   await phone.createHousehold(
     Array.from({ length: 50 }, (_, index) => ({
       name: `Member ${index + 1}`,
-      colour: MEMBER_COLOURS[index % MEMBER_COLOURS.length],
+      colour: MEMBER_COLORS[index % MEMBER_COLORS.length],
       sharedWithFriends: false,
     })),
   );

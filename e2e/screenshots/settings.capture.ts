@@ -1,4 +1,4 @@
-import { THEME_COLOURS } from '@/domain/settings';
+import { THEME_COLORS } from '@/domain/settings/settings';
 
 import { expect, test } from '../support/fixtures';
 import { getSwitch, openSettings, reopenAppAfter } from '../support/settingsSteps';
@@ -17,7 +17,7 @@ test('settings', async ({ phone }) => {
     await alarms.saveAlarm({ time: '08:30', weekdays: [6, 0], enabled: false });
     await lock.enableLock('2580');
   });
-  for (const themeColour of THEME_COLOURS) {
+  for (const themeColour of THEME_COLORS) {
     await phone.selectOption(themeColour);
     await phone.saveScreenshot(`settings-accent-${themeColour}`);
   }

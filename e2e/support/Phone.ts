@@ -1,8 +1,8 @@
 import { expect, type Locator, type Page, test } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
-import type { MemberProfile } from '@/domain/member';
-import type { Settings } from '@/domain/settings';
+import type { MemberProfile } from '@/domain/members/member';
+import type { Settings } from '@/domain/settings/settings';
 import type { TabRoutes } from '@/routes';
 import type { Credentials } from '@/services/auth/authentication';
 import type { PreviewApi } from '@dev/browser/previewApi';

@@ -1,7 +1,7 @@
 import { collection, disableNetwork, enableNetwork, getDocs } from 'firebase/firestore';
 
 import { findFriend, findFriendProfile, listFriendships } from '@/db/friendQueries';
-import type { Friend } from '@/domain/friendship';
+import type { Friend } from '@/domain/friends/friendship';
 import { createFriendCache } from '@/services/friends/friendCache';
 import type { FriendConnection } from '@/services/friends/friendService';
 import { createSharedMember, JONAS } from '@testing/friendFixtures';

@@ -1,6 +1,6 @@
 import { collection, doc, onSnapshot, updateDoc } from 'firebase/firestore';
 
-import type { FriendProfile } from '@/domain/friendship';
+import type { FriendProfile } from '@/domain/friends/friendship';
 import { signIn } from '@/services/auth/authentication';
 import { closePhones, createSignedInPhone, TEST_PASSWORD } from '@testing/signedInPhone';
 

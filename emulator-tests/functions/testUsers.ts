@@ -1,6 +1,6 @@
 import { httpsCallable } from 'firebase/functions';
 
-import type { FriendProfile, RequestResponse } from '@/domain/friendship';
+import type { FriendProfile, RequestResponse } from '@/domain/friends/friendship';
 import type { FirebaseClients } from '@/platform/firebase';
 import { createSignedInPhone } from '@testing/signedInPhone';
 

@@ -6,7 +6,7 @@ import {
 import { doc, type DocumentData, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 
-import { EMPTY_COMPOSITION } from '@/domain/metrics';
+import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/emulators';
 import { TEST_TIME } from '@testing/FakeClock';
 

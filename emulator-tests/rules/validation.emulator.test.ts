@@ -2,9 +2,9 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { doc, setDoc, Timestamp, updateDoc, writeBatch } from 'firebase/firestore';
 
-import { HEIGHT_RANGE_CM, MAX_NAME_LENGTH, MEMBER_COLOURS } from '@/domain/member';
-import { SUMMARY_DAY_COUNT } from '@/domain/memberSummary';
-import { getValidRange, METRIC_KEYS } from '@/domain/metrics';
+import { SUMMARY_DAY_COUNT } from '@/domain/friends/memberSummary';
+import { HEIGHT_RANGE_CM, MAX_NAME_LENGTH, MEMBER_COLORS } from '@/domain/members/member';
+import { getValidRange, METRIC_KEYS } from '@/domain/metrics/metrics';
 
 import {
   ACCOUNT_DOCUMENT,
@@ -115,7 +115,7 @@ describe('a member', () => {
     { name: '🙂'.repeat(MAX_NAME_LENGTH / 2) },
     { heightCm: HEIGHT_RANGE_CM.min },
     { heightCm: HEIGHT_RANGE_CM.max },
-    ...MEMBER_COLOURS.map((colour) => ({ colour })),
+    ...MEMBER_COLORS.map((colour) => ({ colour })),
   ])('accepts %j', async (fields) => {
     await assertSucceeds(writeDocument(MEMBER_PATH, { ...MEMBER_DOCUMENT, ...fields }));
   });

@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { getLocalDay } from '@/domain/localTime';
-import { EMPTY_COMPOSITION } from '@/domain/metrics';
+import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
+import { getLocalDay } from '@/domain/time/localTime';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addMember } from '@testing/testContext';
 

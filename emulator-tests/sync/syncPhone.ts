@@ -10,10 +10,10 @@ import {
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
 import { upsertReadings } from '@/db/upsertReadings';
-import type { Member, MemberProfile } from '@/domain/member';
-import { EMPTY_COMPOSITION } from '@/domain/metrics';
-import { calculateManualValues, type Reading } from '@/domain/reading';
-import { createLocalRecord } from '@/domain/syncState';
+import type { Member, MemberProfile } from '@/domain/members/member';
+import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
+import { calculateManualValues, type Reading } from '@/domain/readings/reading';
+import { createLocalRecord } from '@/domain/sync/syncState';
 import { getLocalInstant } from '@/platform/clock';
 import { createMemberService, type MemberService } from '@/services/members/memberService';
 import { createReadingService, type ReadingService } from '@/services/readings/readingService';

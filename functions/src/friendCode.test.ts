@@ -1,5 +1,5 @@
 import { friendCodeSchema, generateFriendCode } from './friendCode';
-import { friendCodeSchema as appCodeSchema } from '../../src/domain/friendCode';
+import { friendCodeSchema as appCodeSchema } from '../../src/domain/friends/friendCode';
 
 it('generates eight characters without 0, O, 1, I and L', () => {
   const codes = Array.from({ length: 500 }, generateFriendCode);

@@ -1,6 +1,6 @@
 import { eq } from 'drizzle-orm';
 
-import type { Alarm } from '@/domain/alarm';
+import type { Alarm } from '@/domain/alarms/alarm';
 
 import type { Db } from './database';
 import { alarms } from './schema/alarms';

@@ -1,7 +1,7 @@
 import { and, desc, gte, isNotNull, lte, sql } from 'drizzle-orm';
 
-import type { ComparedReading } from '@/domain/comparison';
-import type { Reading } from '@/domain/reading';
+import type { ComparedReading } from '@/domain/readings/comparison';
+import type { Reading } from '@/domain/readings/reading';
 
 import type { Db } from './database';
 import { findLatestReading, isConfirmedReadingOf, OLDEST_FIRST } from './readingQueries';

@@ -1,8 +1,8 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import { and, sql } from 'drizzle-orm';
 
-import { type EpochDay, getLocalDay } from '@/domain/localTime';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
+import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 
 import type { Db } from './database';
 import { listMembers } from './memberQueries';

@@ -2,7 +2,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import { drizzle, type SqliteRemoteResult } from 'drizzle-orm/sqlite-proxy';
 import pLimit from 'p-limit';
 
-import type { SqliteConnection } from '@/domain/sqlite';
+import type { SqliteConnection } from '@/domain/storage/sqlite';
 
 import { migrateDatabase } from './migrate';
 

@@ -1,7 +1,7 @@
 import { and, count, eq, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
 
-import type { ExportDestination, ExportJob, ExportScope } from '@/domain/exportJob';
-import type { Reading } from '@/domain/reading';
+import type { ExportDestination, ExportJob, ExportScope } from '@/domain/exports/exportJob';
+import type { Reading } from '@/domain/readings/reading';
 
 import type { Db } from './database';
 import { exportJobs } from './schema/exportJobs';

@@ -1,6 +1,6 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import type { Friend, FriendProfile, Friendship, SharedMember } from '@/domain/friendship';
+import type { Friend, FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
 
 import type { Db } from './database';
 import { friendProfile, friendships } from './schema/friends';

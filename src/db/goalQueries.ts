@@ -1,9 +1,9 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { and, between, eq, gte, inArray, not, or, type SQL, sql } from 'drizzle-orm';
 
-import { MONTH_MS } from '@/domain/comparison';
 import type { GoalTarget } from '@/domain/goal/goalProgress';
-import type { Reading } from '@/domain/reading';
+import { MONTH_MS } from '@/domain/readings/comparison';
+import type { Reading } from '@/domain/readings/reading';
 
 import type { Db } from './database';
 import {

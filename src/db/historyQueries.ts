@@ -1,8 +1,8 @@
 import { and, avg, sql } from 'drizzle-orm';
 
-import type { HistoryReading } from '@/domain/history';
-import type { Interval } from '@/domain/interval';
-import { type EpochDay, parseIsoDate } from '@/domain/localTime';
+import type { Interval } from '@/domain/math/interval';
+import type { HistoryReading } from '@/domain/readings/history';
+import { type EpochDay, parseIsoDate } from '@/domain/time/localTime';
 
 import type { Db } from './database';
 import {

@@ -1,7 +1,7 @@
 import { and, asc, eq } from 'drizzle-orm';
 
-import type { Member, MemberFields } from '@/domain/member';
-import { getNextUpdateTime, getQueuedFields } from '@/domain/syncState';
+import type { Member, MemberFields } from '@/domain/members/member';
+import { getNextUpdateTime, getQueuedFields } from '@/domain/sync/syncState';
 
 import type { Db } from './database';
 import { members } from './schema/members';

@@ -1,10 +1,10 @@
 import { and, isNotNull } from 'drizzle-orm';
 
-import type { DailyWeight } from '@/domain/dailyWeights';
-import { type Interval, isWithin } from '@/domain/interval';
-import { getLocalDay } from '@/domain/localTime';
-import type { MetricKey } from '@/domain/metrics';
-import { getLastSamplePerDay, type MetricSample } from '@/domain/metricSamples';
+import { type Interval, isWithin } from '@/domain/math/interval';
+import type { MetricKey } from '@/domain/metrics/metrics';
+import { getLocalDay } from '@/domain/time/localTime';
+import type { DailyWeight } from '@/domain/trend/dailyWeights';
+import { getLastSamplePerDay, type MetricSample } from '@/domain/trend/metricSamples';
 
 import type { Db } from './database';
 import { isConfirmedReadingOf, isNearLocalDays, OLDEST_FIRST } from './readingQueries';

@@ -1,4 +1,4 @@
-import type { SqliteConnection } from '@/domain/sqlite';
+import type { SqliteConnection } from '@/domain/storage/sqlite';
 
 import { householdMigration } from './migrations/001_household';
 import { scaleMigration } from './migrations/002_scale';

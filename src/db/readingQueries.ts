@@ -1,9 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { and, asc, between, desc, eq, type SQL, sql } from 'drizzle-orm';
 
-import type { Interval } from '@/domain/interval';
-import type { Reading } from '@/domain/reading';
-import { getQueuedFields } from '@/domain/syncState';
+import type { Interval } from '@/domain/math/interval';
+import type { Reading } from '@/domain/readings/reading';
+import { getQueuedFields } from '@/domain/sync/syncState';
 
 import type { Db } from './database';
 import { readingCounts } from './schema/readingCounts';

@@ -1,6 +1,6 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 
 import type { Db } from './database';
 import { lastStableFrame } from './schema/lastStableFrame';

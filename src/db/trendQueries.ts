@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, lt } from 'drizzle-orm';
 
-import { type EpochDay, getLocalDay } from '@/domain/localTime';
+import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 
 import type { Db } from './database';
 import { findLatestReading, wallClockMs } from './readingQueries';

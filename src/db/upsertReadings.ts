@@ -1,7 +1,7 @@
 import { getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 
 import type { Db } from './database';
 import { readings } from './schema/readings';

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/hooks/useToast';
 
 import { usePlatform } from './usePlatform';
 

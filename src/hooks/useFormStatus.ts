@@ -1,6 +1,6 @@
 import { type AnyFormApi, useStore } from '@tanstack/react-form';
 
-import { useToast } from '@/components/Toast';
+import { useToast } from '@/hooks/useToast';
 
 interface FormStatus {
   hasChanges: boolean;

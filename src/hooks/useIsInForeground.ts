@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import { useContentVisibility } from '@/components/ProtectedView';
+import { useContentVisibility } from '@/hooks/useContentVisibility';
 
 import { usePlatform } from './usePlatform';
 

@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 
-import type { Member } from '@/domain/member';
+import type { Member } from '@/domain/members/member';
 
 import { useAction } from './useAction';
 import { useRequiredContext } from './useRequiredContext';

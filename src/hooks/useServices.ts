@@ -1,7 +1,7 @@
 import { createContext } from 'react';
 import { useStore } from 'zustand';
 
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import type { AccountServices } from '@/services/accountServices';
 
 import { useRequiredContext } from './useRequiredContext';

@@ -1,7 +1,7 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback, useSyncExternalStore } from 'react';
 
-import { type EpochDay, getLocalDay } from '@/domain/localTime';
+import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 import { getLocalInstant } from '@/platform/clock';
 
 import { usePlatform } from './usePlatform';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { RestoreGuard } from '@/features/backup/RestoreGuard';
-import { LockGuard } from '@/features/lock/LockGuard';
+import { RestoreGuard } from '@/features/backup';
+import { LockGuard } from '@/features/lock';
+import { HouseholdGuard } from '@/features/members';
 
-import { HouseholdGuard } from './HouseholdGuard';
 import { RootNavigator } from './RootNavigator';
 
 /** The guards that a signed-in user passes, in order, before any other screen opens. */

@@ -2,11 +2,10 @@ import { StatusBar } from 'expo-status-bar';
 import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
-import { ToastProvider } from '@/components/Toast';
+import { FailureScreen } from '@/components/ui/FailureScreen';
+import { ToastProvider } from '@/components/ui/Toast';
 import { usePlatform } from '@/hooks/usePlatform';
 import { ThemeProvider, useTheme } from '@/theme/theme';
-
-import { FailureScreen } from './FailureScreen';
 
 interface AppShellProps extends ComponentProps<typeof ThemeProvider> {
   /** True under the lock screen and the app-switcher cover. */

@@ -6,7 +6,7 @@ import { BlurView } from 'expo-blur';
 import { type ReactElement, use } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
-import { useIncomingRequestCount } from '@/hooks/useIncomingRequestCount';
+import { useIncomingRequestCount } from '@/features/friends';
 import { usePlatform } from '@/hooks/usePlatform';
 import type { TabRoutes } from '@/routes';
 import { withOpacity } from '@/theme/colors';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 
-import { Gloss } from '@/components/Gloss';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { formatCount } from '@/domain/quantity';
+import { HighlightGradient } from '@/components/ui/HighlightGradient';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { formatCount } from '@/domain/units/quantity';
 import { withOpacity } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
@@ -86,7 +86,7 @@ export function HomeTabButton({ isSelected, onPress }: HomeTabButtonProps): Reac
       style={styles.tab}
     >
       <View style={[styles.home, isSelected ? styles.selectedHome : styles.unselectedHome]}>
-        {isSelected && <Gloss borderRadius={TAB_HEIGHT / 2} />}
+        {isSelected && <HighlightGradient borderRadius={TAB_HEIGHT / 2} />}
         <Icon
           name={isSelected ? 'scale' : 'scale-outline'}
           color={isSelected ? 'onAccent' : 'accent'}

@@ -1,4 +1,4 @@
-import type { LocalInstant } from '@/domain/localTime';
+import type { LocalInstant } from '@/domain/time/localTime';
 
 export interface Clock {
   /** Returns epoch milliseconds. The user can change this clock. */

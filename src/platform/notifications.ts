@@ -2,7 +2,7 @@ import type * as ExpoLinking from 'expo-linking';
 import type * as ExpoNotifications from 'expo-notifications';
 import type { Platform as NativePlatform } from 'react-native';
 
-import { type AlarmTrigger, parseAlarmTime } from '@/domain/alarm';
+import { type AlarmTrigger, parseAlarmTime } from '@/domain/alarms/alarm';
 
 const CHANNEL_ID = 'alarms';
 /** Android 12. */

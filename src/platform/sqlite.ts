@@ -1,6 +1,6 @@
 import type * as ExpoSqlite from 'expo-sqlite';
 
-import type { SqliteConnection, SqlValue } from '@/domain/sqlite';
+import type { SqliteConnection, SqlValue } from '@/domain/storage/sqlite';
 
 export interface Sqlite {
   openConnection(fileName: string): Promise<SqliteConnection>;

@@ -1,7 +1,7 @@
 import type * as ExpoSystemUi from 'expo-system-ui';
 import type { Appearance } from 'react-native';
 
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 
 export interface SystemUi {
   /** Makes the keyboard, pickers and system sheets follow the app's appearance. */

@@ -1,4 +1,4 @@
-import { ACCENT_COLORS, BASE_COLORS, MEMBER_COLORS } from './colors';
+import { ACCENT_COLORS, BASE_COLORS, MEMBER_COLOR_VALUES } from './colors';
 
 const MIN_CONTRAST = 4.5;
 const TEXT_TOKENS = [
@@ -41,6 +41,8 @@ describe.each(['light', 'dark'])('%s scheme', (scheme) => {
   });
 
   it('has a text contrast of 4.5 on every member color', () => {
-    expect(listLowContrastColors(Object.values(MEMBER_COLORS), colors.onMemberColor)).toEqual([]);
+    expect(listLowContrastColors(Object.values(MEMBER_COLOR_VALUES), colors.onMemberColor)).toEqual(
+      [],
+    );
   });
 });

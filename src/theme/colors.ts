@@ -1,9 +1,9 @@
-import type { MemberColour } from '@/domain/member';
-import type { ThemeColour } from '@/domain/settings';
+import type { MemberColor } from '@/domain/members/member';
+import type { ThemeColor } from '@/domain/settings/settings';
 
 export type ColorScheme = 'light' | 'dark';
 
-export const ACCENT_COLORS: Record<ThemeColour, Record<ColorScheme, string>> = {
+export const ACCENT_COLORS: Record<ThemeColor, Record<ColorScheme, string>> = {
   teal: { light: '#0b7a75', dark: '#35d0bf' },
   blue: { light: '#1f56c9', dark: '#7db0ff' },
   violet: { light: '#6a3fd0', dark: '#b49cff' },
@@ -13,7 +13,7 @@ export const ACCENT_COLORS: Record<ThemeColour, Record<ColorScheme, string>> = {
 };
 
 /** Avatar backgrounds, the same in both schemes, behind `onMemberColor` text. */
-export const MEMBER_COLORS: Record<MemberColour, string> = {
+export const MEMBER_COLOR_VALUES: Record<MemberColor, string> = {
   blue: '#2f6bd6',
   pink: '#bb3577',
   amber: '#b05a12',

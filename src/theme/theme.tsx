@@ -1,7 +1,7 @@
 import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
-import { DEFAULT_SETTINGS, type Settings, type ThemeColour } from '@/domain/settings';
+import { DEFAULT_SETTINGS, type Settings, type ThemeColor } from '@/domain/settings/settings';
 
 import { ACCENT_COLORS, BASE_COLORS, type ColorScheme, withOpacity } from './colors';
 
@@ -15,7 +15,7 @@ export interface Theme {
   getTint(color: ColorToken): { backgroundColor: string; borderColor: string };
 }
 
-function createTheme(scheme: ColorScheme, themeColour: ThemeColour): Theme {
+function createTheme(scheme: ColorScheme, themeColour: ThemeColor): Theme {
   const colors = { ...BASE_COLORS[scheme], accent: ACCENT_COLORS[themeColour][scheme] };
   return {
     scheme,

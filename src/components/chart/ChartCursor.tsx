@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { EpochDay } from '@/domain/localTime';
+import type { EpochDay } from '@/domain/time/localTime';
 import { getAxisPosition } from '@/domain/trend/axis';
 import type { ChartLayout } from '@/domain/trend/chartLayout';
 import { withOpacity } from '@/theme/colors';

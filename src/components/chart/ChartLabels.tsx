@@ -5,9 +5,9 @@ import { StyleSheet, View } from 'react-native';
 import { type Axis, getAxisPosition } from '@/domain/trend/axis';
 import type { ChartLayout } from '@/domain/trend/chartLayout';
 
-import { Column } from '../Flex';
-import { Text } from '../Text';
 import { PLOT_INSET, toPercentage } from './chartStyle';
+import { Column } from '../ui/Flex';
+import { Text } from '../ui/Text';
 
 /** Larger labels would overlap each other. */
 const MAX_FONT_SCALE = 1.2;

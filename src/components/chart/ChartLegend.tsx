@@ -6,9 +6,9 @@ import { SERIES_LABELS, type SeriesId } from '@/domain/trend/trend';
 import { RADIUS } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
-import { Column, Row } from '../Flex';
-import { Text } from '../Text';
 import { BAND_OPACITY, BAND_WIDTH, SCATTER_OPACITY, useSeriesStyles } from './chartStyle';
+import { Column, Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
 
 export const ChartLegend = memo(function ChartLegend({
   layout: { series, plotStyle },

@@ -2,7 +2,7 @@ import { type ReactElement, useMemo, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import type { EpochDay } from '@/domain/localTime';
+import type { EpochDay } from '@/domain/time/localTime';
 import { findNearestValue } from '@/domain/trend/axis';
 import type { ChartLayout } from '@/domain/trend/chartLayout';
 

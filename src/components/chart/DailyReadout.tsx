@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatRelativeDay, formatTime } from '@/domain/dateFormat';
-import type { EpochDay } from '@/domain/localTime';
-import { formatCount, getQuantity } from '@/domain/quantity';
+import { formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
+import type { EpochDay } from '@/domain/time/localTime';
 import { findPoint, listPoints, type Trend } from '@/domain/trend/trend';
+import { formatCount, getQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
-import { Column, Row } from '../Flex';
 import { DeltaText } from '../metrics/DeltaText';
 import { QuantityText } from '../metrics/QuantityText';
-import { Text } from '../Text';
+import { Column, Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
 
 interface DailyReadoutProps {
   trend: Trend;

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { formatDayAndTime } from '@/domain/dateFormat';
-import type { EpochDay } from '@/domain/localTime';
-import { getQuantity } from '@/domain/quantity';
+import { formatDayAndTime } from '@/domain/time/dateFormat';
+import type { EpochDay } from '@/domain/time/localTime';
 import {
   calculateAverage,
   findPoint,
@@ -10,15 +9,16 @@ import {
   type Trend,
   type TrendSeries,
 } from '@/domain/trend/trend';
+import { getQuantity } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
-import { Column, Row } from '../Flex';
-import { Icon } from '../Icon';
-import { QuantityText } from '../metrics/QuantityText';
-import { Text } from '../Text';
 import { useSeriesStyles } from './chartStyle';
+import { QuantityText } from '../metrics/QuantityText';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface HalfDayReadoutProps {
   trend: Trend;

@@ -4,7 +4,7 @@ import Svg, { Circle, Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme/theme';
 
-import { EmptyState } from '../EmptyState';
+import { EmptyState } from '../ui/EmptyState';
 
 /** Replaces a chart with fewer than two points. `children` are the next step's buttons. */
 export function NotEnoughData(props: PropsWithChildren<{ message: string }>): ReactElement {

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { EpochDay } from '@/domain/localTime';
+import type { EpochDay } from '@/domain/time/localTime';
 import { formatPeriod, type TrendPeriod } from '@/domain/trend/trendPeriod';
 import { useToday } from '@/hooks/useToday';
 import { CARD_PADDING } from '@/theme/layout';
 
-import { Row } from '../Flex';
-import { IconButton } from '../IconButton';
-import { Text } from '../Text';
+import { Row } from '../ui/Flex';
+import { IconButton } from '../ui/IconButton';
+import { Text } from '../ui/Text';
 
 interface PeriodPagerProps {
   period: TrendPeriod;

@@ -3,7 +3,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { RangeDayCount } from '@/domain/trend/trendPeriod';
 
-import { SegmentedControl, type SegmentOption } from '../SegmentedControl';
+import { SegmentedControl, type SegmentOption } from '../ui/SegmentedControl';
 
 const RANGE_OPTIONS: SegmentOption<RangeDayCount>[] = [
   { value: 7, label: '7D', accessibleLabel: '7 days' },

@@ -1,14 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatMetric } from '@/domain/quantity';
 import { buildChartLayout } from '@/domain/trend/chartLayout';
 import type { Trend } from '@/domain/trend/trend';
 import { describeDay, describeTrend } from '@/domain/trend/trendSummary';
+import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
-import { Column, Row } from '../Flex';
 import { ChartCanvas } from './ChartCanvas';
 import { ChartCursor } from './ChartCursor';
 import { DayLabels, GoalLabel, ValueLabels } from './ChartLabels';
@@ -18,6 +17,7 @@ import { ChartTouchArea } from './ChartTouchArea';
 import { DailyReadout } from './DailyReadout';
 import { HalfDayReadout } from './HalfDayReadout';
 import { useDaySelection } from './useDaySelection';
+import { Column, Row } from '../ui/Flex';
 
 interface TrendChartProps {
   /** Must have enough points, and keep its identity between renders. */

@@ -2,7 +2,7 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { CartesianChart } from 'victory-native';
 
-import { parseIsoDate } from '@/domain/localTime';
+import { parseIsoDate } from '@/domain/time/localTime';
 import { renderWithServices } from '@testing/renderScreen';
 import { createTestContext } from '@testing/testContext';
 

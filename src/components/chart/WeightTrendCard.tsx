@@ -1,17 +1,17 @@
 import { type ReactElement, useMemo } from 'react';
 
-import type { DailyWeight } from '@/domain/dailyWeights';
+import type { DailyWeight } from '@/domain/trend/dailyWeights';
 import { buildWeightTrend, hasEnoughPoints } from '@/domain/trend/trend';
 import { useToday } from '@/hooks/useToday';
 import { CARD_GAP } from '@/theme/layout';
 
-import { Card } from '../Card';
-import { Column } from '../Flex';
 import { NotEnoughData } from './NotEnoughData';
 import { PeriodPager } from './PeriodPager';
 import { RangePicker } from './RangePicker';
 import { TrendChart } from './TrendChart';
 import { useTrendPeriod } from './useTrendPeriod';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Flex';
 
 /** A read-only chart of `weights`, which are oldest first, with its own range picker. */
 export function WeightTrendCard({ weights }: { weights: DailyWeight[] }): ReactElement {

@@ -1,6 +1,6 @@
 import { useCallback, useEffect, useState } from 'react';
 
-import type { EpochDay } from '@/domain/localTime';
+import type { EpochDay } from '@/domain/time/localTime';
 import type { Trend } from '@/domain/trend/trend';
 import { usePlatform } from '@/hooks/usePlatform';
 

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 
-import type { EpochDay } from '@/domain/localTime';
+import type { EpochDay } from '@/domain/time/localTime';
 import { getTrendPeriod, type RangeDayCount, type TrendPeriod } from '@/domain/trend/trendPeriod';
 
 interface TrendPeriodState {

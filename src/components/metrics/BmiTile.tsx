@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { getQuantity } from '@/domain/quantity';
-import { matchReferenceRange } from '@/domain/referenceRanges';
+import { matchReferenceRange } from '@/domain/composition/referenceRanges';
+import { getQuantity } from '@/domain/units/quantity';
 
-import { Card } from '../Card';
-import { Column } from '../Flex';
-import { Text } from '../Text';
 import { type TileProps, TileTarget } from './MetricTile';
 import { QuantityText } from './QuantityText';
 import { RangeGauge, RangeLabel } from './RangeGauge';
+import { Card } from '../ui/Card';
+import { Column } from '../ui/Flex';
+import { Text } from '../ui/Text';
 
 /** The tall BMI tile beside the weight. */
 export function BmiTile(props: TileProps): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { calculateDelta, isTowardsTarget, type ValueChange } from '@/domain/delta';
-import type { MetricKey } from '@/domain/metrics';
-import { getDeltaQuantity } from '@/domain/quantity';
+import { calculateDelta, isTowardsTarget, type ValueChange } from '@/domain/metrics/delta';
+import type { MetricKey } from '@/domain/metrics/metrics';
+import { getDeltaQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 
 import { QuantityText, type QuantityTextProps } from './QuantityText';

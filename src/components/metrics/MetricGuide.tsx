@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { METRIC_EXPLANATIONS } from '@/domain/metricExplanations';
-import { type MetricKey, METRICS } from '@/domain/metrics';
-import { formatMetric } from '@/domain/quantity';
 import {
   type BodyProfile,
   getReferenceRanges,
   matchReferenceRange,
   type ReferenceRange,
-} from '@/domain/referenceRanges';
+} from '@/domain/composition/referenceRanges';
+import { METRIC_EXPLANATIONS } from '@/domain/metrics/metricExplanations';
+import { type MetricKey, METRICS } from '@/domain/metrics/metrics';
+import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { RADIUS } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
-import { Column, Row } from '../Flex';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { RANGE_COLORS } from './RangeGauge';
+import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 interface MetricGuideProps {
   metricKey: MetricKey;

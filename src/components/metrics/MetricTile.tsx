@@ -1,18 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { getMetricContext } from '@/domain/metricContext';
-import { type MetricKey, METRICS, type MetricValues } from '@/domain/metrics';
-import { formatMetric, getQuantity } from '@/domain/quantity';
-import { type BodyProfile, matchReferenceRange } from '@/domain/referenceRanges';
+import { type BodyProfile, matchReferenceRange } from '@/domain/composition/referenceRanges';
+import { getMetricContext } from '@/domain/metrics/metricContext';
+import { type MetricKey, METRICS, type MetricValues } from '@/domain/metrics/metrics';
+import { formatMetric, getQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 
-import { Card } from '../Card';
-import { Column, Row } from '../Flex';
-import { Text } from '../Text';
-import { Touchable } from '../Touchable';
 import { QuantityText } from './QuantityText';
 import { RangeGauge, RangeLabel } from './RangeGauge';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 export interface TileProps {
   values: MetricValues;

@@ -1,14 +1,14 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 
-import { getLocalDay } from '@/domain/localTime';
-import { isMinor, type Member } from '@/domain/member';
-import type { Reading } from '@/domain/reading';
+import { isMinor, type Member } from '@/domain/members/member';
+import type { Reading } from '@/domain/readings/reading';
+import { getLocalDay } from '@/domain/time/localTime';
 
-import { Card } from '../Card';
-import { Column, Row } from '../Flex';
-import type { IconName } from '../Icon';
-import { IconBadge } from '../IconBadge';
-import { Text } from '../Text';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import type { IconName } from '../ui/Icon';
+import { IconBadge } from '../ui/IconBadge';
+import { Text } from '../ui/Text';
 
 interface MissingCompositionCardProps extends PropsWithChildren {
   reading: Reading;

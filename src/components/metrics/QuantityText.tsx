@@ -1,12 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { formatQuantity, type Quantity } from '@/domain/quantity';
+import { formatQuantity, type Quantity } from '@/domain/units/quantity';
 import type { ColorToken } from '@/theme/theme';
 import type { TextVariant } from '@/theme/typography';
 
-import { Row } from '../Flex';
-import { Text } from '../Text';
+import { Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
 
 const UNIT_VARIANTS = {
   numberHero: 'bodyMedium',

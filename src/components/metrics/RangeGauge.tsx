@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { RangeLevel, RangeMatch, ReferenceRange } from '@/domain/referenceRanges';
+import type { RangeLevel, RangeMatch, ReferenceRange } from '@/domain/composition/referenceRanges';
 import { withOpacity } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import { type ColorToken, createStylesHook, useTheme } from '@/theme/theme';
 
-import { Text } from '../Text';
+import { Text } from '../ui/Text';
 
 const MARKER_SIZE = 10;
 

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { COMPOSITION_KEYS, hasComposition, type MetricKey } from '@/domain/metrics';
+import { COMPOSITION_KEYS, hasComposition, type MetricKey } from '@/domain/metrics/metrics';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { TILE_GAP } from '@/theme/layout';
 
-import { FadeInView } from '../FadeInView';
-import { Column, Row } from '../Flex';
-import { Grid } from '../Grid';
 import { BmiTile } from './BmiTile';
 import { MetricTile } from './MetricTile';
 import { WeightTile, type WeightTileProps } from './WeightTile';
+import { FadeInView } from '../ui/FadeInView';
+import { Column, Row } from '../ui/Flex';
+import { Grid } from '../ui/Grid';
 
 interface ReadingTilesProps extends WeightTileProps {
   /** Why a single metric has no value. */

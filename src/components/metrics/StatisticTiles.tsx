@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Quantity } from '@/domain/quantity';
+import type { Quantity } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { TILE_GAP } from '@/theme/layout';
 
-import { Card } from '../Card';
-import { Grid } from '../Grid';
-import { ListCard } from '../ListCard';
-import { ListRow } from '../ListRow';
-import { Text } from '../Text';
 import { QuantityText } from './QuantityText';
+import { Card } from '../ui/Card';
+import { Grid } from '../ui/Grid';
+import { ListCard } from '../ui/ListCard';
+import { ListRow } from '../ui/ListRow';
+import { Text } from '../ui/Text';
 
 export interface Statistic {
   label: string;

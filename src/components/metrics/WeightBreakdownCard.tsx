@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { MetricValues } from '@/domain/metrics';
-import { formatMetric, getMassQuantity } from '@/domain/quantity';
-import { getWeightBreakdown, type WeightPart } from '@/domain/weightParts';
+import { getWeightBreakdown, type WeightPart } from '@/domain/composition/weightParts';
+import type { MetricValues } from '@/domain/metrics/metrics';
+import { formatMetric, getMassQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { type ColorToken, useTheme } from '@/theme/theme';
 
-import { Card } from '../Card';
-import { Column, Row } from '../Flex';
-import { Gloss } from '../Gloss';
-import { Icon } from '../Icon';
-import { Text } from '../Text';
 import { QuantityText } from './QuantityText';
+import { Card } from '../ui/Card';
+import { Column, Row } from '../ui/Flex';
+import { HighlightGradient } from '../ui/HighlightGradient';
+import { Icon } from '../ui/Icon';
+import { Text } from '../ui/Text';
 
 const SEGMENT_RADIUS = 6;
 
@@ -50,7 +50,7 @@ export function WeightBreakdownCard({
             key={name}
             style={[styles.segment, { flex: massKg, backgroundColor: colors[PARTS[name].color] }]}
           >
-            {name !== 'other' && <Gloss borderRadius={SEGMENT_RADIUS} />}
+            {name !== 'other' && <HighlightGradient borderRadius={SEGMENT_RADIUS} />}
           </View>
         ))}
       </Row>

@@ -1,21 +1,21 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { DailyWeight } from '@/domain/dailyWeights';
-import { formatDayAndTime } from '@/domain/dateFormat';
-import type { LocalInstant } from '@/domain/localTime';
-import type { MetricValues } from '@/domain/metrics';
-import { getQuantity } from '@/domain/quantity';
+import type { MetricValues } from '@/domain/metrics/metrics';
+import { formatDayAndTime } from '@/domain/time/dateFormat';
+import type { LocalInstant } from '@/domain/time/localTime';
+import type { DailyWeight } from '@/domain/trend/dailyWeights';
+import { getQuantity } from '@/domain/units/quantity';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
-import { Card } from '../Card';
-import { Row } from '../Flex';
-import { Sparkline } from '../Sparkline';
-import { Text } from '../Text';
 import { type TileProps, TileTarget } from './MetricTile';
 import { QuantityText } from './QuantityText';
+import { Sparkline } from '../chart/Sparkline';
+import { Card } from '../ui/Card';
+import { Row } from '../ui/Flex';
+import { Text } from '../ui/Text';
 
 export interface WeightTileProps extends TileProps {
   values: MetricValues & LocalInstant;

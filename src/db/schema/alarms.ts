@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Alarm } from '@/domain/alarm';
+import type { Alarm } from '@/domain/alarms/alarm';
 
 export const alarms = sqliteTable('alarms', {
   id: text().primaryKey(),

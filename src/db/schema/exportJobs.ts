@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { EXPORT_DESTINATIONS, type ExportJob } from '@/domain/exportJob';
+import { EXPORT_DESTINATIONS, type ExportJob } from '@/domain/exports/exportJob';
 
 export const exportJobs = sqliteTable('export_jobs', {
   readingId: text().notNull(),

@@ -1,6 +1,6 @@
 import { sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { FRIENDSHIP_STATUSES, type SharedMember } from '@/domain/friendship';
+import { FRIENDSHIP_STATUSES, type SharedMember } from '@/domain/friends/friendship';
 
 /** The signed-in account's own code and name. It has at most one row. */
 export const friendProfile = sqliteTable('friend_profile', {

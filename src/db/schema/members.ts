@@ -1,6 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { type Member, MEMBER_COLOURS, SEXES } from '@/domain/member';
+import { type Member, MEMBER_COLORS, SEXES } from '@/domain/members/member';
 
 import { syncColumns } from './syncColumns';
 
@@ -10,7 +10,7 @@ export const members = sqliteTable('members', {
   sex: text({ enum: SEXES }).notNull(),
   birthDate: text().notNull(),
   heightCm: real().notNull(),
-  colour: text({ enum: MEMBER_COLOURS }).notNull(),
+  colour: text({ enum: MEMBER_COLORS }).notNull(),
   targetWeightKg: real(),
   sharedWithFriends: integer({ mode: 'boolean' }).notNull(),
   goalSetAt: integer(),

@@ -1,6 +1,6 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { READING_SOURCES } from '@/domain/reading';
+import { READING_SOURCES } from '@/domain/readings/reading';
 
 import { syncColumns } from './syncColumns';
 

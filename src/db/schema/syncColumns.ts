@@ -1,6 +1,6 @@
 import { integer, text } from 'drizzle-orm/sqlite-core';
 
-import { SYNC_STATES } from '@/domain/syncState';
+import { SYNC_STATES } from '@/domain/sync/syncState';
 
 /** The columns of `SyncedRecord`. The rows whose `syncState` is not `synced` form the sync queue. */
 export const syncColumns = {

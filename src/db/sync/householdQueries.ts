@@ -1,9 +1,9 @@
 /** Members and readings as sync sees them: soft-deleted rows included, and nothing is queued. */
 import { eq, inArray } from 'drizzle-orm';
 
-import type { Member } from '@/domain/member';
-import type { Reading } from '@/domain/reading';
-import { calculateSum } from '@/domain/statistics';
+import { calculateSum } from '@/domain/math/statistics';
+import type { Member } from '@/domain/members/member';
+import type { Reading } from '@/domain/readings/reading';
 
 import type { Db } from '../database';
 import { updateAccountSync } from './progressQueries';

@@ -1,10 +1,10 @@
 /** The sync queue: the members and confirmed readings whose `syncState` is not `synced`. */
 import { and, asc, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
 
-import type { Member } from '@/domain/member';
-import type { Reading } from '@/domain/reading';
+import type { Member } from '@/domain/members/member';
+import type { Reading } from '@/domain/readings/reading';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
-import type { SyncedRecord } from '@/domain/syncState';
+import type { SyncedRecord } from '@/domain/sync/syncState';
 
 import type { Db } from '../database';
 import { isUnconfirmed } from '../readingQueries';

@@ -2,10 +2,10 @@
 import { minutesInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 
-import { type EpochDay, formatIsoDate, getWallClockMs, type LocalInstant } from '../localTime';
-import type { Member } from '../member';
-import { METRIC_KEYS, type MetricKey, METRICS } from '../metrics';
-import type { ReadingValues } from '../reading';
+import type { Member } from '../members/member';
+import { METRIC_KEYS, type MetricKey, METRICS } from '../metrics/metrics';
+import type { ReadingValues } from '../readings/reading';
+import { type EpochDay, formatIsoDate, getWallClockMs, type LocalInstant } from '../time/localTime';
 
 /** Excel needs it to read the names as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';

@@ -1,6 +1,6 @@
 /** The column names and units of every supported app. To support another app, add its names. */
-import type { CompositionKey, Metric } from '../metrics';
-import type { MassUnit } from '../units';
+import type { CompositionKey, Metric } from '../metrics/metrics';
+import type { MassUnit } from '../units/units';
 
 export type CsvUnit = Metric['unit'] | MassUnit | 'g' | 'cm' | 'ohm';
 

@@ -6,8 +6,8 @@ import {
   secondsInDay,
 } from 'date-fns/constants';
 
-import type { LocalInstant } from '../localTime';
 import { type DateOrder, parseCalendarDate } from './calendarDate';
+import type { LocalInstant } from '../time/localTime';
 
 export interface CellDateTime {
   takenAt: number;
@@ -33,7 +33,7 @@ const NOON_MS = 12 * millisecondsInHour;
 export function createDateTimeParser(dateOrder: DateOrder): DateTimeParser {
   const wallClockMsByDate = new Map<string, number>();
 
-  function parseDateOnce(text: string): number {
+  function parseDateCached(text: string): number {
     const wallClockMs = wallClockMsByDate.get(text) ?? parseDate(text.trim(), dateOrder);
     wallClockMsByDate.set(text, wallClockMs);
     return wallClockMs;
@@ -46,10 +46,10 @@ export function createDateTimeParser(dateOrder: DateOrder): DateTimeParser {
     const timeIndex = text.search(TIME_START);
     if (timeIndex === -1) {
       const hasTimeFraction = SPREADSHEET_SERIAL.exec(text)?.[1] !== undefined;
-      return createDateTime(parseDateOnce(text) + (hasTimeFraction ? 0 : NOON_MS), null);
+      return createDateTime(parseDateCached(text) + (hasTimeFraction ? 0 : NOON_MS), null);
     }
     const time = parseTime(text.slice(timeIndex + 1));
-    const midnightMs = parseDateOnce(text.slice(0, timeIndex));
+    const midnightMs = parseDateCached(text.slice(0, timeIndex));
     return time && createDateTime(midnightMs + time.timeOfDayMs, time.offsetMinutes);
   };
 }

@@ -1,4 +1,3 @@
-import { METRIC_KEYS, METRICS } from '../metrics';
 import {
   type ColumnMeaning,
   type CsvField,
@@ -7,6 +6,7 @@ import {
   normalizeName,
 } from './columns';
 import { isMassUnit } from './quantityCell';
+import { METRIC_KEYS, METRICS } from '../metrics/metrics';
 
 interface Column extends ColumnMeaning {
   index: number;

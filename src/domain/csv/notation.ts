@@ -1,8 +1,8 @@
 /** Decides the mass unit and the date order of a file, or the question that the user must answer. */
-import type { MassUnit } from '../units';
 import { DATE_ORDERS, type DateOrder, detectDateOrder } from './calendarDate';
 import { parseQuantityCell } from './quantityCell';
 import { type DataRecord, getWeightText } from './table';
+import type { MassUnit } from '../units/units';
 
 /** The user's answers. Each applies only where the file does not settle the question. */
 export interface NotationAnswers {
@@ -20,13 +20,13 @@ export interface NotationEvidence {
   dates: Partial<Record<DateOrder | 'ambiguous', string>>;
 }
 
-export function collectEvidence(evidence: NotationEvidence, record: DataRecord): void {
+export function detectNotation(evidence: NotationEvidence, record: DataRecord): void {
   const dateOrder = detectDateOrder(record.dateTimeText);
   if (dateOrder) evidence.dates[dateOrder] ??= record.dateTimeText;
   evidence.weightWithoutUnit ??= findWeightWithoutUnit(record);
 }
 
-export function findOpenQuestion(
+export function findAmbiguity(
   evidence: NotationEvidence,
   { massUnit, dateOrder }: NotationAnswers,
 ): NotationQuestion | null {
@@ -35,14 +35,14 @@ export function findOpenQuestion(
     return { status: 'needsMassUnit', exampleWeight: weightWithoutUnit };
   }
   const exampleDate = dates.ambiguous ?? dates.dayFirst;
-  if (exampleDate !== undefined && !dateOrder && !findProvenDateOrder(evidence)) {
+  if (exampleDate !== undefined && !dateOrder && !inferDateOrder(evidence)) {
     return { status: 'needsDateOrder', exampleDate };
   }
   return null;
 }
 
 /** Returns undefined when no date proves an order, or when dates contradict each other. */
-export function findProvenDateOrder({ dates }: NotationEvidence): DateOrder | undefined {
+export function inferDateOrder({ dates }: NotationEvidence): DateOrder | undefined {
   const provenOrders = DATE_ORDERS.filter((order) => dates[order] !== undefined);
   return provenOrders.length === 1 ? provenOrders[0] : undefined;
 }

@@ -1,5 +1,5 @@
-import { EMPTY_COMPOSITION } from '../metrics';
 import { parseReadingsCsv } from './parseReadingsCsv';
+import { EMPTY_COMPOSITION } from '../metrics/metrics';
 
 const FULL_COMPOSITION = {
   fatPct: 25,

@@ -1,10 +1,9 @@
-import type { Interval } from '../interval';
 import { createDateTimeParser } from './dateTimeCell';
 import type { RequiredColumn } from './layout';
 import {
-  collectEvidence,
-  findOpenQuestion,
-  findProvenDateOrder,
+  detectNotation,
+  findAmbiguity,
+  inferDateOrder,
   type NotationAnswers,
   type NotationEvidence,
   type NotationQuestion,
@@ -13,6 +12,7 @@ import { getPersonKey } from './people';
 import { type CsvRow, getDuplicateKey, parseRow, type RowOptions, type RowProblem } from './row';
 import { runWithoutPausing, type Steps } from './steps';
 import { type DataRecord, findTable, readDataRecords, type Table } from './table';
+import type { Interval } from '../math/interval';
 
 interface ParseOptions extends NotationAnswers {
   /** Rows after this instant are skipped. */
@@ -55,12 +55,12 @@ export function* parseReadingsCsvInSteps(text: string, options: ParseOptions): S
   if (missingColumns.length > 0) return { status: 'unsupported', missingColumns };
 
   const evidence: NotationEvidence = { dates: {} };
-  yield* visitRecords(table, EVIDENCE_PASS, (record) => collectEvidence(evidence, record));
-  const question = findOpenQuestion(evidence, options);
+  yield* visitRecords(table, EVIDENCE_PASS, (record) => detectNotation(evidence, record));
+  const question = findAmbiguity(evidence, options);
   if (question) return question;
 
   // Without proof, an answer or a question, both orders give the same dates.
-  const dateOrder = findProvenDateOrder(evidence) ?? options.dateOrder ?? 'dayFirst';
+  const dateOrder = inferDateOrder(evidence) ?? options.dateOrder ?? 'dayFirst';
   return yield* parseRows(table, {
     parseDateTime: createDateTimeParser(dateOrder),
     massUnit: options.massUnit ?? null,

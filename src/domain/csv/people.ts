@@ -1,7 +1,7 @@
 /** Separates the people in a file and matches them to members. */
-import type { Member } from '../member';
 import { indexByExportName } from './barefootFormat';
 import type { CsvRow } from './row';
+import type { Member } from '../members/member';
 
 export interface Person extends Pick<CsvRow, 'personName' | 'heightCm'> {
   key: string;

@@ -1,5 +1,5 @@
-import { KG_PER_POUND, POUNDS_PER_STONE } from '../units';
 import { type CsvUnit, findUnit } from './columns';
+import { KG_PER_POUND, POUNDS_PER_STONE } from '../units/units';
 
 export interface CellQuantity {
   /** NaN when the cell is not a number. */

@@ -1,23 +1,23 @@
 import { isSameDay } from 'date-fns';
 import { millisecondsInSecond } from 'date-fns/constants';
 
-import { isValidImpedance } from '../composition';
-import { isWithin } from '../interval';
-import { getLocalDay, type LocalInstant } from '../localTime';
-import { HEIGHT_RANGE_CM, isMinor, type Member } from '../member';
-import {
-  calculateManualValues,
-  calculateScaleValues,
-  type ManualMeasurement,
-  type ReadingValues,
-} from '../reading';
-import { type MassUnit, toGrams } from '../units';
 import { unescapeFormula } from './barefootFormat';
 import type { CsvField, CsvUnit } from './columns';
 import { type CellDateTime, type DateTimeParser, toPhoneInstant } from './dateTimeCell';
 import { parseQuantityCell } from './quantityCell';
 import { type MetricProblem, parseRowMetrics } from './rowMetrics';
 import { type DataRecord, getCell } from './table';
+import { isValidImpedance } from '../composition/composition';
+import { isWithin } from '../math/interval';
+import { HEIGHT_RANGE_CM, isMinor, type Member } from '../members/member';
+import {
+  calculateManualValues,
+  calculateScaleValues,
+  type ManualMeasurement,
+  type ReadingValues,
+} from '../readings/reading';
+import { getLocalDay, type LocalInstant } from '../time/localTime';
+import { type MassUnit, toGrams } from '../units/units';
 
 type ReadingOrigin = Pick<ReadingValues, 'source' | 'impedanceOhm' | 'formulaVersion'>;
 

@@ -1,3 +1,6 @@
+import { type CellQuantity, convertQuantity, parseQuantityCell } from './quantityCell';
+import { type DataRecord, getCell, getWeightText } from './table';
+import { roundTo } from '../math/rounding';
 import {
   type Composition,
   COMPOSITION_KEYS,
@@ -5,11 +8,8 @@ import {
   EMPTY_COMPOSITION,
   isValidMetricValue,
   METRICS,
-} from '../metrics';
-import { roundTo } from '../rounding';
-import type { MassUnit } from '../units';
-import { type CellQuantity, convertQuantity, parseQuantityCell } from './quantityCell';
-import { type DataRecord, getCell, getWeightText } from './table';
+} from '../metrics/metrics';
+import type { MassUnit } from '../units/units';
 
 type ImportedKey = CompositionKey | 'weightKg';
 

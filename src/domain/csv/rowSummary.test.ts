@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { EMPTY_COMPOSITION } from '../metrics';
 import { summarizeRows } from './rowSummary';
+import { EMPTY_COMPOSITION } from '../metrics/metrics';
 
 function createRow(day, weightKg = 80, composition = {}) {
   return {

@@ -1,9 +1,9 @@
-import type { DailyWeight } from '../dailyWeights';
-import type { Interval } from '../interval';
-import { getLocalDay } from '../localTime';
-import { COMPOSITION_KEYS, type CompositionKey } from '../metrics';
-import { getExtent } from '../statistics';
 import type { CsvRow } from './row';
+import type { Interval } from '../math/interval';
+import { getExtent } from '../math/statistics';
+import { COMPOSITION_KEYS, type CompositionKey } from '../metrics/metrics';
+import { getLocalDay } from '../time/localTime';
+import type { DailyWeight } from '../trend/dailyWeights';
 
 /** What the preview shows about one person's rows. */
 export interface RowSummary {

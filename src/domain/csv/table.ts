@@ -1,8 +1,8 @@
 /** Finds the table of readings among the titles, comments and other sections of a file. */
-import { POUNDS_PER_STONE } from '../units';
 import { type CsvField, type CsvUnit, findColumnMeaning, findUnit } from './columns';
 import { createLayout, type Layout, listMissingColumns, type RequiredColumn } from './layout';
 import { type CsvRecord, readRecords, splitCells, splitLines } from './records';
+import { POUNDS_PER_STONE } from '../units/units';
 
 export interface Table {
   lines: string[];

@@ -1,6 +1,6 @@
-import type { Reading } from '../reading';
 import type { GoalForecast } from './goalForecast';
 import type { DirectedTarget, GoalTarget } from './goalProgress';
+import type { Reading } from '../readings/reading';
 
 /** A member's goal, derived from the target and the confirmed readings. */
 export interface Goal extends GoalTarget, DirectedTarget {

@@ -1,5 +1,5 @@
-import { parseIsoDate } from '../localTime';
 import { calculateForecast, formatArrivalDay } from './goalForecast';
+import { parseIsoDate } from '../time/localTime';
 
 const TODAY = parseIsoDate('2027-01-08');
 

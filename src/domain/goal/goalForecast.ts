@@ -1,9 +1,9 @@
 import { daysInWeek } from 'date-fns/constants';
 
-import type { DailyWeight } from '../dailyWeights';
-import { formatDay } from '../dateFormat';
-import { type EpochDay, getFirstDayOfMonth } from '../localTime';
-import { calculateMean } from '../statistics';
+import { calculateMean } from '../math/statistics';
+import { formatDay } from '../time/dateFormat';
+import { type EpochDay, getFirstDayOfMonth } from '../time/localTime';
+import type { DailyWeight } from '../trend/dailyWeights';
 
 /** The pace is measured over this many days, ending today. */
 export const PACE_DAY_COUNT = 30;

@@ -1,6 +1,6 @@
-import { clampTo } from '../interval';
-import type { Member } from '../member';
-import { getDifferenceGrams } from '../units';
+import { clampTo } from '../math/interval';
+import type { Member } from '../members/member';
+import { getDifferenceGrams } from '../units/units';
 
 /** A target that was typed in pounds is a few grams from the weight with the same display. */
 const EQUALITY_TOLERANCE_GRAMS = 50;

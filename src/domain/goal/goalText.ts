@@ -1,5 +1,6 @@
-import { calculateDelta } from '../delta';
-import { getLocalDay } from '../localTime';
+import type { Goal } from './goal';
+import { calculateDelta } from '../metrics/delta';
+import { getLocalDay } from '../time/localTime';
 import {
   formatCount,
   formatMetric,
@@ -7,9 +8,8 @@ import {
   getDeltaQuantity,
   getMagnitudeQuantity,
   type Quantity,
-} from '../quantity';
-import { type MassUnit, toDisplayValue } from '../units';
-import type { Goal } from './goal';
+} from '../units/quantity';
+import { type MassUnit, toDisplayValue } from '../units/units';
 
 /** Returns "3.4 kg to {destination}", or the goal's state when it has no distance to display. */
 export function describeRemainder(goal: Goal, destination: string, massUnit: MassUnit): string {

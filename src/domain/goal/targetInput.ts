@@ -1,9 +1,9 @@
-import { calculateWeightAtBmi } from '../bmi';
-import type { Interval } from '../interval';
-import type { Member } from '../member';
-import { type ParsedInput, parseWeightInput, type WeightInput } from '../metricInput';
-import { type BodyProfile, getReferenceRanges } from '../referenceRanges';
-import type { MassUnit } from '../units';
+import { calculateWeightAtBmi } from '../composition/bmi';
+import { type BodyProfile, getReferenceRanges } from '../composition/referenceRanges';
+import type { Interval } from '../math/interval';
+import type { Member } from '../members/member';
+import { type ParsedInput, parseWeightInput, type WeightInput } from '../metrics/metricInput';
+import type { MassUnit } from '../units/units';
 
 const BMI_DISPLAY_STEP = 0.1;
 

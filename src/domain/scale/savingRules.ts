@@ -1,7 +1,7 @@
-import { isValidImpedance } from '../composition';
-import type { Reading } from '../reading';
-import { getDifferenceGrams } from '../units';
 import type { ScaleFrame } from './frameDecoder';
+import { isValidImpedance } from '../composition/composition';
+import type { Reading } from '../readings/reading';
+import { getDifferenceGrams } from '../units/units';
 
 const DUPLICATE_INTERVAL_MS = 60_000;
 const DUPLICATE_TOLERANCE_GRAMS = 200;

@@ -1,6 +1,4 @@
 /** Decides what a downloaded document does to its row: a delete wins, otherwise the later edit. */
-import type { Member, MemberFields } from '../member';
-import type { Reading } from '../reading';
 import {
   getFieldUpdatedAt,
   type LiveMemberDocument,
@@ -8,6 +6,8 @@ import {
   pickFieldTimes,
   pickMemberFields,
 } from './documents';
+import type { Member, MemberFields } from '../members/member';
+import type { Reading } from '../readings/reading';
 
 /** Returns whether `document` replaces `reading`. */
 export function shouldReplaceReading(reading: Reading, document: LiveReadingDocument): boolean {

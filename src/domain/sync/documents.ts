@@ -4,10 +4,10 @@
  */
 import { z } from 'zod';
 
-import { type Member, MEMBER_COLOURS, type MemberFields, SEXES } from '../member';
-import { mapCompositionKeys } from '../metrics';
-import { type Reading, READING_SOURCES } from '../reading';
-import type { SyncedRecord } from '../syncState';
+import type { SyncedRecord } from './syncState';
+import { type Member, MEMBER_COLORS, type MemberFields, SEXES } from '../members/member';
+import { mapCompositionKeys } from '../metrics/metrics';
+import { type Reading, READING_SOURCES } from '../readings/reading';
 
 const optionalNumber = z.number().nullable().default(null);
 const liveRecordFields = {
@@ -24,7 +24,7 @@ const liveMemberSchema = z.object({
   sex: z.enum(SEXES),
   birthDate: z.string(),
   heightCm: z.number(),
-  colour: z.enum(MEMBER_COLOURS).catch('slate'),
+  colour: z.enum(MEMBER_COLORS).catch('slate'),
   targetWeightKg: optionalNumber,
   sharedWithFriends: z.boolean(),
   goalSetAt: optionalNumber,

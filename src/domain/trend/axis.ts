@@ -1,4 +1,4 @@
-import type { Interval } from '../interval';
+import type { Interval } from '../math/interval';
 
 export interface AxisTick {
   value: number;

@@ -1,9 +1,9 @@
-import { type MassUnit, toDisplayValue, toStoredValue } from '../units';
 import { type Axis, getAxisPosition } from './axis';
 import { buildDayAxis } from './dayAxis';
 import { listPlottedDays, listPoints, type SeriesId, type Trend } from './trend';
 import { buildValueAxis } from './valueAxis';
-import type { EpochDay } from '../localTime';
+import type { EpochDay } from '../time/localTime';
+import { type MassUnit, toDisplayValue, toStoredValue } from '../units/units';
 
 const MIN_SMOOTHED_DAY_COUNT = 5;
 /** More markers than this would overlap on the width of a phone. */

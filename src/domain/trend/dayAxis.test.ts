@@ -1,6 +1,6 @@
-import { parseIsoDate } from '../localTime';
 import { buildDayAxis } from './dayAxis';
 import { getTrendPeriod } from './trendPeriod';
+import { parseIsoDate } from '../time/localTime';
 
 it.each([
   [7, ['Sat', 'Sun', 'Mon', 'Tue', 'Wed', 'Thu', 'Fri']],

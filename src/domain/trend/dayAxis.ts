@@ -1,7 +1,7 @@
-import { type DayStyle, formatDay } from '../dateFormat';
-import { getFirstDayOfMonth } from '../localTime';
 import type { Axis } from './axis';
 import type { RangeDayCount, TrendPeriod } from './trendPeriod';
+import { type DayStyle, formatDay } from '../time/dateFormat';
+import { getFirstDayOfMonth } from '../time/localTime';
 
 interface TickRule {
   unit: 'day' | 'month';

@@ -1,4 +1,4 @@
-import type { EpochDay } from '../localTime';
+import type { EpochDay } from '../time/localTime';
 
 export interface DayValue {
   day: EpochDay;

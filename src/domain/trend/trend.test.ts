@@ -1,6 +1,6 @@
-import { parseIsoDate } from '../localTime';
 import { buildTrend, buildWeightTrend, hasEnoughPoints } from './trend';
 import { getTrendPeriod } from './trendPeriod';
+import { parseIsoDate } from '../time/localTime';
 
 const TODAY = parseIsoDate('2027-01-08');
 const PERIOD = getTrendPeriod(7, TODAY);

@@ -1,11 +1,11 @@
-import type { DailyWeight } from '../dailyWeights';
-import { isWithin } from '../interval';
-import { type EpochDay, isMorning, type LocalInstant } from '../localTime';
-import type { MetricKey } from '../metrics';
-import { getLastSamplePerDay, type MetricSample } from '../metricSamples';
+import type { DailyWeight } from './dailyWeights';
+import { getLastSamplePerDay, type MetricSample } from './metricSamples';
 import { addSmoothedValues, type DayValue } from './smoothing';
-import { calculateMean } from '../statistics';
 import type { RangeDayCount, TrendPeriod } from './trendPeriod';
+import { isWithin } from '../math/interval';
+import { calculateMean } from '../math/statistics';
+import type { MetricKey } from '../metrics/metrics';
+import { type EpochDay, isMorning, type LocalInstant } from '../time/localTime';
 
 export type TrendMode = 'daily' | 'halfDay';
 export type SeriesId = 'daily' | 'am' | 'pm';

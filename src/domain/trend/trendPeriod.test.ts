@@ -1,5 +1,5 @@
-import { parseIsoDate } from '../localTime';
 import { formatPeriod, getTrendPeriod } from './trendPeriod';
+import { parseIsoDate } from '../time/localTime';
 
 const TODAY = parseIsoDate('2027-01-08');
 

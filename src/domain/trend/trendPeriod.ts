@@ -1,6 +1,6 @@
-import { formatDay, formatShortDay } from '../dateFormat';
-import type { Interval } from '../interval';
-import type { EpochDay } from '../localTime';
+import type { Interval } from '../math/interval';
+import { formatDay, formatShortDay } from '../time/dateFormat';
+import type { EpochDay } from '../time/localTime';
 
 export type RangeDayCount = 7 | 30 | 90 | 365;
 

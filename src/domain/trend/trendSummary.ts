@@ -1,10 +1,10 @@
-import { formatShortDay } from '../dateFormat';
-import type { EpochDay } from '../localTime';
-import { METRICS } from '../metrics';
-import { formatCount, formatMetric } from '../quantity';
-import type { MassUnit } from '../units';
 import { findPoint, SERIES_LABELS, type Trend, type TrendPoint, type TrendSeries } from './trend';
 import { formatPeriod } from './trendPeriod';
+import { METRICS } from '../metrics/metrics';
+import { formatShortDay } from '../time/dateFormat';
+import type { EpochDay } from '../time/localTime';
+import { formatCount, formatMetric } from '../units/quantity';
+import type { MassUnit } from '../units/units';
 
 /** Returns the chart as text for screen readers: each series' point count and its two ends. */
 export function describeTrend(trend: Trend, massUnit: MassUnit, today: EpochDay): string {

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 
-import { METRIC_KEYS, METRICS } from '../metrics';
-import { MASS_UNITS, toDisplayValue } from '../units';
 import { buildValueAxis } from './valueAxis';
+import { METRIC_KEYS, METRICS } from '../metrics/metrics';
+import { MASS_UNITS, toDisplayValue } from '../units/units';
 
 function getLabels(key, displayValues, massUnit = 'kg') {
   return buildValueAxis(key, displayValues, massUnit).ticks.map(({ label }) => label);

@@ -1,10 +1,10 @@
-import type { Interval } from '../interval';
-import { type MetricKey, METRICS } from '../metrics';
-import { formatNumber, splitPounds } from '../quantity';
-import { floorTo, roundTo } from '../rounding';
-import type { MassUnit } from '../units';
 import type { Axis } from './axis';
-import { getExtent } from '../statistics';
+import type { Interval } from '../math/interval';
+import { floorTo, roundTo } from '../math/rounding';
+import { getExtent } from '../math/statistics';
+import { type MetricKey, METRICS } from '../metrics/metrics';
+import { formatNumber, splitPounds } from '../units/quantity';
+import type { MassUnit } from '../units/units';
 
 /** Ticks are `step` apart, and the first is a multiple of `alignment`. */
 interface TickSpacing {

@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/Flex';
-import { Footnote } from '@/components/Footnote';
-import { Icon } from '@/components/Icon';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { AppIcon } from '@/components/Logo';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
-import { Text } from '@/components/Text';
+import { Column } from '@/components/ui/Flex';
+import { Footnote } from '@/components/ui/Footnote';
+import { Icon } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { AppIcon } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { useAction } from '@/hooks/useAction';
 import { usePlatform } from '@/hooks/usePlatform';
 import type { StackScreenProps } from '@/routes';

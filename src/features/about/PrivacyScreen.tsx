@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
-import { SAMPLE_LABELS } from '@/domain/exportSamples';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SAMPLE_LABELS } from '@/domain/exports/exportSamples';
 import { usePlatform } from '@/hooks/usePlatform';
 import type { StackScreenProps } from '@/routes';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/Flex';
-import { Icon, type IconName } from '@/components/Icon';
-import { ListCard } from '@/components/ListCard';
-import { Text } from '@/components/Text';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { ListCard } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
 
 export interface Topic {
   icon: IconName;

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { formatCount } from '@/domain/quantity';
-import { useIncomingRequestCount } from '@/hooks/useIncomingRequestCount';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { formatCount } from '@/domain/units/quantity';
+import { BackupStatusCard } from '@/features/backup';
+import { useIncomingRequestCount } from '@/features/friends';
 import { useServices, useSetting } from '@/hooks/useServices';
 import type { TabScreenProps } from '@/routes';
 import { GOOGLE_HEALTH } from '@/services/exports/fitnessConnection';

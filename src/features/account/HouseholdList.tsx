@@ -1,15 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { Icon } from '@/components/Icon';
-import { IconBadge } from '@/components/IconBadge';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { AddMemberRow } from '@/components/members/AddMemberRow';
-import { Avatar } from '@/components/members/Avatar';
-import { SectionHeader } from '@/components/SectionHeader';
-import { getAgeYears, type Member } from '@/domain/member';
-import { formatCount, formatHeight } from '@/domain/quantity';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getAgeYears, type Member } from '@/domain/members/member';
+import { formatCount, formatHeight } from '@/domain/units/quantity';
+import { Avatar, AddMemberRow } from '@/features/members';
 import { useMembers } from '@/hooks/useMembers';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';

@@ -2,19 +2,19 @@ import { useForm } from '@tanstack/react-form';
 import { type ReactElement, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { AuthFailureNotice } from '@/components/AuthFailureNotice';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { getTextFieldProps } from '@/components/formFields';
-import { Notice } from '@/components/Notice';
-import { PasswordField } from '@/components/PasswordField';
-import { TextButton } from '@/components/TextButton';
-import { TextField } from '@/components/TextField';
-import type { TextInputHandle } from '@/components/TextInput';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { getTextFieldProps } from '@/components/ui/formFields';
+import { Notice } from '@/components/ui/Notice';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { TextButton } from '@/components/ui/TextButton';
+import { TextField } from '@/components/ui/TextField';
+import type { TextInputHandle } from '@/components/ui/TextInput';
 import { useFormStatus } from '@/hooks/useFormStatus';
 import { usePlatform } from '@/hooks/usePlatform';
 import { type AuthFailure, getAuthFailure } from '@/services/auth/authErrors';
 
+import { AuthFailureNotice } from './AuthFailureNotice';
 import { AUTH_MODES, type AuthMode, MIN_PASSWORD_LENGTH } from './authModes';
 
 interface CredentialsFormProps {

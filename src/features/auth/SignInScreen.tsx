@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/Flex';
-import { AppIcon } from '@/components/Logo';
-import { Screen } from '@/components/Screen';
-import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
+import { Column, Row } from '@/components/ui/Flex';
+import { AppIcon } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 
 import { AUTH_MODES, type AuthMode } from './authModes';
 import { CredentialsForm } from './CredentialsForm';

@@ -1,14 +1,15 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { formatPendingCount } from '@/components/backup/backupDescriptions';
-import { useBackup } from '@/components/backup/useBackup';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Notice } from '@/components/Notice';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Notice } from '@/components/ui/Notice';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
 import { useServices } from '@/hooks/useServices';
+
+import { formatPendingCount } from './backupDescriptions';
+import { useBackup } from './useBackup';
 
 export function BackupOverviewCard({ counts }: { counts: BackupCounts }): ReactElement {
   const { isOnline } = useStore(useServices().network);

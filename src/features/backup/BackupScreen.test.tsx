@@ -1,12 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { BackupStatusCard } from '@/components/backup/BackupStatusCard';
 import { updateUnreadableDocuments } from '@/db/sync/progressQueries';
 import { applyUploadResult } from '@/db/sync/queueQueries';
 import { renderScreen } from '@testing/renderScreen';
 import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
 
 import { BackupScreen } from './BackupScreen';
+import { BackupStatusCard } from './BackupStatusCard';
 
 /** Renders `component` for one member whose upload is `accepted`, `refused` or still `pending`. */
 async function renderAfterUpload(component, outcome) {

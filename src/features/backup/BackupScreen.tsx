@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { SignOutDialog } from '@/components/backup/SignOutDialog';
-import { Footnote } from '@/components/Footnote';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
+import { Footnote } from '@/components/ui/Footnote';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { getBackupCounts } from '@/db/sync/queueQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
@@ -15,6 +14,7 @@ import type { StackScreenProps } from '@/routes';
 
 import { BackupOverviewCard } from './BackupOverviewCard';
 import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { SignOutDialog } from './SignOutDialog';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
   const { account } = useServices();

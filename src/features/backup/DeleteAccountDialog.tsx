@@ -1,11 +1,11 @@
 import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Notice } from '@/components/Notice';
-import { PasswordField } from '@/components/PasswordField';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Notice } from '@/components/ui/Notice';
+import { PasswordField } from '@/components/ui/PasswordField';
+import { Text } from '@/components/ui/Text';
 import { useServices } from '@/hooks/useServices';
 import { deleteAccount } from '@/services/account/deleteAccount';
 import {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { Text } from '@/components/Text';
+import { Text } from '@/components/ui/Text';
 import { updateAccountSync } from '@/db/sync/progressQueries';
 import { renderWithServices } from '@testing/renderScreen';
 import { addMember, createTestContext } from '@testing/testContext';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
 
-import { Column } from '@/components/Flex';
-import { ProgressBar } from '@/components/ProgressBar';
-import { Text } from '@/components/Text';
-import { formatCount, formatNumber } from '@/domain/quantity';
+import { Column } from '@/components/ui/Flex';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { Text } from '@/components/ui/Text';
+import { formatCount, formatNumber } from '@/domain/units/quantity';
 import { useTheme } from '@/theme/theme';
 
 interface RestoreProgressProps {

@@ -2,20 +2,20 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { SignOutButton } from '@/components/backup/SignOutButton';
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { FadeInView } from '@/components/FadeInView';
-import { Column } from '@/components/Flex';
-import { AppIcon } from '@/components/Logo';
-import { Screen } from '@/components/Screen';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { Column } from '@/components/ui/Flex';
+import { AppIcon } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
 import { getHouseholdSize } from '@/db/sync/householdQueries';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { CARD_GAP } from '@/theme/layout';
 
 import { RestoreProgress } from './RestoreProgress';
+import { SignOutButton } from './SignOutButton';
 
 const TEXTS = {
   checking: { title: 'One moment', message: 'Checking your account for earlier readings.' },

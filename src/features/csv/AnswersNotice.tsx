@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 import type { NotationAnswers } from '@/domain/csv/notation';
 
 import { formatAnswers } from './questions';

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { listFirstReadingDays } from '@/db/csvQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useMembers } from '@/hooks/useMembers';
@@ -15,7 +15,7 @@ import { createCsvExport } from '@/services/csv/createCsvExport';
 
 import { ExportOptions } from './ExportOptions';
 import { ProgressCard } from './ProgressCard';
-import { useLongAction } from './useLongAction';
+import { useCancellableAction } from './useCancellableAction';
 
 export function CsvExportScreen({ navigation }: StackScreenProps<'CsvExport'>): ReactElement {
   const services = useServices();
@@ -26,7 +26,7 @@ export function CsvExportScreen({ navigation }: StackScreenProps<'CsvExport'>): 
   const member = members.length === 1 ? members[0] : members.find(({ id }) => id === chosenId);
   const memberId = member?.id ?? null;
 
-  const exportReadings = useLongAction(async (options) => {
+  const exportReadings = useCancellableAction(async (options) => {
     await files.shareCsvFile(await createCsvExport(services, memberId, options));
   }, 'Couldn’t export. Try again.');
   useEffect(() => () => files.deleteSharedFiles(), [files]);

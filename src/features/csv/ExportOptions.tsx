@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 
-import { IconBadge } from '@/components/IconBadge';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { Avatar } from '@/components/members/Avatar';
-import { RadioRow } from '@/components/RadioRow';
-import { SectionHeader } from '@/components/SectionHeader';
-import { formatDay } from '@/domain/dateFormat';
-import type { EpochDay } from '@/domain/localTime';
-import { formatCount } from '@/domain/quantity';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatDay } from '@/domain/time/dateFormat';
+import type { EpochDay } from '@/domain/time/localTime';
+import { formatCount } from '@/domain/units/quantity';
+import { Avatar } from '@/features/members';
 import { useMembers } from '@/hooks/useMembers';
 
 import { type Fact, FactList } from './FactList';

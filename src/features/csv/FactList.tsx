@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { ListCard } from '@/components/ListCard';
-import { ListRow, type ListRowProps } from '@/components/ListRow';
-import { SectionHeader } from '@/components/SectionHeader';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 
 export type Fact = Required<Pick<ListRowProps, 'icon' | 'title' | 'subtitle'>>;
 

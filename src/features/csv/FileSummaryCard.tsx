@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
 import { QuantityText } from '@/components/metrics/QuantityText';
-import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { countRows } from '@/domain/csv/row';
-import { formatDay } from '@/domain/dateFormat';
-import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics';
-import { formatCount, formatNumber } from '@/domain/quantity';
-import { getExtent } from '@/domain/statistics';
+import { getExtent } from '@/domain/math/statistics';
+import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics/metrics';
+import { formatDay } from '@/domain/time/dateFormat';
+import { formatCount, formatNumber } from '@/domain/units/quantity';
 import type { CsvPreview, PersonPreview } from '@/services/csv/previewCsv';
 
 import { PreviewChart } from './PreviewChart';

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { SectionHeader } from '@/components/SectionHeader';
-import { formatNumber } from '@/domain/quantity';
+import { Button } from '@/components/ui/Button';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { formatNumber } from '@/domain/units/quantity';
 import type { PersonPreview } from '@/services/csv/previewCsv';
 
 import { PersonCard } from './PersonCard';

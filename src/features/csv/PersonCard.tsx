@@ -1,17 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { Card } from '@/components/Card';
-import { DropdownButton } from '@/components/DropdownButton';
-import { Column, Row } from '@/components/Flex';
-import { IconBadge } from '@/components/IconBadge';
-import { AddMemberRow } from '@/components/members/AddMemberRow';
-import { Avatar } from '@/components/members/Avatar';
-import { MemberPickerDialog } from '@/components/members/MemberPickerDialog';
-import { RadioRow } from '@/components/RadioRow';
-import { Text } from '@/components/Text';
-import type { Member } from '@/domain/member';
-import { formatCount, formatHeight } from '@/domain/quantity';
-import type { MassUnit } from '@/domain/units';
+import { Card } from '@/components/ui/Card';
+import { DropdownButton } from '@/components/ui/DropdownButton';
+import { Column, Row } from '@/components/ui/Flex';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { RadioRow } from '@/components/ui/RadioRow';
+import { Text } from '@/components/ui/Text';
+import type { Member } from '@/domain/members/member';
+import { formatCount, formatHeight } from '@/domain/units/quantity';
+import type { MassUnit } from '@/domain/units/units';
+import { MemberPickerDialog, Avatar, AddMemberRow } from '@/features/members';
 import { useSetting } from '@/hooks/useServices';
 import type { PersonPreview } from '@/services/csv/previewCsv';
 

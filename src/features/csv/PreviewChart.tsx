@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
-import { Column, Row } from '@/components/Flex';
-import { Sparkline } from '@/components/Sparkline';
-import { Text } from '@/components/Text';
+import { Sparkline } from '@/components/chart/Sparkline';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import type { RowSummary } from '@/domain/csv/rowSummary';
-import { formatMetric } from '@/domain/quantity';
+import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';

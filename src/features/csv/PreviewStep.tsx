@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
+import { Button } from '@/components/ui/Button';
 import { countRows } from '@/domain/csv/row';
-import { formatCount } from '@/domain/quantity';
+import { formatCount } from '@/domain/units/quantity';
 import { useServices } from '@/hooks/useServices';
 import { importCsvRows, type ImportResult } from '@/services/csv/importCsvRows';
 import type { CsvPreview } from '@/services/csv/previewCsv';
@@ -13,8 +13,8 @@ import { ImportPage } from './ImportPage';
 import { PeopleList } from './PeopleList';
 import { ProgressCard } from './ProgressCard';
 import { SkippedRows } from './SkippedRows';
+import { useCancellableAction } from './useCancellableAction';
 import type { ImportSource } from './useCsvImport';
-import { useLongAction } from './useLongAction';
 import { useMemberMapping } from './useMemberMapping';
 
 export interface PreviewProps {
@@ -39,7 +39,7 @@ export function PreviewStep({
   const { assignments } = mapping;
   const readingCountText = formatCount(countRows(assignments), 'reading');
 
-  const importRows = useLongAction(async (options) => {
+  const importRows = useCancellableAction(async (options) => {
     const result = await importCsvRows(services, assignments, options);
     const memberIds = assignments.map(({ memberId }) => memberId);
     services.haptics.playSuccess();

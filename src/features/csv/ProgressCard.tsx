@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Flex';
 import { QuantityText } from '@/components/metrics/QuantityText';
-import { ProgressBar } from '@/components/ProgressBar';
-import { formatNumber } from '@/domain/quantity';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
+import { ProgressBar } from '@/components/ui/ProgressBar';
+import { formatNumber } from '@/domain/units/quantity';
 
 interface ProgressCardProps {
   title: string;

@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { SeparatedList } from '@/components/ListCard';
-import { RadioRow } from '@/components/RadioRow';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SeparatedList } from '@/components/ui/ListCard';
+import { RadioRow } from '@/components/ui/RadioRow';
 import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
 import { useSetting } from '@/hooks/useServices';
 

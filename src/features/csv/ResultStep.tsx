@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { formatCount } from '@/domain/quantity';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { formatCount } from '@/domain/units/quantity';
 import { useSelectedMember, useSelectMember } from '@/hooks/useMembers';
 import type { StackScreenProps } from '@/routes';
 import type { ImportResult } from '@/services/csv/importCsvRows';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { FlatList } from 'react-native';
 
-import { Dialog } from '@/components/Dialog';
-import { ListCard, Separator } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { SectionHeader } from '@/components/SectionHeader';
+import { Dialog } from '@/components/ui/Dialog';
+import { ListCard, Separator } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { SkippedRow } from '@/domain/csv/parseReadingsCsv';
-import { formatCount, formatNumber } from '@/domain/quantity';
+import { formatCount, formatNumber } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 
 import { explainSkippedRow } from './importMessages';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Flex';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
 import type { UnsupportedFile } from '@/domain/csv/parseReadingsCsv';
 import type { RefusedFile } from '@/services/csv/pickCsvFile';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Row } from '@/components/Flex';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 

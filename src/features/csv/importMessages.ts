@@ -1,7 +1,7 @@
 import type { SkippedRow, UnsupportedFile } from '@/domain/csv/parseReadingsCsv';
-import { formatRange } from '@/domain/metricInput';
-import { METRICS } from '@/domain/metrics';
-import type { MassUnit } from '@/domain/units';
+import { formatRange } from '@/domain/metrics/metricInput';
+import { METRICS } from '@/domain/metrics/metrics';
+import type { MassUnit } from '@/domain/units/units';
 import { MAX_FILE_SIZE_MB, type RefusedFile } from '@/services/csv/pickCsvFile';
 
 interface Explanation {

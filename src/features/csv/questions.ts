@@ -1,12 +1,12 @@
-import type { IconName } from '@/components/Icon';
+import type { IconName } from '@/components/ui/Icon';
 import { DATE_ORDERS, type DateOrder } from '@/domain/csv/calendarDate';
 import { createDateTimeParser, toPhoneInstant } from '@/domain/csv/dateTimeCell';
 import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
 import { convertQuantity } from '@/domain/csv/quantityCell';
-import { formatDay } from '@/domain/dateFormat';
-import { getLocalDay } from '@/domain/localTime';
-import { formatMetric, formatNumber } from '@/domain/quantity';
-import { MASS_UNITS, type MassUnit } from '@/domain/units';
+import { formatDay } from '@/domain/time/dateFormat';
+import { getLocalDay } from '@/domain/time/localTime';
+import { formatMetric, formatNumber } from '@/domain/units/quantity';
+import { MASS_UNITS, type MassUnit } from '@/domain/units/units';
 
 export interface Choice {
   label: string;

@@ -9,7 +9,7 @@ import type { ImportResult } from '@/services/csv/importCsvRows';
 import { pickCsvFile, type RefusedFile } from '@/services/csv/pickCsvFile';
 import { type CsvPreview, previewCsv } from '@/services/csv/previewCsv';
 
-import { type LongAction, useLongAction } from './useLongAction';
+import { type CancellableAction, useCancellableAction } from './useCancellableAction';
 
 export interface ImportSource {
   file: TextFile;
@@ -25,7 +25,7 @@ type ImportState =
 interface CsvImport {
   state: ImportState;
   chooseFile(): void;
-  parseFile: LongAction<[file: TextFile, answers: NotationAnswers]>;
+  parseFile: CancellableAction<[file: TextFile, answers: NotationAnswers]>;
   showResult(result: ImportResult, memberIds: string[]): void;
 }
 
@@ -34,9 +34,12 @@ export function useCsvImport(): CsvImport {
   const services = useServices();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
 
-  const parseFile = useLongAction(async (options, file: TextFile, answers: NotationAnswers) => {
-    setState({ ...(await previewCsv(services, file.text, answers, options)), file, answers });
-  }, 'Couldn’t read the file. Try again.');
+  const parseFile = useCancellableAction(
+    async (options, file: TextFile, answers: NotationAnswers) => {
+      setState({ ...(await previewCsv(services, file.text, answers, options)), file, answers });
+    },
+    'Couldn’t read the file. Try again.',
+  );
 
   const chooseFile = useAction(async () => {
     const result = await pickCsvFile(services);

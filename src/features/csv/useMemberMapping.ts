@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { type Person, suggestMember } from '@/domain/csv/people';
-import type { Member } from '@/domain/member';
+import type { Member } from '@/domain/members/member';
 import { useMembers, useSelectedMember } from '@/hooks/useMembers';
 import type { RowAssignment } from '@/services/csv/importCsvRows';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { useServices } from '@/hooks/useServices';
 
 import { useFriendConnection } from './useFriendConnection';

@@ -1,16 +1,16 @@
 import { useForm } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { getTextFieldProps } from '@/components/formFields';
-import { Notice } from '@/components/Notice';
-import { TextField } from '@/components/TextField';
-import { useToast } from '@/components/Toast';
-import { MAX_NAME_LENGTH } from '@/domain/member';
-import { getNameError } from '@/domain/memberForm';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { getTextFieldProps } from '@/components/ui/formFields';
+import { Notice } from '@/components/ui/Notice';
+import { TextField } from '@/components/ui/TextField';
+import { MAX_NAME_LENGTH } from '@/domain/members/member';
+import { getNameError } from '@/domain/members/memberForm';
 import { useFormStatus } from '@/hooks/useFormStatus';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 import { useFriendAction } from './useFriendAction';
 

@@ -1,14 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
-import { IconButton } from '@/components/IconButton';
-import { Separator } from '@/components/ListCard';
-import { Text } from '@/components/Text';
-import { TextButton } from '@/components/TextButton';
-import { formatFriendCode } from '@/domain/friendCode';
-import type { FriendProfile } from '@/domain/friendship';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
+import { Separator } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
+import { formatFriendCode } from '@/domain/friends/friendCode';
+import type { FriendProfile } from '@/domain/friends/friendship';
 import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { DisplayNameDialog } from './DisplayNameDialog';

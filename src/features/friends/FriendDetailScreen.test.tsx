@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import type { SharedMember } from '@/domain/friendship';
+import type { SharedMember } from '@/domain/friends/friendship';
 import { createFriendCache } from '@/services/friends/friendCache';
 import { createSharedMember, JONAS } from '@testing/friendFixtures';
 import { renderScreen } from '@testing/renderScreen';

@@ -1,16 +1,16 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { MemberDropdown } from '@/components/members/MemberDropdown';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { findFriend } from '@/db/friendQueries';
-import { findPrimaryMember, type Friend, type SharedMember } from '@/domain/friendship';
+import { findPrimaryMember, type Friend, type SharedMember } from '@/domain/friends/friendship';
+import { MemberDropdown } from '@/features/members';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { StackScreenProps } from '@/routes';
 

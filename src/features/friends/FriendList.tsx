@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/Flex';
-import { Footnote } from '@/components/Footnote';
-import { ListCard } from '@/components/ListCard';
-import { SectionHeader } from '@/components/SectionHeader';
-import { TextButton } from '@/components/TextButton';
-import { describeSharedReadings, type Friend } from '@/domain/friendship';
+import { Row } from '@/components/ui/Flex';
+import { Footnote } from '@/components/ui/Footnote';
+import { ListCard } from '@/components/ui/ListCard';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { TextButton } from '@/components/ui/TextButton';
+import { describeSharedReadings, type Friend } from '@/domain/friends/friendship';
 import { useMembers } from '@/hooks/useMembers';
 
 import { FriendRow } from './FriendRow';

@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { ListRow } from '@/components/ListRow';
-import { Avatar } from '@/components/members/Avatar';
+import { Sparkline } from '@/components/chart/Sparkline';
 import { QuantityText } from '@/components/metrics/QuantityText';
-import { Sparkline } from '@/components/Sparkline';
-import { TextButton } from '@/components/TextButton';
-import { getSparklineWeights } from '@/domain/dailyWeights';
-import { formatDayAndTime } from '@/domain/dateFormat';
-import { createAccountAvatar, findPrimaryMember, type Friend } from '@/domain/friendship';
-import type { EpochDay } from '@/domain/localTime';
-import { formatQuantity, getQuantity } from '@/domain/quantity';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { createAccountAvatar, findPrimaryMember, type Friend } from '@/domain/friends/friendship';
+import { formatDayAndTime } from '@/domain/time/dateFormat';
+import type { EpochDay } from '@/domain/time/localTime';
+import { getSparklineWeights } from '@/domain/trend/dailyWeights';
+import { formatQuantity, getQuantity } from '@/domain/units/quantity';
+import { Avatar } from '@/features/members';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';

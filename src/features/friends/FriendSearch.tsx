@@ -2,12 +2,12 @@ import { useForm } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Flex';
-import { getFieldError, getTextFieldProps } from '@/components/formFields';
-import { TextField } from '@/components/TextField';
-import { friendCodeSchema } from '@/domain/friendCode';
-import type { FriendProfile } from '@/domain/friendship';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { getFieldError, getTextFieldProps } from '@/components/ui/formFields';
+import { TextField } from '@/components/ui/TextField';
+import { friendCodeSchema } from '@/domain/friends/friendCode';
+import type { FriendProfile } from '@/domain/friends/friendship';
 import { useFormStatus } from '@/hooks/useFormStatus';
 import { useServices } from '@/hooks/useServices';
 

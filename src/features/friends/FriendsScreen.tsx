@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { ErrorCard } from '@/components/ErrorCard';
-import { ListCard } from '@/components/ListCard';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
+import { ErrorCard } from '@/components/ui/ErrorCard';
+import { ListCard } from '@/components/ui/ListCard';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import { findFriendProfile, listFriendships } from '@/db/friendQueries';
-import type { Friend, FriendProfile } from '@/domain/friendship';
+import type { Friend, FriendProfile } from '@/domain/friends/friendship';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
 

@@ -1,22 +1,22 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { FieldMessage } from '@/components/Field';
-import { Column } from '@/components/Flex';
-import { Grid } from '@/components/Grid';
-import { ListRow } from '@/components/ListRow';
-import { Avatar } from '@/components/members/Avatar';
-import { useToast } from '@/components/Toast';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { FieldMessage } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Flex';
+import { Grid } from '@/components/ui/Grid';
+import { ListRow } from '@/components/ui/ListRow';
 import {
   createAccountAvatar,
   describeSharedReadings,
   type Friendship,
   type RequestResponse,
-} from '@/domain/friendship';
+} from '@/domain/friends/friendship';
+import { Avatar } from '@/features/members';
 import { useMembers } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 import { useFriendAction } from './useFriendAction';
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { ErrorCard } from '@/components/ErrorCard';
-import { Skeleton } from '@/components/QueryView';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { ErrorCard } from '@/components/ui/ErrorCard';
+import { Skeleton } from '@/components/ui/QueryView';
 import { useServices } from '@/hooks/useServices';
 
 import { useFriendConnection } from './useFriendConnection';

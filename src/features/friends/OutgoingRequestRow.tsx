@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
-import { FieldMessage } from '@/components/Field';
-import { ListRow } from '@/components/ListRow';
-import { Avatar } from '@/components/members/Avatar';
-import { TextButton } from '@/components/TextButton';
-import { useToast } from '@/components/Toast';
-import { createAccountAvatar, type Friendship } from '@/domain/friendship';
+import { FieldMessage } from '@/components/ui/Field';
+import { ListRow } from '@/components/ui/ListRow';
+import { TextButton } from '@/components/ui/TextButton';
+import { createAccountAvatar, type Friendship } from '@/domain/friends/friendship';
+import { Avatar } from '@/features/members';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import { useTheme } from '@/theme/theme';
 
 import { useFriendAction } from './useFriendAction';

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Notice } from '@/components/Notice';
-import { useToast } from '@/components/Toast';
-import type { Friendship } from '@/domain/friendship';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Notice } from '@/components/ui/Notice';
+import type { Friendship } from '@/domain/friends/friendship';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 import { useFriendAction } from './useFriendAction';
 

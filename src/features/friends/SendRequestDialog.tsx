@@ -1,20 +1,20 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { ListRow } from '@/components/ListRow';
-import { Avatar } from '@/components/members/Avatar';
-import { Notice } from '@/components/Notice';
-import { Text } from '@/components/Text';
-import { useToast } from '@/components/Toast';
-import { formatFriendCode } from '@/domain/friendCode';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { ListRow } from '@/components/ui/ListRow';
+import { Notice } from '@/components/ui/Notice';
+import { Text } from '@/components/ui/Text';
+import { formatFriendCode } from '@/domain/friends/friendCode';
 import {
   createAccountAvatar,
   describeSharedReadings,
   type FriendProfile,
-} from '@/domain/friendship';
+} from '@/domain/friends/friendship';
+import { Avatar } from '@/features/members';
 import { useMembers } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 import { useFriendAction } from './useFriendAction';
 

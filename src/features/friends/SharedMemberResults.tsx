@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
 import { WeightTrendCard } from '@/components/chart/WeightTrendCard';
-import { EmptyState } from '@/components/EmptyState';
 import { ReadingTiles } from '@/components/metrics/ReadingTiles';
-import { SectionHeader } from '@/components/SectionHeader';
-import { getSparklineWeights } from '@/domain/dailyWeights';
-import type { SharedMember } from '@/domain/friendship';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { SharedMember } from '@/domain/friends/friendship';
+import { getSparklineWeights } from '@/domain/trend/dailyWeights';
 
 interface SharedMemberResultsProps {
   friendName: string;

@@ -1,4 +1,4 @@
-import { formatInvitation } from '@/domain/friendCode';
+import { formatInvitation } from '@/domain/friends/friendCode';
 import { useAction } from '@/hooks/useAction';
 import { usePlatform } from '@/hooks/usePlatform';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { useToast } from '@/components/Toast';
-import type { Member } from '@/domain/member';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import type { Member } from '@/domain/members/member';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 export function ClearGoalButton({ member }: { member: Member }): ReactElement {
   const { members } = useServices();

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { IconBadge } from '@/components/IconBadge';
-import { ListCard } from '@/components/ListCard';
-import { ListRow, type ListRowProps } from '@/components/ListRow';
 import { QuantityText } from '@/components/metrics/QuantityText';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import {
   formatArrivalDay,
   type GoalForecast,
@@ -12,7 +12,7 @@ import {
   PACE_DAY_COUNT,
 } from '@/domain/goal/goalForecast';
 import { getPaceQuantity } from '@/domain/goal/goalText';
-import type { EpochDay } from '@/domain/localTime';
+import type { EpochDay } from '@/domain/time/localTime';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/Flex';
-import { Avatar } from '@/components/members/Avatar';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
-import type { Member } from '@/domain/member';
+import { Row } from '@/components/ui/Flex';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import type { Member } from '@/domain/members/member';
+import { Avatar } from '@/features/members';
 
 export function GoalHeader({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
 import { type Statistic, StatisticTiles } from '@/components/metrics/StatisticTiles';
-import { formatShortDay } from '@/domain/dateFormat';
 import type { Goal } from '@/domain/goal/goal';
-import { getLocalDay } from '@/domain/localTime';
-import { getQuantity } from '@/domain/quantity';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
+import { formatShortDay } from '@/domain/time/dateFormat';
+import { getLocalDay } from '@/domain/time/localTime';
+import { getQuantity } from '@/domain/units/quantity';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';

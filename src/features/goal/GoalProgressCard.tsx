@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Circle } from 'react-native-progress';
 
-import { Card } from '@/components/Card';
-import { Column } from '@/components/Flex';
 import { QuantityText } from '@/components/metrics/QuantityText';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import type { Goal } from '@/domain/goal/goal';
 import { describeChangeSinceStart, describeRemainder } from '@/domain/goal/goalText';
-import { formatNumber } from '@/domain/quantity';
+import { formatNumber } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { useTheme } from '@/theme/theme';
 

@@ -1,27 +1,31 @@
 import { useForm, useStore } from '@tanstack/react-form';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { getFieldError } from '@/components/formFields';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { useToast } from '@/components/Toast';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import { WeightField } from '@/components/WeightField';
+import { WeightField } from '@/components/metrics/WeightField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { getFieldError } from '@/components/ui/formFields';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
 import { parseTargetInput } from '@/domain/goal/targetInput';
-import type { Member } from '@/domain/member';
-import { formatWeightInput, type ParsedInput, type WeightInput } from '@/domain/metricInput';
+import type { Member } from '@/domain/members/member';
+import {
+  formatWeightInput,
+  type ParsedInput,
+  type WeightInput,
+} from '@/domain/metrics/metricInput';
 import { useAction } from '@/hooks/useAction';
 import { useFormStatus } from '@/hooks/useFormStatus';
-import { useGoal } from '@/hooks/useGoal';
 import { useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 import { ClearGoalButton } from './ClearGoalButton';
 import { GoalHeader } from './GoalHeader';
 import { GoalOverview } from './GoalOverview';
+import { useGoal } from './queries';
 import { TargetGuidance } from './TargetGuidance';
 
 /** Keeps the BMI of the typed target visible above the keyboard. */

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row } from '@/components/Flex';
 import { RangeGauge, RangeLabel } from '@/components/metrics/RangeGauge';
-import { Text } from '@/components/Text';
-import { calculateBmi } from '@/domain/bmi';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { calculateBmi } from '@/domain/composition/bmi';
+import { matchReferenceRange } from '@/domain/composition/referenceRanges';
 import { getHealthyWeightRange } from '@/domain/goal/targetInput';
-import { getAgeYears, type Member } from '@/domain/member';
-import { formatMetric } from '@/domain/quantity';
-import { matchReferenceRange } from '@/domain/referenceRanges';
+import { getAgeYears, type Member } from '@/domain/members/member';
+import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 

@@ -3,12 +3,12 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Separator } from '@/components/ListCard';
-import { useBottomPadding } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
-import { formatDay } from '@/domain/dateFormat';
-import { getLocalMonth, type HistoryEntry, isSameLocalMonth } from '@/domain/history';
-import { formatMetric } from '@/domain/quantity';
+import { Separator } from '@/components/ui/ListCard';
+import { useBottomPadding } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getLocalMonth, type HistoryEntry, isSameLocalMonth } from '@/domain/readings/history';
+import { formatDay } from '@/domain/time/dateFormat';
+import { formatMetric } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';

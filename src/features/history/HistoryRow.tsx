@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { Column, Row } from '@/components/Flex';
-import { IconBadge } from '@/components/IconBadge';
 import { DeltaText } from '@/components/metrics/DeltaText';
 import { QuantityText } from '@/components/metrics/QuantityText';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { formatRelativeDay, formatTime } from '@/domain/dateFormat';
-import type { HistoryEntry } from '@/domain/history';
-import { type EpochDay, getLocalDay } from '@/domain/localTime';
-import { formatMetric, getQuantity } from '@/domain/quantity';
+import { Column, Row } from '@/components/ui/Flex';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import type { HistoryEntry } from '@/domain/readings/history';
+import { formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
+import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
+import { formatMetric, getQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 
 import { IconLabel } from './IconLabel';

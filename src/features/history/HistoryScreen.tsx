@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { IconButton } from '@/components/IconButton';
-import { SelectedMemberDropdown } from '@/components/members/MemberDropdown';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SelectedMemberDropdown } from '@/features/members';
 import { useSelectedMember } from '@/hooks/useMembers';
 import type { TabScreenProps } from '@/routes';
 

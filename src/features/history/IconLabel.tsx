@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
 
 import type { IconLabelProps } from './readingLabels';
 

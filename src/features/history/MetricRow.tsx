@@ -1,18 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
 import { DeltaText } from '@/components/metrics/DeltaText';
 import { QuantityText } from '@/components/metrics/QuantityText';
 import { RangeLabel } from '@/components/metrics/RangeGauge';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import type { Member } from '@/domain/member';
-import { type MetricKey, METRICS } from '@/domain/metrics';
-import { getQuantity } from '@/domain/quantity';
-import type { Reading } from '@/domain/reading';
-import { getBodyProfile, matchReferenceRange } from '@/domain/referenceRanges';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { getBodyProfile, matchReferenceRange } from '@/domain/composition/referenceRanges';
+import type { Member } from '@/domain/members/member';
+import { type MetricKey, METRICS } from '@/domain/metrics/metrics';
+import type { Reading } from '@/domain/readings/reading';
+import { getQuantity } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 

@@ -1,19 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Dialog } from '@/components/Dialog';
-import { DropdownButton } from '@/components/DropdownButton';
-import { Row } from '@/components/Flex';
-import { ListCard } from '@/components/ListCard';
 import { MetricGuide } from '@/components/metrics/MetricGuide';
-import { Text } from '@/components/Text';
+import { Dialog } from '@/components/ui/Dialog';
+import { DropdownButton } from '@/components/ui/DropdownButton';
+import { Row } from '@/components/ui/Flex';
+import { ListCard } from '@/components/ui/ListCard';
+import { Text } from '@/components/ui/Text';
 import { findLatestReading, findReading, isOlderThan } from '@/db/readingQueries';
-import { formatShortDay } from '@/domain/dateFormat';
-import { getLocalDay } from '@/domain/localTime';
-import type { Member } from '@/domain/member';
-import { hasComposition, METRIC_KEYS, type MetricKey, METRICS } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
-import { getBodyProfile } from '@/domain/referenceRanges';
+import { getBodyProfile } from '@/domain/composition/referenceRanges';
+import type { Member } from '@/domain/members/member';
+import { hasComposition, METRIC_KEYS, type MetricKey, METRICS } from '@/domain/metrics/metrics';
+import type { Reading } from '@/domain/readings/reading';
+import { formatShortDay } from '@/domain/time/dateFormat';
+import { getLocalDay } from '@/domain/time/localTime';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useToday } from '@/hooks/useToday';
 

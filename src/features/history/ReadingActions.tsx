@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { ReadingOwnerDialog } from '@/components/members/ReadingOwnerDialog';
-import type { Member } from '@/domain/member';
-import type { Reading } from '@/domain/reading';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import type { Member } from '@/domain/members/member';
+import type { Reading } from '@/domain/readings/reading';
+import { ReadingOwnerDialog } from '@/features/members';
 
 export function ReadingActions({
   reading,

@@ -1,29 +1,29 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { DeleteButton } from '@/components/DeleteButton';
-import { DeletedItemCard } from '@/components/DeletedItemCard';
-import { Row } from '@/components/Flex';
-import { Avatar } from '@/components/members/Avatar';
 import { MissingCompositionCard } from '@/components/metrics/MissingCompositionCard';
 import { WeightBreakdownCard } from '@/components/metrics/WeightBreakdownCard';
-import { Notice } from '@/components/Notice';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
-import { formatDayAndTime } from '@/domain/dateFormat';
-import { hasComposition } from '@/domain/metrics';
-import { formatMetric } from '@/domain/quantity';
+import { DeleteButton } from '@/components/ui/DeleteButton';
+import { DeletedItemCard } from '@/components/ui/DeletedItemCard';
+import { Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { hasComposition } from '@/domain/metrics/metrics';
+import { formatDayAndTime } from '@/domain/time/dateFormat';
+import { formatMetric } from '@/domain/units/quantity';
+import { Avatar } from '@/features/members';
 import { useAction } from '@/hooks/useAction';
 import { useMember } from '@/hooks/useMembers';
-import { useReading } from '@/hooks/useReading';
 import { useServices, useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { StackScreenProps } from '@/routes';
 
 import { IconLabel } from './IconLabel';
 import { MetricTable } from './MetricTable';
+import { useReading } from './queries';
 import { ReadingActions } from './ReadingActions';
 import { getStateLabel, SOURCE_LABELS } from './readingLabels';
 

@@ -1,7 +1,7 @@
-import type { IconName } from '@/components/Icon';
-import type { HistoryReading } from '@/domain/history';
-import type { ReadingSource } from '@/domain/reading';
-import type { SyncState } from '@/domain/syncState';
+import type { IconName } from '@/components/ui/Icon';
+import type { HistoryReading } from '@/domain/readings/history';
+import type { ReadingSource } from '@/domain/readings/reading';
+import type { SyncState } from '@/domain/sync/syncState';
 import type { ColorToken } from '@/theme/theme';
 
 export interface IconLabelProps {

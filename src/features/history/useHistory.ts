@@ -7,7 +7,7 @@ import {
 import { useEffect, useState } from 'react';
 
 import type { ReadingCursor } from '@/db/readingQueries';
-import type { HistoryEntry } from '@/domain/history';
+import type { HistoryEntry } from '@/domain/readings/history';
 import { useServices } from '@/hooks/useServices';
 import { type HistoryPage, loadHistoryPage } from '@/services/readings/loadHistoryPage';
 

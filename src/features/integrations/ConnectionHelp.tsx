@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
-import { Notice } from '@/components/Notice';
-import type { ConnectionStatus } from '@/domain/connectionStatus';
+import { Button } from '@/components/ui/Button';
+import { Notice } from '@/components/ui/Notice';
+import type { ConnectionStatus } from '@/domain/exports/connectionStatus';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 

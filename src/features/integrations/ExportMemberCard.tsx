@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { IconBadge } from '@/components/IconBadge';
-import { AppIcon } from '@/components/Logo';
-import { Avatar } from '@/components/members/Avatar';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { AppIcon } from '@/components/ui/Logo';
+import { Text } from '@/components/ui/Text';
+import { Avatar } from '@/features/members';
 import { useMembers } from '@/hooks/useMembers';
 
 import { useExportMember } from './useExportMember';

@@ -1,13 +1,13 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Column } from '@/components/Flex';
-import { IconBadge } from '@/components/IconBadge';
-import { ListCard } from '@/components/ListCard';
-import { SwitchRow } from '@/components/SwitchRow';
-import type { ConnectionStatus } from '@/domain/connectionStatus';
-import type { ExportDestination } from '@/domain/exportJob';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Column } from '@/components/ui/Flex';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import type { ConnectionStatus } from '@/domain/exports/connectionStatus';
+import type { ExportDestination } from '@/domain/exports/exportJob';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { CARD_GAP, CARD_PADDING } from '@/theme/layout';

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { Footnote } from '@/components/Footnote';
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
+import { Footnote } from '@/components/ui/Footnote';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
 import type { StackScreenProps } from '@/routes';
 
 import { ExportMemberCard } from './ExportMemberCard';

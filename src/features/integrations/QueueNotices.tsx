@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Column, Row } from '@/components/Flex';
-import { Notice } from '@/components/Notice';
-import { formatCount } from '@/domain/quantity';
+import { Button } from '@/components/ui/Button';
+import { Column, Row } from '@/components/ui/Flex';
+import { Notice } from '@/components/ui/Notice';
+import { formatCount } from '@/domain/units/quantity';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { SAMPLE_LABELS, type SampleType } from '@/domain/exportSamples';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { SAMPLE_LABELS, type SampleType } from '@/domain/exports/exportSamples';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 

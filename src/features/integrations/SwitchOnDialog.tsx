@@ -1,10 +1,10 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { Column } from '@/components/Flex';
-import { MemberRadioList } from '@/components/members/MemberRadioList';
-import { Text } from '@/components/Text';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { Column } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { MemberRadioList } from '@/features/members';
 import { useAction } from '@/hooks/useAction';
 import { useMember, useMembers, useSelectedMember } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';

@@ -1,4 +1,4 @@
-import type { Member } from '@/domain/member';
+import type { Member } from '@/domain/members/member';
 import { useMember } from '@/hooks/useMembers';
 import { useSetting } from '@/hooks/useServices';
 

@@ -2,9 +2,13 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { countExportJobs } from '@/db/exportQueries';
-import { type ConnectionStatus, getConnectionStatus } from '@/domain/connectionStatus';
-import { type ExportDestination, getExportScope, SWITCH_SETTINGS } from '@/domain/exportJob';
-import type { SampleType } from '@/domain/exportSamples';
+import { type ConnectionStatus, getConnectionStatus } from '@/domain/exports/connectionStatus';
+import {
+  type ExportDestination,
+  getExportScope,
+  SWITCH_SETTINGS,
+} from '@/domain/exports/exportJob';
+import type { SampleType } from '@/domain/exports/exportSamples';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useServices } from '@/hooks/useServices';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Column } from '@/components/Flex';
-import { MAX_FAILED_ATTEMPTS } from '@/domain/lock';
-import { formatCount } from '@/domain/quantity';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Flex';
+import { MAX_FAILED_ATTEMPTS } from '@/domain/lock/lock';
+import { formatCount } from '@/domain/units/quantity';
 import { useServices } from '@/hooks/useServices';
 import type { PasscodeState } from '@/services/lock/passcodeStore';
 

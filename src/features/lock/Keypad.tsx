@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 

@@ -1,10 +1,10 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { BackHandler, Keyboard, Modal } from 'react-native';
 
-import { Button } from '@/components/Button';
-import { Dialog } from '@/components/Dialog';
-import { TextField } from '@/components/TextField';
-import { useToast } from '@/components/Toast';
+import { Button } from '@/components/ui/Button';
+import { Dialog } from '@/components/ui/Dialog';
+import { TextField } from '@/components/ui/TextField';
+import { useToast } from '@/hooks/useToast';
 import { createLockService } from '@/services/lock/lockService';
 import { enterPasscode } from '@testing/passcodeInput';
 import { renderWithServices } from '@testing/renderScreen';

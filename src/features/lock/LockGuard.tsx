@@ -1,11 +1,12 @@
 import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { PrivacyCover } from '@/components/PrivacyCover';
-import { ProtectedView, type Protection, ProtectionContext } from '@/components/ProtectedView';
+import { ProtectedView } from '@/components/ui/ProtectedView';
+import { type Protection, ProtectionContext } from '@/hooks/useContentVisibility';
 import { useServices, useSetting } from '@/hooks/useServices';
 
 import { LockScreen } from './LockScreen';
+import { PrivacyCover } from './PrivacyCover';
 
 const VISIBLE: Protection = { visibility: 'visible' };
 const COVERED: Protection = { visibility: 'covered', overlay: <PrivacyCover /> };

@@ -1,11 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 
-import { Column } from '@/components/Flex';
-import { AppIcon } from '@/components/Logo';
-import { Screen } from '@/components/Screen';
-import { useToast } from '@/components/Toast';
+import { Column } from '@/components/ui/Flex';
+import { AppIcon } from '@/components/ui/Logo';
+import { Screen } from '@/components/ui/Screen';
 import { usePlatform } from '@/hooks/usePlatform';
+import { useToast } from '@/hooks/useToast';
 
 import { CurrentPasscodeForm } from './CurrentPasscodeForm';
 import { NewPasscodeForm } from './NewPasscodeForm';

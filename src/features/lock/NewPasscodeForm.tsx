@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Column } from '@/components/Flex';
-import { SegmentedControl } from '@/components/SegmentedControl';
-import { PASSCODE_LENGTHS } from '@/domain/lock';
+import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Flex';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { PASSCODE_LENGTHS } from '@/domain/lock/lock';
 import { useServices } from '@/hooks/useServices';
 
 import { PasscodeInput } from './PasscodeInput';

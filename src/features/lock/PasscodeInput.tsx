@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Column } from '@/components/Flex';
-import { Text } from '@/components/Text';
+import { Column } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlatform } from '@/hooks/usePlatform';
 

@@ -1,11 +1,11 @@
 import { type ReactElement, useState } from 'react';
 
-import { Column } from '@/components/Flex';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { useToast } from '@/components/Toast';
+import { Column } from '@/components/ui/Flex';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import type { StackScreenProps } from '@/routes';
 
 import { CurrentPasscodeForm } from './CurrentPasscodeForm';

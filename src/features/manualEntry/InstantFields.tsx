@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { DateTimeField } from '@/components/DateTimeField';
-import { FieldMessage } from '@/components/Field';
-import { Column } from '@/components/Flex';
-import type { ValueFieldProps } from '@/components/formFields';
-import { Grid } from '@/components/Grid';
-import { formatRelativeDay, formatTime } from '@/domain/dateFormat';
-import { getLocalDay, type LocalInstant } from '@/domain/localTime';
-import { applyPickerDate, toPickerDate } from '@/domain/manualEntry';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { FieldMessage } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Flex';
+import type { ValueFieldProps } from '@/components/ui/formFields';
+import { Grid } from '@/components/ui/Grid';
+import { applyPickerDate, toPickerDate } from '@/domain/readings/manualEntry';
+import { formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
+import { getLocalDay, type LocalInstant } from '@/domain/time/localTime';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useToday } from '@/hooks/useToday';
 

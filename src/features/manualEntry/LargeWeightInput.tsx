@@ -1,11 +1,11 @@
 import { type ReactElement, useRef } from 'react';
 
-import { Row } from '@/components/Flex';
-import type { ValueFieldProps } from '@/components/formFields';
-import { Text } from '@/components/Text';
-import { TextInput, type TextInputHandle, type TextInputProps } from '@/components/TextInput';
-import type { WeightInput } from '@/domain/metricInput';
-import { formatNumber } from '@/domain/quantity';
+import { Row } from '@/components/ui/Flex';
+import type { ValueFieldProps } from '@/components/ui/formFields';
+import { Text } from '@/components/ui/Text';
+import { TextInput, type TextInputHandle, type TextInputProps } from '@/components/ui/TextInput';
+import type { WeightInput } from '@/domain/metrics/metricInput';
+import { formatNumber } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import { createStylesHook, useTheme } from '@/theme/theme';

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 
-import { Column, Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
 import { QuantityText } from '@/components/metrics/QuantityText';
 import { RangeGauge, RangeLabel } from '@/components/metrics/RangeGauge';
-import { Text } from '@/components/Text';
-import { calculateBmi } from '@/domain/bmi';
-import { getQuantity } from '@/domain/quantity';
-import { type BodyProfile, matchReferenceRange } from '@/domain/referenceRanges';
+import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { calculateBmi } from '@/domain/composition/bmi';
+import { type BodyProfile, matchReferenceRange } from '@/domain/composition/referenceRanges';
+import { getQuantity } from '@/domain/units/quantity';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 

@@ -1,24 +1,24 @@
 import { useForm } from '@tanstack/react-form';
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { getFieldProps, getTextFieldProps } from '@/components/formFields';
-import { Grid } from '@/components/Grid';
-import { Screen } from '@/components/Screen';
-import { SectionHeader } from '@/components/SectionHeader';
-import { NumberField } from '@/components/TextField';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { getFieldProps, getTextFieldProps } from '@/components/ui/formFields';
+import { Grid } from '@/components/ui/Grid';
+import { Screen } from '@/components/ui/Screen';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { NumberField } from '@/components/ui/TextField';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import type { Member } from '@/domain/members/member';
+import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics/metrics';
 import {
   getManualEntryValues,
   type ManualEntryResult,
   type ManualEntryValues,
   parseManualEntry,
-} from '@/domain/manualEntry';
-import type { Member } from '@/domain/member';
-import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics';
-import type { Reading } from '@/domain/reading';
-import { getDisplayUnit } from '@/domain/units';
+} from '@/domain/readings/manualEntry';
+import type { Reading } from '@/domain/readings/reading';
+import { getDisplayUnit } from '@/domain/units/units';
 import { useFormStatus, useInvalidFormToast } from '@/hooks/useFormStatus';
 import { useScaledWidth } from '@/hooks/useIsCompact';
 import { useServices, useSetting } from '@/hooks/useServices';

@@ -1,12 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { DeletedItemCard } from '@/components/DeletedItemCard';
-import { MemberDropdown } from '@/components/members/MemberDropdown';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
+import { DeletedItemCard } from '@/components/ui/DeletedItemCard';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { useReading } from '@/features/history';
+import { MemberDropdown } from '@/features/members';
 import { useMember, useSelectedMember, useSelectMember } from '@/hooks/useMembers';
-import { useReading } from '@/hooks/useReading';
 import type { StackScreenProps } from '@/routes';
 
 import { ManualEntryForm } from './ManualEntryForm';

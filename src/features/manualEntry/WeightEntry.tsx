@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { FieldMessage } from '@/components/Field';
-import { Column, Row } from '@/components/Flex';
-import type { ValueFieldProps } from '@/components/formFields';
-import { Text } from '@/components/Text';
+import { FieldMessage } from '@/components/ui/Field';
+import { Column, Row } from '@/components/ui/Flex';
+import type { ValueFieldProps } from '@/components/ui/formFields';
+import { Text } from '@/components/ui/Text';
 import { findLatestWeight } from '@/db/readingQueries';
-import { getLocalDay, type LocalInstant } from '@/domain/localTime';
-import { getAgeYears, type Member } from '@/domain/member';
-import { parseWeightInput, type WeightInput } from '@/domain/metricInput';
-import { formatMetric } from '@/domain/quantity';
-import type { Reading } from '@/domain/reading';
+import { getAgeYears, type Member } from '@/domain/members/member';
+import { parseWeightInput, type WeightInput } from '@/domain/metrics/metricInput';
+import type { Reading } from '@/domain/readings/reading';
+import { getLocalDay, type LocalInstant } from '@/domain/time/localTime';
+import { formatMetric } from '@/domain/units/quantity';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSetting } from '@/hooks/useServices';
 

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 
-import type { TextInputHandle, TextInputProps } from '@/components/TextInput';
+import type { TextInputHandle, TextInputProps } from '@/components/ui/TextInput';
 
 interface FocusOrder {
   focusInput(index: number): void;

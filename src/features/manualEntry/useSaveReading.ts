@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
-import { useToast } from '@/components/Toast';
-import { getChangedFields } from '@/domain/changedFields';
-import type { Member } from '@/domain/member';
-import type { ManualMeasurement, Reading } from '@/domain/reading';
+import type { Member } from '@/domain/members/member';
+import type { ManualMeasurement, Reading } from '@/domain/readings/reading';
+import { getChangedFields } from '@/domain/sync/changedFields';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 interface SaveReadingState {
   saveReading(measurement: ManualMeasurement): void;

@@ -1,20 +1,20 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Column, Row } from '@/components/Flex';
 import { DeltaText } from '@/components/metrics/DeltaText';
-import { Text } from '@/components/Text';
+import { Card } from '@/components/ui/Card';
+import { Column, Row } from '@/components/ui/Flex';
+import { Text } from '@/components/ui/Text';
+import { METRICS } from '@/domain/metrics/metrics';
 import {
   COMPARED_METRIC_KEYS,
   type ComparedReading,
   COMPARISON_PERIODS,
   type ComparisonPeriod,
   type Comparisons,
-} from '@/domain/comparison';
-import { formatShortDay } from '@/domain/dateFormat';
-import { getLocalDay } from '@/domain/localTime';
-import { METRICS } from '@/domain/metrics';
+} from '@/domain/readings/comparison';
+import { formatShortDay } from '@/domain/time/dateFormat';
+import { getLocalDay } from '@/domain/time/localTime';
 import { useScaledWidth } from '@/hooks/useIsCompact';
 import { useToday } from '@/hooks/useToday';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 
-import { Notice } from '@/components/Notice';
+import { Notice } from '@/components/ui/Notice';
 import { listUnconfirmedReadings } from '@/db/readingQueries';
-import { formatMetric } from '@/domain/quantity';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
+import { formatMetric } from '@/domain/units/quantity';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useMember } from '@/hooks/useMembers';
 import { useSetting } from '@/hooks/useServices';

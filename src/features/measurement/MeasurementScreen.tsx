@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { GoalReachedBanner } from '@/components/goal/GoalReachedBanner';
-import { QueryView } from '@/components/QueryView';
-import { Screen } from '@/components/Screen';
+import { QueryView } from '@/components/ui/QueryView';
+import { Screen } from '@/components/ui/Screen';
+import { GoalReachedBanner } from '@/features/goal';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useSelectedMember } from '@/hooks/useMembers';

@@ -2,15 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Row } from '@/components/Flex';
-import { Icon } from '@/components/Icon';
-import { IconButton } from '@/components/IconButton';
-import { AddMemberRow } from '@/components/members/AddMemberRow';
-import { Avatar } from '@/components/members/Avatar';
-import { MemberPickerDialog } from '@/components/members/MemberPickerDialog';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
+import { Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { AddMemberRow, Avatar, MemberPickerDialog } from '@/features/members';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useMembers, useSelectedMember, useSelectMember } from '@/hooks/useMembers';
 

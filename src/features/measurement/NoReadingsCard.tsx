@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { EmptyState } from '@/components/EmptyState';
-import { Logo } from '@/components/Logo';
-import { Dial } from '@/components/scale/Dial';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Logo } from '@/components/ui/Logo';
+import { Dial } from '@/features/scale';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useServices } from '@/hooks/useServices';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
-import { ReadingOwnerDialog } from '@/components/members/ReadingOwnerDialog';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
+import { ReadingOwnerDialog } from '@/features/members';
 import { useMember, useSelectMember } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
 

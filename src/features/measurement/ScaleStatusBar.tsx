@@ -1,9 +1,9 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { Notice } from '@/components/Notice';
-import { formatMetric } from '@/domain/quantity';
-import type { Reading } from '@/domain/reading';
+import { Notice } from '@/components/ui/Notice';
+import type { Reading } from '@/domain/readings/reading';
+import { formatMetric } from '@/domain/units/quantity';
 import { useServices } from '@/hooks/useServices';
 import { SCREEN_MARGIN } from '@/theme/layout';
 

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Flex';
-import { Icon, type IconName } from '@/components/Icon';
 import { QuantityText } from '@/components/metrics/QuantityText';
-import { Dial } from '@/components/scale/Dial';
-import { Text } from '@/components/Text';
-import { getQuantity } from '@/domain/quantity';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { Text } from '@/components/ui/Text';
+import { getQuantity } from '@/domain/units/quantity';
+import { Dial } from '@/features/scale';
 import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact } from '@/hooks/useIsCompact';

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { FadeInView } from '@/components/FadeInView';
-import { ScreenBackground } from '@/components/ScreenBackground';
+import { FadeInView } from '@/components/ui/FadeInView';
+import { ScreenBackground } from '@/components/ui/ScreenBackground';
 import { useServices } from '@/hooks/useServices';
 import { SAVED_PHASE_DURATION_MS } from '@/services/scale/frameRecorder';
 import type { WeighIn } from '@/services/scale/weighInTracker';

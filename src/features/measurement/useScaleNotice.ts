@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useStore } from 'zustand';
 
-import type { NoticeProps } from '@/components/Notice';
-import { useBluetoothWarning } from '@/components/scale/useBluetoothWarning';
-import { formatRange } from '@/domain/metricInput';
-import { METRICS } from '@/domain/metrics';
-import { formatMetric } from '@/domain/quantity';
-import type { Reading } from '@/domain/reading';
+import type { NoticeProps } from '@/components/ui/Notice';
+import { formatRange } from '@/domain/metrics/metricInput';
+import { METRICS } from '@/domain/metrics/metrics';
+import type { Reading } from '@/domain/readings/reading';
+import { formatMetric } from '@/domain/units/quantity';
+import { useBluetoothWarning } from '@/features/scale';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useMember, useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';

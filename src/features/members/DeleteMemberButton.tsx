@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { Footnote } from '@/components/Footnote';
-import { useToast } from '@/components/Toast';
+import { Button } from '@/components/ui/Button';
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { Footnote } from '@/components/ui/Footnote';
 import { countReadings } from '@/db/readingQueries';
-import type { Member } from '@/domain/member';
-import { formatCount } from '@/domain/quantity';
+import type { Member } from '@/domain/members/member';
+import { formatCount } from '@/domain/units/quantity';
 import { useAction } from '@/hooks/useAction';
 import { useMembers } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
 const FAILURE_MESSAGE = 'Couldn’t delete the member. Try again.';
 

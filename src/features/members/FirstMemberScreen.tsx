@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { SignOutButton } from '@/components/backup/SignOutButton';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { getNewMemberValues } from '@/domain/memberForm';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { getNewMemberValues } from '@/domain/members/memberForm';
+import { SignOutButton } from '@/features/backup';
 import { useServices } from '@/hooks/useServices';
 
 import { MemberForm } from './MemberForm';

@@ -1,15 +1,15 @@
 import { type ReactElement, useState } from 'react';
 
-import { DeletedItemCard } from '@/components/DeletedItemCard';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { useToast } from '@/components/Toast';
-import { UnsavedChangesGuard } from '@/components/UnsavedChangesGuard';
-import { getChangedFields } from '@/domain/changedFields';
-import type { MemberProfile } from '@/domain/member';
-import { getMemberValues, getNewMemberValues } from '@/domain/memberForm';
+import { DeletedItemCard } from '@/components/ui/DeletedItemCard';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
+import type { MemberProfile } from '@/domain/members/member';
+import { getMemberValues, getNewMemberValues } from '@/domain/members/memberForm';
+import { getChangedFields } from '@/domain/sync/changedFields';
 import { useMember, useMembers, useSelectMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 import type { StackScreenProps } from '@/routes';
 
 import { DeleteMemberButton } from './DeleteMemberButton';

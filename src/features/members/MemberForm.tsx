@@ -1,25 +1,25 @@
 import { useForm } from '@tanstack/react-form';
 import { type ReactElement, type ReactNode, useState } from 'react';
 
-import { Button } from '@/components/Button';
-import { Card } from '@/components/Card';
-import { Row } from '@/components/Flex';
-import { getFieldProps, getTextFieldProps } from '@/components/formFields';
-import { ListCard } from '@/components/ListCard';
-import { Avatar } from '@/components/members/Avatar';
-import { Screen } from '@/components/Screen';
-import { SwitchRow } from '@/components/SwitchRow';
-import { Text } from '@/components/Text';
-import { TextField } from '@/components/TextField';
-import { WeightField } from '@/components/WeightField';
-import type { MemberProfile } from '@/domain/member';
-import { type MemberFormValues, parseMemberForm } from '@/domain/memberForm';
+import { WeightField } from '@/components/metrics/WeightField';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { Row } from '@/components/ui/Flex';
+import { getFieldProps, getTextFieldProps } from '@/components/ui/formFields';
+import { ListCard } from '@/components/ui/ListCard';
+import { Screen } from '@/components/ui/Screen';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { Text } from '@/components/ui/Text';
+import { TextField } from '@/components/ui/TextField';
+import type { MemberProfile } from '@/domain/members/member';
+import { type MemberFormValues, parseMemberForm } from '@/domain/members/memberForm';
 import { useAction } from '@/hooks/useAction';
 import { useFormStatus, useInvalidFormToast } from '@/hooks/useFormStatus';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
-import { BirthDateField, ColourField, HeightField, SexField } from './profileFields';
+import { Avatar } from './Avatar';
+import { BirthDateField, ColorField, HeightField, SexField } from './profileFields';
 
 interface MemberFormProps {
   header: ReactElement;
@@ -98,7 +98,7 @@ export function MemberForm({
         <>
           <Card gap={14}>
             <form.Field name="colour">
-              {(field) => <ColourField {...getFieldProps(field)} />}
+              {(field) => <ColorField {...getFieldProps(field)} />}
             </form.Field>
             <form.Field name="targetWeight">
               {(field) => (

@@ -1,19 +1,19 @@
 import { format, parseISO, subYears } from 'date-fns';
 import type { ReactElement } from 'react';
 
-import { ColorPicker } from '@/components/ColorPicker';
-import { DateTimeField } from '@/components/DateTimeField';
-import { Field } from '@/components/Field';
-import type { ValueFieldProps } from '@/components/formFields';
-import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
-import { NumberField } from '@/components/TextField';
-import { formatDay } from '@/domain/dateFormat';
-import { parseIsoDate } from '@/domain/localTime';
-import { MEMBER_COLOURS, type MemberColour, type Sex } from '@/domain/member';
-import { EARLIEST_BIRTH_DATE, parseHeightInput } from '@/domain/memberForm';
-import { formatFeetAndInches } from '@/domain/quantity';
+import { ColorPicker } from '@/components/ui/ColorPicker';
+import { DateTimeField } from '@/components/ui/DateTimeField';
+import { Field } from '@/components/ui/Field';
+import type { ValueFieldProps } from '@/components/ui/formFields';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { NumberField } from '@/components/ui/TextField';
+import { MEMBER_COLORS, type MemberColor, type Sex } from '@/domain/members/member';
+import { EARLIEST_BIRTH_DATE, parseHeightInput } from '@/domain/members/memberForm';
+import { formatDay } from '@/domain/time/dateFormat';
+import { parseIsoDate } from '@/domain/time/localTime';
+import { formatFeetAndInches } from '@/domain/units/quantity';
 import { useServices, useSetting } from '@/hooks/useServices';
-import { MEMBER_COLORS } from '@/theme/colors';
+import { MEMBER_COLOR_VALUES } from '@/theme/colors';
 
 /** The birth-date picker opens at this age, which is a short scroll for most adults. */
 const INITIAL_AGE_YEARS = 35;
@@ -58,14 +58,14 @@ export function HeightField({ onChange, ...props }: ValueFieldProps<string>): Re
   return <NumberField label="Height" unit="cm" hint={hint} onChangeText={onChange} {...props} />;
 }
 
-export function ColourField({ value, onChange }: ValueFieldProps<MemberColour>): ReactElement {
+export function ColorField({ value, onChange }: ValueFieldProps<MemberColor>): ReactElement {
   return (
     <Field label="Colour tag">
       <ColorPicker
         label="Colour tag"
-        names={MEMBER_COLOURS}
+        names={MEMBER_COLORS}
         value={value}
-        getColor={(name) => MEMBER_COLORS[name]}
+        getColor={(name) => MEMBER_COLOR_VALUES[name]}
         checkColor="onMemberColor"
         columnCount={4}
         onChange={onChange}

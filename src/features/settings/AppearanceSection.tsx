@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/Card';
-import { ColorPicker } from '@/components/ColorPicker';
-import { Row } from '@/components/Flex';
-import { SectionHeader } from '@/components/SectionHeader';
-import { SegmentedControl, type SegmentOption } from '@/components/SegmentedControl';
-import { type Settings, THEME_COLOURS } from '@/domain/settings';
+import { Card } from '@/components/ui/Card';
+import { ColorPicker } from '@/components/ui/ColorPicker';
+import { Row } from '@/components/ui/Flex';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { type Settings, THEME_COLORS } from '@/domain/settings/settings';
 import { useAction } from '@/hooks/useAction';
 import { useServices, useSetting } from '@/hooks/useServices';
 import { ACCENT_COLORS } from '@/theme/colors';
@@ -38,11 +38,11 @@ export function AppearanceSection(): ReactElement {
       <Card gap={12} style={styles.card}>
         <ColorPicker
           label="Theme colour"
-          names={THEME_COLOURS}
+          names={THEME_COLORS}
           value={themeColour}
           getColor={(name) => ACCENT_COLORS[name][scheme]}
           checkColor="onAccent"
-          columnCount={THEME_COLOURS.length}
+          columnCount={THEME_COLORS.length}
           onChange={(value) => updateSettings.run({ themeColour: value })}
         />
         <Row gap={8} wraps>

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 
-import { ListCard } from '@/components/ListCard';
-import { ListRow } from '@/components/ListRow';
-import { Screen } from '@/components/Screen';
-import { ScreenHeader } from '@/components/ScreenHeader';
-import { SectionHeader } from '@/components/SectionHeader';
-import { SwitchRow } from '@/components/SwitchRow';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { SwitchRow } from '@/components/ui/SwitchRow';
+import { AlarmSection } from '@/features/alarms';
 import { useSetting } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/routes';
 
-import { AlarmSection } from './AlarmSection';
 import { AppearanceSection } from './AppearanceSection';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {

@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/Button';
 import { NotEnoughData } from '@/components/chart/NotEnoughData';
-import type { EpochDay } from '@/domain/localTime';
-import { ADULT_AGE_YEARS, isMinor, type Member } from '@/domain/member';
-import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics';
-import { formatMetric } from '@/domain/quantity';
+import { Button } from '@/components/ui/Button';
+import { ADULT_AGE_YEARS, isMinor, type Member } from '@/domain/members/member';
+import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics/metrics';
+import type { EpochDay } from '@/domain/time/localTime';
 import { listPoints, type Trend } from '@/domain/trend/trend';
-import type { MassUnit } from '@/domain/units';
+import { formatMetric } from '@/domain/units/quantity';
+import type { MassUnit } from '@/domain/units/units';
 import { useSetting } from '@/hooks/useServices';
 
 interface EmptyTrendProps {

@@ -2,9 +2,9 @@ import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
-import { Text } from '@/components/Text';
-import { Touchable } from '@/components/Touchable';
-import { METRIC_KEYS, type MetricKey, METRICS } from '@/domain/metrics';
+import { Text } from '@/components/ui/Text';
+import { Touchable } from '@/components/ui/Touchable';
+import { METRIC_KEYS, type MetricKey, METRICS } from '@/domain/metrics/metrics';
 import { usePlatform } from '@/hooks/usePlatform';
 import { RADIUS, SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';

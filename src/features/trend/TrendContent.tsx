@@ -1,13 +1,13 @@
 import { type ReactElement, useMemo } from 'react';
 
-import { Card } from '@/components/Card';
 import { PeriodPager } from '@/components/chart/PeriodPager';
 import { TrendChart } from '@/components/chart/TrendChart';
 import { MetricGuide } from '@/components/metrics/MetricGuide';
-import { SectionHeader } from '@/components/SectionHeader';
-import type { EpochDay } from '@/domain/localTime';
-import { getAgeYears, type Member } from '@/domain/member';
-import { METRICS } from '@/domain/metrics';
+import { Card } from '@/components/ui/Card';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getAgeYears, type Member } from '@/domain/members/member';
+import { METRICS } from '@/domain/metrics/metrics';
+import type { EpochDay } from '@/domain/time/localTime';
 import { buildTrend, hasEnoughPoints, type TrendMode } from '@/domain/trend/trend';
 import type { TrendData } from '@/services/trend/loadTrend';
 

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
 
-import { GoalLinkCard } from '@/components/goal/GoalLinkCard';
-import { GoalSummaryCard } from '@/components/goal/GoalSummaryCard';
-import { QueryView } from '@/components/QueryView';
+import { QueryView } from '@/components/ui/QueryView';
 import type { Goal } from '@/domain/goal/goal';
 import { describeRemainder } from '@/domain/goal/goalText';
-import { isMinor, type Member } from '@/domain/member';
-import { formatMetric } from '@/domain/quantity';
-import { useGoal } from '@/hooks/useGoal';
+import { isMinor, type Member } from '@/domain/members/member';
+import { formatMetric } from '@/domain/units/quantity';
+import { GoalSummaryCard, GoalLinkCard, useGoal } from '@/features/goal';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 

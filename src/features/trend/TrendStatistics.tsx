@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { type Statistic, StatisticTiles } from '@/components/metrics/StatisticTiles';
-import { calculateDelta } from '@/domain/delta';
-import { getDeltaQuantity, getQuantity } from '@/domain/quantity';
-import { getExtent } from '@/domain/statistics';
+import { getExtent } from '@/domain/math/statistics';
+import { calculateDelta } from '@/domain/metrics/delta';
 import { calculateAverage, listPoints, type Trend } from '@/domain/trend/trend';
+import { getDeltaQuantity, getQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 
 /** The lowest and highest plotted values, with their average or the AM to PM delta between them. */

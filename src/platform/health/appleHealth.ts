@@ -1,6 +1,6 @@
 import type * as HealthKit from '@kingstinct/react-native-healthkit';
 
-import type { SampleType } from '@/domain/exportSamples';
+import type { SampleType } from '@/domain/exports/exportSamples';
 
 import type { SystemActions } from '../systemActions';
 import { getNativeType, type HealthStore } from './healthStore';

@@ -1,6 +1,6 @@
 import type * as HealthConnect from 'react-native-health-connect';
 
-import type { SampleType } from '@/domain/exportSamples';
+import type { SampleType } from '@/domain/exports/exportSamples';
 
 import type { SystemActions } from '../systemActions';
 import {

@@ -1,4 +1,4 @@
-import type { ExportSample, SampleType } from '@/domain/exportSamples';
+import type { ExportSample, SampleType } from '@/domain/exports/exportSamples';
 
 export interface HealthAccess {
   /** `notInstalled` also covers a store that is disabled or needs an update. */

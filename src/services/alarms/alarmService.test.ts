@@ -1,5 +1,5 @@
 import { listAlarms } from '@/db/alarmQueries';
-import { DEFAULT_ALARM_SCHEDULE } from '@/domain/alarm';
+import { DEFAULT_ALARM_SCHEDULE } from '@/domain/alarms/alarm';
 import { createTestContext, type TestContext } from '@testing/testContext';
 
 import { type AlarmInput, type AlarmService, createAlarmService } from './alarmService';

@@ -15,7 +15,7 @@ import {
   createAlarm,
   exceedsNotificationLimit,
   getAlarmTriggers,
-} from '@/domain/alarm';
+} from '@/domain/alarms/alarm';
 import type { Notifications } from '@/platform/notifications';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 

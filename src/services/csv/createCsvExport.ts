@@ -7,8 +7,8 @@ import {
   formatExportRows,
   indexByExportName,
 } from '@/domain/csv/barefootFormat';
-import { getLocalDay } from '@/domain/localTime';
-import { calculateSum } from '@/domain/statistics';
+import { calculateSum } from '@/domain/math/statistics';
+import { getLocalDay } from '@/domain/time/localTime';
 import { getLocalInstant } from '@/platform/clock';
 import type { TextFile } from '@/platform/files';
 

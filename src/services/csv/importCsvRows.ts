@@ -3,7 +3,7 @@ import type { Db } from '@/db/database';
 import { getMember } from '@/db/memberQueries';
 import { upsertReadings } from '@/db/upsertReadings';
 import { calculateImportedValues, countRows, type CsvRow, getDuplicateKey } from '@/domain/csv/row';
-import { createLocalRecord } from '@/domain/syncState';
+import { createLocalRecord } from '@/domain/sync/syncState';
 
 import type { AccountContext } from '../accountContext';
 import { BATCH_ROW_COUNT, type ProgressOptions, reportProgress } from './progress';

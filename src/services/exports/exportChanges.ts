@@ -8,8 +8,8 @@ import {
   queueJobDeletes,
   queueJobRewrites,
 } from '@/db/exportQueries';
-import { EXPORT_DESTINATIONS, getExportScope } from '@/domain/exportJob';
-import type { ReadingChange } from '@/domain/reading';
+import { EXPORT_DESTINATIONS, getExportScope } from '@/domain/exports/exportJob';
+import type { ReadingChange } from '@/domain/readings/reading';
 
 import type { AccountContext } from '../accountContext';
 

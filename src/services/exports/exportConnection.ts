@@ -1,6 +1,6 @@
-import type { ConnectionState } from '@/domain/connectionStatus';
-import type { ExportEntry, ExportJob } from '@/domain/exportJob';
-import type { ExportSample, SampleType } from '@/domain/exportSamples';
+import type { ConnectionState } from '@/domain/exports/connectionStatus';
+import type { ExportEntry, ExportJob } from '@/domain/exports/exportJob';
+import type { ExportSample, SampleType } from '@/domain/exports/exportSamples';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
 /** The destination refused a request and would refuse it again. */

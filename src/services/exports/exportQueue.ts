@@ -1,7 +1,11 @@
 import type { Db } from '@/db/database';
 import { findPendingJob, listPendingReadingIds } from '@/db/exportQueries';
 import { findReading } from '@/db/readingQueries';
-import { type ExportDestination, type ExportScope, getExportScope } from '@/domain/exportJob';
+import {
+  type ExportDestination,
+  type ExportScope,
+  getExportScope,
+} from '@/domain/exports/exportJob';
 
 import type { AccountContext } from '../accountContext';
 import type { ExportConnection } from './exportConnection';

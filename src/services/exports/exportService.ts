@@ -7,7 +7,7 @@ import {
   type ExportJob,
   getExportScope,
   SWITCH_SETTINGS,
-} from '@/domain/exportJob';
+} from '@/domain/exports/exportJob';
 
 import type { AccountContext, BackgroundService } from '../accountContext';
 import { createRetryingTask } from '../retryingTask';

@@ -1,8 +1,8 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import type { ConnectionProblem, ConnectionState } from '@/domain/connectionStatus';
-import { getSwitchOnChange } from '@/domain/exportJob';
+import type { ConnectionProblem, ConnectionState } from '@/domain/exports/connectionStatus';
+import { getSwitchOnChange } from '@/domain/exports/exportJob';
 import type { FitnessClient } from '@/platform/fitnessAuthorization';
 
 import type { AccountContext } from '../accountContext';

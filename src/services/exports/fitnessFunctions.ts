@@ -1,7 +1,7 @@
 import { type Functions, httpsCallable } from 'firebase/functions';
 import { z } from 'zod';
 
-import type { ExportSample, SampleType } from '@/domain/exportSamples';
+import type { ExportSample, SampleType } from '@/domain/exports/exportSamples';
 import type { AuthorizationGrant, FitnessClient } from '@/platform/fitnessAuthorization';
 
 interface Link {

@@ -1,6 +1,6 @@
 import { listKnownExternalIds } from '@/db/exportQueries';
-import type { ExportEntry } from '@/domain/exportJob';
-import type { ExportSample } from '@/domain/exportSamples';
+import type { ExportEntry } from '@/domain/exports/exportJob';
+import type { ExportSample } from '@/domain/exports/exportSamples';
 
 import type { AccountContext } from '../accountContext';
 import { type FitnessFunctions, getFitnessFailure } from './fitnessFunctions';
@@ -24,7 +24,10 @@ export function createFitnessPoints(
   const deadlinesByTakenAt = new Map<number, number>();
   const previousLaunchDeadline = clock.getUptimeMs() + FUNCTION_TIMEOUT_MS;
 
-  async function findLostName(refreshToken: string, entry: ExportEntry): Promise<string | null> {
+  async function findOrphanedPointName(
+    refreshToken: string,
+    entry: ExportEntry,
+  ): Promise<string | null> {
     const { type, takenAt } = entry;
     if (clock.getUptimeMs() < (deadlinesByTakenAt.get(takenAt) ?? previousLaunchDeadline)) {
       throw new Error(`An unanswered call may still create the point with takenAt=${takenAt}`);
@@ -47,7 +50,7 @@ export function createFitnessPoints(
     },
 
     async deletePoint(refreshToken, entry) {
-      const name = entry.externalId ?? (await findLostName(refreshToken, entry));
+      const name = entry.externalId ?? (await findOrphanedPointName(refreshToken, entry));
       if (name) await functions.deleteFitnessPoint({ refreshToken, type: entry.type, name });
     },
   };

@@ -1,8 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import type { ConnectionProblem, ConnectionState } from '@/domain/connectionStatus';
-import { getSwitchOnChange } from '@/domain/exportJob';
-import type { SampleType } from '@/domain/exportSamples';
+import type { ConnectionProblem, ConnectionState } from '@/domain/exports/connectionStatus';
+import { getSwitchOnChange } from '@/domain/exports/exportJob';
+import type { SampleType } from '@/domain/exports/exportSamples';
 import type { HealthAccess, HealthStore } from '@/platform/health/healthStore';
 
 import type { AccountContext } from '../accountContext';

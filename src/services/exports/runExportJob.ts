@@ -1,8 +1,8 @@
 import type { Database } from '@/db/database';
 import { saveJobProgress } from '@/db/exportQueries';
-import { type ExportEntry, type ExportJob, getStaleEntries } from '@/domain/exportJob';
-import { type ExportSample, getExportSamples } from '@/domain/exportSamples';
-import type { Reading } from '@/domain/reading';
+import { type ExportEntry, type ExportJob, getStaleEntries } from '@/domain/exports/exportJob';
+import { type ExportSample, getExportSamples } from '@/domain/exports/exportSamples';
+import type { Reading } from '@/domain/readings/reading';
 
 import { ExportRejectedError, type ExportWriter } from './exportConnection';
 
@@ -46,8 +46,8 @@ export async function runExportJob(
 
     // The entries are stored first, so that a write is not forgotten if the app stops during it.
     job = { ...job, writeCount: job.writeCount + 1 };
-    const unansweredEntries = samples.map((sample) => createEntry(sample, null));
-    await saveProgress({ ...job, entries: [...job.entries, ...unansweredEntries] });
+    const unacknowledgedEntries = samples.map((sample) => createEntry(sample, null));
+    await saveProgress({ ...job, entries: [...job.entries, ...unacknowledgedEntries] });
 
     for (const sample of samples) {
       let externalId: string | null = null;

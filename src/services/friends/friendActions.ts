@@ -3,8 +3,8 @@ import { httpsCallable } from 'firebase/functions';
 import pTimeout from 'p-timeout';
 
 import { findFriendProfile } from '@/db/friendQueries';
-import { friendCodeSchema } from '@/domain/friendCode';
-import type { FriendProfile, RequestResponse } from '@/domain/friendship';
+import { friendCodeSchema } from '@/domain/friends/friendCode';
+import type { FriendProfile, RequestResponse } from '@/domain/friends/friendship';
 
 import type { AccountContext } from '../accountContext';
 import type { FriendCache } from './friendCache';

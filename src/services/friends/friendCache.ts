@@ -10,7 +10,7 @@ import {
   replaceFriendships,
   updateSharedMembers,
 } from '@/db/friendQueries';
-import type { FriendProfile, Friendship, SharedMember } from '@/domain/friendship';
+import type { FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
 
 /** Writes the offline copy. Changes apply in call order. */
 export interface FriendCache {

@@ -1,8 +1,8 @@
 import type { DocumentSnapshot, QuerySnapshot } from 'firebase/firestore';
 import { z } from 'zod';
 
-import type { FriendProfile, Friendship, SharedMember } from '@/domain/friendship';
-import { memberSummarySchema } from '@/domain/memberSummary';
+import type { FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
+import { memberSummarySchema } from '@/domain/friends/memberSummary';
 
 /** An account has an empty name until its first member is uploaded. */
 const nameSchema = z.string().transform((name) => name || 'Barefoot user');

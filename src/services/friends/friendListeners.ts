@@ -15,7 +15,7 @@ import {
 import type { AccountContext } from '../accountContext';
 import type { FriendCache } from './friendCache';
 import { parseAccount, parseFriendships, parseSharedMembers } from './friendDocuments';
-import { isRefusal } from '../sync/syncErrors';
+import { isPermissionDenied } from '../sync/syncErrors';
 
 // Without this, Firestore reports neither a lost connection nor its return.
 const LISTEN_OPTIONS = { includeMetadataChanges: true };
@@ -79,7 +79,7 @@ function listenToFriendships(options: ListenerOptions): Unsubscribe {
   }
 
   function handleError(error: FirestoreError): void {
-    if (isRefusal(error)) cache.saveFriendships([]).catch(context.logError);
+    if (isPermissionDenied(error)) cache.saveFriendships([]).catch(context.logError);
     onError(error);
   }
 
@@ -110,7 +110,7 @@ function listenToSummaries(
 
   /** A denial is no failure: it can arrive before the snapshot that removes the friendship. */
   function handleError(error: FirestoreError): void {
-    if (!isRefusal(error)) return onError(error);
+    if (!isPermissionDenied(error)) return onError(error);
     onDenied();
     cache.saveSharedMembers(friendId, []).catch(onError);
   }

@@ -1,7 +1,7 @@
 import type { Database, Db } from '@/db/database';
 import { deleteGoalBanner, hasGoalBanner } from '@/db/goalQueries';
 import { getGoalTarget } from '@/domain/goal/goalProgress';
-import type { Member } from '@/domain/member';
+import type { Member } from '@/domain/members/member';
 
 /** Returns whether the member's goal was reached on this phone and its banner is not shown yet. */
 export async function isGoalBannerDue(db: Db, member: Member): Promise<boolean> {

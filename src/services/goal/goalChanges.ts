@@ -2,7 +2,7 @@ import type { Db } from '@/db/database';
 import { deleteGoalBanner, insertGoalBanner, listGoalReadingsAt } from '@/db/goalQueries';
 import { getMember, updateMemberFields } from '@/db/memberQueries';
 import { getGoalTarget, isAtTarget } from '@/domain/goal/goalProgress';
-import type { ReadingChange } from '@/domain/reading';
+import type { ReadingChange } from '@/domain/readings/reading';
 
 import type { AccountContext } from '../accountContext';
 import { loadGoalStart } from './loadGoal';

@@ -1,4 +1,4 @@
-import { getLocalDay } from '@/domain/localTime';
+import { getLocalDay } from '@/domain/time/localTime';
 import { getLocalInstant } from '@/platform/clock';
 import { recordQueryPlans } from '@testing/queryPlans';
 import { addManualReading, addScaleReading } from '@testing/testContext';

@@ -10,8 +10,8 @@ import {
   getGoalTarget,
   type GoalTarget,
 } from '@/domain/goal/goalProgress';
-import type { EpochDay } from '@/domain/localTime';
-import { isMinor, type Member } from '@/domain/member';
+import { isMinor, type Member } from '@/domain/members/member';
+import type { EpochDay } from '@/domain/time/localTime';
 
 /** Returns null for a member without a target weight. */
 export async function loadGoal(db: Db, member: Member, today: EpochDay): Promise<Goal | null> {

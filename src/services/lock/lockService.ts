@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 
-import { type ClockSample, hasBackgroundTimedOut } from '@/domain/lock';
+import { type ClockSample, hasBackgroundTimedOut } from '@/domain/lock/lock';
 import type { AppStatus } from '@/platform/appState';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 

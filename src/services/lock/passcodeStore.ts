@@ -8,7 +8,7 @@ import {
   LOCKOUT_DURATION_MS,
   MAX_FAILED_ATTEMPTS,
   PASSCODE_LENGTHS,
-} from '@/domain/lock';
+} from '@/domain/lock/lock';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
 import type { AccountContext } from '../accountContext';

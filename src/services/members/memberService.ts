@@ -5,8 +5,8 @@ import {
   softDeleteMember,
   updateMemberFields,
 } from '@/db/memberQueries';
-import type { Member, MemberFields, MemberProfile } from '@/domain/member';
-import { createLocalRecord } from '@/domain/syncState';
+import type { Member, MemberFields, MemberProfile } from '@/domain/members/member';
+import { createLocalRecord } from '@/domain/sync/syncState';
 
 import type { AccountContext } from '../accountContext';
 import { queueMemberExportDeletes } from '../exports/exportChanges';

@@ -1,7 +1,7 @@
 import type { Db } from '@/db/database';
 import { getMonthlyAverages, listHistoryReadings } from '@/db/historyQueries';
 import { findLatestWeight, isOlderThan, type ReadingCursor } from '@/db/readingQueries';
-import { getLocalMonth, type HistoryEntry } from '@/domain/history';
+import { getLocalMonth, type HistoryEntry } from '@/domain/readings/history';
 
 export const HISTORY_PAGE_SIZE = 30;
 

@@ -3,11 +3,11 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { findLatestWithComposition, listComparedReadings } from '@/db/comparisonQueries';
 import type { Db } from '@/db/database';
 import { findLatestReading } from '@/db/readingQueries';
-import { type Comparisons, MONTH_MS, selectComparisons } from '@/domain/comparison';
-import { type DailyWeight, getSparklineWeights } from '@/domain/dailyWeights';
-import { hasComposition } from '@/domain/metrics';
-import { getLastSamplePerDay } from '@/domain/metricSamples';
-import type { Reading } from '@/domain/reading';
+import { hasComposition } from '@/domain/metrics/metrics';
+import { type Comparisons, MONTH_MS, selectComparisons } from '@/domain/readings/comparison';
+import type { Reading } from '@/domain/readings/reading';
+import { type DailyWeight, getSparklineWeights } from '@/domain/trend/dailyWeights';
+import { getLastSamplePerDay } from '@/domain/trend/metricSamples';
 
 const YEAR_MS = 365 * millisecondsInDay;
 

@@ -1,7 +1,7 @@
 import type { Db } from '@/db/database';
 import { listMembers } from '@/db/memberQueries';
 import { findLatestWeight } from '@/db/readingQueries';
-import type { Member } from '@/domain/member';
+import type { Member } from '@/domain/members/member';
 import { sortByNearestWeight } from '@/domain/scale/savingRules';
 
 export interface MemberCandidate {

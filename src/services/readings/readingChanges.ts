@@ -4,8 +4,8 @@
  */
 import type { Db } from '@/db/database';
 import { insertReading, purgeReading, queueReadingChange } from '@/db/readingQueries';
-import { assertValidMetrics, type Reading, type ReadingValues } from '@/domain/reading';
-import { createLocalRecord } from '@/domain/syncState';
+import { assertValidMetrics, type Reading, type ReadingValues } from '@/domain/readings/reading';
+import { createLocalRecord } from '@/domain/sync/syncState';
 
 import type { AccountContext } from '../accountContext';
 import { queueReadingExport } from '../exports/exportChanges';

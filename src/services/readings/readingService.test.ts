@@ -1,6 +1,6 @@
 import { findLatestReading, findReading } from '@/db/readingQueries';
 import { readings } from '@/db/schema/readings';
-import { calculateScaleValues } from '@/domain/reading';
+import { calculateScaleValues } from '@/domain/readings/reading';
 import {
   addManualReading,
   addMember,

@@ -5,7 +5,7 @@ import {
   type ManualMeasurement,
   type Reading,
   recalculateValues,
-} from '@/domain/reading';
+} from '@/domain/readings/reading';
 
 import type { AccountContext } from '../accountContext';
 import { createReading, removeReading, updateReading } from './readingChanges';

@@ -2,9 +2,9 @@ import type { Db } from '@/db/database';
 import { getMember, listMembers } from '@/db/memberQueries';
 import { findLatestWeight } from '@/db/readingQueries';
 import { findLastStableFrame, findScaleReadingAt, saveLastStableFrame } from '@/db/scaleQueries';
-import type { Member } from '@/domain/member';
-import { isValidMetricValue } from '@/domain/metrics';
-import { calculateScaleValues, type Reading } from '@/domain/reading';
+import type { Member } from '@/domain/members/member';
+import { isValidMetricValue } from '@/domain/metrics/metrics';
+import { calculateScaleValues, type Reading } from '@/domain/readings/reading';
 import {
   addsMissingImpedance,
   isDuplicateFrame,
@@ -12,7 +12,7 @@ import {
   requiresConfirmation,
   type StableFrame,
 } from '@/domain/scale/savingRules';
-import { findSelectedMember } from '@/domain/settings';
+import { findSelectedMember } from '@/domain/settings/settings';
 import { getLocalInstant } from '@/platform/clock';
 
 import type { AccountContext } from '../accountContext';

@@ -1,4 +1,4 @@
-import { METRICS } from '@/domain/metrics';
+import { METRICS } from '@/domain/metrics/metrics';
 import type { ScaleFrame } from '@/domain/scale/frameDecoder';
 import type { StableFrame } from '@/domain/scale/savingRules';
 

@@ -1,4 +1,4 @@
-import { DEFAULT_SETTINGS } from '@/domain/settings';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import { FakeKeyValueStore } from '@testing/FakeKeyValueStore';
 
 import { loadSettingsStore } from './settingsStore';

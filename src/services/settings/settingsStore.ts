@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
-import { type Settings, settingsSchema } from '@/domain/settings';
+import { type Settings, settingsSchema } from '@/domain/settings/settings';
 import type { KeyValueStore } from '@/platform/keyValueStore';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 

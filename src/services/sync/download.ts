@@ -15,7 +15,7 @@ import {
   upsertMemberSync,
 } from '@/db/sync/progressQueries';
 import { upsertReadings } from '@/db/upsertReadings';
-import type { Reading } from '@/domain/reading';
+import type { Reading } from '@/domain/readings/reading';
 import {
   mergeMember,
   shouldReplaceReading,

@@ -3,9 +3,13 @@ import { listMembers } from '@/db/memberQueries';
 import { listDailyWeights } from '@/db/metricSampleQueries';
 import { findLatestReading } from '@/db/readingQueries';
 import { listMemberSyncs, upsertMemberSync } from '@/db/sync/progressQueries';
-import { getLocalDay } from '@/domain/localTime';
-import type { Member } from '@/domain/member';
-import { type MemberSummary, memberSummarySchema, SUMMARY_DAY_COUNT } from '@/domain/memberSummary';
+import {
+  type MemberSummary,
+  memberSummarySchema,
+  SUMMARY_DAY_COUNT,
+} from '@/domain/friends/memberSummary';
+import type { Member } from '@/domain/members/member';
+import { getLocalDay } from '@/domain/time/localTime';
 
 import type { PassContext } from './passContext';
 

@@ -10,7 +10,7 @@ const CONNECTION_ERROR_CODES = [
 ];
 
 /** Returns whether the security rules refused the request. */
-export function isRefusal(error: unknown): boolean {
+export function isPermissionDenied(error: unknown): boolean {
   return error instanceof FirebaseError && error.code === 'permission-denied';
 }
 

@@ -1,7 +1,7 @@
 import { listMembers } from '@/db/memberQueries';
 import { getAccountSync, listMemberSyncs, updateAccountSync } from '@/db/sync/progressQueries';
 import { getBackupCounts } from '@/db/sync/queueQueries';
-import { calculateSum } from '@/domain/statistics';
+import { calculateSum } from '@/domain/math/statistics';
 
 import { downloadMembers, downloadReadings } from './download';
 import type { PassContext } from './passContext';

@@ -25,9 +25,9 @@ import {
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
 
-import type { Member } from '@/domain/member';
-import type { MemberSummary } from '@/domain/memberSummary';
-import type { Reading } from '@/domain/reading';
+import type { MemberSummary } from '@/domain/friends/memberSummary';
+import type { Member } from '@/domain/members/member';
+import type { Reading } from '@/domain/readings/reading';
 import {
   type Cursor,
   toMemberPatch,

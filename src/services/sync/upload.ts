@@ -4,10 +4,10 @@ import {
   listPendingReadings,
   type QueueName,
 } from '@/db/sync/queueQueries';
-import type { SyncedRecord } from '@/domain/syncState';
+import type { SyncedRecord } from '@/domain/sync/syncState';
 
 import type { PassContext } from './passContext';
-import { isRefusal } from './syncErrors';
+import { isPermissionDenied } from './syncErrors';
 import type { SyncServer } from './syncServer';
 
 export const UPLOAD_BATCH_SIZE = 200;
@@ -60,7 +60,7 @@ async function writeAllowedRows<Row>(
     await pass.request((server) => writeRows(server, rows));
     return [];
   } catch (error) {
-    if (!isRefusal(error)) throw error;
+    if (!isPermissionDenied(error)) throw error;
   }
   if (rows.length === 1) return rows;
   const middleIndex = Math.ceil(rows.length / 2);

@@ -1,4 +1,4 @@
-import { parseIsoDate } from '@/domain/localTime';
+import { parseIsoDate } from '@/domain/time/localTime';
 import { buildTrend, listPoints } from '@/domain/trend/trend';
 import { getTrendPeriod } from '@/domain/trend/trendPeriod';
 import { recordQueryPlans } from '@testing/queryPlans';

@@ -1,8 +1,8 @@
 import type { Db } from '@/db/database';
 import { listMetricSamples } from '@/db/metricSampleQueries';
 import { findReadingDayBefore } from '@/db/trendQueries';
-import type { EpochDay } from '@/domain/localTime';
-import type { MetricKey } from '@/domain/metrics';
+import type { MetricKey } from '@/domain/metrics/metrics';
+import type { EpochDay } from '@/domain/time/localTime';
 import type { TrendSamples } from '@/domain/trend/trend';
 import type { TrendPeriod } from '@/domain/trend/trendPeriod';
 

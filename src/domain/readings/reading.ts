@@ -1,0 +1,98 @@
+import { calculateBmi } from '../composition/bmi';
+import { estimateComposition, FORMULA_VERSION, isValidImpedance } from '../composition/composition';
+import { getAgeYears, type Member } from '../members/member';
+import {
+  type Composition,
+  EMPTY_COMPOSITION,
+  isValidMetricValue,
+  METRIC_KEYS,
+  type MetricValues,
+  pickComposition,
+} from '../metrics/metrics';
+import type { SyncedRecord } from '../sync/syncState';
+import { getLocalDay, type LocalInstant } from '../time/localTime';
+
+export const READING_SOURCES = ['scale', 'manual'] as const;
+export type ReadingSource = (typeof READING_SOURCES)[number];
+
+/** What was measured, for whom and when. */
+export interface ReadingValues extends MetricValues, LocalInstant {
+  memberId: string;
+  source: ReadingSource;
+  /** The member's height when the reading was calculated. */
+  heightCm: number;
+  impedanceOhm: number | null;
+  /** The `FORMULA_VERSION` of the estimates; null when the reading has none. */
+  formulaVersion: number | null;
+}
+
+export interface Reading extends ReadingValues, SyncedRecord {
+  /** True until "Is this {name}?" is answered. Such a reading appears only in History. */
+  needsConfirmation: boolean;
+}
+
+export interface ScaleMeasurement extends LocalInstant {
+  weightKg: number;
+  impedanceOhm: number | null;
+}
+
+export interface ManualMeasurement extends LocalInstant, Composition {
+  weightKg: number;
+}
+
+export function calculateScaleValues(
+  member: Pick<Member, 'id' | 'sex' | 'birthDate' | 'heightCm'>,
+  measurement: ScaleMeasurement,
+): ReadingValues {
+  const { weightKg, impedanceOhm } = measurement;
+  const { sex, heightCm } = member;
+  const ageYears = getAgeYears(member.birthDate, getLocalDay(measurement));
+  const composition = estimateComposition({ sex, ageYears, heightCm, weightKg, impedanceOhm });
+  return {
+    ...calculateManualValues(member, { ...measurement, ...(composition ?? EMPTY_COMPOSITION) }),
+    source: 'scale',
+    impedanceOhm: isValidImpedance(impedanceOhm) ? impedanceOhm : null,
+    formulaVersion: composition ? FORMULA_VERSION : null,
+  };
+}
+
+export function calculateManualValues(
+  member: Pick<Member, 'id' | 'heightCm'>,
+  measurement: ManualMeasurement,
+): ReadingValues {
+  return {
+    memberId: member.id,
+    source: 'manual',
+    takenAt: measurement.takenAt,
+    utcOffsetMinutes: measurement.utcOffsetMinutes,
+    weightKg: measurement.weightKg,
+    bmi: calculateBmi(measurement.weightKg, member.heightCm),
+    ...pickComposition(measurement),
+    heightCm: member.heightCm,
+    impedanceOhm: null,
+    formulaVersion: null,
+  };
+}
+
+/** Recalculates `reading` for `member`. Time, weight, impedance and hand-entered values stay. */
+export function recalculateValues(member: Member, reading: ReadingValues): ReadingValues {
+  return reading.source === 'scale'
+    ? calculateScaleValues(member, reading)
+    : calculateManualValues(member, reading);
+}
+
+/** Throws if a metric of `values` is outside its valid range. */
+export function assertValidMetrics(values: MetricValues): void {
+  for (const key of METRIC_KEYS) {
+    const value = values[key];
+    if (value !== null && !isValidMetricValue(key, value, values.weightKg)) {
+      throw new RangeError(`${key}=${value} is outside its valid range`);
+    }
+  }
+}
+
+/** A change to a confirmed reading. `before` is null for a new one, `after` for a removed one. */
+export interface ReadingChange {
+  before: Reading | null;
+  after: Reading | null;
+}

@@ -1,0 +1,3 @@
+export { AlarmEditScreen } from './AlarmEditScreen';
+export { AlarmSection } from './AlarmSection';
+export { useAlarmNavigation } from './useAlarmNavigation';

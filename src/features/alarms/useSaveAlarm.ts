@@ -1,0 +1,25 @@
+import { formatTimeUntilAlarm } from '@/domain/alarms/alarmFormat';
+import { type Action, useAction } from '@/hooks/useAction';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
+import type { AlarmInput } from '@/services/alarms/alarmService';
+
+/** Saves an alarm and reports the result. `onStored` runs unless the alarm was refused. */
+export function useSaveAlarm(onStored?: () => void): Action<[AlarmInput]> {
+  const { alarms, clock } = useServices();
+  const showToast = useToast();
+
+  return useAction(async (input: AlarmInput) => {
+    const result = await alarms.saveAlarm(input);
+    if (result === 'limitExceeded') {
+      showToast('Your phone can’t hold more alarms. Turn one off, or choose fewer days.', 'danger');
+      return;
+    }
+    if (result === 'permissionDenied') {
+      showToast('Allow notifications to turn this alarm on', 'danger');
+    } else if (input.enabled) {
+      showToast(`Alarm in ${formatTimeUntilAlarm(input, clock.getTime())}`);
+    }
+    onStored?.();
+  }, 'Couldn’t save this alarm. Try again.');
+}

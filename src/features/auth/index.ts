@@ -1,0 +1,2 @@
+export { AuthFailureNotice } from './AuthFailureNotice';
+export { SignInScreen } from './SignInScreen';

@@ -1,0 +1,4 @@
+export { BackupScreen } from './BackupScreen';
+export { BackupStatusCard } from './BackupStatusCard';
+export { RestoreGuard } from './RestoreGuard';
+export { SignOutButton } from './SignOutButton';

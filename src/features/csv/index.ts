@@ -1,0 +1,2 @@
+export { CsvExportScreen } from './CsvExportScreen';
+export { CsvImportScreen } from './CsvImportScreen';

@@ -1,0 +1,3 @@
+export { FriendDetailScreen } from './FriendDetailScreen';
+export { FriendsScreen } from './FriendsScreen';
+export { useIncomingRequestCount } from './queries';

@@ -1,0 +1,3 @@
+export { HistoryScreen } from './HistoryScreen';
+export { useReading } from './queries';
+export { ReadingDetailScreen } from './ReadingDetailScreen';

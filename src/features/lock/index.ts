@@ -1,0 +1,2 @@
+export { LockGuard } from './LockGuard';
+export { PasscodeScreen } from './PasscodeScreen';

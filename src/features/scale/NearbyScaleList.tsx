@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { SectionHeader } from '@/components/ui/SectionHeader';
+import type { NearbyScale } from '@/services/scale/scaleDiscovery';
+
+const MIN_STRONG_RSSI = -70;
+
+interface NearbyScaleListProps {
+  /** The strongest signal first. */
+  scales: NearbyScale[];
+  onPair(scale: NearbyScale): void;
+}
+
+export function NearbyScaleList({ scales, onPair }: NearbyScaleListProps): ReactElement {
+  return (
+    <>
+      <SectionHeader title="Found nearby" />
+      <ListCard>
+        {scales.map((scale, index) => (
+          <ListRow
+            key={scale.id}
+            title={scale.name}
+            subtitle={`${scale.rssi >= MIN_STRONG_RSSI ? 'Strong' : 'Weak'} signal · ID ${scale.id.replaceAll(':', '').slice(-4)}`}
+            leading={<IconBadge icon="bluetooth" />}
+            trailing={
+              <Button
+                label="Pair"
+                aria-label={`Pair ${scale.name}`}
+                variant={index === 0 ? 'filled' : 'tinted'}
+                isSmall
+                onPress={() => onPair(scale)}
+              />
+            }
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

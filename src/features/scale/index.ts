@@ -1,0 +1,3 @@
+export { Dial } from './Dial';
+export { ScalePairingScreen } from './ScalePairingScreen';
+export { useBluetoothWarning } from './useBluetoothWarning';

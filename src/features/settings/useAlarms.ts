@@ -1,9 +1,0 @@
-import type { UseQueryResult } from '@tanstack/react-query';
-
-import { listAlarms } from '@/db/alarmQueries';
-import type { Alarm } from '@/domain/alarm';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-
-export function useAlarms(): UseQueryResult<Alarm[]> {
-  return useDatabaseQuery(['alarms'], listAlarms);
-}

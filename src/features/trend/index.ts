@@ -1,0 +1,1 @@
+export { TrendScreen } from './TrendScreen';

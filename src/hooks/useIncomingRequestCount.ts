@@ -1,7 +1,0 @@
-import { countIncomingRequests } from '@/db/friendQueries';
-
-import { useDatabaseQuery } from './useDatabaseQuery';
-
-export function useIncomingRequestCount(): number {
-  return useDatabaseQuery(['incomingRequestCount'], countIncomingRequests).data ?? 0;
-}

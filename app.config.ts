@@ -25,6 +25,7 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   primaryColor: BRAND_COLOR,
   icon: './assets/icon.png',
+  experiments: { reactCompiler: true },
   ios: {
     bundleIdentifier: APPLICATION_ID,
     config: { usesNonExemptEncryption: false },

@@ -39,6 +39,21 @@ module.exports = {
       ...commonOptions,
       displayName: 'screen',
       preset: 'jest-expo',
+      transform: {
+        // The app's components run through React Compiler, as they do in a phone bundle.
+        '^(?!.*/node_modules/).*/src/.*(?<!\\.test)\\.tsx?$': [
+          'babel-jest',
+          {
+            caller: {
+              name: 'metro',
+              bundler: 'metro',
+              platform: 'ios',
+              supportsReactCompiler: true,
+            },
+          },
+        ],
+        ...commonOptions.transform,
+      },
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
       resolver: 'react-native-worklets/jest/resolver.js',

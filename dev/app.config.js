@@ -6,5 +6,6 @@ module.exports = {
   version: require('../package.json').version,
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   web: { favicon: '../assets/icon.png' },
 };

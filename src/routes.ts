@@ -2,6 +2,7 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { MemberProfile } from './domain/members/member';
 import type { MetricKey } from './domain/metrics/metrics';
 
 export type TabRoutes = {
@@ -17,16 +18,22 @@ export type StackRoutes = {
   About: undefined;
   AlarmEdit: { alarmId: string } | undefined;
   Backup: undefined;
+  Calibration: { memberId: string };
   CsvExport: undefined;
   CsvImport: undefined;
+  Estimates: { memberId: string };
   FriendDetail: { friendId: string };
   Goal: undefined;
+  GoalEdit: undefined;
   Integrations: undefined;
   ManualEntry: { readingId: string } | undefined;
-  MemberEdit: { memberId?: string; selectsNewMember?: boolean } | undefined;
+  MemberEdit:
+    { memberId?: string; selectsNewMember?: boolean; prefill?: Partial<MemberProfile> } | undefined;
   Passcode: { action: 'enable' | 'change' | 'disable' };
   Privacy: undefined;
   ReadingDetail: { readingId: string };
+  Report: { memberId: string };
+  ScaleCheck: undefined;
   ScalePairing: undefined;
   Settings: undefined;
 };

@@ -13,10 +13,10 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { HouseholdGuard } from '@/features/members';
 import { PlatformContext } from '@/hooks/usePlatform';
 import { AccountProviders } from '@/navigation/AccountProviders';
-import type { Platform } from '@/platform/platform';
 import { type AccountServices, startAccountServices } from '@/services/accountServices';
 
 import type { TestContext } from './testContext';
+import type { TestPlatform } from './testPlatform';
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -25,14 +25,18 @@ const PHONE_METRICS = {
 
 const Stack = createNativeStackNavigator();
 const openServices: AccountServices[] = [];
+const renderedPlatforms: TestPlatform[] = [];
 
 afterEach(async () => {
   cleanup();
   await Promise.all(openServices.splice(0).map((services) => services.close()));
+  // A test that expects an error removes it: `expect(context.loggedErrors.splice(0)).toEqual(…)`.
+  expect(renderedPlatforms.splice(0).flatMap(({ loggedErrors }) => loggedErrors)).toEqual([]);
 });
 
 /** Renders `element` on a signed-out phone. */
-function renderOnPhone(platform: Platform, element: ReactElement): void {
+export function renderOnPhone(platform: TestPlatform, element: ReactElement): void {
+  renderedPlatforms.push(platform);
   render(
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={PHONE_METRICS}>

@@ -1,5 +1,6 @@
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
+import { format } from 'node:util';
 import { Dimensions } from 'react-native';
 import { setUpTests } from 'react-native-reanimated';
 
@@ -15,3 +16,11 @@ Dimensions.set({ window: PHONE_SIZE, screen: PHONE_SIZE });
 notifyManager.setNotifyFunction((notify) => act(notify));
 // The first render of a test file loads React Native's lazy modules.
 configure({ asyncUtilTimeout: 20_000 });
+
+// React reports an update outside `act()` through `console.error`.
+const consoleErrorSpy = jest.spyOn(console, 'error');
+afterEach(() => {
+  const messages = consoleErrorSpy.mock.calls.map((call) => format(...call));
+  consoleErrorSpy.mockClear();
+  expect(messages).toEqual([]);
+});

@@ -8,6 +8,7 @@ import {
   type ScaleMeasurement,
 } from '@/domain/readings/reading';
 import { getLocalInstant } from '@/platform/clock';
+import type { AccountContext } from '@/services/accountContext';
 import type { AccountServices } from '@/services/accountServices';
 import { type Credentials, signUp } from '@/services/auth/authentication';
 import type { Session } from '@/services/auth/session';
@@ -66,6 +67,11 @@ export function createPreviewApi(platform: BrowserPlatform, session: Session): P
     return getServices();
   }
 
+  async function getContext(): Promise<AccountContext> {
+    const { account, database, settings } = await getServices();
+    return { ...platform, account, database, settings };
+  }
+
   return {
     platform,
     getServices,
@@ -87,21 +93,21 @@ export function createPreviewApi(platform: BrowserPlatform, session: Session): P
       return (await getServices()).members.addMember({ ...defaults, ...profile });
     },
     async addReading(name, measurement) {
-      const services = await getServices();
+      const context = await getContext();
       const defaults = {
         ...getLocalInstant(platform.clock, measurement.takenAt),
         impedanceOhm: 520,
       };
-      return services.database.write('user', async (db) => {
+      return context.database.write('user', async (db) => {
         const member = (await listMembers(db)).find((candidate) => candidate.name === name);
         if (!member) throw new Error(`No member with name=${name}`);
         const values = calculateScaleValues(member, { ...defaults, ...measurement });
-        return createReading(db, services, { ...values, needsConfirmation: false });
+        return createReading(db, context, { ...values, needsConfirmation: false });
       });
     },
     addSampleHousehold: async (dayCount) =>
-      storeHousehold(await getServices(), SAMPLE_HOUSEHOLD, dayCount),
+      storeHousehold(await getContext(), SAMPLE_HOUSEHOLD, dayCount),
 
-    addLongHistory: async (dayCount) => storeLongHistory(await getServices(), dayCount),
+    addLongHistory: async (dayCount) => storeLongHistory(await getContext(), dayCount),
   };
 }

@@ -5,7 +5,11 @@ import { updateMemberFields } from '@/db/memberQueries';
 import { upsertReadings } from '@/db/upsertReadings';
 import { roundTo } from '@/domain/math/rounding';
 import type { MemberProfile } from '@/domain/members/member';
-import { calculateScaleValues, type ScaleMeasurement } from '@/domain/readings/reading';
+import {
+  calculateScaleValues,
+  EMPTY_ANNOTATIONS,
+  type ScaleMeasurement,
+} from '@/domain/readings/reading';
 import { createLocalRecord, type SyncState } from '@/domain/sync/syncState';
 import { type Clock, getLocalInstant } from '@/platform/clock';
 import type { AccountContext } from '@/services/accountContext';
@@ -39,6 +43,7 @@ export async function storeLongHistory(
     const readings = generateMeasurements(meanWeightKg, clock, dayCount).map((measurement) => ({
       ...calculateScaleValues(member, measurement),
       ...createLocalRecord(crypto.createUuid(), measurement.takenAt),
+      ...EMPTY_ANNOTATIONS,
       needsConfirmation: false,
       syncState,
     }));

@@ -10,7 +10,7 @@ import { findFriendProfile } from '@/db/friendQueries';
 import { getBackupCounts } from '@/db/sync/queueQueries';
 import { systemClock } from '@/platform/clock';
 import type { Platform } from '@/platform/platform';
-import { openAccountContext } from '@/services/accountContext';
+import { type Dependencies, openAccountContext } from '@/services/accountContext';
 import { type AccountServices, startAccountServices } from '@/services/accountServices';
 import { signIn, signUp } from '@/services/auth/authentication';
 import { getAuthFailure } from '@/services/auth/authErrors';
@@ -29,13 +29,16 @@ function createSeedPlatform(): Platform {
   return { ...platform, clock: systemClock, crypto, logError: console.error };
 }
 
-async function openServices(login: TestLogin): Promise<AccountServices> {
+async function openServices(
+  login: TestLogin,
+): Promise<AccountServices & Dependencies<'clock' | 'crypto'>> {
   const platform = createSeedPlatform();
   const { auth } = platform.firebase;
   await signIn(auth, login);
   if (!auth.currentUser) throw new Error(`No user is signed in with email=${login.email}`);
   const account = { id: auth.currentUser.uid, email: login.email };
-  return startAccountServices(await openAccountContext(platform, account));
+  const services = await startAccountServices(await openAccountContext(platform, account));
+  return { ...services, clock: platform.clock, crypto: platform.crypto };
 }
 
 /** Creates the user and uploads its household. Returns false if the user already exists. */

@@ -2,9 +2,9 @@ import { subDays } from 'date-fns';
 
 import { getMember, updateMemberFields } from '@/db/memberQueries';
 import { upsertReadings } from '@/db/upsertReadings';
-import { calculateScaleValues } from '@/domain/readings/reading';
+import { calculateScaleValues, EMPTY_ANNOTATIONS } from '@/domain/readings/reading';
 import { createLocalRecord } from '@/domain/sync/syncState';
-import type { AccountContext } from '@/services/accountContext';
+import type { Dependencies } from '@/services/accountContext';
 import { createMemberService } from '@/services/members/memberService';
 
 import type { SampleMember } from './sampleHouseholds';
@@ -14,7 +14,7 @@ const GOAL_AGE_DAYS = 100;
 
 /** Writes the members of `household` and their readings to the account's database. */
 export async function storeHousehold(
-  context: AccountContext,
+  context: Dependencies<'clock' | 'crypto' | 'database'>,
   household: SampleMember[],
   maxDayCount = Infinity,
 ): Promise<void> {
@@ -26,6 +26,7 @@ export async function storeHousehold(
     const readings = generateMeasurements(sampleMember, clock, maxDayCount).map((measurement) => ({
       ...calculateScaleValues(member, measurement),
       ...createLocalRecord(crypto.createUuid(), measurement.takenAt),
+      ...EMPTY_ANNOTATIONS,
       needsConfirmation: false,
     }));
     const goalSetAt = member.goalSetAt && subDays(now, GOAL_AGE_DAYS).getTime();

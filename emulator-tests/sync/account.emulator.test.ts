@@ -21,7 +21,7 @@ async function openSyncedAccount() {
   return { ...household, services: await startPhoneServices(household.phone) };
 }
 
-async function signInAndSynchronize({ account, firebase, network, sync }) {
+async function signInAndSynchronize({ account, firebase, network }, { sync }) {
   network.setState({ isOnline: true });
   await signIn(firebase.auth, { email: account.email, password: TEST_PASSWORD });
   await sync.synchronize();
@@ -30,14 +30,14 @@ async function signInAndSynchronize({ account, firebase, network, sync }) {
 describe('sign-out', () => {
   it('erases a household that is fully synced', async () => {
     const { phone, services } = await openSyncedAccount();
-    await signOutAccount(services);
+    await signOutAccount(phone, services);
     expect([await listLocalMembers(phone), await listLocalReadings(phone)]).toEqual([[], []]);
   });
 
   it('is followed by a restore at the next sign-in', async () => {
     const { phone, services, reading } = await openSyncedAccount();
-    await signOutAccount(services);
-    await signInAndSynchronize(services);
+    await signOutAccount(phone, services);
+    await signInAndSynchronize(phone, services);
     expect(await listLocalReadings(phone)).toMatchObject([{ id: reading.id }]);
   });
 
@@ -45,24 +45,24 @@ describe('sign-out', () => {
     const { phone, services, member } = await openSyncedAccount();
     phone.network.setState({ isOnline: false });
     await addManualReading(phone, member);
-    await signOutAccount(services);
-    await signInAndSynchronize(services);
+    await signOutAccount(phone, services);
+    await signInAndSynchronize(phone, services);
     expect(await listServerReadings(phone, member)).toHaveLength(2);
   });
 
   it('keeps the household while a reading is unconfirmed', async () => {
     const { phone, services, member } = await openSyncedAccount();
     await addScaleReading(phone, member, { needsConfirmation: true });
-    await signOutAccount(services);
+    await signOutAccount(phone, services);
     expect(await listLocalReadings(phone)).toHaveLength(2);
   });
 
   it.each(['alarms', 'exports', 'friends', 'lock', 'scale'])(
     'clears the %s service',
     async (name) => {
-      const { services } = await openSyncedAccount();
+      const { phone, services } = await openSyncedAccount();
       const clear = jest.spyOn(services[name], 'clear');
-      await signOutAccount(services);
+      await signOutAccount(phone, services);
       expect(clear).toHaveBeenCalled();
     },
   );
@@ -78,33 +78,33 @@ describe('sign-out', () => {
 describe('account deletion', () => {
   it('removes the household from the server', async () => {
     const { phone, services } = await openSyncedAccount();
-    await deleteAccount(services, TEST_PASSWORD);
+    await deleteAccount(phone, services, TEST_PASSWORD);
     expect(await countDocuments(`accounts/${phone.account.id}/members`)).toBe(0);
   });
 
   it('removes the database and the settings from the phone', async () => {
     const { phone, services } = await openSyncedAccount();
     await services.settings.update({ massUnit: 'lb' });
-    await deleteAccount(services, TEST_PASSWORD);
+    await deleteAccount(phone, services, TEST_PASSWORD);
     expect([...phone.sqlite.databases.keys(), ...phone.keyValueStore.values.keys()]).toEqual([]);
   });
 
   it('signs out', async () => {
     const { phone, services } = await openSyncedAccount();
-    await deleteAccount(services, TEST_PASSWORD);
+    await deleteAccount(phone, services, TEST_PASSWORD);
     expect(phone.firebase.auth.currentUser).toBeNull();
   });
 
   it('deletes nothing with a wrong password', async () => {
     const { phone, services, member } = await openSyncedAccount();
-    await expect(deleteAccount(services, 'wrong password')).rejects.toThrow('auth/');
+    await expect(deleteAccount(phone, services, 'wrong password')).rejects.toThrow('auth/');
     expect(await listServerReadings(phone, member)).toHaveLength(1);
   });
 
   it('deletes nothing until the fitness token is revoked', async () => {
     const { phone, services, member } = await openSyncedAccount();
     jest.spyOn(services.exports, 'unlinkFitness').mockRejectedValue(new Error('Not revoked'));
-    await expect(deleteAccount(services, TEST_PASSWORD)).rejects.toThrow('Not revoked');
+    await expect(deleteAccount(phone, services, TEST_PASSWORD)).rejects.toThrow('Not revoked');
     expect(await listServerReadings(phone, member)).toHaveLength(1);
   });
 });

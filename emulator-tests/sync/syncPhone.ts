@@ -12,7 +12,7 @@ import { readings } from '@/db/schema/readings';
 import { upsertReadings } from '@/db/upsertReadings';
 import type { Member, MemberProfile } from '@/domain/members/member';
 import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
-import { calculateManualValues, type Reading } from '@/domain/readings/reading';
+import { calculateManualValues, EMPTY_ANNOTATIONS, type Reading } from '@/domain/readings/reading';
 import { createLocalRecord } from '@/domain/sync/syncState';
 import { getLocalInstant } from '@/platform/clock';
 import { createMemberService, type MemberService } from '@/services/members/memberService';
@@ -100,6 +100,7 @@ export async function importWeights(
   const rows = weightsKg.map((weightKg) => ({
     ...calculateManualValues(member, { ...EMPTY_COMPOSITION, ...getLocalInstant(clock), weightKg }),
     ...createLocalRecord(crypto.createUuid(), clock.getTime()),
+    ...EMPTY_ANNOTATIONS,
     needsConfirmation: false,
   }));
   await database.write('user', (db) => upsertReadings(db, rows));

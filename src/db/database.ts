@@ -15,13 +15,22 @@ export type Db = BaseSQLiteDatabase<'async', SqliteRemoteResult>;
  */
 export type ChangeOrigin = 'user' | 'sync' | 'local';
 
+export interface Commit {
+  origin: ChangeOrigin;
+  /** The tables that the transaction's statements wrote, without those of triggers and cascades. */
+  tableNames: ReadonlySet<string>;
+}
+
+/** Drizzle quotes every table name, in `sql` templates too. */
+const WRITTEN_TABLE_PATTERN = /\b(?:into|update|delete from) "(\w+)"/i;
+
 /** One account's database. Callbacks run one at a time, so they must not call `read` or `write`. */
 export interface Database {
   read<Result>(runQueries: (db: Db) => Promise<Result>): Promise<Result>;
   /** Runs `runQueries` in a transaction and notifies the subscribers after it commits. */
   write<Result>(origin: ChangeOrigin, runQueries: (db: Db) => Promise<Result>): Promise<Result>;
   /** Returns the function that unsubscribes. */
-  subscribe(onCommit: (origin: ChangeOrigin) => void): () => void;
+  subscribe(onCommit: (commit: Commit) => void): () => void;
   close(): Promise<void>;
 }
 
@@ -32,8 +41,11 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   );
   await migrateDatabase(connection);
 
+  let writtenTableNames = new Set<string>();
   const db = drizzle(
     async (sql, parameters, method) => {
+      const tableName = WRITTEN_TABLE_PATTERN.exec(sql)?.[1];
+      if (tableName) writtenTableNames.add(tableName);
       const rows = await connection.executeStatement(sql, parameters);
       // For `get`, Drizzle expects the row itself, or undefined when there is none.
       return { rows: method === 'get' ? (rows[0] as unknown[]) : rows };
@@ -44,13 +56,17 @@ export async function openDatabase(connection: SqliteConnection): Promise<Databa
   );
   // A connection has one transaction at a time, and a read must not see uncommitted rows.
   const runExclusively = pLimit(1);
-  const subscribers = new Set<(origin: ChangeOrigin) => void>();
+  const subscribers = new Set<(commit: Commit) => void>();
 
   return {
     read: (runQueries) => runExclusively(() => runQueries(db)),
     async write(origin, runQueries) {
-      const result = await runExclusively(() => db.transaction(runQueries));
-      subscribers.forEach((onCommit) => onCommit(origin));
+      const tableNames = new Set<string>();
+      const result = await runExclusively(() => {
+        writtenTableNames = tableNames;
+        return db.transaction(runQueries);
+      });
+      subscribers.forEach((onCommit) => onCommit({ origin, tableNames }));
       return result;
     },
     subscribe(onCommit) {

@@ -1,4 +1,5 @@
 import { and, asc, eq } from 'drizzle-orm';
+import isEqual from 'fast-deep-equal';
 
 import type { Member, MemberFields } from '@/domain/members/member';
 import { getNextUpdateTime, getQueuedFields } from '@/domain/sync/syncState';
@@ -37,7 +38,7 @@ export async function updateMemberFields(
   now: number,
 ): Promise<void> {
   const fieldNames = Object.keys(fields) as (keyof MemberFields)[];
-  const changedNames = fieldNames.filter((name) => fields[name] !== member[name]);
+  const changedNames = fieldNames.filter((name) => !isEqual(fields[name], member[name]));
   if (changedNames.length === 0) return;
   const changedFields = [...new Set([...member.changedFields, ...changedNames])];
   const fieldUpdatedAt = { ...member.fieldUpdatedAt };

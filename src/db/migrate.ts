@@ -8,6 +8,15 @@ import { friendsMigration } from './migrations/005_friends';
 import { alarmsMigration } from './migrations/006_alarms';
 import { exportsMigration } from './migrations/007_exports';
 import { readingCountsMigration } from './migrations/008_readingCounts';
+import { notesAndFormulasMigration } from './migrations/009_notesAndFormulas';
+import { editTimesMigration } from './migrations/010_editTimes';
+import { accountStateMigration } from './migrations/011_accountState';
+import { weighInMigration } from './migrations/012_weighIn';
+import { trendMigration } from './migrations/013_trend';
+import { historyMigration } from './migrations/014_history';
+import { estimatesMigration } from './migrations/015_estimates';
+import { importsMigration } from './migrations/016_imports';
+import { healthExportsMigration } from './migrations/017_healthExports';
 
 /** Append only: `PRAGMA user_version` holds the number of entries that a database has applied. */
 export const MIGRATIONS = [
@@ -19,6 +28,15 @@ export const MIGRATIONS = [
   alarmsMigration,
   exportsMigration,
   readingCountsMigration,
+  notesAndFormulasMigration,
+  editTimesMigration,
+  accountStateMigration,
+  weighInMigration,
+  trendMigration,
+  historyMigration,
+  estimatesMigration,
+  importsMigration,
+  healthExportsMigration,
 ];
 
 /** Applies the pending `migrations` in one transaction. */

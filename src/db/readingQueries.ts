@@ -1,8 +1,8 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, asc, between, desc, eq, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/math/interval';
-import type { Reading } from '@/domain/readings/reading';
+import { getMaxPlausibleTime, type Reading } from '@/domain/readings/reading';
 import { getQueuedFields } from '@/domain/sync/syncState';
 
 import type { Db } from './database';
@@ -37,6 +37,11 @@ export function isConfirmedReadingOf(memberId: string): SQL {
 /** Matches the local `days` and a margin of one day for any UTC offset; the index holds UTC times. */
 export function isNearLocalDays({ min, max }: Interval): SQL {
   return between(readings.takenAt, (min - 1) * millisecondsInDay, (max + 2) * millisecondsInDay);
+}
+
+/** Excludes the readings that a wrong clock dated more than a day after `now`. */
+export function hasPlausibleTime(now: number): SQL {
+  return lte(readings.takenAt, getMaxPlausibleTime(now));
 }
 
 export function isOlderThan({ takenAt, createdAt, id }: ReadingCursor): SQL {

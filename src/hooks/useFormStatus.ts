@@ -10,13 +10,16 @@ interface FormStatus {
 }
 
 export function useFormStatus(form: AnyFormApi): FormStatus {
-  // `getFieldError` depends on this count, so the fields must render again when it changes.
-  useStore(form.store, (state) => state.submissionAttempts);
   return {
     hasChanges: useStore(form.store, (state) => !state.isDefaultValue),
     isSubmitting: useStore(form.store, (state) => state.isSubmitting),
     submitForm() {
-      if (!form.state.isSubmitting) void form.handleSubmit();
+      if (form.state.isSubmitting) return;
+      // `getFieldError` returns only the errors of blurred fields.
+      for (const name of Object.keys(form.state.fieldMeta)) {
+        form.setFieldMeta(name, (meta) => ({ ...meta, isBlurred: true }));
+      }
+      void form.handleSubmit();
     },
   };
 }

@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import type { Member } from '@/domain/members/member';
 
 import { useAction } from './useAction';
+import { usePlatform } from './usePlatform';
 import { useRequiredContext } from './useRequiredContext';
 import { useServices } from './useServices';
 
@@ -27,7 +28,8 @@ export function useSelectedMember(): Member {
 }
 
 export function useSelectMember(): (memberId: string) => void {
-  const { settings, haptics } = useServices();
+  const { haptics } = usePlatform();
+  const { settings } = useServices();
   return useAction((selectedMemberId: string) => {
     haptics.playSelection();
     return settings.update({ selectedMemberId });

@@ -2,6 +2,8 @@ import { QueryCache, QueryClient, QueryClientProvider } from '@tanstack/react-qu
 import { type PropsWithChildren, type ReactElement, useEffect, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { invalidateQueries } from '@/hooks/useDatabaseQuery';
+import { usePlatform } from '@/hooks/usePlatform';
 import { ServicesContext } from '@/hooks/useServices';
 import type { AccountServices } from '@/services/accountServices';
 
@@ -11,13 +13,16 @@ export function AccountProviders({
   services,
   children,
 }: PropsWithChildren<{ services: AccountServices }>): ReactElement {
-  const [queryClient] = useState(() => createQueryClient(services));
+  const { logError } = usePlatform();
+  const [queryClient] = useState(() => createQueryClient(logError));
   const appearance = useStore(services.settings, (settings) => settings.appearance);
   const themeColour = useStore(services.settings, (settings) => settings.themeColour);
   const isContentHidden = useStore(services.lock, (lock) => lock.isLocked || lock.isCovered);
 
   useEffect(() => {
-    const unsubscribe = services.database.subscribe(() => void queryClient.invalidateQueries());
+    const unsubscribe = services.database.subscribe(
+      (commit) => void invalidateQueries(queryClient, commit),
+    );
     return () => {
       unsubscribe();
       queryClient.clear();
@@ -40,7 +45,7 @@ export function AccountProviders({
 }
 
 /** The queries read SQLite: they run offline, and only a commit makes them stale. */
-function createQueryClient({ logError }: AccountServices): QueryClient {
+function createQueryClient(logError: (error: unknown) => void): QueryClient {
   return new QueryClient({
     queryCache: new QueryCache({ onError: (error) => logError(error) }),
     defaultOptions: {

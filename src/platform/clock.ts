@@ -1,4 +1,4 @@
-import type { LocalInstant } from '@/domain/time/localTime';
+import { getUtcOffsetMinutes, type LocalInstant } from '@/domain/time/localTime';
 
 export interface Clock {
   /** Returns epoch milliseconds. The user can change this clock. */
@@ -12,8 +12,7 @@ export interface Clock {
 export const systemClock: Clock = {
   getTime: () => Date.now(),
   getUptimeMs: () => performance.now(),
-  // Subtracting from zero avoids -0 in UTC.
-  getUtcOffsetMinutes: (instant) => 0 - new Date(instant).getTimezoneOffset(),
+  getUtcOffsetMinutes,
 };
 
 /** Returns `takenAt`, by default now, with the phone's UTC offset at that instant. */

@@ -16,12 +16,17 @@ export interface AccountContext extends Platform {
   settings: SettingsStore;
 }
 
+/** The named capabilities and stores, which are all that a service receives. */
+export type Dependencies<Name extends keyof AccountContext> = Pick<AccountContext, Name>;
+
 /** A service that holds subscriptions or timers while its account is open. */
 export interface BackgroundService {
   /** Loads local state and subscribes. The first screen waits for it, so it never awaits the network. */
   start(): Promise<void>;
   /** Unsubscribes and stops using the database. It may be called more than once. */
   stop(): Promise<void>;
+  /** Removes what must not stay on the phone after a sign-out. */
+  clear?(): Promise<void>;
 }
 
 export function getDatabaseFileName(accountId: string): string {

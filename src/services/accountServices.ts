@@ -1,5 +1,6 @@
-import type { AccountContext } from './accountContext';
+import type { AccountContext, BackgroundService, Dependencies } from './accountContext';
 import { type AlarmService, createAlarmService } from './alarms/alarmService';
+import { createCsvService, type CsvService } from './csv/csvService';
 import { createExportService, type ExportService } from './exports/exportService';
 import { createFriendService, type FriendService } from './friends/friendService';
 import { createLockService, type LockService } from './lock/lockService';
@@ -9,8 +10,9 @@ import { createScaleService, type ScaleService } from './scale/scaleService';
 import { createSyncService, type SyncService } from './sync/syncService';
 
 /** Everything that the screens of a signed-in account use. */
-export interface AccountServices extends AccountContext {
+export interface AccountServices extends Dependencies<'account' | 'database' | 'settings'> {
   alarms: AlarmService;
+  csv: CsvService;
   exports: ExportService;
   friends: FriendService;
   lock: LockService;
@@ -18,6 +20,8 @@ export interface AccountServices extends AccountContext {
   readings: ReadingService;
   scale: ScaleService;
   sync: SyncService;
+  /** Calls `clear` on every background service that has it. */
+  clearSessionData(): Promise<void>;
   /** Stops the background services and closes the database. Later calls share the first result. */
   close(): Promise<void>;
 }
@@ -31,24 +35,31 @@ export async function startAccountServices(context: AccountContext): Promise<Acc
     scale: createScaleService(context),
     sync: createSyncService(context),
   };
+  const serviceList: BackgroundService[] = Object.values(backgroundServices);
   let closing: Promise<void> | undefined;
 
   async function closeServices(): Promise<void> {
-    await Promise.all(Object.values(backgroundServices).map((service) => service.stop()));
+    await Promise.all(serviceList.map((service) => service.stop()));
     await context.database.close();
   }
 
   try {
-    await Promise.all(Object.values(backgroundServices).map((service) => service.start()));
+    await Promise.all(serviceList.map((service) => service.start()));
   } catch (error) {
     await closeServices();
     throw error;
   }
   return {
-    ...context,
+    account: context.account,
+    database: context.database,
+    settings: context.settings,
     ...backgroundServices,
+    csv: createCsvService(context),
     members: createMemberService(context),
     readings: createReadingService(context),
+    async clearSessionData() {
+      await Promise.all(serviceList.map((service) => service.clear?.()));
+    },
     close: () => (closing ??= closeServices()),
   };
 }

@@ -8,6 +8,7 @@ import { CARD_GAP, SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
 import { ScreenBackground } from './ScreenBackground';
+import { useToastOffset } from './Toast';
 
 const FOOTER_PADDING = 12;
 /** Room for a field's error message between the focused field and the keyboard. */
@@ -44,6 +45,7 @@ export function Screen({
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const [footerHeight, setFooterHeight] = useState(0);
+  useToastOffset(footer ? footerHeight + insets.bottom : bottomPadding - SCREEN_MARGIN);
 
   return (
     <View style={[styles.fill, { paddingTop: insets.top }]}>

@@ -3,26 +3,37 @@ import {
   type PropsWithChildren,
   type ReactElement,
   use,
-  useCallback,
   useEffect,
   useState,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
+import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStore, type StoreApi, useStore } from 'zustand';
 
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { usePlatform } from '@/hooks/usePlatform';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { type ShowToast, ShowToastContext, type Toast } from '@/hooks/useToast';
-import { RADIUS, SCREEN_MARGIN } from '@/theme/layout';
+import { CARD_GAP, RADIUS, SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
 import { FadeInView } from './FadeInView';
 import { Row } from './Flex';
 import { Icon } from './Icon';
 import { Text } from './Text';
+import { TextButton } from './TextButton';
 
-const DURATIONS_MS = { success: 2500, danger: 5000 };
+const DURATIONS_MS = { success: 2500, danger: 5000, withAction: 8000 };
 
-const CurrentToastContext = createContext<Toast | null>(null);
+interface ToastState {
+  toast: Toast | null;
+  /** The height of the focused screen's tab bar or footer, with the safe-area inset. */
+  bottomOffset: number;
+}
+
+const ToastStoreContext = createContext<StoreApi<ToastState> | null>(null);
+const IsSuspendedContext = createContext(false);
 
 /** While `isSuspended`, the latest toast waits, because it may hold a name or a weight. */
 export function ToastProvider({
@@ -30,48 +41,72 @@ export function ToastProvider({
   children,
 }: PropsWithChildren<{ isSuspended: boolean }>): ReactElement {
   const { haptics } = usePlatform();
-  const [latestToast, setLatestToast] = useState<Toast | null>(null);
-  const toast = isSuspended ? null : latestToast;
-  const showToast = useCallback<ShowToast>(
-    (message, tone = 'success') => setLatestToast({ message, tone }),
-    [],
-  );
+  const [store] = useState(() => createStore<ToastState>(() => ({ toast: null, bottomOffset: 0 })));
+  const toast = useStore(store, (state) => state.toast);
+  const showToast: ShowToast = (message, tone, action) =>
+    store.setState({ toast: { message, tone: tone ?? 'success', action } });
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || isSuspended) return undefined;
     AccessibilityInfo.announceForAccessibility(toast.message);
     if (toast.tone === 'success') haptics.playSuccess();
     else haptics.playWarning();
-    const timer = setTimeout(() => setLatestToast(null), DURATIONS_MS[toast.tone]);
+    const durationMs = DURATIONS_MS[toast.action ? 'withAction' : toast.tone];
+    const timer = setTimeout(() => store.setState({ toast: null }), durationMs);
     return () => clearTimeout(timer);
-  }, [haptics, toast]);
+  }, [haptics, isSuspended, store, toast]);
 
   return (
     <ShowToastContext value={showToast}>
-      <CurrentToastContext value={toast}>
-        {children}
-        <ToastOutlet />
-      </CurrentToastContext>
+      <ToastStoreContext value={store}>
+        <IsSuspendedContext value={isSuspended}>
+          {children}
+          <ToastOutlet />
+        </IsSuspendedContext>
+      </ToastStoreContext>
     </ShowToastContext>
   );
 }
 
-/** Draws the current toast at the top, clear of the keyboard. A native modal needs its own outlet. */
+/** Keeps toasts above the lowest `bottomOffset` points while this screen is focused. */
+export function useToastOffset(bottomOffset: number): void {
+  const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
+  const isFocused = useIsScreenFocused();
+  useEffect(() => {
+    if (isFocused) store.setState({ bottomOffset });
+  }, [bottomOffset, isFocused, store]);
+}
+
+/** Draws the current toast. A native modal needs its own outlet. */
 export function ToastOutlet(): ReactElement | null {
   const styles = useStyles();
-  const { top } = useSafeAreaInsets();
-  const toast = use(CurrentToastContext);
-  if (!toast) return null;
+  const insets = useSafeAreaInsets();
+  const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
+  const isSuspended = use(IsSuspendedContext);
+  const { toast, bottomOffset } = useStore(store);
+  if (!toast || isSuspended) return null;
+  const { action, message, tone } = toast;
+
+  function runAction(): void {
+    // A second tap can arrive before the toast has unmounted.
+    if (store.getState().toast !== toast) return;
+    store.setState({ toast: null });
+    action?.onPress();
+  }
+
   return (
-    <FadeInView animationKey={toast.message} style={[styles.container, { top }]}>
-      <Row gap={8} style={styles.toast}>
-        <Icon
-          name={toast.tone === 'success' ? 'checkmark-circle' : 'alert-circle'}
-          color={toast.tone}
-        />
-        <Text variant="labelStrong">{toast.message}</Text>
-      </Row>
-    </FadeInView>
+    <KeyboardStickyView
+      offset={{ opened: insets.bottom }}
+      style={[styles.container, { bottom: bottomOffset + CARD_GAP }]}
+    >
+      <FadeInView animationKey={message} style={[styles.toast, !action && styles.inert]}>
+        <Row gap={8} fills style={styles.message}>
+          <Icon name={tone === 'success' ? 'checkmark-circle' : 'alert-circle'} color={tone} />
+          <Text variant="labelStrong">{message}</Text>
+        </Row>
+        {action && <TextButton label={action.label} onPress={runAction} style={styles.action} />}
+      </FadeInView>
+    </KeyboardStickyView>
   );
 }
 
@@ -80,16 +115,18 @@ const useStyles = createStylesHook(({ colors }) => ({
     position: 'absolute',
     left: SCREEN_MARGIN,
     right: SCREEN_MARGIN,
-    pointerEvents: 'none',
+    pointerEvents: 'box-none',
   },
   toast: {
-    minHeight: 48,
-    paddingHorizontal: 14,
-    paddingVertical: 10,
+    flexDirection: 'row',
+    alignItems: 'center',
     borderRadius: RADIUS.card,
     borderWidth: 1,
     borderColor: colors.fieldBorder,
     backgroundColor: colors.surface,
     boxShadow: `0 8px 24px ${colors.shadow}`,
   },
+  inert: { pointerEvents: 'none' },
+  message: { minHeight: 48, paddingHorizontal: 14, paddingVertical: 10 },
+  action: { paddingRight: 16, paddingLeft: 8 },
 }));

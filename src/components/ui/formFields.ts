@@ -5,7 +5,7 @@ import type { TextFieldProps } from './TextField';
 /** Returns the field's first error, once the user has left the field or tried to submit. */
 export function getFieldError(field: AnyFieldApi): string | undefined {
   const { errors, isBlurred } = field.state.meta;
-  if (!isBlurred && field.form.state.submissionAttempts === 0) return undefined;
+  if (!isBlurred) return undefined;
   const error: string | { message: string } | undefined = errors[0];
   return typeof error === 'object' ? error.message : error;
 }

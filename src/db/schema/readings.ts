@@ -1,6 +1,7 @@
 import { integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import { READING_SOURCES } from '@/domain/readings/reading';
+import { FORMULAS } from '@/domain/composition/formula';
+import { IMPORT_SOURCES, READING_SOURCES } from '@/domain/readings/reading';
 
 import { syncColumns } from './syncColumns';
 
@@ -24,5 +25,10 @@ export const readings = sqliteTable('readings', {
   heightCm: real().notNull(),
   impedanceOhm: integer(),
   formulaVersion: integer(),
+  formula: text({ enum: FORMULAS }),
+  calibrationOffsetPct: real(),
+  note: text(),
+  noteUpdatedAt: integer(),
+  importSource: text({ enum: IMPORT_SOURCES }),
   needsConfirmation: integer({ mode: 'boolean' }).notNull(),
 });

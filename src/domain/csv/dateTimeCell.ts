@@ -7,7 +7,7 @@ import {
 } from 'date-fns/constants';
 
 import { type DateOrder, parseCalendarDate } from './calendarDate';
-import type { LocalInstant } from '../time/localTime';
+import { getUtcOffsetMinutes, type LocalInstant } from '../time/localTime';
 
 export interface CellDateTime {
   takenAt: number;
@@ -56,7 +56,7 @@ export function createDateTimeParser(dateOrder: DateOrder): DateTimeParser {
 
 /** Returns `takenAt` with the offset that the phone's time zone had at that instant. */
 export function toPhoneInstant(takenAt: number): LocalInstant {
-  return { takenAt, utcOffsetMinutes: 0 - new Date(takenAt).getTimezoneOffset() };
+  return { takenAt, utcOffsetMinutes: getUtcOffsetMinutes(takenAt) };
 }
 
 /** Returns a timestamp whose UTC fields equal the date in `text`, or NaN. */

@@ -1,3 +1,4 @@
+import type { Calibration, Formula } from '../composition/formula';
 import type { Interval } from '../math/interval';
 import type { SyncedRecord } from '../sync/syncState';
 import { type EpochDay, formatIsoDate } from '../time/localTime';
@@ -16,6 +17,8 @@ export const MEMBER_COLORS = [
   'slate',
 ] as const;
 export type MemberColor = (typeof MEMBER_COLORS)[number];
+
+export const GOAL_DIRECTIONS = ['lose', 'gain'] as const;
 
 export const MAX_NAME_LENGTH = 30;
 export const HEIGHT_RANGE_CM: Interval = { min: 90, max: 230 };
@@ -39,7 +42,24 @@ export interface MemberFields extends MemberProfile {
   goalSetAt: number | null;
   /** The `takenAt` of the reading that reached the target. */
   goalReachedAt: number | null;
+  /** Null without a target, and while no weight has settled the direction. */
+  goalDirection: (typeof GOAL_DIRECTIONS)[number] | null;
+  /** "Hide my numbers". */
+  hidesNumbers: boolean;
+  formula: Formula;
+  calibration: Calibration | null;
+  /** When the height was last entered or confirmed; null if it never was since release 1.0. */
+  heightSetAt: number | null;
 }
+
+/** The values of a new member, and of a document that lacks these fields. */
+export const MEMBER_DEFAULTS = {
+  goalDirection: null,
+  hidesNumbers: false,
+  formula: 'standard',
+  calibration: null,
+  heightSetAt: null,
+} as const satisfies Partial<MemberFields>;
 
 export interface Member extends MemberFields, SyncedRecord {
   /** The fields that changed on this phone since the last upload. */

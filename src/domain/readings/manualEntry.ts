@@ -10,7 +10,7 @@ import {
   type WeightInput,
 } from '../metrics/metricInput';
 import { type CompositionKey, mapCompositionKeys } from '../metrics/metrics';
-import { getWallClockMs, type LocalInstant } from '../time/localTime';
+import { getUtcOffsetMinutes, getWallClockMs, type LocalInstant } from '../time/localTime';
 import type { MassUnit } from '../units/units';
 
 export interface ManualEntryValues extends Record<CompositionKey, string> {
@@ -82,9 +82,9 @@ export function toPickerDate(instant: LocalInstant): Date {
  * A reading that was taken in another time zone keeps its own offset.
  */
 export function applyPickerDate(instant: LocalInstant, date: Date): LocalInstant {
-  const getPhoneOffset = (time: Date): number => 0 - time.getTimezoneOffset();
-  const isInPhoneZone = instant.utcOffsetMinutes === getPhoneOffset(new Date(instant.takenAt));
-  const utcOffsetMinutes = isInPhoneZone ? getPhoneOffset(date) : instant.utcOffsetMinutes;
-  const shiftMs = (getPhoneOffset(date) - utcOffsetMinutes) * millisecondsInMinute;
+  const phoneOffsetMinutes = getUtcOffsetMinutes(date.getTime());
+  const isInPhoneZone = instant.utcOffsetMinutes === getUtcOffsetMinutes(instant.takenAt);
+  const utcOffsetMinutes = isInPhoneZone ? phoneOffsetMinutes : instant.utcOffsetMinutes;
+  const shiftMs = (phoneOffsetMinutes - utcOffsetMinutes) * millisecondsInMinute;
   return { takenAt: date.getTime() + shiftMs, utcOffsetMinutes };
 }

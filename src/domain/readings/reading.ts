@@ -1,5 +1,8 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { calculateBmi } from '../composition/bmi';
 import { estimateComposition, FORMULA_VERSION, isValidImpedance } from '../composition/composition';
+import type { Formula } from '../composition/formula';
 import { getAgeYears, type Member } from '../members/member';
 import {
   type Composition,
@@ -15,6 +18,11 @@ import { getLocalDay, type LocalInstant } from '../time/localTime';
 export const READING_SOURCES = ['scale', 'manual'] as const;
 export type ReadingSource = (typeof READING_SOURCES)[number];
 
+export const IMPORT_SOURCES = ['file', 'appleHealth', 'healthConnect'] as const;
+export type ImportSource = (typeof IMPORT_SOURCES)[number];
+
+export const MAX_NOTE_LENGTH = 200;
+
 /** What was measured, for whom and when. */
 export interface ReadingValues extends MetricValues, LocalInstant {
   memberId: string;
@@ -24,9 +32,28 @@ export interface ReadingValues extends MetricValues, LocalInstant {
   impedanceOhm: number | null;
   /** The `FORMULA_VERSION` of the estimates; null when the reading has none. */
   formulaVersion: number | null;
+  /** The body-fat formula of the estimates; null when the reading has none. */
+  formula: Formula | null;
+  /** The points that a calibration added to the body fat; null without one. */
+  calibrationOffsetPct: number | null;
 }
 
-export interface Reading extends ReadingValues, SyncedRecord {
+/** The fields that a recalculation, an edit of the values or a move keeps. */
+export interface ReadingAnnotations {
+  note: string | null;
+  /** The edit time of `note`, which merges separately from the values; null if it never had one. */
+  noteUpdatedAt: number | null;
+  /** Null unless the reading was imported. */
+  importSource: ImportSource | null;
+}
+
+export const EMPTY_ANNOTATIONS: ReadingAnnotations = {
+  note: null,
+  noteUpdatedAt: null,
+  importSource: null,
+};
+
+export interface Reading extends ReadingValues, ReadingAnnotations, SyncedRecord {
   /** True until "Is this {name}?" is answered. Such a reading appears only in History. */
   needsConfirmation: boolean;
 }
@@ -53,6 +80,7 @@ export function calculateScaleValues(
     source: 'scale',
     impedanceOhm: isValidImpedance(impedanceOhm) ? impedanceOhm : null,
     formulaVersion: composition ? FORMULA_VERSION : null,
+    formula: composition ? 'standard' : null,
   };
 }
 
@@ -71,6 +99,8 @@ export function calculateManualValues(
     heightCm: member.heightCm,
     impedanceOhm: null,
     formulaVersion: null,
+    formula: null,
+    calibrationOffsetPct: null,
   };
 }
 
@@ -79,6 +109,11 @@ export function recalculateValues(member: Member, reading: ReadingValues): Readi
   return reading.source === 'scale'
     ? calculateScaleValues(member, reading)
     : calculateManualValues(member, reading);
+}
+
+/** Returns the last `takenAt` that is plausible at `now`. A later one came from a wrong clock. */
+export function getMaxPlausibleTime(now: number): number {
+  return now + millisecondsInDay;
 }
 
 /** Throws if a metric of `values` is outside its valid range. */

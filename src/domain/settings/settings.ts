@@ -13,6 +13,8 @@ export const settingsSchema = z.object({
   appearance: z.enum(APPEARANCES).catch('auto'),
   massUnit: z.enum(MASS_UNITS).catch('kg'),
   selectedMemberId: z.string().nullable().catch(null),
+  /** "Recognise us automatically". */
+  recognizesMembers: z.boolean().catch(false),
   lockEnabled: z.boolean().catch(false),
   healthStoreOn: z.boolean().catch(false),
   fitnessOn: z.boolean().catch(false),

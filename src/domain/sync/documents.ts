@@ -5,9 +5,17 @@
 import { z } from 'zod';
 
 import type { SyncedRecord } from './syncState';
-import { type Member, MEMBER_COLORS, type MemberFields, SEXES } from '../members/member';
+import { FORMULAS } from '../composition/formula';
+import {
+  GOAL_DIRECTIONS,
+  type Member,
+  MEMBER_COLORS,
+  MEMBER_DEFAULTS,
+  type MemberFields,
+  SEXES,
+} from '../members/member';
 import { mapCompositionKeys } from '../metrics/metrics';
-import { type Reading, READING_SOURCES } from '../readings/reading';
+import { IMPORT_SOURCES, type Reading, READING_SOURCES } from '../readings/reading';
 
 const optionalNumber = z.number().nullable().default(null);
 const liveRecordFields = {
@@ -29,6 +37,19 @@ const liveMemberSchema = z.object({
   sharedWithFriends: z.boolean(),
   goalSetAt: optionalNumber,
   goalReachedAt: optionalNumber,
+  goalDirection: z.enum(GOAL_DIRECTIONS).nullable().default(null),
+  hidesNumbers: z.boolean().default(MEMBER_DEFAULTS.hidesNumbers),
+  formula: z.enum(FORMULAS).default(MEMBER_DEFAULTS.formula),
+  calibration: z
+    .object({
+      date: z.string(),
+      fatPct: z.number(),
+      weightKg: z.number(),
+      impedanceOhm: z.number(),
+    })
+    .nullable()
+    .default(null),
+  heightSetAt: optionalNumber,
   fieldUpdatedAt: z.record(z.string(), z.number()),
 });
 
@@ -43,6 +64,11 @@ const liveReadingSchema = z.object({
   heightCm: z.number(),
   impedanceOhm: optionalNumber,
   formulaVersion: optionalNumber,
+  formula: z.enum(FORMULAS).nullable().default(null),
+  calibrationOffsetPct: optionalNumber,
+  note: z.string().nullable().default(null),
+  noteUpdatedAt: optionalNumber,
+  importSource: z.enum(IMPORT_SOURCES).nullable().default(null),
 });
 
 export const memberDocumentSchema = z.discriminatedUnion('deleted', [

@@ -38,3 +38,9 @@ export function parseIsoDate(isoDate: string): EpochDay {
 export function getFirstDayOfMonth(day: EpochDay): EpochDay {
   return day - new Date(day * millisecondsInDay).getUTCDate() + 1;
 }
+
+/** Returns the UTC offset of the phone's time zone at `instant`, positive east of Greenwich. */
+export function getUtcOffsetMinutes(instant: number): number {
+  // Subtracting from zero avoids -0 in UTC.
+  return 0 - new Date(instant).getTimezoneOffset();
+}

@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatCount } from '@/domain/units/quantity';
 import { BackupStatusCard } from '@/features/backup';
 import { useIncomingRequestCount } from '@/features/friends';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices, useSetting } from '@/hooks/useServices';
 import type { TabScreenProps } from '@/routes';
 import { GOOGLE_HEALTH } from '@/services/exports/fitnessConnection';
@@ -53,7 +54,7 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
 }
 
 function useIntegrationSummary(): string | undefined {
-  const { healthStore } = useServices();
+  const { healthStore } = usePlatform();
   const healthStoreOn = useSetting('healthStoreOn');
   const fitnessOn = useSetting('fitnessOn');
   if (healthStoreOn) return fitnessOn ? 'Both on' : healthStore.name;

@@ -1,12 +1,14 @@
 import { formatTimeUntilAlarm } from '@/domain/alarms/alarmFormat';
 import { type Action, useAction } from '@/hooks/useAction';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { AlarmInput } from '@/services/alarms/alarmService';
 
 /** Saves an alarm and reports the result. `onStored` runs unless the alarm was refused. */
 export function useSaveAlarm(onStored?: () => void): Action<[AlarmInput]> {
-  const { alarms, clock } = useServices();
+  const { clock } = usePlatform();
+  const { alarms } = useServices();
   const showToast = useToast();
 
   return useAction(async (input: AlarmInput) => {

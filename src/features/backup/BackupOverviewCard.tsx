@@ -6,13 +6,13 @@ import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Notice } from '@/components/ui/Notice';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
-import { useServices } from '@/hooks/useServices';
+import { usePlatform } from '@/hooks/usePlatform';
 
 import { formatPendingCount } from './backupDescriptions';
 import { useBackup } from './useBackup';
 
 export function BackupOverviewCard({ counts }: { counts: BackupCounts }): ReactElement {
-  const { isOnline } = useStore(useServices().network);
+  const { isOnline } = useStore(usePlatform().network);
   const { icon, color, title, message, needsRetry, retry } = useBackup(counts);
   return (
     <Card isLeading aria-live="polite">

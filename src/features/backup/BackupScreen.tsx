@@ -7,6 +7,9 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { members } from '@/db/schema/members';
+import { readings } from '@/db/schema/readings';
+import { unreadableDocuments } from '@/db/schema/sync';
 import { getBackupCounts } from '@/db/sync/queueQueries';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
@@ -18,7 +21,11 @@ import { SignOutDialog } from './SignOutDialog';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
   const { account } = useServices();
-  const query = useDatabaseQuery(['backupCounts'], getBackupCounts);
+  const query = useDatabaseQuery(
+    ['backupCounts'],
+    [members, readings, unreadableDocuments],
+    getBackupCounts,
+  );
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
 
   return (

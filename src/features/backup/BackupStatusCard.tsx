@@ -6,6 +6,9 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
+import { members } from '@/db/schema/members';
+import { readings } from '@/db/schema/readings';
+import { unreadableDocuments } from '@/db/schema/sync';
 import { getBackupCounts } from '@/db/sync/queueQueries';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -17,7 +20,11 @@ import { useBackup } from './useBackup';
 export function BackupStatusCard(): ReactElement {
   const navigation = useNavigation();
   const { account } = useServices();
-  const { data: counts } = useDatabaseQuery(['backupCounts'], getBackupCounts);
+  const { data: counts } = useDatabaseQuery(
+    ['backupCounts'],
+    [members, readings, unreadableDocuments],
+    getBackupCounts,
+  );
   const rowProps = {
     title: account.email,
     maxTitleLineCount: 1,

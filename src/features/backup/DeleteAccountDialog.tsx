@@ -6,6 +6,7 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Text } from '@/components/ui/Text';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { deleteAccount } from '@/services/account/deleteAccount';
 import {
@@ -20,12 +21,13 @@ const PASSWORD_ERRORS: Partial<Record<AuthFailure, string>> = {
 };
 
 export function DeleteAccountDialog({ onClose }: { onClose(): void }): ReactElement {
+  const platform = usePlatform();
   const services = useServices();
   const [password, setPassword] = useState('');
   const deletion = useMutation({
-    mutationFn: () => deleteAccount(services, password),
+    mutationFn: () => deleteAccount(platform, services, password),
     onError(error) {
-      if (getAuthFailure(error) === 'unknown') services.logError(error);
+      if (getAuthFailure(error) === 'unknown') platform.logError(error);
     },
     // Releases the password when the dialog closes.
     gcTime: 0,

@@ -9,8 +9,11 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { Column } from '@/components/ui/Flex';
 import { AppIcon } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
+import { members } from '@/db/schema/members';
+import { readings } from '@/db/schema/readings';
 import { getHouseholdSize } from '@/db/sync/householdQueries';
 import { useAction } from '@/hooks/useAction';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { CARD_GAP } from '@/theme/layout';
 
@@ -31,12 +34,14 @@ const TEXTS = {
 };
 
 export function RestoreScreen({ onContinue }: { onContinue(): void }): ReactElement {
-  const { database, network, sync } = useServices();
+  const { network } = usePlatform();
+  const { database, sync } = useServices();
   const { isOnline } = useStore(network);
   const { hasLastPassFailed, restoreReadingCount } = useStore(sync);
   const retry = useAction(sync.retry, 'Couldn’t start the restore. Try again.');
   const { data: { memberCount = 0, readingCount = 0 } = {} } = useQuery({
     queryKey: ['householdSize'],
+    meta: { tables: [members, readings] },
     queryFn: () => database.read(getHouseholdSize),
   });
   // Weighing needs only the members; their readings keep arriving in the background.

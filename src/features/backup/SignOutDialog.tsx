@@ -2,18 +2,26 @@ import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { members } from '@/db/schema/members';
+import { readings } from '@/db/schema/readings';
 import { countUnsyncedChanges } from '@/db/sync/queueQueries';
 import { formatCount } from '@/domain/units/quantity';
 import { useAction } from '@/hooks/useAction';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { signOutAccount } from '@/services/account/signOutAccount';
 
 export function SignOutDialog({ onClose }: { onClose(): void }): ReactElement | null {
+  const platform = usePlatform();
   const services = useServices();
-  const signOut = useAction(() => signOutAccount(services), 'Couldn’t sign out. Try again.');
+  const signOut = useAction(
+    () => signOutAccount(platform, services),
+    'Couldn’t sign out. Try again.',
+  );
   // `useDatabaseQuery` needs a navigator, and this dialog also opens before there is one.
   const { data: unsyncedCount, isPending } = useQuery({
     queryKey: ['unsyncedCount'],
+    meta: { tables: [members, readings] },
     queryFn: () => services.database.read(countUnsyncedChanges),
     gcTime: 0,
   });

@@ -1,4 +1,5 @@
 export { BackupScreen } from './BackupScreen';
 export { BackupStatusCard } from './BackupStatusCard';
 export { RestoreGuard } from './RestoreGuard';
+export { RestoreNotice } from './RestoreNotice';
 export { SignOutButton } from './SignOutButton';

@@ -7,27 +7,33 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { listFirstReadingDays } from '@/db/csvQueries';
+import { members as membersTable } from '@/db/schema/members';
+import { readings as readingsTable } from '@/db/schema/readings';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useMembers } from '@/hooks/useMembers';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/routes';
-import { createCsvExport } from '@/services/csv/createCsvExport';
 
 import { ExportOptions } from './ExportOptions';
 import { ProgressCard } from './ProgressCard';
 import { useCancellableAction } from './useCancellableAction';
 
 export function CsvExportScreen({ navigation }: StackScreenProps<'CsvExport'>): ReactElement {
-  const services = useServices();
-  const { files } = services;
+  const { files } = usePlatform();
+  const { csv } = useServices();
   const members = useMembers();
-  const query = useDatabaseQuery(['firstReadingDays'], listFirstReadingDays);
+  const query = useDatabaseQuery(
+    ['firstReadingDays'],
+    [membersTable, readingsTable],
+    listFirstReadingDays,
+  );
   const [chosenId, setChosenId] = useState<string | null>(null);
   const member = members.length === 1 ? members[0] : members.find(({ id }) => id === chosenId);
   const memberId = member?.id ?? null;
 
   const exportReadings = useCancellableAction(async (options) => {
-    await files.shareCsvFile(await createCsvExport(services, memberId, options));
+    await csv.shareExport(memberId, options);
   }, 'Couldn’t export. Try again.');
   useEffect(() => () => files.deleteSharedFiles(), [files]);
 

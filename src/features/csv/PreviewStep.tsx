@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/Button';
 import { countRows } from '@/domain/csv/row';
 import { formatCount } from '@/domain/units/quantity';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
-import { importCsvRows, type ImportResult } from '@/services/csv/importCsvRows';
+import type { ImportResult } from '@/services/csv/importCsvRows';
 import type { CsvPreview } from '@/services/csv/previewCsv';
 
 import { AnswersNotice } from './AnswersNotice';
@@ -34,15 +35,16 @@ export function PreviewStep({
   onImported,
 }: PreviewStepProps): ReactElement {
   const { answers, file, people, skippedRows } = preview;
-  const services = useServices();
+  const { haptics } = usePlatform();
+  const { csv } = useServices();
   const mapping = useMemberMapping(people);
   const { assignments } = mapping;
   const readingCountText = formatCount(countRows(assignments), 'reading');
 
   const importRows = useCancellableAction(async (options) => {
-    const result = await importCsvRows(services, assignments, options);
+    const result = await csv.importRows(assignments, options);
     const memberIds = assignments.map(({ memberId }) => memberId);
-    services.haptics.playSuccess();
+    haptics.playSuccess();
     onImported(result, memberIds);
   }, 'Couldn’t import. Nothing was added, so you can try again.');
 

@@ -6,8 +6,8 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import type { TextFile } from '@/platform/files';
 import type { ImportResult } from '@/services/csv/importCsvRows';
-import { pickCsvFile, type RefusedFile } from '@/services/csv/pickCsvFile';
-import { type CsvPreview, previewCsv } from '@/services/csv/previewCsv';
+import type { RefusedFile } from '@/services/csv/pickCsvFile';
+import type { CsvPreview } from '@/services/csv/previewCsv';
 
 import { type CancellableAction, useCancellableAction } from './useCancellableAction';
 
@@ -31,18 +31,18 @@ interface CsvImport {
 
 /** Leads from the file picker, through any questions and the preview, to the result. */
 export function useCsvImport(): CsvImport {
-  const services = useServices();
+  const { csv } = useServices();
   const [state, setState] = useState<ImportState>({ status: 'idle' });
 
   const parseFile = useCancellableAction(
     async (options, file: TextFile, answers: NotationAnswers) => {
-      setState({ ...(await previewCsv(services, file.text, answers, options)), file, answers });
+      setState({ ...(await csv.previewFile(file.text, answers, options)), file, answers });
     },
     'Couldn’t read the file. Try again.',
   );
 
   const chooseFile = useAction(async () => {
-    const result = await pickCsvFile(services);
+    const result = await csv.pickFile();
     if (result.status === 'picked') parseFile.run(result.file, {});
     else if (result.status !== 'cancelled') setState(result);
   }, 'Couldn’t open your files. Try again.');

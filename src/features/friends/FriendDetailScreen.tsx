@@ -9,6 +9,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { findFriend } from '@/db/friendQueries';
+import { friendships } from '@/db/schema/friends';
 import { findPrimaryMember, type Friend, type SharedMember } from '@/domain/friends/friendship';
 import { MemberDropdown } from '@/features/members';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -26,7 +27,9 @@ export function FriendDetailScreen({
   route,
 }: StackScreenProps<'FriendDetail'>): ReactElement {
   const { friendId } = route.params;
-  const query = useDatabaseQuery(['friend', friendId], (db) => findFriend(db, friendId));
+  const query = useDatabaseQuery(['friend', friendId], [friendships], (db) =>
+    findFriend(db, friendId),
+  );
   const [memberId, setMemberId] = useState<string>();
   // The dialog holds its own copy, because the friend leaves the cache before the removal resolves.
   const [friendToRemove, setFriendToRemove] = useState<Friend | null>(null);

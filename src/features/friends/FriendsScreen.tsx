@@ -8,6 +8,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { findFriendProfile, listFriendships } from '@/db/friendQueries';
+import { friendProfile, friendships } from '@/db/schema/friends';
 import type { Friend, FriendProfile } from '@/domain/friends/friendship';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
@@ -25,7 +26,7 @@ import { useFriendConnection } from './useFriendConnection';
 const SKELETON_HEIGHTS = [130, 48, 180];
 
 export function FriendsScreen(): ReactElement {
-  const query = useDatabaseQuery(['friends'], async (db) => ({
+  const query = useDatabaseQuery(['friends'], [friendProfile, friendships], async (db) => ({
     profile: await findFriendProfile(db),
     friendships: await listFriendships(db),
   }));

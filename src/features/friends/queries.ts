@@ -1,6 +1,7 @@
 import { countIncomingRequests } from '@/db/friendQueries';
+import { friendships } from '@/db/schema/friends';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 
 export function useIncomingRequestCount(): number {
-  return useDatabaseQuery(['incomingRequestCount'], countIncomingRequests).data ?? 0;
+  return useDatabaseQuery(['incomingRequestCount'], [friendships], countIncomingRequests).data ?? 0;
 }

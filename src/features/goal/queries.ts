@@ -1,5 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
+import { readings } from '@/db/schema/readings';
 import type { Goal } from '@/domain/goal/goal';
 import type { Member } from '@/domain/members/member';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -11,6 +12,7 @@ export function useGoal(member: Member): UseQueryResult<Goal | null> {
   const today = useToday();
   return useDatabaseQuery(
     ['goal', member.id, member.targetWeightKg, member.goalSetAt, member.birthDate, today],
+    [readings],
     (db) => loadGoal(db, member, today),
   );
 }

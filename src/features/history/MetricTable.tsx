@@ -8,6 +8,7 @@ import { Row } from '@/components/ui/Flex';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { findLatestReading, findReading, isOlderThan } from '@/db/readingQueries';
+import { readings } from '@/db/schema/readings';
 import { getBodyProfile } from '@/domain/composition/referenceRanges';
 import type { Member } from '@/domain/members/member';
 import { hasComposition, METRIC_KEYS, type MetricKey, METRICS } from '@/domain/metrics/metrics';
@@ -34,6 +35,7 @@ export function MetricTable({
   const [explainedKey, setExplainedKey] = useState<MetricKey | null>(null);
   const { data: baseline = null } = useDatabaseQuery(
     ['baselineReading', reading, baselineId],
+    [readings],
     (db) =>
       baselineId
         ? findReading(db, baselineId)

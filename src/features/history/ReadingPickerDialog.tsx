@@ -13,7 +13,8 @@ import type { Reading } from '@/domain/readings/reading';
 import { formatRelativeDay, formatShortDay, formatTime } from '@/domain/time/dateFormat';
 import { getLocalDay } from '@/domain/time/localTime';
 import { formatMetric } from '@/domain/units/quantity';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { usePlatform } from '@/hooks/usePlatform';
+import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { getLocalInstant } from '@/platform/clock';
 
@@ -35,7 +36,7 @@ export function ReadingPickerDialog({
   onSelect,
   onClose,
 }: ReadingPickerDialogProps): ReactElement {
-  const { clock } = useServices();
+  const { clock } = usePlatform();
   const massUnit = useSetting('massUnit');
   const today = useToday();
   const [endDate, setEndDate] = useState(() => endOfDay(clock.getTime()));

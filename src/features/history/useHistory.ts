@@ -7,6 +7,7 @@ import {
 import { useEffect, useState } from 'react';
 
 import type { ReadingCursor } from '@/db/readingQueries';
+import { readings } from '@/db/schema/readings';
 import type { HistoryEntry } from '@/domain/readings/history';
 import { useServices } from '@/hooks/useServices';
 import { type HistoryPage, loadHistoryPage } from '@/services/readings/loadHistoryPage';
@@ -26,6 +27,7 @@ export function useHistory(memberId: string, firstCursor: ReadingCursor | null =
   const isFocused = useIsFocused();
   const query = useInfiniteQuery({
     queryKey: ['history', memberId, firstCursor],
+    meta: { tables: [readings] },
     queryFn: ({ pageParam }) => database.read((db) => loadHistoryPage(db, memberId, pageParam)),
     initialPageParam: firstCursor,
     getNextPageParam: (page) => page.nextCursor,

@@ -4,7 +4,7 @@ import { Button } from '@/components/ui/Button';
 import { Notice } from '@/components/ui/Notice';
 import type { ConnectionStatus } from '@/domain/exports/connectionStatus';
 import { useAction } from '@/hooks/useAction';
-import { useServices } from '@/hooks/useServices';
+import { usePlatform } from '@/hooks/usePlatform';
 
 import type { Integration } from './useIntegration';
 
@@ -25,7 +25,7 @@ export function ConnectionHelp({
   onReconnect,
 }: ConnectionHelpProps): ReactElement | null {
   const { destination, name, status } = integration;
-  const { healthStore } = useServices();
+  const { healthStore } = usePlatform();
   const openSettings = useAction(() => healthStore.openSettings(), `Couldn’t open ${name}.`).run;
   const permissionHelp = {
     message: healthStore.permissionSteps,

@@ -6,12 +6,13 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Notice } from '@/components/ui/Notice';
 import { formatCount } from '@/domain/units/quantity';
 import { useAction } from '@/hooks/useAction';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 
 import type { Integration } from './useIntegration';
 
 export function PendingNotice({ integration }: { integration: Integration }): ReactElement {
-  const { isOnline } = useStore(useServices().network);
+  const { isOnline } = useStore(usePlatform().network);
   return (
     <Notice
       icon="time"

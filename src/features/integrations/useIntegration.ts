@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
 import { countExportJobs } from '@/db/exportQueries';
+import { exportJobs } from '@/db/schema/exportJobs';
 import { type ConnectionStatus, getConnectionStatus } from '@/domain/exports/connectionStatus';
 import {
   type ExportDestination,
@@ -11,6 +12,7 @@ import {
 import type { SampleType } from '@/domain/exports/exportSamples';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { GOOGLE_HEALTH } from '@/services/exports/fitnessConnection';
 
@@ -28,7 +30,7 @@ export interface Integration {
 /** Checks the connection again whenever the screen returns, since access changes in other apps. */
 export function useIntegration(destination: ExportDestination): Integration {
   const services = useServices();
-  const { logError } = services;
+  const { healthStore, logError } = usePlatform();
   const connection = services.exports.connections[destination];
   const state = useStore(connection);
   const settings = useStore(services.settings);
@@ -42,13 +44,14 @@ export function useIntegration(destination: ExportDestination): Integration {
 
   const { data: counts = { pendingCount: 0, failedCount: 0 } } = useDatabaseQuery(
     ['exportJobCounts', scope],
+    [exportJobs],
     async (db) => ({
       pendingCount: await countExportJobs(db, scope, 'pending'),
       failedCount: await countExportJobs(db, scope, 'failed'),
     }),
   );
 
-  const { name, sampleTypes } = destination === 'fitness' ? GOOGLE_HEALTH : services.healthStore;
+  const { name, sampleTypes } = destination === 'fitness' ? GOOGLE_HEALTH : healthStore;
   const status = getConnectionStatus(state, isOn);
   return {
     destination,

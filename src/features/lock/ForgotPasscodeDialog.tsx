@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Text } from '@/components/ui/Text';
 import { AuthFailureNotice } from '@/features/auth';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { requestPasswordReset, verifyPassword } from '@/services/auth/authentication';
 import { getAuthFailure } from '@/services/auth/authErrors';
@@ -23,7 +24,8 @@ export function ForgotPasscodeDialog({
   onVerified,
   onClose,
 }: ForgotPasscodeDialogProps): ReactElement {
-  const { account, firebase, logError } = useServices();
+  const { firebase, logError } = usePlatform();
+  const { account } = useServices();
   const [password, setPassword] = useState('');
   const request = useMutation({
     mutationFn: (type: AuthRequest) =>

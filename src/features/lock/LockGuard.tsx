@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { ProtectedView } from '@/components/ui/ProtectedView';
 import { type Protection, ProtectionContext } from '@/hooks/useContentVisibility';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices, useSetting } from '@/hooks/useServices';
 
 import { LockScreen } from './LockScreen';
@@ -13,7 +14,8 @@ const COVERED: Protection = { visibility: 'covered', overlay: <PrivacyCover /> }
 
 /** Puts the lock screen and the app-switcher cover above `children` and their dialogs. */
 export function LockGuard({ children }: PropsWithChildren): ReactElement {
-  const { lock, logError, screenCapture } = useServices();
+  const { logError, screenCapture } = usePlatform();
+  const { lock } = useServices();
   const lockEnabled = useSetting('lockEnabled');
   const { isLocked, isCovered, timeoutCount } = useStore(lock);
 

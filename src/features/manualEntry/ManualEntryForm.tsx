@@ -21,7 +21,8 @@ import type { Reading } from '@/domain/readings/reading';
 import { getDisplayUnit } from '@/domain/units/units';
 import { useFormStatus, useInvalidFormToast } from '@/hooks/useFormStatus';
 import { useScaledWidth } from '@/hooks/useIsCompact';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { usePlatform } from '@/hooks/usePlatform';
+import { useSetting } from '@/hooks/useServices';
 import { getLocalInstant } from '@/platform/clock';
 
 import { InstantFields } from './InstantFields';
@@ -39,7 +40,7 @@ interface ManualEntryFormProps {
 }
 
 export function ManualEntryForm({ header, member, reading }: ManualEntryFormProps): ReactElement {
-  const { clock } = useServices();
+  const { clock } = usePlatform();
   const massUnit = useSetting('massUnit');
   // The form edits the reading as it was when the screen opened, whatever sync changes meanwhile.
   const [original] = useState(reading);

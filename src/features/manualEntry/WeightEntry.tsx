@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import type { ValueFieldProps } from '@/components/ui/formFields';
 import { Text } from '@/components/ui/Text';
 import { findLatestWeight } from '@/db/readingQueries';
+import { readings } from '@/db/schema/readings';
 import { getAgeYears, type Member } from '@/domain/members/member';
 import { parseWeightInput, type WeightInput } from '@/domain/metrics/metricInput';
 import type { Reading } from '@/domain/readings/reading';
@@ -31,7 +32,7 @@ export function WeightEntry({
   ...inputProps
 }: WeightEntryProps): ReactElement {
   const massUnit = useSetting('massUnit');
-  const { data: lastWeightKg } = useDatabaseQuery(['latestWeight', member.id], (db) =>
+  const { data: lastWeightKg } = useDatabaseQuery(['latestWeight', member.id], [readings], (db) =>
     findLatestWeight(db, member.id),
   );
   const weight = parseWeightInput(inputProps.value, { massUnit, initialValue: original?.weightKg });

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
 import { listUnconfirmedReadings } from '@/db/readingQueries';
+import { readings as readingsTable } from '@/db/schema/readings';
 import type { Reading } from '@/domain/readings/reading';
 import { formatMetric } from '@/domain/units/quantity';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -15,6 +16,7 @@ export function ConfirmationPrompt(): ReactElement | null {
   const massUnit = useSetting('massUnit');
   const { data: readings = [] } = useDatabaseQuery(
     ['unconfirmedReadings'],
+    [readingsTable],
     listUnconfirmedReadings,
   );
   const [reading] = readings;

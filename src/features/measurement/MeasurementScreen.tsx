@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { readings } from '@/db/schema/readings';
 import { GoalReachedBanner } from '@/features/goal';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
@@ -21,6 +22,7 @@ export function MeasurementScreen(): ReactElement {
   const member = useSelectedMember();
   const query = useDatabaseQuery(
     ['measurement', member.id],
+    [readings],
     (db) => loadMeasurement(db, member.id),
     { keepsPreviousData: true },
   );

@@ -1,30 +1,32 @@
-import { useQuery } from '@tanstack/react-query';
-import { type PropsWithChildren, type ReactElement, useMemo } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 
 import { FailureScreen } from '@/components/ui/FailureScreen';
 import { ScreenBackground } from '@/components/ui/ScreenBackground';
-import { listMembers } from '@/db/memberQueries';
 import { findSelectedMember } from '@/domain/settings/settings';
 import { HouseholdContext } from '@/hooks/useMembers';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useServices';
 
 import { FirstMemberScreen } from './FirstMemberScreen';
+import { NumberVisibilityProvider } from './NumberVisibilityProvider';
+import { useMemberList } from './queries';
 
 /** Asks for the first member, then provides the household to `children`. */
 export function HouseholdGuard({ children }: PropsWithChildren): ReactElement {
-  const { database } = useServices();
   const selectedMemberId = useSetting('selectedMemberId');
-  const {
-    data: members,
-    isError,
-    refetch,
-  } = useQuery({ queryKey: ['members'], queryFn: () => database.read(listMembers) });
-  const household = useMemo(() => {
-    const selectedMember = members && findSelectedMember(members, selectedMemberId);
-    return members && selectedMember && { members, selectedMember };
-  }, [members, selectedMemberId]);
+  const { data: members, isError, refetch } = useMemberList();
 
-  if (household) return <HouseholdContext value={household}>{children}</HouseholdContext>;
-  if (isError) return <FailureScreen title="Couldn’t load your household" onRetry={refetch} />;
-  return members ? <FirstMemberScreen /> : <ScreenBackground />;
+  if (!members) {
+    return isError ? (
+      <FailureScreen title="Couldn’t load your household" onRetry={refetch} />
+    ) : (
+      <ScreenBackground />
+    );
+  }
+  const selectedMember = findSelectedMember(members, selectedMemberId);
+  if (!selectedMember) return <FirstMemberScreen />;
+  return (
+    <HouseholdContext value={{ members, selectedMember }}>
+      <NumberVisibilityProvider>{children}</NumberVisibilityProvider>
+    </HouseholdContext>
+  );
 }

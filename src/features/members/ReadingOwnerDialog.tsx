@@ -8,9 +8,12 @@ import { SeparatedList } from '@/components/ui/ListCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Text } from '@/components/ui/Text';
+import { members as membersTable } from '@/db/schema/members';
+import { readings as readingsTable } from '@/db/schema/readings';
 import type { Member } from '@/domain/members/member';
 import { calculateDelta } from '@/domain/metrics/delta';
 import type { Reading } from '@/domain/readings/reading';
+import { requiresConfirmation } from '@/domain/scale/savingRules';
 import { formatDayAndTime } from '@/domain/time/dateFormat';
 import {
   formatMetric,
@@ -18,7 +21,6 @@ import {
   getMagnitudeQuantity,
   getQuantity,
 } from '@/domain/units/quantity';
-import { requiresConfirmation } from '@/domain/scale/savingRules';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
@@ -48,8 +50,10 @@ export function ReadingOwnerDialog({
 }: ReadingOwnerDialogProps): ReactElement | null {
   const isFocused = useIsFocused();
   const massUnit = useSetting('massUnit');
-  const query = useDatabaseQuery(['memberCandidates', reading.weightKg], (db) =>
-    loadMemberCandidates(db, reading.weightKg),
+  const query = useDatabaseQuery(
+    ['memberCandidates', reading.weightKg],
+    [membersTable, readingsTable],
+    (db) => loadMemberCandidates(db, reading.weightKg),
   );
   const [chosenMember, setChosenMember] = useState<Member | null>(null);
   // The dialog gives way to the form for a new member, and then offers that member too.

@@ -12,7 +12,8 @@ import { EARLIEST_BIRTH_DATE, parseHeightInput } from '@/domain/members/memberFo
 import { formatDay } from '@/domain/time/dateFormat';
 import { parseIsoDate } from '@/domain/time/localTime';
 import { formatFeetAndInches } from '@/domain/units/quantity';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { usePlatform } from '@/hooks/usePlatform';
+import { useSetting } from '@/hooks/useServices';
 import { MEMBER_COLOR_VALUES } from '@/theme/colors';
 
 /** The birth-date picker opens at this age, which is a short scroll for most adults. */
@@ -36,7 +37,7 @@ export function BirthDateField({
   error,
   onChange,
 }: ValueFieldProps<string | null>): ReactElement {
-  const now = new Date(useServices().clock.getTime());
+  const now = new Date(usePlatform().clock.getTime());
   return (
     <DateTimeField
       label="Birth date"

@@ -8,13 +8,15 @@ import { ListRow } from '@/components/ui/ListRow';
 import { formatShortDay } from '@/domain/time/dateFormat';
 import { getLocalDay } from '@/domain/time/localTime';
 import { useAction } from '@/hooks/useAction';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { getLocalInstant } from '@/platform/clock';
 import type { ScaleDevice } from '@/services/scale/scaleService';
 
 export function PairedScaleCard({ device }: { device: ScaleDevice }): ReactElement {
-  const { clock, scale } = useServices();
+  const { clock } = usePlatform();
+  const { scale } = useServices();
   const today = useToday();
   const [isConfirming, setIsConfirming] = useState(false);
   const forgetScale = useAction(scale.forgetScale, 'Couldn’t forget the scale. Try again.');

@@ -1,13 +1,15 @@
 import { useEffect, useState } from 'react';
 
 import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import type { BluetoothStatus } from '@/services/scale/bluetoothStatus';
 import type { NearbyScale } from '@/services/scale/scaleDiscovery';
 
 /** Asks for the Bluetooth permission once, then lists nearby scales while in the foreground. */
 export function useScaleDiscovery(): { status: BluetoothStatus; scales: NearbyScale[] } {
-  const { bluetooth, logError, scale } = useServices();
+  const { bluetooth, logError } = usePlatform();
+  const { scale } = useServices();
   const isInForeground = useIsInForeground();
   const [isPromptAnswered, setIsPromptAnswered] = useState(false);
   const [status, setStatus] = useState<BluetoothStatus>('off');

@@ -8,6 +8,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
+import { readings } from '@/db/schema/readings';
 import type { TrendMode } from '@/domain/trend/trend';
 import { SelectedMemberDropdown } from '@/features/members';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -33,6 +34,7 @@ export function TrendScreen({ navigation, route }: TabScreenProps<'Trend'>): Rea
   const { period, selectRange, showDay } = useTrendPeriod(useToday());
   const query = useDatabaseQuery(
     ['trend', member.id, metricKey, period],
+    [readings],
     (db) => loadTrend(db, member.id, metricKey, period),
     { keepsPreviousData: true },
   );

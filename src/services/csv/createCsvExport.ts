@@ -12,12 +12,12 @@ import { getLocalDay } from '@/domain/time/localTime';
 import { getLocalInstant } from '@/platform/clock';
 import type { TextFile } from '@/platform/files';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { BATCH_ROW_COUNT, type ProgressOptions, reportProgress } from './progress';
 
 /** Returns the confirmed readings of one member as a CSV file; a null `memberId` means everyone. */
 export function createCsvExport(
-  { clock, database }: AccountContext,
+  { clock, database }: Dependencies<'clock' | 'database'>,
   memberId: string | null,
   options: ProgressOptions = {},
 ): Promise<TextFile> {

@@ -3,9 +3,10 @@ import type { Db } from '@/db/database';
 import { getMember } from '@/db/memberQueries';
 import { upsertReadings } from '@/db/upsertReadings';
 import { calculateImportedValues, countRows, type CsvRow, getDuplicateKey } from '@/domain/csv/row';
+import { EMPTY_ANNOTATIONS } from '@/domain/readings/reading';
 import { createLocalRecord } from '@/domain/sync/syncState';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { BATCH_ROW_COUNT, type ProgressOptions, reportProgress } from './progress';
 
 export interface RowAssignment {
@@ -24,7 +25,7 @@ export interface ImportResult {
  * sync, but they reach no goal and no health service.
  */
 export async function importCsvRows(
-  { clock, crypto, database }: AccountContext,
+  { clock, crypto, database }: Dependencies<'clock' | 'crypto' | 'database'>,
   assignments: RowAssignment[],
   options: ProgressOptions = {},
 ): Promise<ImportResult> {
@@ -42,6 +43,7 @@ export async function importCsvRows(
       const readings = newRows.map((row, index) => ({
         ...calculateImportedValues(member, row),
         ...createLocalRecord(crypto.createUuid(), firstCreatedAt + addedCount + index),
+        ...EMPTY_ANNOTATIONS,
         needsConfirmation: false,
       }));
       await upsertReadings(db, readings);

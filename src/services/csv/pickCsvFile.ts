@@ -1,6 +1,6 @@
 import type { TextFile } from '@/platform/files';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 
 export const MAX_FILE_SIZE_MB = 20;
 const BYTES_PER_MB = 1024 * 1024;
@@ -14,7 +14,10 @@ export interface RefusedFile {
 type PickResult = { status: 'picked'; file: TextFile } | { status: 'cancelled' } | RefusedFile;
 
 /** Opens the file picker and reads the file, unless its name or size rules it out. */
-export async function pickCsvFile({ files, logError }: AccountContext): Promise<PickResult> {
+export async function pickCsvFile({
+  files,
+  logError,
+}: Dependencies<'files' | 'logError'>): Promise<PickResult> {
   const file = await files.pickFile();
   if (!file) return { status: 'cancelled' };
   try {

@@ -7,7 +7,7 @@ import {
 import { groupByPerson, type Person } from '@/domain/csv/people';
 import { type RowSummary, summarizeRows } from '@/domain/csv/rowSummary';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { type ProgressOptions, reportProgress } from './progress';
 
 export type PersonPreview = Person & RowSummary;
@@ -21,7 +21,7 @@ export interface CsvPreview {
 
 /** Parses `text` without blocking the screen. It saves nothing. */
 export async function previewCsv(
-  { clock }: AccountContext,
+  { clock }: Dependencies<'clock'>,
   text: string,
   answers: NotationAnswers = {},
   options: ProgressOptions = {},

@@ -11,12 +11,12 @@ import {
 import { EXPORT_DESTINATIONS, getExportScope } from '@/domain/exports/exportJob';
 import type { ReadingChange } from '@/domain/readings/reading';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 
 /** Queues the writes or deletes that a change made on this phone needs. */
 export async function queueReadingExport(
   db: Db,
-  { settings }: AccountContext,
+  { settings }: Dependencies<'settings'>,
   { before, after }: ReadingChange,
 ): Promise<void> {
   if (before && after) {

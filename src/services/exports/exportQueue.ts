@@ -7,7 +7,7 @@ import {
   getExportScope,
 } from '@/domain/exports/exportJob';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import type { ExportConnection } from './exportConnection';
 import { type PendingExport, runExportJob } from './runExportJob';
 
@@ -17,7 +17,7 @@ export interface ExportQueue {
 }
 
 export function createExportQueue(
-  { database, settings }: AccountContext,
+  { database, settings }: Dependencies<'database' | 'settings'>,
   destination: ExportDestination,
   connection: Pick<ExportConnection, 'openWriter'>,
 ): ExportQueue {

@@ -9,7 +9,7 @@ import {
   SWITCH_SETTINGS,
 } from '@/domain/exports/exportJob';
 
-import type { AccountContext, BackgroundService } from '../accountContext';
+import type { AccountContext, Dependencies, BackgroundService } from '../accountContext';
 import { createRetryingTask } from '../retryingTask';
 import type { ExportConnection } from './exportConnection';
 import { createExportQueue } from './exportQueue';
@@ -110,11 +110,16 @@ export function createExportService(context: AccountContext): ExportService {
 
 /** Calls `onTrigger` when a job may have been queued or unblocked. Returns the unsubscribe function. */
 function subscribeToTriggers(
-  { appState, database, firebase, network }: AccountContext,
+  {
+    appState,
+    database,
+    firebase,
+    network,
+  }: Dependencies<'appState' | 'database' | 'firebase' | 'network'>,
   onTrigger: () => void,
 ): () => void {
   const subscriptions = [
-    database.subscribe((origin) => origin !== 'local' && onTrigger()),
+    database.subscribe(({ origin }) => origin !== 'local' && onTrigger()),
     appState.subscribe(({ status }) => status === 'active' && onTrigger()),
     network.subscribe(({ isOnline }) => isOnline && onTrigger()),
     onAuthStateChanged(firebase.auth, (user) => user && onTrigger()),
@@ -122,7 +127,10 @@ function subscribeToTriggers(
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
 }
 
-async function switchOffIfMemberDeleted({ database, settings }: AccountContext): Promise<void> {
+async function switchOffIfMemberDeleted({
+  database,
+  settings,
+}: Dependencies<'database' | 'settings'>): Promise<void> {
   const { exportMemberId } = settings.getState();
   if (exportMemberId === null) return;
   const members = await database.read(listMembers);

@@ -2,7 +2,7 @@ import { listKnownExternalIds } from '@/db/exportQueries';
 import type { ExportEntry } from '@/domain/exports/exportJob';
 import type { ExportSample } from '@/domain/exports/exportSamples';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { type FitnessFunctions, getFitnessFailure } from './fitnessFunctions';
 
 /** The default timeout of a Cloud Function. */
@@ -16,7 +16,7 @@ export interface FitnessPoints {
 }
 
 export function createFitnessPoints(
-  { clock, database }: AccountContext,
+  { clock, database }: Dependencies<'clock' | 'database'>,
   functions: FitnessFunctions,
 ): FitnessPoints {
   // The uptime by which a failed create has ended on the server. A function keeps running when

@@ -5,13 +5,13 @@ import { getSwitchOnChange } from '@/domain/exports/exportJob';
 import type { SampleType } from '@/domain/exports/exportSamples';
 import type { HealthAccess, HealthStore } from '@/platform/health/healthStore';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import type { ExportConnection, ExportWriter } from './exportConnection';
 
 export function createHealthStoreConnection({
   healthStore,
   settings,
-}: AccountContext): ExportConnection {
+}: Dependencies<'healthStore' | 'settings'>): ExportConnection {
   const store = createStore<ConnectionState>(() => ({ problem: null, deniedTypes: [] }));
   let wasRequestDenied = false;
 

@@ -4,13 +4,13 @@ import { getMember, updateMemberFields } from '@/db/memberQueries';
 import { getGoalTarget, isAtTarget } from '@/domain/goal/goalProgress';
 import type { ReadingChange } from '@/domain/readings/reading';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { loadGoalStart } from './loadGoal';
 
 /** Sets or clears the member's `goalReachedAt`, and its banner, after `change` was written. */
 export async function updateGoalReached(
   db: Db,
-  { clock }: AccountContext,
+  { clock }: Dependencies<'clock'>,
   change: ReadingChange,
 ): Promise<void> {
   const reading = change.after ?? change.before;

@@ -5,26 +5,41 @@ import {
   softDeleteMember,
   updateMemberFields,
 } from '@/db/memberQueries';
-import type { Member, MemberFields, MemberProfile } from '@/domain/members/member';
+import {
+  type Member,
+  MEMBER_DEFAULTS,
+  type MemberFields,
+  type MemberProfile,
+} from '@/domain/members/member';
 import { createLocalRecord } from '@/domain/sync/syncState';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { queueMemberExportDeletes } from '../exports/exportChanges';
+import { getGoalFields } from '../goal/goalFields';
 
 export interface MemberService {
   addMember(profile: MemberProfile): Promise<Member>;
   /** Applies from now on: saved readings keep their values. A new target restarts the goal. */
-  editMember(memberId: string, change: Partial<MemberProfile>): Promise<void>;
+  editMember(memberId: string, change: Partial<MemberFields>): Promise<void>;
   /** Deletes the member with all readings. Rejects the last member. */
   deleteMember(memberId: string): Promise<void>;
 }
 
-export function createMemberService({ database, clock, crypto }: AccountContext): MemberService {
+export function createMemberService({
+  database,
+  clock,
+  crypto,
+}: Dependencies<'database' | 'clock' | 'crypto'>): MemberService {
   return {
     addMember: (profile) =>
       database.write('user', async (db) => {
         const now = clock.getTime();
-        const fields: MemberFields = { ...profile, ...startGoal(profile.targetWeightKg, now) };
+        const fields: MemberFields = {
+          ...MEMBER_DEFAULTS,
+          heightSetAt: now,
+          ...profile,
+          ...(await getGoalFields(db, null, profile.targetWeightKg, now)),
+        };
         const member: Member = {
           ...fields,
           ...createLocalRecord(crypto.createUuid(), now),
@@ -40,7 +55,10 @@ export function createMemberService({ database, clock, crypto }: AccountContext)
         const now = clock.getTime();
         const member = await getMember(db, memberId);
         const { targetWeightKg = member.targetWeightKg } = change;
-        const goal = targetWeightKg === member.targetWeightKg ? {} : startGoal(targetWeightKg, now);
+        const goal =
+          targetWeightKg === member.targetWeightKg
+            ? {}
+            : await getGoalFields(db, member, targetWeightKg, now);
         await updateMemberFields(db, member, { ...change, ...goal }, now);
       }),
 
@@ -54,11 +72,4 @@ export function createMemberService({ database, clock, crypto }: AccountContext)
         await softDeleteMember(db, member, clock.getTime());
       }),
   };
-}
-
-function startGoal(
-  targetWeightKg: number | null,
-  now: number,
-): Pick<MemberFields, 'goalSetAt' | 'goalReachedAt'> {
-  return { goalSetAt: targetWeightKg === null ? null : now, goalReachedAt: null };
 }

@@ -4,23 +4,33 @@
  */
 import type { Db } from '@/db/database';
 import { insertReading, purgeReading, queueReadingChange } from '@/db/readingQueries';
-import { assertValidMetrics, type Reading, type ReadingValues } from '@/domain/readings/reading';
+import {
+  assertValidMetrics,
+  EMPTY_ANNOTATIONS,
+  type Reading,
+  type ReadingAnnotations,
+  type ReadingValues,
+} from '@/domain/readings/reading';
 import { createLocalRecord } from '@/domain/sync/syncState';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { queueReadingExport } from '../exports/exportChanges';
 import { updateGoalReached } from '../goal/goalChanges';
 
-type ReadingContent = ReadingValues & Pick<Reading, 'needsConfirmation'>;
+export type ReadingDependencies = Dependencies<'clock' | 'crypto' | 'settings'>;
+
+type ReadingContent = ReadingValues &
+  Partial<ReadingAnnotations> &
+  Pick<Reading, 'needsConfirmation'>;
 
 export async function createReading(
   db: Db,
-  context: AccountContext,
+  context: ReadingDependencies,
   content: ReadingContent,
 ): Promise<Reading> {
   assertValidMetrics(content);
   const record = createLocalRecord(context.crypto.createUuid(), context.clock.getTime());
-  const reading = { ...content, ...record };
+  const reading = { ...EMPTY_ANNOTATIONS, ...content, ...record };
   await insertReading(db, reading);
   await propagateChange(db, context, null, reading);
   return reading;
@@ -28,7 +38,7 @@ export async function createReading(
 
 export async function updateReading(
   db: Db,
-  context: AccountContext,
+  context: ReadingDependencies,
   reading: Reading,
   content: Partial<ReadingContent>,
 ): Promise<Reading> {
@@ -40,7 +50,7 @@ export async function updateReading(
 
 export async function removeReading(
   db: Db,
-  context: AccountContext,
+  context: ReadingDependencies,
   reading: Reading,
 ): Promise<void> {
   if (reading.needsConfirmation) {
@@ -54,7 +64,7 @@ export async function removeReading(
 
 async function propagateChange(
   db: Db,
-  context: AccountContext,
+  context: ReadingDependencies,
   before: Reading | null,
   after: Reading | null,
 ): Promise<void> {

@@ -2,7 +2,7 @@ import pTimeout from 'p-timeout';
 
 import type { Database, Db } from '@/db/database';
 
-import type { AccountContext } from '../accountContext';
+import type { AccountContext, Dependencies } from '../accountContext';
 import type { SyncServer } from './syncServer';
 
 /** Firestore never rejects a write for lack of a connection, so each request has its own timeout. */
@@ -14,7 +14,7 @@ export interface PassContext extends Pick<Database, 'read'>, Pick<AccountContext
   write<Result>(runQueries: (db: Db) => Promise<Result>): Promise<Result>;
 }
 
-export function isSignedIn({ firebase, account }: AccountContext): boolean {
+export function isSignedIn({ firebase, account }: Dependencies<'firebase' | 'account'>): boolean {
   return firebase.auth.currentUser?.uid === account.id;
 }
 

@@ -35,7 +35,7 @@ import {
   toTombstone,
 } from '@/domain/sync/documents';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 
 export interface FetchedDocument {
   cursor: Cursor;
@@ -70,7 +70,10 @@ export interface SyncServer {
   writeSummary(memberId: string, summary: MemberSummary): Promise<void>;
 }
 
-export function createSyncServer({ firebase, account }: AccountContext): SyncServer {
+export function createSyncServer({
+  firebase,
+  account,
+}: Dependencies<'firebase' | 'account'>): SyncServer {
   const { auth, firestore, functions } = firebase;
   const accountRef = doc(firestore, 'accounts', account.id);
 

@@ -1,7 +1,7 @@
 import { onAuthStateChanged } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
-import type { ChangeOrigin } from '@/db/database';
+import type { Commit } from '@/db/database';
 import { needsRestore, rewindCursorsOfUnreadableDocuments } from '@/db/sync/progressQueries';
 import { getBackupCounts, requeueFailedRows } from '@/db/sync/queueQueries';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
@@ -77,7 +77,7 @@ export function createSyncService(
     store.setState({ isRestorePending: await database.read(needsRestore) });
   }
 
-  function handleCommit(origin: ChangeOrigin): void {
+  function handleCommit({ origin }: Commit): void {
     if (origin === 'user') schedulePass();
     if (origin === 'sync') store.setState({ hasLastPassFailed: false });
     if (store.getState().isRestorePending) loadRestoreState().catch(logError);

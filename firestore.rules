@@ -11,6 +11,10 @@ service cloud.firestore {
       return data.keys().toSet() == fields.toSet();
     }
 
+    function hasFields(data, requiredFields, optionalFields) {
+      return data.keys().hasAll(requiredFields) && data.keys().hasOnly(requiredFields.concat(optionalFields));
+    }
+
     function isInRange(value, min, max) {
       return value is number && value >= min && value <= max;
     }
@@ -32,22 +36,22 @@ service cloud.firestore {
     }
 
     // Download cursors follow `serverUpdatedAt`, so a client must not choose its value.
-    function isRecord(data, otherFields) {
-      return hasExactFields(data, otherFields.concat(['deleted', 'createdAt', 'updatedAt', 'serverUpdatedAt']))
+    function isRecord(data, otherFields, optionalFields) {
+      return hasFields(data, otherFields.concat(['deleted', 'createdAt', 'updatedAt', 'serverUpdatedAt']), optionalFields)
         && data.createdAt is number
         && data.updatedAt is number
         && data.serverUpdatedAt == request.time;
     }
 
     function isTombstone(data) {
-      return data.deleted == true && isRecord(data, []);
+      return data.deleted == true && isRecord(data, [], []);
     }
 
     // A tombstone is final: only a document that is new or not deleted can receive values.
-    function isLiveRecord(data, otherFields) {
+    function isLiveRecord(data, otherFields, optionalFields) {
       return data.deleted == false
         && (resource == null || resource.data.deleted == false)
-        && isRecord(data, otherFields);
+        && isRecord(data, otherFields, optionalFields);
     }
 
     function getMemberFields() {
@@ -57,8 +61,12 @@ service cloud.firestore {
       ];
     }
 
+    function getOptionalMemberFields() {
+      return ['goalDirection', 'hidesNumbers', 'formula', 'calibration', 'heightSetAt'];
+    }
+
     function hasTimePerMemberField(times) {
-      return hasExactFields(times, getMemberFields())
+      return hasFields(times, getMemberFields(), getOptionalMemberFields())
         && times.name is number
         && times.sex is number
         && times.birthDate is number
@@ -71,7 +79,7 @@ service cloud.firestore {
     }
 
     function isMember(data) {
-      return isLiveRecord(data, getMemberFields().concat(['fieldUpdatedAt']))
+      return isLiveRecord(data, getMemberFields().concat(['fieldUpdatedAt']), getOptionalMemberFields())
         && isName(data.name)
         && data.sex in ['male', 'female']
         && data.birthDate.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
@@ -81,6 +89,11 @@ service cloud.firestore {
         && data.sharedWithFriends is bool
         && isNullOrNumber(data.goalSetAt)
         && isNullOrNumber(data.goalReachedAt)
+        && data.get('goalDirection', null) in [null, 'lose', 'gain']
+        && data.get('hidesNumbers', false) is bool
+        && data.get('formula', 'standard') in ['standard', 'athlete', 'jebb']
+        && (data.get('calibration', null) == null || data.calibration is map)
+        && isNullOrNumber(data.get('heightSetAt', null))
         && hasTimePerMemberField(data.fieldUpdatedAt);
     }
 
@@ -110,7 +123,8 @@ service cloud.firestore {
 
     function isReading(data) {
       let otherFields = ['source', 'heightCm', 'impedanceOhm', 'formulaVersion', 'syncState'];
-      return isLiveRecord(data, getMeasurementFields().concat(otherFields))
+      let optionalFields = ['formula', 'calibrationOffsetPct', 'note', 'noteUpdatedAt', 'importSource'];
+      return isLiveRecord(data, getMeasurementFields().concat(otherFields), optionalFields)
         && hasValidMeasurement(data)
         && data.source in ['scale', 'manual']
         && isInRange(data.heightCm, 90, 230)

@@ -1,5 +1,12 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { type PropsWithChildren, type ReactElement, useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, {
+  Easing,
+  useAnimatedProps,
+  useDerivedValue,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
 import Svg, { Path } from 'react-native-svg';
 
 import { Column } from '@/components/ui/Flex';
@@ -21,15 +28,41 @@ const TICK_PATHS = Array.from({ length: TICK_COUNT }, (_, index) => {
   return `M${getPoint(innerRadius)}L${getPoint(OUTER_RADIUS)}`;
 });
 
+const CHECKMARK_PATH = 'M-27 3L-11 19L27 -24';
+
+const AnimatedPath = Animated.createAnimatedComponent(Path);
+
 interface DialProps extends PropsWithChildren {
   size: number;
   /** The fraction of ticks that have the accent color. */
   progress?: number;
+  /** Animates each change of `progress` on the UI thread, starting at 0. */
+  durationMs?: number;
+  /** Draws a checkmark in place of the children. */
+  hasCheckmark?: boolean;
 }
 
-export function Dial({ size, progress = 0, children }: DialProps): ReactElement {
+export function Dial({
+  size,
+  progress = 0,
+  durationMs = 0,
+  hasCheckmark = false,
+  children,
+}: DialProps): ReactElement {
   const { colors } = useTheme();
-  const activeTickCount = Math.round(progress * TICK_COUNT);
+  const animatedProgress = useSharedValue(durationMs > 0 ? 0 : progress);
+  const activeTickCount = useDerivedValue(() => Math.round(animatedProgress.get() * TICK_COUNT));
+  // The leading move command keeps the path valid when no tick is active.
+  const activeTickProps = useAnimatedProps(() => ({
+    d: `M0 0${TICK_PATHS.slice(0, activeTickCount.get()).join('')}`,
+  }));
+
+  useEffect(() => {
+    animatedProgress.set(
+      withTiming(progress, { duration: durationMs, easing: Easing.out(Easing.cubic) }),
+    );
+  }, [animatedProgress, durationMs, progress]);
+
   return (
     <Column
       align="center"
@@ -43,14 +76,15 @@ export function Dial({ size, progress = 0, children }: DialProps): ReactElement 
           viewBox="-100 -100 200 200"
           strokeWidth={2.2}
           strokeLinecap="round"
+          strokeLinejoin="round"
+          fill="none"
         >
           <Path d={TICK_PATHS.join('')} stroke={colors.progressTrack} />
-          {activeTickCount > 0 && (
-            <Path d={TICK_PATHS.slice(0, activeTickCount).join('')} stroke={colors.accent} />
-          )}
+          <AnimatedPath animatedProps={activeTickProps} stroke={colors.accent} />
+          {hasCheckmark && <Path d={CHECKMARK_PATH} stroke={colors.accent} strokeWidth={5} />}
         </Svg>
       </View>
-      {children}
+      {!hasCheckmark && children}
     </Column>
   );
 }

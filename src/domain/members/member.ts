@@ -18,7 +18,7 @@ export const MEMBER_COLORS = [
 ] as const;
 export type MemberColor = (typeof MEMBER_COLORS)[number];
 
-export const GOAL_DIRECTIONS = ['lose', 'gain'] as const;
+export const GOAL_DIRECTIONS = ['lose', 'gain', 'pending'] as const;
 
 export const MAX_NAME_LENGTH = 30;
 export const HEIGHT_RANGE_CM: Interval = { min: 90, max: 230 };
@@ -42,7 +42,7 @@ export interface MemberFields extends MemberProfile {
   goalSetAt: number | null;
   /** The `takenAt` of the reading that reached the target. */
   goalReachedAt: number | null;
-  /** Null without a target, and while no weight has settled the direction. */
+  /** `pending` until the start weight settles it. Null without a target, and in data of release 1.0. */
   goalDirection: (typeof GOAL_DIRECTIONS)[number] | null;
   /** "Hide my numbers". */
   hidesNumbers: boolean;

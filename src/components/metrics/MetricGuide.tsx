@@ -7,7 +7,8 @@ import {
   matchReferenceRange,
   type ReferenceRange,
 } from '@/domain/composition/referenceRanges';
-import { METRIC_EXPLANATIONS } from '@/domain/metrics/metricExplanations';
+import { ADULT_AGE_YEARS } from '@/domain/members/member';
+import { getMetricExplanation } from '@/domain/metrics/metricExplanations';
 import { type MetricKey, METRICS } from '@/domain/metrics/metrics';
 import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
@@ -15,6 +16,7 @@ import { RADIUS } from '@/theme/layout';
 import { useTheme } from '@/theme/theme';
 
 import { RANGE_COLORS } from './RangeGauge';
+import { Button } from '../ui/Button';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -25,17 +27,30 @@ interface MetricGuideProps {
   value: number | null;
   profile: BodyProfile;
   memberName: string;
+  /** Adds a link to the Estimates screen to an adult's body fat. */
+  onOpenEstimates?(): void;
 }
 
 /** The member's reference ranges for a metric, and its explanation in plain words. */
 export function MetricGuide(props: MetricGuideProps): ReactElement {
-  const { definition, influences, reliability } = METRIC_EXPLANATIONS[props.metricKey];
+  const { metricKey, profile, onOpenEstimates } = props;
+  const { definition, influences, reliability } = getMetricExplanation(metricKey, profile.ageYears);
+  const hasFormula = metricKey === 'fatPct' && profile.ageYears >= ADULT_AGE_YEARS;
   return (
     <Column gap={14}>
       <Text color="foregroundSecondary">{definition}</Text>
       <RangeTable {...props} />
       <Paragraph title="What moves it" text={influences} />
       <Paragraph title="How far to trust it" text={reliability} />
+      {hasFormula && onOpenEstimates && (
+        <Button
+          label="Formula and accuracy"
+          icon="options-outline"
+          variant="tinted"
+          isSmall
+          onPress={onOpenEstimates}
+        />
+      )}
     </Column>
   );
 }

@@ -1,9 +1,10 @@
 /**
- * Body-composition estimates for the ESF-551. The equations and coefficients are the community's
- * reconstruction of the maker's app, from etekcity_esf551_ble (MIT); docs/scale.md lists them.
- * To replace them, rewrite `estimateComposition` and increment `FORMULA_VERSION`.
+ * Body-composition estimates for the ESF-551; docs/scale.md lists the equations and their errors.
+ * `jebb` is from Jebb et al. 2000. The rest is the community's reconstruction of the maker's app,
+ * from etekcity_esf551_ble (MIT). After changing an equation, increment `FORMULA_VERSION`.
  */
 import { calculateExactBmi } from './bmi';
+import type { Formula } from './formula';
 import { clampTo, type Interval, isWithin } from '../math/interval';
 import { floorTo, roundTo } from '../math/rounding';
 import { ADULT_AGE_YEARS, type Sex } from '../members/member';
@@ -17,7 +18,7 @@ import {
 /** Stored with each estimated reading. */
 export const FORMULA_VERSION = 1;
 
-interface Body {
+export interface Body {
   sex: Sex;
   ageYears: number;
   heightCm: number;
@@ -26,6 +27,10 @@ interface Body {
 
 export interface CompositionInput extends Body {
   impedanceOhm: number | null;
+  /** Defaults to `standard`. */
+  formula?: Formula | null;
+  /** Points that are added to the formula's body fat. */
+  calibrationOffsetPct?: number | null;
 }
 
 const IMPEDANCE_RANGE_OHM: Interval = { min: 1, max: 1499 };
@@ -33,6 +38,8 @@ const IMPEDANCE_RANGE_OHM: Interval = { min: 1, max: 1499 };
 const COEFFICIENTS = {
   male: {
     fat: { perAgeYear: 0.103, perBmi: 1.524, offset: -22 },
+    athleteFat: { standardDivisor: 3.5, bmiDivisor: 3 },
+    jebbFatPerLogHeight: -89.1,
     visceral: { perBmi: 0.8666, perFatPct: 0.0082, perFatKg: 0.026, offset: -14.2692 },
     boneShareOfLeanMass: 0.05,
     waterShareOfMuscle: 0.76,
@@ -43,6 +50,8 @@ const COEFFICIENTS = {
   },
   female: {
     fat: { perAgeYear: 0.097, perBmi: 1.545, offset: -12.7 },
+    athleteFat: { standardDivisor: 3, bmiDivisor: 2.4 },
+    jebbFatPerLogHeight: -89.1 + 19.6,
     visceral: { perBmi: 0.8895, perFatPct: 0.0943, perFatKg: -0.0534, offset: -16.215 },
     boneShareOfLeanMass: 0.06,
     waterShareOfMuscle: 0.73,
@@ -64,11 +73,18 @@ const LIMITS = {
 };
 
 const REFERENCE_IMPEDANCE_OHM = 500;
+const JEBB_FAT = { perLogWeight: 45.6, perAgeYear: 0.12, perOhm: 0.0494, offset: -156.1 };
 const KATCH_MCARDLE = { baseKcal: 370, kcalPerLeanKg: 21.6 };
 const IDEAL_BMI = 22;
 const MAX_BODY_AGE_PENALTY_YEARS = 8;
 /** Each threshold that the average score reaches takes one year off the body age. */
 const SCORE_THRESHOLDS = [50, 60, 65, 68, 70, 73, 75, 80, 85, 88, 90, 93, 95, 97, 98, 99];
+
+const FAT_EQUATIONS: Record<Formula, (body: Body, impedanceOhm: number) => number> = {
+  standard: calculateStandardFatPct,
+  athlete: calculateAthleteFatPct,
+  jebb: calculateJebbFatPct,
+};
 
 export function isValidImpedance(impedanceOhm: number | null): impedanceOhm is number {
   return impedanceOhm !== null && isWithin(impedanceOhm, IMPEDANCE_RANGE_OHM);
@@ -79,21 +95,60 @@ export function isValidImpedance(impedanceOhm: number | null): impedanceOhm is n
  * An estimate outside its metric's valid range is null.
  */
 export function estimateComposition(input: CompositionInput): Composition | null {
-  if (input.ageYears < ADULT_AGE_YEARS || !isValidImpedance(input.impedanceOhm)) return null;
-  const estimates = calculateEstimates(input, input.impedanceOhm);
+  const fatPct = estimateCalibratedFatPct(input);
+  if (fatPct === null) return null;
+  const estimates = deriveEstimates(input, fatPct);
   return mapCompositionKeys((key) =>
     isValidMetricValue(key, estimates[key], input.weightKg) ? estimates[key] : null,
   );
 }
 
+/** Returns only the body fat of `estimateComposition`. */
+export function estimateCalibratedFatPct(input: CompositionInput): number | null {
+  if (input.ageYears < ADULT_AGE_YEARS || !isValidImpedance(input.impedanceOhm)) return null;
+  const fatPct = estimateFatPct(input.formula ?? 'standard', input, input.impedanceOhm);
+  return clampTo(roundTo(fatPct + (input.calibrationOffsetPct ?? 0), 1), LIMITS.fatPct);
+}
+
+/** Returns the body fat of `formula` without a calibration. */
+export function estimateFatPct(formula: Formula, body: Body, impedanceOhm: number): number {
+  return clampTo(floorTo(FAT_EQUATIONS[formula](body, impedanceOhm), 1), LIMITS.fatPct);
+}
+
+function calculateStandardFatPct(body: Body, impedanceOhm: number): number {
+  const { perAgeYear, perBmi, offset } = COEFFICIENTS[body.sex].fat;
+  const impedanceTerm = REFERENCE_IMPEDANCE_OHM / impedanceOhm;
+  return perAgeYear * body.ageYears + perBmi * calculateFormulaBmi(body) - impedanceTerm + offset;
+}
+
+function calculateAthleteFatPct(body: Body, impedanceOhm: number): number {
+  const { standardDivisor, bmiDivisor } = COEFFICIENTS[body.sex].athleteFat;
+  const standardFatPct = calculateStandardFatPct(body, impedanceOhm);
+  return standardFatPct / standardDivisor + calculateFormulaBmi(body) / bmiDivisor;
+}
+
+function calculateJebbFatPct(body: Body, impedanceOhm: number): number {
+  return (
+    COEFFICIENTS[body.sex].jebbFatPerLogHeight * Math.log(body.heightCm / 100) +
+    JEBB_FAT.perLogWeight * Math.log(body.weightKg) +
+    JEBB_FAT.perAgeYear * body.ageYears +
+    JEBB_FAT.perOhm * impedanceOhm +
+    JEBB_FAT.offset
+  );
+}
+
+/** Returns the BMI that the equations use, which has one more decimal than the displayed BMI. */
+function calculateFormulaBmi({ weightKg, heightCm }: Body): number {
+  return floorTo(calculateExactBmi(weightKg, heightCm), 2);
+}
+
 /** Each step uses the rounded and clamped results of the steps before it. */
-function calculateEstimates(body: Body, impedanceOhm: number): Record<CompositionKey, number> {
+function deriveEstimates(body: Body, fatPct: number): Record<CompositionKey, number> {
   const { weightKg } = body;
   const coefficients = COEFFICIENTS[body.sex];
   const toPercent = (massKg: number): number => (100 * massKg) / weightKg;
 
-  const bmi = floorTo(calculateExactBmi(weightKg, body.heightCm), 2);
-  const fatPct = estimateFatPct(body, bmi, impedanceOhm);
+  const bmi = calculateFormulaBmi(body);
   const leanMassKg = roundTo(weightKg * (1 - fatPct / 100), 2);
   const exactBoneKg = Math.max(coefficients.boneShareOfLeanMass * leanMassKg, LIMITS.minBoneMassKg);
   const exactMuscleKg = leanMassKg - exactBoneKg;
@@ -115,13 +170,6 @@ function calculateEstimates(body: Body, impedanceOhm: number): Record<Compositio
     bmrKcal: clampTo(floorTo(bmrKcal, 0), LIMITS.bmrKcal),
     bodyAge: estimateBodyAge(body, bmi, fatPct),
   };
-}
-
-function estimateFatPct({ sex, ageYears }: Body, bmi: number, impedanceOhm: number): number {
-  const { perAgeYear, perBmi, offset } = COEFFICIENTS[sex].fat;
-  const impedanceTerm = REFERENCE_IMPEDANCE_OHM / impedanceOhm;
-  const fatPct = perAgeYear * ageYears + perBmi * bmi - impedanceTerm + offset;
-  return clampTo(floorTo(fatPct, 1), LIMITS.fatPct);
 }
 
 function estimateVisceralLevel(sex: Sex, bmi: number, fatPct: number, fatKg: number): number {

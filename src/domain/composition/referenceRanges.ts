@@ -1,4 +1,7 @@
 /** Adult reference ranges. docs/scale.md names their sources. */
+import { calculateWeightAtBmi } from './bmi';
+import { estimateFatPct } from './composition';
+import type { Formula } from './formula';
 import { clampTo } from '../math/interval';
 import { roundTo } from '../math/rounding';
 import { ADULT_AGE_YEARS, getAgeYears, type Member, type Sex } from '../members/member';
@@ -10,6 +13,8 @@ export interface BodyProfile {
   sex: Sex;
   ageYears: number;
   heightCm: number;
+  /** Set only when the body fat is an uncalibrated scale estimate. */
+  formula?: Formula | null;
 }
 
 export type RangeLevel = 'low' | 'normal' | 'high' | 'veryHigh';
@@ -39,7 +44,10 @@ const VERY_HIGH: RangeName = { label: 'Very high', level: 'veryHigh' };
 /** High muscle, protein or water is not a warning. */
 const HARMLESS_HIGH: RangeName = { label: 'High', level: 'normal' };
 
-const BMI_BOUNDS = [13, 18.5, 25, 30, 40];
+const MIN_HEALTHY_BMI = 18.5;
+const TYPICAL_IMPEDANCE_OHM = 500;
+
+const BMI_BOUNDS = [13, MIN_HEALTHY_BMI, 25, 30, 40];
 const VISCERAL_BOUNDS = [1, 10, 15, 30];
 const PROTEIN_BOUNDS = [10, 16, 20.1, 26];
 const WATER_BOUNDS = { male: [35, 50, 65.1, 80], female: [30, 45, 60.1, 75] };
@@ -63,32 +71,29 @@ const MUSCLE_BOUNDS = {
   ],
 };
 
-/** Returns the member's age and height at the time of `reading`. */
+/** Returns the member's age, height and formula at the time of `reading`. */
 export function getBodyProfile(member: Member, reading: ReadingValues): BodyProfile {
   const ageYears = getAgeYears(member.birthDate, getLocalDay(reading));
-  return { sex: member.sex, ageYears, heightCm: reading.heightCm };
+  const formula = reading.calibrationOffsetPct === null ? reading.formula : null;
+  return { sex: member.sex, ageYears, heightCm: reading.heightCm, formula };
 }
 
 /** Returns the ranges in ascending order; none for a minor or for a metric without a guideline. */
-export function getReferenceRanges(
-  key: MetricKey,
-  { sex, ageYears, heightCm }: BodyProfile,
-): ReferenceRange[] {
+export function getReferenceRanges(key: MetricKey, profile: BodyProfile): ReferenceRange[] {
+  const { sex, ageYears, heightCm } = profile;
   if (ageYears < ADULT_AGE_YEARS) return [];
   switch (key) {
     case 'bmi':
       return buildRanges([LOW, HEALTHY, HIGH, VERY_HIGH], BMI_BOUNDS);
-    case 'fatPct': {
-      const ageGroup = FAT_BOUNDS.find(({ minAgeYears }) => ageYears >= minAgeYears);
-      return buildRanges([LOW, NORMAL, HIGH, VERY_HIGH], ageGroup?.[sex]);
-    }
+    case 'fatPct':
+      return buildRanges([LOW, NORMAL, HIGH, VERY_HIGH], getFatBounds(profile));
     case 'visceralLevel':
       return buildRanges([NORMAL, HIGH, VERY_HIGH], VISCERAL_BOUNDS);
     case 'waterPct':
       return buildRanges([LOW, NORMAL, HARMLESS_HIGH], WATER_BOUNDS[sex]);
     case 'muscleMassKg': {
       const heightGroup = MUSCLE_BOUNDS[sex].find(({ minHeightCm }) => heightCm >= minHeightCm);
-      return buildRanges([LOW, NORMAL, HARMLESS_HIGH], heightGroup?.bounds);
+      return heightGroup ? buildRanges([LOW, NORMAL, HARMLESS_HIGH], heightGroup.bounds) : [];
     }
     case 'proteinPct':
       return buildRanges([LOW, NORMAL, HARMLESS_HIGH], PROTEIN_BOUNDS);
@@ -112,9 +117,28 @@ export function matchReferenceRange(
   return { ranges, range, position: clampTo(position, { min: 0, max: 1 }) };
 }
 
-function buildRanges(names: RangeName[], bounds: number[] = []): ReferenceRange[] {
-  return names.flatMap((name, index) => {
-    const [min, max] = bounds.slice(index);
-    return min === undefined || max === undefined ? [] : [{ ...name, min, max }];
+/**
+ * The formulas read lower than the methods behind the published bounds, so Normal begins no higher
+ * than the formula's own result at the lowest healthy BMI.
+ */
+function getFatBounds({ sex, ageYears, heightCm, formula }: BodyProfile): number[] {
+  const bounds = FAT_BOUNDS.find(({ minAgeYears }) => ageYears >= minAgeYears)?.[sex] ?? [];
+  if (!formula) return bounds;
+  const body = {
+    sex,
+    ageYears,
+    heightCm,
+    weightKg: calculateWeightAtBmi(MIN_HEALTHY_BMI, heightCm),
+  };
+  const formulaMin = estimateFatPct(formula, body, TYPICAL_IMPEDANCE_OHM);
+  const [drawnMin = 0, normalMin = 0, ...upperBounds] = bounds;
+  return [Math.min(drawnMin, formulaMin - 1), Math.min(normalMin, formulaMin), ...upperBounds];
+}
+
+/** `bounds` has one more entry than `names`. */
+function buildRanges(names: RangeName[], bounds: number[]): ReferenceRange[] {
+  return names.map((name, index) => {
+    const [min = 0, max = 0] = bounds.slice(index);
+    return { ...name, min, max };
   });
 }

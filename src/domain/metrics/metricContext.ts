@@ -1,4 +1,5 @@
 import type { MetricKey, MetricValues } from './metrics';
+import { ADULT_AGE_YEARS } from '../members/member';
 import { formatCount, formatNumber, formatQuantity, getMassQuantity } from '../units/quantity';
 import type { MassUnit } from '../units/units';
 
@@ -19,7 +20,9 @@ export function getMetricContext(
     case 'bmrKcal':
       return 'A day, at rest';
     case 'bodyAge':
-      return ageYears === null ? null : describeAgeDifference(value - ageYears);
+      return ageYears === null || ageYears < ADULT_AGE_YEARS
+        ? null
+        : describeAgeDifference(value - ageYears);
     default:
       return null;
   }

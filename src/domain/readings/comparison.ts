@@ -1,7 +1,10 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import type { MetricValues } from '../metrics/metrics';
-import type { LocalInstant } from '../time/localTime';
+import type { Reading } from './reading';
+import { estimateCalibratedFatPct } from '../composition/composition';
+import { getAgeYears, isMinor, type Member } from '../members/member';
+import type { MetricKey } from '../metrics/metrics';
+import { getLocalDay, type LocalInstant } from '../time/localTime';
 
 export const COMPARED_METRIC_KEYS = ['weightKg', 'fatPct', 'bmi'] as const;
 export const COMPARISON_PERIODS = ['previous', 'week', 'month'] as const;
@@ -9,8 +12,25 @@ export const COMPARISON_PERIODS = ['previous', 'week', 'month'] as const;
 const WEEK_MS = 7 * millisecondsInDay;
 export const MONTH_MS = 30 * millisecondsInDay;
 
-export type ComparedReading = LocalInstant &
-  Pick<MetricValues, (typeof COMPARED_METRIC_KEYS)[number]>;
+/** The fields that tell how a reading's values were obtained. */
+export type ReadingMethod = LocalInstant &
+  Pick<Reading, 'source' | 'importSource' | 'formula' | 'calibrationOffsetPct'> &
+  Pick<Reading, 'heightCm' | 'weightKg' | 'impedanceOhm' | 'fatPct'>;
+
+/** `profile` is the member's sex or birth date. */
+export type MethodChange = 'source' | 'formula' | 'calibration' | 'height' | 'profile';
+
+export const METHOD_CHANGE_LABELS: Record<MethodChange, string> = {
+  source: 'Different source',
+  formula: 'Formula changed',
+  calibration: 'Calibration changed',
+  height: 'Height changed',
+  profile: 'Profile changed',
+};
+
+type ComparedMember = Pick<Member, 'sex' | 'birthDate'>;
+
+export type ComparedReading = ReadingMethod & Pick<Reading, (typeof COMPARED_METRIC_KEYS)[number]>;
 export type ComparisonPeriod = (typeof COMPARISON_PERIODS)[number];
 export type Comparisons = Record<ComparisonPeriod, ComparedReading>;
 
@@ -31,10 +51,51 @@ export function selectComparisons(
   };
 }
 
-/** On a tie the older reading wins. */
-function findNearestReading(readings: ComparedReading[], instant: number): ComparedReading {
-  const getDistance = ({ takenAt }: ComparedReading): number => Math.abs(takenAt - instant);
+/** `readings` are oldest first and not empty. On a tie the older reading wins. */
+export function findNearestReading<Item extends LocalInstant>(
+  readings: Item[],
+  instant: number,
+): Item {
+  const getDistance = ({ takenAt }: Item): number => Math.abs(takenAt - instant);
   return readings.reduce((nearest, reading) =>
     getDistance(reading) < getDistance(nearest) ? reading : nearest,
   );
+}
+
+/** Returns why two readings' values of `metricKey` are not comparable, or null if they are. */
+export function getMethodChange(
+  member: ComparedMember,
+  metricKey: MetricKey,
+  first: ReadingMethod,
+  second: ReadingMethod,
+): MethodChange | null {
+  if (getOrigin(first) !== getOrigin(second)) return 'source';
+  if (metricKey === 'weightKg') return null;
+  if (metricKey === 'bmi') return hasHeightChange(member, first, second) ? 'height' : null;
+  if (first.formula === null || second.formula === null) return null;
+  if (first.formula !== second.formula) return 'formula';
+  if (hasHeightChange(member, first, second)) return 'height';
+  if (usesCurrentProfile(member, first) !== usesCurrentProfile(member, second)) return 'profile';
+  return first.calibrationOffsetPct === second.calibrationOffsetPct ? null : 'calibration';
+}
+
+/** A scale reading that was exported and imported again still comes from the scale. */
+function getOrigin({ source, importSource }: ReadingMethod): string {
+  return source === 'scale' ? source : (importSource ?? source);
+}
+
+/** A child's growth is not a change of method. */
+function hasHeightChange(
+  member: ComparedMember,
+  first: ReadingMethod,
+  second: ReadingMethod,
+): boolean {
+  if (first.heightCm === second.heightCm) return false;
+  return !isMinor(member, Math.min(getLocalDay(first), getLocalDay(second)));
+}
+
+/** A reading stores neither sex nor age, so this checks that the member's reproduce its body fat. */
+function usesCurrentProfile({ sex, birthDate }: ComparedMember, reading: ReadingMethod): boolean {
+  const ageYears = getAgeYears(birthDate, getLocalDay(reading));
+  return reading.fatPct === estimateCalibratedFatPct({ ...reading, sex, ageYears });
 }

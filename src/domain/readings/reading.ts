@@ -1,6 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
 import { calculateBmi } from '../composition/bmi';
+import { type EstimateProfile, getCalibrationOffset } from '../composition/calibration';
 import { estimateComposition, FORMULA_VERSION, isValidImpedance } from '../composition/composition';
 import type { Formula } from '../composition/formula';
 import { getAgeYears, type Member } from '../members/member';
@@ -68,19 +69,22 @@ export interface ManualMeasurement extends LocalInstant, Composition {
 }
 
 export function calculateScaleValues(
-  member: Pick<Member, 'id' | 'sex' | 'birthDate' | 'heightCm'>,
+  member: EstimateProfile & Pick<Member, 'id'>,
   measurement: ScaleMeasurement,
 ): ReadingValues {
   const { weightKg, impedanceOhm } = measurement;
-  const { sex, heightCm } = member;
+  const { sex, heightCm, formula = 'standard' } = member;
   const ageYears = getAgeYears(member.birthDate, getLocalDay(measurement));
-  const composition = estimateComposition({ sex, ageYears, heightCm, weightKg, impedanceOhm });
+  const calibrationOffsetPct = getCalibrationOffset(member);
+  const body = { sex, ageYears, heightCm, weightKg };
+  const composition = estimateComposition({ ...body, impedanceOhm, formula, calibrationOffsetPct });
   return {
     ...calculateManualValues(member, { ...measurement, ...(composition ?? EMPTY_COMPOSITION) }),
     source: 'scale',
     impedanceOhm: isValidImpedance(impedanceOhm) ? impedanceOhm : null,
     formulaVersion: composition ? FORMULA_VERSION : null,
-    formula: composition ? 'standard' : null,
+    formula: composition ? formula : null,
+    calibrationOffsetPct: composition ? calibrationOffsetPct : null,
   };
 }
 

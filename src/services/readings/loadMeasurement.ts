@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { findLatestWithComposition, listComparedReadings } from '@/db/comparisonQueries';
 import type { Db } from '@/db/database';
-import { findLatestReading } from '@/db/readingQueries';
+import { findLatestReading, hasPlausibleTime } from '@/db/readingQueries';
 import { hasComposition } from '@/domain/metrics/metrics';
 import { type Comparisons, MONTH_MS, selectComparisons } from '@/domain/readings/comparison';
 import type { Reading } from '@/domain/readings/reading';
@@ -21,16 +21,20 @@ export interface Measurement {
 }
 
 /** Loads what Measurement shows with at most three indexed queries. Null without a reading. */
-export async function loadMeasurement(db: Db, memberId: string): Promise<Measurement | null> {
-  const latest = await findLatestReading(db, memberId);
+export async function loadMeasurement(
+  db: Db,
+  memberId: string,
+  now = Number.MAX_SAFE_INTEGER,
+): Promise<Measurement | null> {
+  const latest = await findLatestReading(db, memberId, hasPlausibleTime(now));
   if (!latest) return null;
-  const recentReadings = await listComparedReadings(db, memberId, latest.takenAt - MONTH_MS);
+  const recentReadings = await listComparedReadings(db, latest, MONTH_MS);
   return {
     latest,
     comparisons: selectComparisons(latest, recentReadings.slice(0, -1)),
     recentWeights: getSparklineWeights(getLastSamplePerDay(recentReadings)),
     lastFullReading: hasComposition(latest)
       ? null
-      : await findLatestWithComposition(db, memberId, latest.takenAt - YEAR_MS),
+      : await findLatestWithComposition(db, latest, YEAR_MS),
   };
 }

@@ -1,0 +1,1 @@
+export { MeasuredValuesCard } from './MeasuredValuesCard';

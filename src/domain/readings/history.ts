@@ -26,3 +26,13 @@ export function getLocalMonth(instant: LocalInstant): EpochDay {
 export function isSameLocalMonth(instant: LocalInstant, other: LocalInstant | undefined): boolean {
   return other !== undefined && getLocalMonth(instant) === getLocalMonth(other);
 }
+
+export interface MonthSummary {
+  /** The first day of the month. */
+  month: EpochDay;
+  readingCount: number;
+  /** The mean weight of the confirmed readings; null if all are unconfirmed. */
+  averageKg: number | null;
+  /** Changes whenever a reading of the month does. */
+  revision: number;
+}

@@ -10,10 +10,12 @@ function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 
 const TIME_FORMAT = createFormat({ hour: 'numeric', minute: '2-digit' });
 const DAY_FORMATS = {
+  dayOfMonth: createFormat({ day: 'numeric' }),
   weekday: createFormat({ weekday: 'short' }),
   longWeekday: createFormat({ weekday: 'long' }),
   month: createFormat({ month: 'short' }),
   longMonth: createFormat({ month: 'long' }),
+  year: createFormat({ year: 'numeric' }),
   monthYear: createFormat({ month: 'long', year: 'numeric' }),
   monthDay: createFormat({ month: 'short', day: 'numeric' }),
   weekdayMonthDay: createFormat({ weekday: 'short', month: 'short', day: 'numeric' }),

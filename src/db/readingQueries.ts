@@ -3,7 +3,7 @@ import { and, asc, between, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/math/interval';
 import { getMaxPlausibleTime, type Reading } from '@/domain/readings/reading';
-import { getQueuedFields } from '@/domain/sync/syncState';
+import { getNextUpdateTime, getQueuedFields } from '@/domain/sync/syncState';
 
 import type { Db } from './database';
 import { readingCounts } from './schema/readingCounts';
@@ -76,6 +76,20 @@ export async function getReading(db: Db, readingId: string): Promise<Reading> {
   return reading;
 }
 
+/** Returns whether a row has `readingId`, a soft-deleted one included. */
+export async function hasReadingRow(db: Db, readingId: string): Promise<boolean> {
+  return (await db.$count(readings, eq(readings.id, readingId))) > 0;
+}
+
+/** Returns the member's confirmed readings whose `takenAt` is within `times`, oldest first. */
+export function listReadingsBetween(db: Db, memberId: string, times: Interval): Promise<Reading[]> {
+  return db
+    .select()
+    .from(readings)
+    .where(and(isConfirmedReadingOf(memberId), between(readings.takenAt, times.min, times.max)))
+    .orderBy(...OLDEST_FIRST);
+}
+
 /** Returns the member's newest confirmed reading that matches `filter`. */
 export function findLatestReading(db: Db, memberId: string, filter?: SQL): Promise<Reading | null> {
   return findFirst(db, [isConfirmedReadingOf(memberId), filter], NEWEST_FIRST);
@@ -128,6 +142,23 @@ export async function queueReadingChange(
   now: number,
 ): Promise<Reading> {
   const columns = { ...change, ...getQueuedFields(reading, now) };
+  await db.update(readings).set(columns).where(eq(readings.id, reading.id));
+  return { ...reading, ...columns };
+}
+
+/** Stores `note` and queues the reading for upload. `updatedAt`, the values' edit time, stays. */
+export async function queueNoteChange(
+  db: Db,
+  reading: Reading,
+  note: string | null,
+  now: number,
+): Promise<Reading> {
+  const columns = {
+    ...getQueuedFields(reading, now),
+    updatedAt: reading.updatedAt,
+    note,
+    noteUpdatedAt: getNextUpdateTime(reading.noteUpdatedAt ?? 0, now),
+  };
   await db.update(readings).set(columns).where(eq(readings.id, reading.id));
   return { ...reading, ...columns };
 }

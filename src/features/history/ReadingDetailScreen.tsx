@@ -55,7 +55,7 @@ export function ReadingDetailScreen({
           <DeleteButton
             itemName="Reading"
             message={`The reading of ${formatMetric('weightKg', reading.weightKg, massUnit)} is removed from all your phones, and from any health app that Barefoot sent it to.`}
-            deleteItem={() => readings.deleteReading(reading.id)}
+            deleteItem={async () => void (await readings.deleteReading(reading.id))}
             onDeleted={navigation.goBack}
           />
         </ScreenHeader>

@@ -1,9 +1,15 @@
 /**
- * The three ways in which a reading changes on this phone. Each runs inside the caller's
- * transaction and keeps the sync queue, the goal and the export queue consistent with the reading.
+ * The ways in which a reading changes on this phone. Each runs inside the caller's transaction and
+ * keeps the sync queue, the goal and the export queue consistent with the reading.
  */
 import type { Db } from '@/db/database';
-import { insertReading, purgeReading, queueReadingChange } from '@/db/readingQueries';
+import {
+  insertReading,
+  purgeReading,
+  queueNoteChange,
+  queueReadingChange,
+} from '@/db/readingQueries';
+import { normalizeNote } from '@/domain/readings/note';
 import {
   assertValidMetrics,
   EMPTY_ANNOTATIONS,
@@ -25,51 +31,63 @@ type ReadingContent = ReadingValues &
 
 export async function createReading(
   db: Db,
-  context: ReadingDependencies,
+  dependencies: ReadingDependencies,
   content: ReadingContent,
+  record = createLocalRecord(dependencies.crypto.createUuid(), dependencies.clock.getTime()),
 ): Promise<Reading> {
   assertValidMetrics(content);
-  const record = createLocalRecord(context.crypto.createUuid(), context.clock.getTime());
   const reading = { ...EMPTY_ANNOTATIONS, ...content, ...record };
   await insertReading(db, reading);
-  await propagateChange(db, context, null, reading);
+  await propagateChange(db, dependencies, null, reading);
   return reading;
 }
 
 export async function updateReading(
   db: Db,
-  context: ReadingDependencies,
+  dependencies: ReadingDependencies,
   reading: Reading,
   content: Partial<ReadingContent>,
 ): Promise<Reading> {
   assertValidMetrics({ ...reading, ...content });
-  const updatedReading = await queueReadingChange(db, reading, content, context.clock.getTime());
-  await propagateChange(db, context, reading, updatedReading);
+  const now = dependencies.clock.getTime();
+  const updatedReading = await queueReadingChange(db, reading, content, now);
+  await propagateChange(db, dependencies, reading, updatedReading);
   return updatedReading;
+}
+
+/** A blank `text` removes the note. A note is not a value, so the goal and the exports stay. */
+export async function updateNote(
+  db: Db,
+  { clock }: Dependencies<'clock'>,
+  reading: Reading,
+  text: string,
+): Promise<Reading> {
+  const note = normalizeNote(text);
+  return note === reading.note ? reading : queueNoteChange(db, reading, note, clock.getTime());
 }
 
 export async function removeReading(
   db: Db,
-  context: ReadingDependencies,
+  dependencies: ReadingDependencies,
   reading: Reading,
 ): Promise<void> {
   if (reading.needsConfirmation) {
-    // An unconfirmed reading never left the phone, so it needs no tombstone.
+    // An unconfirmed reading is never uploaded, so it needs no tombstone.
     await purgeReading(db, reading.id);
     return;
   }
-  await queueReadingChange(db, reading, { deleted: true }, context.clock.getTime());
-  await propagateChange(db, context, reading, null);
+  await queueReadingChange(db, reading, { deleted: true }, dependencies.clock.getTime());
+  await propagateChange(db, dependencies, reading, null);
 }
 
 async function propagateChange(
   db: Db,
-  context: ReadingDependencies,
+  dependencies: ReadingDependencies,
   before: Reading | null,
   after: Reading | null,
 ): Promise<void> {
   if (after?.needsConfirmation) return;
   const change = { before: before?.needsConfirmation ? null : before, after };
-  await updateGoalReached(db, context, change);
-  await queueReadingExport(db, context, change);
+  await updateGoalReached(db, dependencies, change);
+  await queueReadingExport(db, dependencies, change);
 }

@@ -1,0 +1,36 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { TextField, type TextFieldProps } from '@/components/ui/TextField';
+import { MAX_NOTE_LENGTH } from '@/domain/readings/reading';
+import { formatCount } from '@/domain/units/quantity';
+
+/** The remaining length is shown from this many characters down. */
+const COUNTDOWN_LENGTH = 40;
+
+export function NoteField({ value = '', ...props }: Omit<TextFieldProps, 'label'>): ReactElement {
+  const remainingLength = MAX_NOTE_LENGTH - value.length;
+  return (
+    <TextField
+      label="Note"
+      isLabelHidden
+      value={value}
+      placeholder="After a run, back from holiday…"
+      hint={
+        remainingLength > COUNTDOWN_LENGTH
+          ? 'Friends never see your notes.'
+          : `${formatCount(remainingLength, 'character')} left`
+      }
+      maxLength={MAX_NOTE_LENGTH}
+      multiline
+      enterKeyHint="done"
+      submitBehavior="blurAndSubmit"
+      style={styles.input}
+      {...props}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  input: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
+});

@@ -1,0 +1,2 @@
+export { NoteDialog } from './NoteDialog';
+export { NoteField } from './NoteField';

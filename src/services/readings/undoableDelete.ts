@@ -1,0 +1,53 @@
+import type { Db } from '@/db/database';
+import { listExportDestinations } from '@/db/exportDestinationQueries';
+import { insertExportJob } from '@/db/exportQueries';
+import { getMember } from '@/db/memberQueries';
+import { findReading, insertReading } from '@/db/readingQueries';
+import type { ExportDestination } from '@/domain/exports/exportJob';
+import type { Reading } from '@/domain/readings/reading';
+
+import { type ReadingDependencies, removeReading } from './readingChanges';
+import { createSuccessorRecord, deriveSuccessorId } from './successorRecord';
+import { updateGoalReached } from '../goal/goalChanges';
+
+/** All that Undo needs, because sync may purge the row before the user presses it. */
+export interface DeletedReading {
+  reading: Reading;
+  exportDestinations: ExportDestination[];
+}
+
+export async function deleteReading(
+  db: Db,
+  dependencies: ReadingDependencies,
+  reading: Reading,
+): Promise<DeletedReading> {
+  const exportDestinations = await listExportDestinations(db, reading.id);
+  await removeReading(db, dependencies, reading);
+  return { reading, exportDestinations };
+}
+
+/**
+ * Inserts the reading again with a new id, and exports it to exactly the destinations that had it.
+ * A repeated call returns the same reading. Throws if its member was deleted in the meantime.
+ */
+export async function restoreReading(
+  db: Db,
+  dependencies: ReadingDependencies,
+  { reading, exportDestinations }: DeletedReading,
+): Promise<Reading> {
+  const member = await getMember(db, reading.memberId);
+  const existing = await findReading(
+    db,
+    await deriveSuccessorId(dependencies, reading.id, member.id),
+  );
+  if (existing) return existing;
+
+  const record = await createSuccessorRecord(db, dependencies, reading, member.id);
+  const restored = { ...reading, ...record };
+  await insertReading(db, restored);
+  if (restored.needsConfirmation) return restored;
+
+  await updateGoalReached(db, dependencies, { before: null, after: restored });
+  for (const destination of exportDestinations) await insertExportJob(db, restored, destination);
+  return restored;
+}

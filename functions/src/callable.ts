@@ -15,12 +15,15 @@ export function defineCallable<Input, Output>(
 ): CallableFunction<unknown, Promise<Output>> {
   return onCall(options, async ({ auth, data }) => {
     if (!auth) throw new HttpsError('unauthenticated', 'The caller is not signed in');
-    const result = inputSchema.safeParse(data);
-    if (!result.success) {
-      // Only the paths are reported, because a value can be a token.
-      const paths = result.error.issues.map(({ path }) => ['data', ...path].join('.'));
-      throw new HttpsError('invalid-argument', `Invalid input at ${paths.join(', ')}`);
-    }
-    return handleCall(auth.uid, result.data, auth.token);
+    return handleCall(auth.uid, parseInput(inputSchema, data), auth.token);
   });
+}
+
+/** Throws `invalid-argument` unless `data` matches `inputSchema`. */
+export function parseInput<Input>(inputSchema: z.ZodType<Input>, data: unknown): Input {
+  const result = inputSchema.safeParse(data);
+  if (result.success) return result.data;
+  // Only the paths are reported, because a value can be a token.
+  const paths = result.error.issues.map(({ path }) => ['data', ...path].join('.'));
+  throw new HttpsError('invalid-argument', `Invalid input at ${paths.join(', ')}`);
 }

@@ -29,6 +29,8 @@ export interface Friendship {
   status: 'pending' | 'accepted' | 'declined';
   createdAt: Timestamp;
   respondedAt: Timestamp | null;
+  /** Present once the requester has dismissed the message that the request was declined. */
+  isDismissed?: true;
 }
 
 interface RequestLog {

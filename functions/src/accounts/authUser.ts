@@ -5,8 +5,17 @@ export async function findAuthUser(accountId: string): Promise<UserRecord | null
   try {
     return await getAuth().getUser(accountId);
   } catch (error) {
-    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') return null;
+    if (isUserNotFound(error)) return null;
     throw error;
+  }
+}
+
+/** Also succeeds if a concurrent call has deleted the user. */
+export async function deleteAuthUser(accountId: string): Promise<void> {
+  try {
+    await getAuth().deleteUser(accountId);
+  } catch (error) {
+    if (!isUserNotFound(error)) throw error;
   }
 }
 
@@ -16,4 +25,8 @@ export async function markDeletionStarted(accountId: string): Promise<void> {
 
 export function hasDeletionStarted(user: UserRecord): boolean {
   return user.customClaims?.deletionStarted === true;
+}
+
+function isUserNotFound(error: unknown): boolean {
+  return error instanceof FirebaseAuthError && error.code === 'auth/user-not-found';
 }

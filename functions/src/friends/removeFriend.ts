@@ -1,13 +1,13 @@
 import { getFirestore } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { accountIdSchema } from '../accountIdSchema';
 import { defineCallable } from '../callable';
 import { getFriendshipReference } from '../documents';
-import { accountIdSchema } from './accountIdSchema';
 
 /**
- * Ends the friendship with `friendId`, or withdraws the caller's request. Anything else stays:
- * deleting a declined request would end its cooldown.
+ * Ends the friendship with `friendId`, or withdraws the caller's request. A declined request is
+ * only marked as dismissed, because deleting it would end its cooldown.
  */
 export const removeFriend = defineCallable(
   z.strictObject({ friendId: accountIdSchema }),
@@ -16,7 +16,9 @@ export const removeFriend = defineCallable(
       const reference = getFriendshipReference(callerId, friendId);
       const friendship = (await transaction.get(reference)).data();
       if (!friendship) return;
-      const isOwnRequest = friendship.status === 'pending' && friendship.requesterId === callerId;
-      if (friendship.status === 'accepted' || isOwnRequest) transaction.delete(reference);
+      const { status, requesterId } = friendship;
+      if (status !== 'accepted' && requesterId !== callerId) return;
+      if (status === 'declined') transaction.update(reference, { isDismissed: true });
+      else transaction.delete(reference);
     }),
 );

@@ -1,9 +1,9 @@
 import { getFirestore, Timestamp } from 'firebase-admin/firestore';
 import { z } from 'zod';
 
+import { accountIdSchema } from '../accountIdSchema';
 import { defineCallable } from '../callable';
 import { getFriendshipReference } from '../documents';
-import { accountIdSchema } from './accountIdSchema';
 import { createRefusal } from './refusals';
 
 /** Answers the request that `requesterId` sent to the caller. Repeating an answer changes nothing. */

@@ -11,10 +11,11 @@ const COLUMN_LIST = sql.raw(FIELD_NAMES.map(toSnakeCase).join(', '));
 const VALUE_LIST = sql.raw(FIELD_NAMES.map((_, index) => `value ->> ${index}`).join(', '));
 
 /**
- * Inserts `rows`, replacing those whose id exists. They travel as one JSON parameter, because
- * binding 25 parameters a row through the query builder takes longer than the insert itself.
+ * Inserts `rows`, replacing those whose id exists. They are bound as one JSON parameter, because
+ * binding each column through the query builder takes longer than the insert itself.
  */
 export async function upsertReadings(db: Db, rows: Reading[]): Promise<void> {
+  if (rows.length === 0) return;
   const json = JSON.stringify(rows.map((row) => FIELD_NAMES.map((name) => row[name])));
   await db.run(
     sql`insert or replace into ${readings} (${COLUMN_LIST}) select ${VALUE_LIST} from json_each(${json})`,

@@ -10,4 +10,5 @@ export const syncColumns = {
   deleted: integer({ mode: 'boolean' }).notNull(),
   syncState: text({ enum: SYNC_STATES }).notNull(),
   revision: integer().notNull(),
+  isUploaded: integer({ mode: 'boolean' }).notNull(),
 };

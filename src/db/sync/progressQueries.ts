@@ -1,6 +1,8 @@
 /** How far sync has come: cursors, the restore, stale summaries and unreadable documents. */
 import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 
+import type { Member } from '@/domain/members/member';
+
 import type { Db } from '../database';
 import { members } from '../schema/members';
 import { accountSync, memberSync, unreadableDocuments } from '../schema/sync';
@@ -22,6 +24,32 @@ export async function updateAccountSync(db: Db, change: Partial<AccountSync>): P
 export async function needsRestore(db: Db): Promise<boolean> {
   const { isRestored, memberCursor } = await getAccountSync(db);
   return !isRestored && (memberCursor !== null || (await db.$count(members)) === 0);
+}
+
+/** Returns false while an unfinished restore may still bring readings of the member. */
+export async function isMemberRestored(db: Db, memberId: string): Promise<boolean> {
+  if (!(await needsRestore(db))) return true;
+  // A member without a row was created on this phone.
+  return (await findMemberSync(db, memberId))?.isRestored ?? true;
+}
+
+export function findMemberSync(db: Db, memberId: string): Promise<MemberSync | undefined> {
+  return db.select().from(memberSync).where(eq(memberSync.memberId, memberId)).get();
+}
+
+/** Returns the shared members whose summary on the server may be out of date. */
+export function listMembersWithStaleSummary(db: Db): Promise<Member[]> {
+  return db
+    .select(getTableColumns(members))
+    .from(members)
+    .innerJoin(memberSync, eq(memberSync.memberId, members.id))
+    .where(
+      and(
+        eq(memberSync.isSummaryStale, true),
+        eq(members.sharedWithFriends, true),
+        eq(members.deleted, false),
+      ),
+    );
 }
 
 /** Returns the rows of the members that are not deleted. */

@@ -3,11 +3,12 @@ import { and, asc, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
 
 import type { Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
-import type { BackupCounts } from '@/domain/sync/backupStatus';
+import type { BackupCounts } from '@/domain/sync/backupCounts';
 import type { SyncedRecord } from '@/domain/sync/syncState';
 
 import type { Db } from '../database';
 import { isUnconfirmed } from '../readingQueries';
+import { getAccountSync, listMembersWithStaleSummary, needsRestore } from './progressQueries';
 import { members } from '../schema/members';
 import { readings } from '../schema/readings';
 import { memberSync, unreadableDocuments } from '../schema/sync';
@@ -93,11 +94,15 @@ export async function getBackupCounts(db: Db): Promise<BackupCounts> {
     failedCount: await countQueuedRows(db, 'failed'),
     unreadableCount: await db.$count(unreadableDocuments),
     unconfirmedCount: await db.$count(readings, isUnconfirmed),
+    pendingSummaryCount: (await listMembersWithStaleSummary(db)).length,
+    isRestorePending: await needsRestore(db),
+    isAccountDeleted: (await getAccountSync(db)).isAccountDeleted,
   };
 }
 
-/** Counts the changes that exist only on this phone: the queue and the unconfirmed readings. */
+/** Counts the changes that the server lacks: the queue, unconfirmed readings and stale summaries. */
 export async function countUnsyncedChanges(db: Db): Promise<number> {
-  const { pendingCount, failedCount, unconfirmedCount } = await getBackupCounts(db);
-  return pendingCount + failedCount + unconfirmedCount;
+  const { pendingCount, failedCount, unconfirmedCount, pendingSummaryCount } =
+    await getBackupCounts(db);
+  return pendingCount + failedCount + unconfirmedCount + pendingSummaryCount;
 }

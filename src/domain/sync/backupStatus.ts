@@ -1,13 +1,6 @@
-/** How many members and readings differ between this phone and the server, by reason. */
-export interface BackupCounts {
-  pendingCount: number;
-  /** Refused by the server. */
-  failedCount: number;
-  /** On the server, but in a form that this release cannot read. */
-  unreadableCount: number;
-  /** Held back until "Is this {name}?" is answered. */
-  unconfirmedCount: number;
-}
+import type { BackupCounts } from './backupCounts';
+
+export type { BackupCounts };
 
 export interface SyncConnection {
   isOnline: boolean;

@@ -24,11 +24,19 @@ export function toSyncedReading(
   memberId: string,
   document: LiveReadingDocument,
 ): Reading {
-  return { ...document, id, memberId, needsConfirmation: false, syncState: 'synced', revision: 1 };
+  return {
+    ...document,
+    id,
+    memberId,
+    needsConfirmation: false,
+    syncState: 'synced',
+    revision: 1,
+    isUploaded: true,
+  };
 }
 
 export function toSyncedMember(id: string, document: LiveMemberDocument): Member {
-  return { ...document, id, changedFields: [], syncState: 'synced', revision: 1 };
+  return { ...document, id, changedFields: [], syncState: 'synced', revision: 1, isUploaded: true };
 }
 
 /** Takes every field from `document`, except those whose change on this phone is still to upload. */

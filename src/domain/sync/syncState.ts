@@ -8,13 +8,23 @@ export interface SyncedRecord {
   updatedAt: number;
   deleted: boolean;
   syncState: SyncState;
-  /** Counts local changes, so that an upload can detect a change made while it was in flight. */
+  /** Counts changes, so that an upload can detect a change made while it was in flight. */
   revision: number;
+  /** Whether the server is known to have received any revision. */
+  isUploaded: boolean;
 }
 
 /** Returns the fields of a record that was created on this phone and is not uploaded yet. */
 export function createLocalRecord(id: string, now: number): SyncedRecord {
-  return { id, createdAt: now, updatedAt: now, deleted: false, syncState: 'local', revision: 1 };
+  return {
+    id,
+    createdAt: now,
+    updatedAt: now,
+    deleted: false,
+    syncState: 'local',
+    revision: 1,
+    isUploaded: false,
+  };
 }
 
 /** Update times decide conflicts, so they grow even if this phone's clock is behind. */
@@ -29,4 +39,13 @@ export function getQueuedFields(
 ): Pick<SyncedRecord, 'updatedAt' | 'syncState' | 'revision'> {
   const updatedAt = getNextUpdateTime(record.updatedAt, now);
   return { updatedAt, syncState: 'local', revision: record.revision + 1 };
+}
+
+/** Returns the fields that queue a changed note. `updatedAt` is the edit time of the values, so it stays. */
+export function getQueuedNoteFields(
+  reading: SyncedRecord & { noteUpdatedAt: number | null },
+  now: number,
+): Pick<SyncedRecord, 'syncState' | 'revision'> & { noteUpdatedAt: number } {
+  const noteUpdatedAt = getNextUpdateTime(reading.noteUpdatedAt ?? 0, now);
+  return { noteUpdatedAt, syncState: 'local', revision: reading.revision + 1 };
 }

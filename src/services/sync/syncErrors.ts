@@ -5,8 +5,8 @@ const CONNECTION_ERROR_CODES = [
   'unavailable',
   'cancelled',
   'auth/network-request-failed',
-  // A callable reports a reset connection with this code.
-  'functions/internal',
+  'deadline-exceeded',
+  'functions/deadline-exceeded',
 ];
 
 /** Returns whether the security rules refused the request. */
@@ -14,9 +14,11 @@ export function isPermissionDenied(error: unknown): boolean {
   return error instanceof FirebaseError && error.code === 'permission-denied';
 }
 
+/** Returns whether the request got no response. */
 export function isConnectionError(error: unknown): boolean {
-  return (
-    error instanceof TimeoutError ||
-    (error instanceof FirebaseError && CONNECTION_ERROR_CODES.includes(error.code))
-  );
+  if (error instanceof TimeoutError) return true;
+  if (!(error instanceof FirebaseError)) return false;
+  // A callable has this code for an uncaught server error too. Its message ends with the HTTP status.
+  if (error.code === 'functions/internal') return error.message.endsWith('[0]');
+  return CONNECTION_ERROR_CODES.includes(error.code);
 }

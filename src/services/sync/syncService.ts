@@ -23,6 +23,8 @@ interface SyncActivity {
   isRestorePending: boolean;
   /** The number of readings that the restore brings; 0 until the server has counted them. */
   restoreReadingCount: number;
+  /** True once the server has confirmed that the account no longer exists. No pass runs after that. */
+  isAccountDeleted: boolean;
 }
 
 export interface SyncService extends BackgroundService, ReadonlyStore<SyncActivity> {
@@ -41,6 +43,7 @@ export function createSyncService(
     hasLastPassFailed: false,
     isRestorePending: true,
     restoreReadingCount: 0,
+    isAccountDeleted: false,
   }));
   const task = createRetryingTask(runPass, handleFailure);
   let passTimer: ReturnType<typeof setTimeout> | undefined;

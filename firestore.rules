@@ -89,7 +89,7 @@ service cloud.firestore {
         && data.sharedWithFriends is bool
         && isNullOrNumber(data.goalSetAt)
         && isNullOrNumber(data.goalReachedAt)
-        && data.get('goalDirection', null) in [null, 'lose', 'gain']
+        && data.get('goalDirection', null) in [null, 'lose', 'gain', 'pending']
         && data.get('hidesNumbers', false) is bool
         && data.get('formula', 'standard') in ['standard', 'athlete', 'jebb']
         && (data.get('calibration', null) == null || data.calibration is map)
@@ -123,7 +123,7 @@ service cloud.firestore {
 
     function isReading(data) {
       let otherFields = ['source', 'heightCm', 'impedanceOhm', 'formulaVersion', 'syncState'];
-      let optionalFields = ['formula', 'calibrationOffsetPct', 'note', 'noteUpdatedAt', 'importSource'];
+      let optionalFields = ['formula', 'calibrationOffsetPct', 'note', 'noteUpdatedAt', 'importSource', 'originalWeighIn'];
       return isLiveRecord(data, getMeasurementFields().concat(otherFields), optionalFields)
         && hasValidMeasurement(data)
         && data.source in ['scale', 'manual']

@@ -10,5 +10,6 @@ export const notesAndFormulasMigration = `
   ALTER TABLE readings ADD COLUMN note TEXT;
   ALTER TABLE readings ADD COLUMN note_updated_at INTEGER;
   ALTER TABLE readings ADD COLUMN import_source TEXT;
+  ALTER TABLE readings ADD COLUMN original_weigh_in TEXT;
   UPDATE readings SET formula = 'standard' WHERE formula_version IS NOT NULL;
 `;

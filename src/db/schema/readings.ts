@@ -30,5 +30,10 @@ export const readings = sqliteTable('readings', {
   note: text(),
   noteUpdatedAt: integer(),
   importSource: text({ enum: IMPORT_SOURCES }),
+  originalWeighIn: text({ mode: 'json' }).$type<{
+    takenAt: number;
+    utcOffsetMinutes: number;
+    weightKg: number;
+  }>(),
   needsConfirmation: integer({ mode: 'boolean' }).notNull(),
 });

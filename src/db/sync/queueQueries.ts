@@ -3,7 +3,7 @@ import { and, asc, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
 
 import type { Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
-import type { BackupCounts } from '@/domain/sync/backupCounts';
+import type { BackupCounts } from '@/domain/sync/backupStatus';
 import type { SyncedRecord } from '@/domain/sync/syncState';
 
 import type { Db } from '../database';
@@ -94,7 +94,7 @@ export async function getBackupCounts(db: Db): Promise<BackupCounts> {
     failedCount: await countQueuedRows(db, 'failed'),
     unreadableCount: await db.$count(unreadableDocuments),
     unconfirmedCount: await db.$count(readings, isUnconfirmed),
-    pendingSummaryCount: (await listMembersWithStaleSummary(db)).length,
+    staleSummaryCount: (await listMembersWithStaleSummary(db)).length,
     isRestorePending: await needsRestore(db),
     isAccountDeleted: (await getAccountSync(db)).isAccountDeleted,
   };
@@ -102,7 +102,7 @@ export async function getBackupCounts(db: Db): Promise<BackupCounts> {
 
 /** Counts the changes that the server lacks: the queue, unconfirmed readings and stale summaries. */
 export async function countUnsyncedChanges(db: Db): Promise<number> {
-  const { pendingCount, failedCount, unconfirmedCount, pendingSummaryCount } =
+  const { pendingCount, failedCount, unconfirmedCount, staleSummaryCount } =
     await getBackupCounts(db);
-  return pendingCount + failedCount + unconfirmedCount + pendingSummaryCount;
+  return pendingCount + failedCount + unconfirmedCount + staleSummaryCount;
 }

@@ -1,4 +1,6 @@
 /** Decides what a downloaded document does to its row: a delete wins, otherwise the later edit. */
+import isDeepEqual from 'fast-deep-equal';
+
 import {
   getFieldUpdatedAt,
   type LiveMemberDocument,
@@ -12,8 +14,7 @@ import type { Reading } from '../readings/reading';
 /** Returns whether `document` replaces `reading`. */
 export function shouldReplaceReading(reading: Reading, document: LiveReadingDocument): boolean {
   if (reading.deleted) return false;
-  const fieldNames = Object.keys(document) as (keyof LiveReadingDocument)[];
-  const isEqual = fieldNames.every((name) => document[name] === reading[name]);
+  const isEqual = isDeepEqual(reading, { ...reading, ...document });
   if (reading.syncState === 'synced') return !isEqual;
   // An equal document is this phone's own upload, whose acknowledgement was lost.
   return isEqual || document.updatedAt > reading.updatedAt;

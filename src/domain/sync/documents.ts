@@ -69,6 +69,10 @@ const liveReadingSchema = z.object({
   note: z.string().nullable().default(null),
   noteUpdatedAt: optionalNumber,
   importSource: z.enum(IMPORT_SOURCES).nullable().default(null),
+  originalWeighIn: z
+    .object({ takenAt: z.number(), utcOffsetMinutes: z.number(), weightKg: z.number() })
+    .nullable()
+    .default(null),
 });
 
 export const memberDocumentSchema = z.discriminatedUnion('deleted', [

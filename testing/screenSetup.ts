@@ -1,3 +1,4 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { notifyManager } from '@tanstack/react-query';
 import { act, configure } from '@testing-library/react-native';
 import { format } from 'node:util';
@@ -24,3 +25,6 @@ afterEach(() => {
   consoleErrorSpy.mockClear();
   expect(messages).toEqual([]);
 });
+
+// An icon that loads its font itself sets state outside `act()`.
+beforeAll(() => Ionicons.loadFont());

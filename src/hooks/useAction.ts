@@ -20,20 +20,24 @@ export function useAction<Parameters extends unknown[]>(
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
 
-  async function runOnce(...parameters: Parameters): Promise<void> {
+  // An async wrapper turns a synchronous exception into a rejection.
+  const startAction = async (...parameters: Parameters): Promise<unknown> =>
+    performAction(...parameters);
+
+  function run(...parameters: Parameters): void {
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setIsPending(true);
-    try {
-      await performAction(...parameters);
-    } catch (error) {
-      logError(error);
-      showToast(failureMessage, 'danger');
-    } finally {
-      isRunningRef.current = false;
-      setIsPending(false);
-    }
+    startAction(...parameters)
+      .catch((error: unknown) => {
+        logError(error);
+        showToast(failureMessage, 'danger');
+      })
+      .finally(() => {
+        isRunningRef.current = false;
+        setIsPending(false);
+      });
   }
 
-  return { run: (...parameters) => void runOnce(...parameters), isPending };
+  return { run, isPending };
 }

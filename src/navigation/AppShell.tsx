@@ -3,6 +3,7 @@ import { type ComponentProps, type ReactElement, useEffect } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 
 import { FailureScreen } from '@/components/ui/FailureScreen';
+import { ModalQueueProvider } from '@/components/ui/QueuedModal';
 import { ToastProvider } from '@/components/ui/Toast';
 import { usePlatform } from '@/hooks/usePlatform';
 import { ThemeProvider, useTheme } from '@/theme/theme';
@@ -31,7 +32,9 @@ export function AppShell({
           <FailureScreen title="Something went wrong" onRetry={resetErrorBoundary} />
         )}
       >
-        <ToastProvider isSuspended={isContentHidden}>{children}</ToastProvider>
+        <ToastProvider isSuspended={isContentHidden}>
+          <ModalQueueProvider>{children}</ModalQueueProvider>
+        </ToastProvider>
       </ErrorBoundary>
     </ThemeProvider>
   );

@@ -1,7 +1,8 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { type ReactElement, useMemo } from 'react';
+import type { ReactElement } from 'react';
+import { useReducedMotion } from 'react-native-reanimated';
 
 import { AboutScreen, PrivacyScreen } from '@/features/about';
 import { AccountScreen } from '@/features/account';
@@ -23,6 +24,7 @@ import type { StackRoutes, TabRoutes } from '@/routes';
 import { useTheme } from '@/theme/theme';
 
 import { TabBar } from './TabBar';
+import { useReturnToMeasurement } from './useReturnToMeasurement';
 
 const Stack = createNativeStackNavigator<StackRoutes>();
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -32,14 +34,11 @@ const STACK_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 export function RootNavigator(): ReactElement {
   const { scheme, colors } = useTheme();
-  const navigationTheme = useMemo(
-    () => ({
-      ...DefaultTheme,
-      dark: scheme === 'dark',
-      colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.background },
-    }),
-    [scheme, colors],
-  );
+  const navigationTheme = {
+    ...DefaultTheme,
+    dark: scheme === 'dark',
+    colors: { ...DefaultTheme.colors, primary: colors.accent, background: colors.background },
+  };
 
   return (
     <NavigationContainer theme={navigationTheme}>
@@ -66,12 +65,14 @@ export function RootNavigator(): ReactElement {
 }
 
 function TabNavigator(): ReactElement {
+  const isMotionReduced = useReducedMotion();
   useAlarmNavigation();
+  useReturnToMeasurement();
   return (
     <Tab.Navigator
       initialRouteName="Measurement"
       backBehavior="initialRoute"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, animation: isMotionReduced ? 'none' : 'fade' }}
       tabBar={(props) => <TabBar {...props} />}
     >
       <Tab.Screen name="Trend" component={TrendScreen} />

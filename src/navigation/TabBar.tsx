@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { BlurView } from 'expo-blur';
 import { type ReactElement, use } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Animated, Platform, StyleSheet, View } from 'react-native';
 
 import { useIncomingRequestCount } from '@/features/friends';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -19,13 +19,20 @@ const MIN_BOTTOM_PADDING = 8;
 const INSET_OVERLAP = Platform.OS === 'android' ? 0 : 12;
 const HAS_BLUR = Platform.OS !== 'android';
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+export function TabBar({
+  state,
+  descriptors,
+  navigation,
+  insets,
+}: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   const { scheme } = useTheme();
   const { haptics } = usePlatform();
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   const requestCount = useIncomingRequestCount();
   const paddingBottom = Math.max(insets.bottom - INSET_OVERLAP, MIN_BOTTOM_PADDING);
+
+  const tabBarStyle = descriptors[state.routes[state.index]?.key ?? '']?.options.tabBarStyle;
 
   function openTab({ key, name, params }: (typeof state.routes)[number]): void {
     haptics.playSelection();
@@ -34,9 +41,9 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
   }
 
   return (
-    <View
+    <Animated.View
       role="tablist"
-      style={[styles.bar, { paddingBottom }]}
+      style={[styles.bar, { paddingBottom }, tabBarStyle]}
       onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
     >
       {HAS_BLUR && <BlurView tint={scheme} intensity={60} style={StyleSheet.absoluteFill} />}
@@ -54,7 +61,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           />
         );
       })}
-    </View>
+    </Animated.View>
   );
 }
 

@@ -1,4 +1,4 @@
-import { createContext, type PropsWithChildren, type ReactElement, use, useMemo } from 'react';
+import { createContext, type PropsWithChildren, type ReactElement, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DEFAULT_SETTINGS, type Settings, type ThemeColor } from '@/domain/settings/settings';
@@ -15,8 +15,8 @@ export interface Theme {
   getTint(color: ColorToken): { backgroundColor: string; borderColor: string };
 }
 
-function createTheme(scheme: ColorScheme, themeColour: ThemeColor): Theme {
-  const colors = { ...BASE_COLORS[scheme], accent: ACCENT_COLORS[themeColour][scheme] };
+function createTheme(scheme: ColorScheme, themeColor: ThemeColor): Theme {
+  const colors = { ...BASE_COLORS[scheme], accent: ACCENT_COLORS[themeColor][scheme] };
   return {
     scheme,
     colors,
@@ -39,7 +39,7 @@ export function ThemeProvider({
 }: ThemeProviderProps): ReactElement {
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const scheme = appearance === 'auto' ? systemScheme : appearance;
-  const theme = useMemo(() => createTheme(scheme, themeColour), [scheme, themeColour]);
+  const theme = createTheme(scheme, themeColour);
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 

@@ -5,6 +5,7 @@ import { formatQuantity, type Quantity } from '@/domain/units/quantity';
 import type { ColorToken } from '@/theme/theme';
 import type { TextVariant } from '@/theme/typography';
 
+import { CountingText } from '../ui/CountingText';
 import { Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
 
@@ -24,6 +25,8 @@ export interface QuantityTextProps {
   hidesUnit?: boolean;
   /** Reserves this width even without a unit, so that the numbers of a table align. */
   unitWidth?: number;
+  /** The quantities that the number counts through when it mounts. */
+  countingSteps?: Quantity[];
 }
 
 /** A number in the numeric typeface, followed by its smaller unit. */
@@ -33,14 +36,23 @@ export function QuantityText({
   color,
   hidesUnit = false,
   unitWidth = 0,
+  countingSteps = [],
 }: QuantityTextProps): ReactElement {
   return (
     <Row align="baseline" gap={3} aria-label={formatQuantity(quantity)}>
       {quantity.map(({ amount, unit }, index) => (
         <Fragment key={unit}>
-          <Text variant={variant} color={color} style={styles.text}>
-            {amount}
-          </Text>
+          {countingSteps.length > 0 ? (
+            <CountingText
+              text={amount}
+              steps={countingSteps.map((step) => step[index]?.amount ?? amount)}
+              variant={variant}
+            />
+          ) : (
+            <Text variant={variant} color={color} style={styles.text}>
+              {amount}
+            </Text>
+          )}
           {!hidesUnit && (unit !== '' || unitWidth > 0) && (
             <Text
               variant={UNIT_VARIANTS[variant]}

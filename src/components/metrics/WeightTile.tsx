@@ -5,13 +5,11 @@ import type { MetricValues } from '@/domain/metrics/metrics';
 import { formatDayAndTime } from '@/domain/time/dateFormat';
 import type { LocalInstant } from '@/domain/time/localTime';
 import type { DailyWeight } from '@/domain/trend/dailyWeights';
-import { getQuantity } from '@/domain/units/quantity';
-import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
+import { AnimatedWeight } from './AnimatedWeight';
 import { type TileProps, TileTarget } from './MetricTile';
-import { QuantityText } from './QuantityText';
 import { Sparkline } from '../chart/Sparkline';
 import { Card } from '../ui/Card';
 import { Row } from '../ui/Flex';
@@ -50,18 +48,6 @@ export function WeightTile({
       </TileTarget>
       {weightFooter}
     </Card>
-  );
-}
-
-/** A separate component, so that only the number renders on each animation frame. */
-function AnimatedWeight({ weightKg }: { weightKg: number }): ReactElement {
-  const massUnit = useSetting('massUnit');
-  const quantity = getQuantity('weightKg', useAnimatedNumber(weightKg), massUnit);
-  return (
-    <QuantityText
-      quantity={quantity}
-      variant={massUnit === 'st' ? 'numberLarge' : 'numberXLarge'}
-    />
   );
 }
 

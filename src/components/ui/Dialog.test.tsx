@@ -23,9 +23,14 @@ describe('a dialog beside an open one', () => {
     expect(screen.getByRole('heading')).toHaveTextContent('First');
   });
 
-  it('is presented after the other closes', () => {
+  it('waits while iOS dismisses the other', () => {
     fireEvent.press(screen.getByLabelText('Close'));
-    expect(screen.getByRole('heading')).toHaveTextContent('Second');
+    expect(screen.queryByRole('heading')).toBeNull();
+  });
+
+  it('is presented after the other is dismissed', async () => {
+    fireEvent.press(screen.getByLabelText('Close'));
+    expect(await screen.findByRole('heading')).toHaveTextContent('Second');
   });
 });
 

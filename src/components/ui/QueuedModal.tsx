@@ -2,43 +2,55 @@ import {
   createContext,
   type PropsWithChildren,
   type ReactElement,
-  use,
   useId,
   useLayoutEffect,
   useState,
 } from 'react';
-import { BackHandler, Modal } from 'react-native';
+import { BackHandler, Modal, Platform } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useContentVisibility } from '@/hooks/useContentVisibility';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { ProtectedView } from './ProtectedView';
 import { ToastOutlet } from './Toast';
 
-function createModalQueue(): StoreApi<{ modalIds: string[] }> {
-  return createStore(() => ({ modalIds: [] as string[] }));
-}
+/** iOS dismisses asynchronously, and React Native sends no `onDismiss` to an unmounted modal. */
+const IOS_DISMISSAL_MS = 250;
 
-const ModalQueueContext = createContext(createModalQueue());
+type ModalQueue = StoreApi<{ modalIds: string[] }>;
+
+const ModalQueueContext = createContext<ModalQueue | null>(null);
+
+/** Holds the queue of the modals that one view controller presents. */
+export function ModalQueueProvider({ children }: PropsWithChildren): ReactElement {
+  const [queue] = useState<ModalQueue>(() => createStore(() => ({ modalIds: [] as string[] })));
+  return <ModalQueueContext value={queue}>{children}</ModalQueueContext>;
+}
 
 /**
  * A transparent native modal. iOS refuses to present one beside another, so it waits until the
- * earlier ones have unmounted. A modal among its `children` is presented above it at once.
+ * earlier ones are dismissed. A modal among its `children` is presented above it at once.
  */
 export function QueuedModal({
   onClose,
   children,
 }: PropsWithChildren<{ onClose(): void }>): ReactElement {
   const id = useId();
-  const queue = use(ModalQueueContext);
-  const [childQueue] = useState(createModalQueue);
+  const queue = useRequiredContext(ModalQueueContext, 'ModalQueueContext');
   const isFirstInQueue = useStore(queue, ({ modalIds }) => modalIds[0] === id);
   const isLocked = useContentVisibility() === 'locked';
 
   useLayoutEffect(() => {
     queue.setState(({ modalIds }) => ({ modalIds: [...modalIds, id] }));
-    return () =>
+    function leaveQueue(): void {
       queue.setState(({ modalIds }) => ({ modalIds: modalIds.filter((other) => other !== id) }));
+    }
+    return () => {
+      const wasPresented = queue.getState().modalIds[0] === id;
+      if (wasPresented && Platform.OS === 'ios') setTimeout(leaveQueue, IOS_DISMISSAL_MS);
+      else leaveQueue();
+    };
   }, [id, queue]);
 
   return (
@@ -49,13 +61,13 @@ export function QueuedModal({
       visible={isFirstInQueue}
       onRequestClose={isLocked ? BackHandler.exitApp : onClose}
     >
-      <ModalQueueContext value={childQueue}>
+      <ModalQueueProvider>
         {/* Locking does not dismiss the modal: iOS would dismiss only a sheet that is above it. */}
         <ProtectedView>
           {children}
           <ToastOutlet />
         </ProtectedView>
-      </ModalQueueContext>
+      </ModalQueueProvider>
     </Modal>
   );
 }

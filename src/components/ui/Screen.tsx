@@ -54,6 +54,8 @@ export function Screen({
       <View style={styles.fill}>
         {isScrollable ? (
           <KeyboardAwareScrollView
+            // In the default mode, an Android form can jump when a dialog opens above it.
+            mode="layout"
             bottomOffset={footerHeight + keyboardClearance}
             keyboardShouldPersistTaps="handled"
             showsVerticalScrollIndicator={false}

@@ -1,5 +1,5 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Line } from 'react-native-svg';
@@ -14,7 +14,7 @@ const DOT_DIAMETER = 2.4;
 const MAX_DOT_OPACITY = 0.22;
 
 /** The accent glow and halftone that rise from the bottom of every screen. */
-export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
+export function ScreenBackground(): ReactElement {
   const { colors, scheme } = useTheme();
   const frame = useSafeAreaFrame();
   const height = frame.height * GLOW_HEIGHT_RATIO;
@@ -51,7 +51,7 @@ export const ScreenBackground = memo(function ScreenBackground(): ReactElement {
       </LinearGradient>
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'flex-end', pointerEvents: 'none' },

@@ -5,7 +5,7 @@ import type { ColorToken } from '@/theme/theme';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
-interface TextButtonProps extends Pick<TouchableProps, 'style' | 'aria-label'> {
+interface TextButtonProps extends Pick<TouchableProps, 'style' | 'aria-label' | 'disabled'> {
   label: string;
   onPress(): void;
   color?: ColorToken;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import {
   Pressable,
   type PressableProps,
@@ -6,21 +6,32 @@ import {
   StyleSheet,
   type ViewStyle,
 } from 'react-native';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
-export interface TouchableProps extends PressableProps {
+const AnimatedPressable = Animated.createAnimatedComponent(Pressable);
+
+const PRESS_TRANSITION: CSSTransitionProperties = {
+  transitionProperty: ['opacity', 'transform'],
+  transitionDuration: 100,
+};
+
+export interface TouchableProps extends Omit<PressableProps, 'onPressIn' | 'onPressOut'> {
   /** `scale` suits buttons and cards; `fade` suits rows and text. */
   feedback?: 'scale' | 'fade';
   style?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a role, the minimum touch size and visible press feedback. */
+/** The base of every control: a role, the minimum touch size and animated press feedback. */
 export function Touchable({ feedback = 'fade', style, ...props }: TouchableProps): ReactElement {
+  const [isPressed, setIsPressed] = useState(false);
   return (
-    <Pressable
+    <AnimatedPressable
       role="button"
-      style={({ pressed }) => [styles.target, style, pressed && styles[feedback]]}
+      onPressIn={() => setIsPressed(true)}
+      onPressOut={() => setIsPressed(false)}
+      style={[styles.target, style, PRESS_TRANSITION, isPressed && styles[feedback]]}
       {...props}
     />
   );

@@ -1,5 +1,12 @@
 /** The one formatter for metric values. Numbers follow the phone's locale. */
-import { getDisplayUnit, type MassUnit, POUNDS_PER_STONE, toDisplayValue } from './units';
+import {
+  convertMass,
+  getDisplayUnit,
+  getMassSymbol,
+  type MassUnit,
+  POUNDS_PER_STONE,
+  toDisplayValue,
+} from './units';
 import { roundTo } from '../math/rounding';
 import { type MetricKey, METRICS } from '../metrics/metrics';
 
@@ -46,7 +53,8 @@ export function getQuantity(key: MetricKey, value: number | null, massUnit: Mass
 
 /** Formats a part of the body's weight. Like muscle mass, it is never split into stones. */
 export function getMassQuantity(massKg: number, massUnit: MassUnit): Quantity {
-  return getQuantity('muscleMassKg', massKg, massUnit);
+  const amount = formatNumber(roundTo(convertMass(massKg, massUnit), 1), 1);
+  return [{ amount, unit: getMassSymbol(massUnit) }];
 }
 
 /** Formats the absolute value of a `delta` that is in the display unit. */

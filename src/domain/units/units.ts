@@ -12,26 +12,32 @@ export function toGrams(weightKg: number): number {
   return Math.round(weightKg * 1000);
 }
 
-function isDisplayedInPounds(key: MetricKey, massUnit: MassUnit): boolean {
-  return METRICS[key].unit === 'kg' && massUnit !== 'kg';
+function isMass(key: MetricKey): boolean {
+  return METRICS[key].unit === 'kg';
 }
 
-/** Returns the unit of `toDisplayValue`. With `st` it is lb; only formatting splits off stones. */
+/** Returns the unit of `convertMass`. With `st` it is lb; only formatting splits off stones. */
+export function getMassSymbol(massUnit: MassUnit): 'kg' | 'lb' {
+  return massUnit === 'kg' ? 'kg' : 'lb';
+}
+
+export function convertMass(massKg: number, massUnit: MassUnit): number {
+  return massUnit === 'kg' ? massKg : massKg / KG_PER_POUND;
+}
+
+/** Returns the unit of `toDisplayValue`. */
 export function getDisplayUnit(key: MetricKey, massUnit: MassUnit): string {
-  return isDisplayedInPounds(key, massUnit) ? 'lb' : METRICS[key].unit;
+  return isMass(key) ? getMassSymbol(massUnit) : METRICS[key].unit;
 }
 
 /** Converts a stored value to the display unit and rounds it to the displayed precision. */
 export function toDisplayValue(key: MetricKey, value: number, massUnit: MassUnit): number {
-  const converted = isDisplayedInPounds(key, massUnit) ? value / KG_PER_POUND : value;
-  return roundTo(converted, METRICS[key].precision);
+  return roundTo(isMass(key) ? convertMass(value, massUnit) : value, METRICS[key].precision);
 }
 
 /** Converts a value in the display unit to the storage unit; pounds become whole grams. */
 export function toStoredValue(key: MetricKey, displayValue: number, massUnit: MassUnit): number {
-  return isDisplayedInPounds(key, massUnit)
-    ? roundTo(displayValue * KG_PER_POUND, 3)
-    : displayValue;
+  return isMass(key) && massUnit !== 'kg' ? roundTo(displayValue * KG_PER_POUND, 3) : displayValue;
 }
 
 export function getDifferenceGrams(firstKg: number, secondKg: number): number {

@@ -2,7 +2,16 @@ import { createStore } from 'zustand/vanilla';
 
 import type { SampleType } from '@/domain/exports/exportSamples';
 import { APPLE_HEALTH } from '@/platform/health/appleHealth';
-import type { HealthAccess, HealthRecord, HealthStore } from '@/platform/health/healthStore';
+import {
+  type HealthAccess,
+  type HealthRecord,
+  type HealthStore,
+  READ_PAGE_SIZE,
+  READABLE_TYPES,
+  type ReadableType,
+  type SamplePage,
+  type StoredSample,
+} from '@/platform/health/healthStore';
 
 import type { StandInOptions } from '../standInOptions';
 
@@ -10,14 +19,19 @@ const STORAGE_KEY = 'fakeHealthStore';
 
 export interface FakeHealthState {
   /** The store that is imitated. */
-  product: Pick<HealthStore, 'name' | 'permissionSteps' | 'sampleTypes'>;
+  product: Pick<
+    HealthStore,
+    'name' | 'importSource' | 'missingReadingsHint' | 'permissionSteps' | 'sampleTypes'
+  >;
   availability: HealthAccess['availability'];
   /** What the user allows in the prompt, or later in the store's settings. */
   permission: 'all' | 'weightOnly' | 'none';
   wasAccessRequested: boolean;
-  /** Makes every write and delete reject. */
+  /** Makes every read, write and delete reject. */
   isFailing: boolean;
   records: HealthRecord[];
+  /** What other apps have written. */
+  foreignSamples: Record<ReadableType, StoredSample[]>;
 }
 
 /** A health store that keeps its state across restarts of the app. */
@@ -29,6 +43,7 @@ export class FakeHealthStore implements HealthStore {
     wasAccessRequested: false,
     isFailing: false,
     records: [],
+    foreignSamples: { weight: [], bodyFat: [] },
   }));
   wereSettingsOpened = false;
   private readonly loading: Promise<void>;
@@ -41,8 +56,16 @@ export class FakeHealthStore implements HealthStore {
     return this.store.getState().product.name;
   }
 
+  get importSource(): HealthStore['importSource'] {
+    return this.store.getState().product.importSource;
+  }
+
   get permissionSteps(): string {
     return this.store.getState().product.permissionSteps;
+  }
+
+  get missingReadingsHint(): string {
+    return this.store.getState().product.missingReadingsHint;
   }
 
   get sampleTypes(): readonly SampleType[] {
@@ -70,22 +93,47 @@ export class FakeHealthStore implements HealthStore {
     this.store.setState({ wasAccessRequested: true });
   }
 
-  async writeRecord(record: HealthRecord): Promise<void> {
-    await this.assertWritable(record.type);
-    if (this.records.some(({ id, version }) => id === record.id && version >= record.version))
-      return;
-    this.store.setState({
-      records: [...this.records.filter(({ id }) => id !== record.id), record],
-    });
+  async writeRecords(records: HealthRecord[]): Promise<void> {
+    for (const { type } of records) await this.assertWritable(type);
+    const recordsById = new Map(this.records.map((record) => [record.id, record]));
+    for (const record of records) {
+      if (record.version > (recordsById.get(record.id)?.version ?? 0))
+        recordsById.set(record.id, record);
+    }
+    this.store.setState({ records: [...recordsById.values()] });
   }
 
-  async deleteRecord(type: SampleType, id: string): Promise<void> {
+  async deleteRecords(type: SampleType, ids: string[]): Promise<void> {
     await this.assertWritable(type);
-    this.store.setState({ records: this.records.filter((record) => record.id !== id) });
+    this.store.setState({ records: this.records.filter(({ id }) => !ids.includes(id)) });
+  }
+
+  async requestReadAccess(): Promise<ReadableType[]> {
+    await this.loading;
+    return READABLE_TYPES.filter(
+      (type) => this.name === APPLE_HEALTH.name || this.isReadable(type),
+    );
+  }
+
+  async readSamples(type: ReadableType, cursor: string | null): Promise<SamplePage> {
+    const { foreignSamples, isFailing } = this.store.getState();
+    if (isFailing) throw new Error('Simulated health store failure');
+    const samples = this.isReadable(type) ? foreignSamples[type] : [];
+    const startIndex = Number(cursor ?? 0);
+    const endIndex = startIndex + READ_PAGE_SIZE;
+    return {
+      samples: samples.slice(startIndex, endIndex),
+      nextCursor: endIndex < samples.length ? String(endIndex) : null,
+    };
   }
 
   async openSettings(): Promise<void> {
     this.wereSettingsOpened = true;
+  }
+
+  private isReadable(type: ReadableType): boolean {
+    const { permission } = this.store.getState();
+    return permission === 'all' || (permission === 'weightOnly' && type === 'weight');
   }
 
   private async assertWritable(type: SampleType): Promise<void> {

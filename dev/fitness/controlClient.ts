@@ -10,6 +10,7 @@ export type FitnessFault =
   | 'rateLimit'
   | 'noProfile'
   | 'missingScope'
+  | 'identityForbidden'
   | 'invalidRequest'
   | 'notOwned'
   | 'expiredAccessToken'

@@ -44,13 +44,16 @@ export function createHealthRoutes(users: GoogleUsers): Router {
 
     const { user } = grant;
     const { fault } = user;
-    if (fault === null || fault === 'lostResponse' || fault === 'unfinishedOperation') return user;
+    if (fault === null || fault === 'identityForbidden') return user;
+    if (fault === 'lostResponse' || fault === 'unfinishedOperation') return user;
     if (fault === 'expiredAccessToken') user.fault = null;
     throw new ApiError(fault);
   }
 
   router.get('/identity', (request, response) => {
-    response.json({ name: `users/${authorizeRequest(request).id}/identity` });
+    const user = authorizeRequest(request);
+    if (user.fault === 'identityForbidden') throw new ApiError('missingScope');
+    response.json({ name: 'users/me/identity', healthUserId: user.id });
   });
 
   router.post(POINTS_PATH, (request, response) => {

@@ -1,10 +1,13 @@
+import { addDays, setHours, startOfYear, subYears } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { SAMPLE_LABELS } from '@/domain/exports/exportSamples';
+import { getLocalInstant, systemClock } from '@/platform/clock';
 import { APPLE_HEALTH } from '@/platform/health/appleHealth';
 import { HEALTH_CONNECT } from '@/platform/health/healthConnect';
+import type { StoredSample } from '@/platform/health/healthStore';
 
 import { ControlSection } from './ControlSection';
 import { ControlSwitch } from './ControlSwitch';
@@ -16,6 +19,15 @@ const PERMISSION_OPTIONS = [
   { value: 'weightOnly', label: 'Weight only' },
   { value: 'none', label: 'Deny' },
 ] as const;
+
+/** Returns one sample every third day, from two years ago. */
+function createSamples(sampleCount: number, meanValue: number): StoredSample[] {
+  const firstTakenAt = setHours(startOfYear(subYears(Date.now(), 2)), 7);
+  return Array.from({ length: sampleCount }, (_, index) => ({
+    ...getLocalInstant(systemClock, addDays(firstTakenAt, 3 * index).getTime()),
+    value: meanValue + 2 * Math.cos(index / 40),
+  }));
+}
 
 export function HealthStoreControls({ store }: Pick<FakeHealthStore, 'store'>): ReactElement {
   const state = useStore(store);
@@ -38,9 +50,21 @@ export function HealthStoreControls({ store }: Pick<FakeHealthStore, 'store'>): 
         onChange={(isOn) => store.setState({ availability: isOn ? 'available' : 'notInstalled' })}
       />
       <ControlSwitch
-        label="Writes fail"
+        label="Requests fail"
         isOn={state.isFailing}
         onChange={(isFailing) => store.setState({ isFailing })}
+      />
+      <ControlSwitch
+        label="Holds another app’s readings"
+        isOn={state.foreignSamples.weight.length > 0}
+        onChange={(isOn) =>
+          store.setState({
+            foreignSamples: {
+              weight: createSamples(isOn ? 200 : 0, 80),
+              bodyFat: createSamples(isOn ? 150 : 0, 23),
+            },
+          })
+        }
       />
       <RecordList
         records={state.records.map(({ id, takenAt, type, value }) => ({

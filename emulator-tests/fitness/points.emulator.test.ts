@@ -1,10 +1,11 @@
-import { countExportJobs } from '@/db/exportQueries';
+import { countExportJobs, countRefusedRemovals } from '@/db/exportQueueQueries';
 import { createFitnessFunctions } from '@/services/exports/fitnessFunctions';
 import { FUNCTION_TIMEOUT_MS } from '@/services/exports/fitnessPoints';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addScaleReading } from '@testing/testContext';
+import { createTestPlatform } from '@testing/testPlatform';
 
-import { createLinkedPhone } from './linkedPhone';
+import { createLinkedPhone, createUnlinkedPhone } from './linkedPhone';
 
 afterEach(() => jest.restoreAllMocks());
 afterAll(closePhones);
@@ -57,6 +58,26 @@ describe('a reading', () => {
   });
 });
 
+it('links an account whose token may not read the identity', async () => {
+  const { context, sam, service, googleUser } = await createUnlinkedPhone();
+  await googleUser.setFault('identityForbidden');
+  await service.switchOn('fitness', sam.id);
+  expect(context.settings.getState().fitnessOn).toBe(true);
+});
+
+it('reports a delete as refused after another Google account was linked', async () => {
+  const { context, sam, service, readings, googleUser } = await createLinkedPhone();
+  const reading = await addManualReading(context, sam);
+  await service.sendPendingJobs();
+  const otherUser = createTestPlatform().fitnessAuthorization;
+  googleUser.requestGrant = (client) => otherUser.requestGrant(client);
+  await service.switchOn('fitness', sam.id);
+  await readings.deleteReading(reading.id);
+  await service.sendPendingJobs();
+  const scope = { destination: 'fitness', memberId: sam.id };
+  expect(await context.database.read((db) => countRefusedRemovals(db, scope))).toBe(1);
+});
+
 describe('after a failure', () => {
   /** Returns a phone whose first attempt to send a reading met `fault`, which is over now. */
   async function sendWithFault(fault) {
@@ -104,7 +125,7 @@ describe('after a failure', () => {
     expect(await listPointValues()).toEqual([70_000, 71_000]);
   });
 
-  it('sends no second create while an unanswered call may be running', async () => {
+  it('sends no second create while an unacknowledged call may be running', async () => {
     const { context, sam, service, listPointValues } = await createLinkedPhone();
     await addManualReading(context, sam);
     jest.spyOn(globalThis, 'fetch').mockRejectedValueOnce(new TypeError('Connection reset'));

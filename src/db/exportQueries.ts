@@ -1,16 +1,15 @@
-import { and, count, eq, inArray, lte, ne, type SQL, sql } from 'drizzle-orm';
+/** Decides which readings have an export job. exportQueueQueries.ts runs the jobs. */
+import { and, eq, gte, inArray, isNull, ne, type SQL, sql } from 'drizzle-orm';
 
-import type { ExportDestination, ExportJob, ExportScope } from '@/domain/exports/exportJob';
-import type { Reading } from '@/domain/readings/reading';
+import type { ExportDestination, ExportScope, ReadingSelection } from '@/domain/exports/exportJob';
+import type { ImportSource } from '@/domain/readings/reading';
 
 import type { Db } from './database';
-import { exportJobs } from './schema/exportJobs';
+import { exportJobs, exportPeriods } from './schema/exportJobs';
 import { readings } from './schema/readings';
 
-type JobKey = Pick<ExportJob, 'readingId' | 'destination'>;
-
 /** Null while the job's reading is not on this phone, as between sign-in and the restore. */
-const readingUpdatedAt = sql`(select ${readings.updatedAt} from ${readings} where ${readings.id} = ${exportJobs.readingId})`;
+export const readingUpdatedAt = sql`(select ${readings.updatedAt} from ${readings} where ${readings.id} = ${exportJobs.readingId})`;
 const NEXT_REVISION = { state: 'pending', revision: sql`${exportJobs.revision} + 1` } as const;
 const isWrite = eq(exportJobs.action, 'write');
 
@@ -24,35 +23,88 @@ export function isJobOfMember(memberId: string): SQL {
   return eq(exportJobs.memberId, memberId);
 }
 
-function hasKey({ readingId, destination }: JobKey): SQL | undefined {
-  return and(eq(exportJobs.readingId, readingId), eq(exportJobs.destination, destination));
-}
-
-function isInScope(scope: ExportScope, state: ExportJob['state']): SQL | undefined {
-  const canWrite = sql`${exportJobs.memberId} = ${scope.memberId} and ${readingUpdatedAt} is not null`;
-  return and(
-    eq(exportJobs.destination, scope.destination),
-    eq(exportJobs.state, state),
-    sql`(${exportJobs.action} = 'delete' or (${canWrite}))`,
+/** Matches the confirmed readings that have no job for `destination`. */
+function lacksJob(destination: ExportDestination): SQL {
+  const isItsJob = and(
+    eq(exportJobs.readingId, readings.id),
+    eq(exportJobs.destination, destination),
   );
+  return sql`${readings.deleted} = 0 and ${readings.needsConfirmation} = 0 and not exists (select 1 from ${exportJobs} where ${isItsJob})`;
 }
 
-export async function insertExportJob(
+/** Matches the readings that were taken, not imported, while the switch of `destination` was on. */
+export function isInExportPeriod(destination: ExportDestination): SQL | undefined {
+  const isItsPeriod = and(
+    eq(exportPeriods.destination, destination),
+    eq(exportPeriods.memberId, readings.memberId),
+  );
+  const startedAt = sql`(select ${exportPeriods.startedAt} from ${exportPeriods} where ${isItsPeriod})`;
+  return and(isNull(readings.importSource), gte(readings.takenAt, startedAt));
+}
+
+/** Matches the member's readings, except those that were imported from `importSource`. */
+export function isNotImportedFrom(memberId: string, importSource: ImportSource): SQL {
+  return sql`${readings.memberId} = ${memberId} and ${readings.importSource} is not ${importSource}`;
+}
+
+export function hasReadingId(readingIds: string[]): SQL {
+  return inArray(readings.id, readingIds);
+}
+
+/** Queues a write of the confirmed readings that match `filters` and have no job yet. */
+export async function insertExportJobs(
   db: Db,
-  reading: Reading,
   destination: ExportDestination,
+  ...filters: (SQL | undefined)[]
 ): Promise<void> {
-  await db.insert(exportJobs).values({
-    readingId: reading.id,
-    destination,
-    memberId: reading.memberId,
-    action: 'write',
-    state: 'pending',
-    revision: 1,
-    readingUpdatedAt: reading.updatedAt,
-    writeCount: 0,
-    entries: [],
-  });
+  await db.run(sql`
+    insert into ${exportJobs}
+      (reading_id, destination, member_id, action, state, revision, reading_updated_at, entries)
+    select id, ${destination}, member_id, 'write', 'pending', 1, updated_at, '[]'
+    from ${readings} where ${and(...filters, lacksJob(destination))}`);
+}
+
+/** Counts the readings that `insertExportJobs` would queue. */
+export function countUnexportedReadings(
+  db: Db,
+  destination: ExportDestination,
+  ...filters: SQL[]
+): Promise<number> {
+  return db.$count(readings, and(...filters, lacksJob(destination)));
+}
+
+/** Returns the destinations that hold one of the selected readings, or have it queued. */
+export async function listExportDestinations(
+  db: Db,
+  selection: ReadingSelection,
+): Promise<ExportDestination[]> {
+  const isSelected =
+    'memberId' in selection
+      ? isJobOfMember(selection.memberId)
+      : isJobOfReadings(selection.readingIds);
+  const rows = await db
+    .selectDistinct({ destination: exportJobs.destination })
+    .from(exportJobs)
+    .where(and(isWrite, isSelected));
+  return rows.map(({ destination }) => destination);
+}
+
+export function listExportPeriods(db: Db): Promise<(typeof exportPeriods.$inferSelect)[]> {
+  return db.select().from(exportPeriods);
+}
+
+/** Ends the destination's period for any other member, and starts one for the member of `scope`. */
+export async function saveExportPeriod(
+  db: Db,
+  { destination, memberId }: ExportScope,
+  startedAt: number,
+): Promise<void> {
+  const isOtherMember = sql`${exportPeriods.memberId} is not ${memberId}`;
+  await db
+    .delete(exportPeriods)
+    .where(and(eq(exportPeriods.destination, destination), isOtherMember));
+  if (memberId === null) return;
+  await db.insert(exportPeriods).values({ destination, memberId, startedAt }).onConflictDoNothing();
 }
 
 export async function queueJobRewrites(db: Db, ...filters: SQL[]): Promise<void> {
@@ -69,65 +121,10 @@ export async function queueJobDeletes(db: Db, filter: SQL): Promise<void> {
     .where(and(isWrite, filter));
 }
 
-/** The list starts after `lastReadingId` and wraps around, so that this id comes last. */
-export async function listPendingReadingIds(
+export function insertExportJob(
   db: Db,
-  scope: ExportScope,
-  lastReadingId: string,
-): Promise<string[]> {
-  const rows = await db
-    .select({ readingId: exportJobs.readingId })
-    .from(exportJobs)
-    .where(isInScope(scope, 'pending'))
-    .orderBy(lte(exportJobs.readingId, lastReadingId), exportJobs.readingId);
-  return rows.map(({ readingId }) => readingId);
-}
-
-export async function findPendingJob(
-  db: Db,
-  scope: ExportScope,
-  readingId: string,
-): Promise<ExportJob | null> {
-  const filter = and(eq(exportJobs.readingId, readingId), isInScope(scope, 'pending'));
-  return (await db.select().from(exportJobs).where(filter).get()) ?? null;
-}
-
-export async function countExportJobs(
-  db: Db,
-  scope: ExportScope,
-  state: ExportJob['state'],
-): Promise<number> {
-  const query = db.select({ jobCount: count() }).from(exportJobs).where(isInScope(scope, state));
-  return (await query.get())?.jobCount ?? 0;
-}
-
-/** Returns those `externalIds` that a job holds. It reads every job, so it is only for recovery. */
-export async function listKnownExternalIds(db: Db, externalIds: string[]): Promise<string[]> {
-  const externalId = sql`value ->> 'externalId'`;
-  const rows = await db.values<[string]>(
-    sql`select ${externalId} from ${exportJobs}, json_each(${exportJobs.entries}) where ${inArray(externalId, externalIds)}`,
-  );
-  return rows.flat();
-}
-
-/** Stores what was sent. `state` applies only if the reading has not changed in the meantime. */
-export async function saveJobProgress(db: Db, job: ExportJob): Promise<void> {
-  const { action, state, entries, writeCount, revision } = job;
-  if (action === 'delete' && state === 'done') {
-    await db.delete(exportJobs).where(hasKey(job));
-    return;
-  }
-  await db.update(exportJobs).set({ entries, writeCount }).where(hasKey(job));
-  await db
-    .update(exportJobs)
-    .set({ state })
-    .where(and(hasKey(job), eq(exportJobs.revision, revision)));
-}
-
-export async function setFailedJobsState(
-  db: Db,
-  scope: ExportScope,
-  state: ExportJob['state'],
+  { id }: { id: string },
+  destination: ExportDestination,
 ): Promise<void> {
-  await db.update(exportJobs).set({ state }).where(isInScope(scope, 'failed'));
+  return insertExportJobs(db, destination, hasReadingId([id]));
 }

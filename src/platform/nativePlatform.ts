@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import NetInfo from '@react-native-community/netinfo';
 import * as AuthSession from 'expo-auth-session';
+import Constants from 'expo-constants';
 import * as Crypto from 'expo-crypto';
 import * as DocumentPicker from 'expo-document-picker';
 import * as FileSystem from 'expo-file-system';
@@ -95,7 +96,11 @@ function createAndroidAdapters(
       createAndroidBluetoothPermission(PermissionsAndroid, apiLevel),
     ),
     datePicker: createAndroidDatePicker(DateTimePickerAndroid),
-    healthStore: createHealthConnect(HealthConnect, systemActions),
+    healthStore: createHealthConnect(
+      HealthConnect,
+      systemActions,
+      Constants.expoConfig?.android?.package ?? '',
+    ),
   };
 }
 
@@ -103,6 +108,10 @@ function createIosAdapters(systemActions: SystemActions): SystemSpecificAdapters
   return {
     bluetooth: createBleAdapter(BlePlx, IOS_BLUETOOTH_PERMISSION),
     datePicker: createIosDatePicker(DateTimePicker),
-    healthStore: createAppleHealth(HealthKit, systemActions),
+    healthStore: createAppleHealth(
+      HealthKit,
+      systemActions,
+      Constants.expoConfig?.ios?.bundleIdentifier ?? '',
+    ),
   };
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 
-import { parseHealthResponse, sendHealthRequest } from './googleHealth';
+import { createFitnessError } from './failures';
+import { findUserId, parseHealthResponse, sendHealthRequest } from './googleHealth';
 
 /** `value` is in kilograms for `weight` and from 0 to 100 for `bodyFat`. */
 export const sampleSchema = z.object({
@@ -72,12 +73,20 @@ export async function listPointNames(
   return dataPoints.map(({ name }) => name);
 }
 
-/** Takes one name, because one missing point fails a whole batch. A missing point is no error. */
+/** Takes one name, because one missing point fails a whole batch. */
 export async function deletePoint(
   refreshToken: string,
   { type, name }: Pick<Sample, 'type'> & { name: string },
 ): Promise<void> {
   const path = `${DATA_TYPES[type].path}:batchDelete`;
   const response = await sendHealthRequest(refreshToken, path, { names: [name] });
-  if (response.status !== 404) await parseHealthResponse(response, operationSchema);
+  if (response.status !== 404) {
+    await parseHealthResponse(response, operationSchema);
+    return;
+  }
+  // A 404 means "already deleted" only in the Google account that the point was written to.
+  const userId = await findUserId(refreshToken);
+  if (userId === null || !name.startsWith(`users/${userId}/`)) {
+    throw createFitnessError('rejected', 'The point is not known to belong to the linked account');
+  }
 }

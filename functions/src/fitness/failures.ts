@@ -15,3 +15,8 @@ export type FitnessFailure = keyof typeof ERROR_CODES;
 export function createFitnessError(reason: FitnessFailure, message: string): HttpsError {
   return new HttpsError(ERROR_CODES[reason], message, { reason });
 }
+
+/** Returns the `reason` of an error from `createFitnessError`. */
+export function getFitnessFailure(error: unknown): FitnessFailure | null {
+  return error instanceof HttpsError ? (error.details as { reason: FitnessFailure }).reason : null;
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { createFitnessError, type FitnessFailure } from './failures';
+import { createFitnessError, type FitnessFailure, getFitnessFailure } from './failures';
 import { fetchAccessToken } from './googleOAuth';
 import { parseBody, sendRequest } from './googleRequest';
 import { getOAuthClient } from './oauthClient';
@@ -12,6 +12,7 @@ const FAILURES_BY_REASON: Record<string, FitnessFailure> = {
   MISSING_OAUTH_SCOPE: 'linkInvalid',
 };
 
+const identitySchema = z.object({ healthUserId: z.string() });
 const errorSchema = z.object({
   error: z.object({ details: z.array(z.object({ reason: z.string().optional() })).default([]) }),
 });
@@ -49,7 +50,17 @@ export async function parseHealthResponse<Body>(
   throw createFitnessError(FAILURES_BY_REASON[reason] ?? 'rejected', `${message} reason=${reason}`);
 }
 
-/** Throws if the Google account has no Google Health profile. */
+/** Throws only if Google reports that the account has no Google Health profile. */
 export async function assertProfileExists(refreshToken: string): Promise<void> {
-  await parseHealthResponse(await sendHealthRequest(refreshToken, 'identity'), z.object({}));
+  // A write-only token may not be allowed to read the identity, and the link works without it.
+  await findUserId(refreshToken).catch((error: unknown) => {
+    if (getFitnessFailure(error) === 'profileMissing') throw error;
+  });
+}
+
+/** Resolves to the id in the names of the user's points; null if the token may not read it. */
+export async function findUserId(refreshToken: string): Promise<string | null> {
+  const response = await sendHealthRequest(refreshToken, 'identity');
+  if (response.status === 403) return null;
+  return (await parseHealthResponse(response, identitySchema)).healthUserId;
 }

@@ -10,6 +10,12 @@ export const exportJobs = sqliteTable('export_jobs', {
   state: text().$type<ExportJob['state']>().notNull(),
   revision: integer().notNull(),
   readingUpdatedAt: integer().notNull(),
-  writeCount: integer().notNull(),
   entries: text({ mode: 'json' }).$type<ExportJob['entries']>().notNull(),
+});
+
+/** One row for each switch that is on: whose readings it exports, and since when. */
+export const exportPeriods = sqliteTable('export_periods', {
+  destination: text({ enum: EXPORT_DESTINATIONS }).notNull(),
+  memberId: text().notNull(),
+  startedAt: integer().notNull(),
 });

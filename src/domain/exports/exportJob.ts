@@ -10,7 +10,7 @@ export const SWITCH_SETTINGS = { healthStore: 'healthStoreOn', fitness: 'fitness
 /** A sample that was sent to a destination. It holds no value, because it outlives sign-out. */
 export interface ExportEntry {
   type: SampleType;
-  /** Null until the destination has answered; it may or may not hold the sample. */
+  /** Null until the destination has acknowledged the write; it may or may not hold the sample. */
   externalId: string | null;
   /** Finds the sample when `externalId` is null. */
   takenAt: number;
@@ -30,8 +30,6 @@ export interface ExportJob {
   revision: number;
   /** Tells an edit on another phone from a download of the version that is already queued. */
   readingUpdatedAt: number;
-  /** Counts the attempts to write. Health stores need a higher version for each. */
-  writeCount: number;
   entries: ExportEntry[];
 }
 
@@ -58,7 +56,10 @@ export function getSwitchOnChange(
   return { ...reset, exportMemberId, [SWITCH_SETTINGS[destination]]: true };
 }
 
-/** Returns the entries to delete: those of an earlier revision and those that had no answer. */
-export function getStaleEntries({ entries, revision }: ExportJob): ExportEntry[] {
-  return entries.filter((entry) => entry.revision !== revision || entry.externalId === null);
+/** Returns whether `entry` has to go: it is of an earlier revision, or it was not acknowledged. */
+export function isStaleEntry(entry: ExportEntry, { revision }: ExportJob): boolean {
+  return entry.revision !== revision || entry.externalId === null;
 }
+
+/** Selects the readings of a delete. */
+export type ReadingSelection = { readingIds: string[] } | { memberId: string };

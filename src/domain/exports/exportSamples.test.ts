@@ -1,4 +1,4 @@
-import { getExportSamples } from './exportSamples';
+import { findExportSample } from './exportSamples';
 
 const READING = {
   takenAt: 1000,
@@ -22,13 +22,15 @@ it.each([
   ['waterMass', 44.24],
   ['bmr', 1726],
 ])('exports %s as %d', (type, value) => {
-  expect(getExportSamples(READING, [type])).toEqual([
-    { type, value, takenAt: 1000, utcOffsetMinutes: 540, source: 'scale' },
-  ]);
+  expect(findExportSample(READING, type)).toEqual({
+    type,
+    value,
+    takenAt: 1000,
+    utcOffsetMinutes: 540,
+    source: 'scale',
+  });
 });
 
-it('omits the samples that derive from a missing value', () => {
-  const reading = { ...READING, fatPct: null, waterPct: null };
-  const samples = getExportSamples(reading, ['weight', 'bodyFat', 'leanMass', 'waterMass']);
-  expect(samples).toMatchObject([{ type: 'weight' }]);
+it.each(['bodyFat', 'leanMass', 'waterMass'])('omits %s when its value is missing', (type) => {
+  expect(findExportSample({ ...READING, fatPct: null, waterPct: null }, type)).toBeNull();
 });

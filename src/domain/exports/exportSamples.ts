@@ -22,17 +22,11 @@ export interface ExportSample extends LocalInstant {
   source: ReadingSource;
 }
 
-/** Returns a sample for each of `types` that `reading` has a value for. */
-export function getExportSamples(
-  reading: ReadingValues,
-  types: readonly SampleType[],
-): ExportSample[] {
+/** Returns null if `reading` has no value for `type`. */
+export function findExportSample(reading: ReadingValues, type: SampleType): ExportSample | null {
   const { takenAt, utcOffsetMinutes, source } = reading;
-  const values = getSampleValues(reading);
-  return types.flatMap((type) => {
-    const value = values[type];
-    return value === null ? [] : [{ type, value, takenAt, utcOffsetMinutes, source }];
-  });
+  const value = getSampleValues(reading)[type];
+  return value === null ? null : { type, value, takenAt, utcOffsetMinutes, source };
 }
 
 function getSampleValues(reading: ReadingValues): Record<SampleType, number | null> {

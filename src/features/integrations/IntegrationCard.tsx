@@ -13,9 +13,11 @@ import { useServices } from '@/hooks/useServices';
 import { CARD_GAP, CARD_PADDING } from '@/theme/layout';
 
 import { ConnectionHelp } from './ConnectionHelp';
+import { EarlierReadingsButton } from './EarlierReadingsButton';
 import { FailedNotice, PendingNotice } from './QueueNotices';
 import { SampleChips } from './SampleChips';
 import { SwitchOnDialog } from './SwitchOnDialog';
+import { useExportMember } from './useExportMember';
 import { useIntegration } from './useIntegration';
 
 const ICONS = { healthStore: 'heart', fitness: 'pulse' } as const;
@@ -33,7 +35,8 @@ const STATUS_LABELS: Record<ConnectionStatus, string> = {
 
 export function IntegrationCard({ destination }: { destination: ExportDestination }): ReactElement {
   const { exports } = useServices();
-  const integration = useIntegration(destination);
+  const integration = useIntegration(destination, { checksWhileOff: true });
+  const member = useExportMember();
   const { name, isOn, status } = integration;
   const [dialog, setDialog] = useState<'switchOn' | 'disconnect' | null>(null);
 
@@ -64,8 +67,11 @@ export function IntegrationCard({ destination }: { destination: ExportDestinatio
         <Column gap={CARD_GAP} style={styles.details}>
           <SampleChips integration={integration} />
           <ConnectionHelp integration={integration} onReconnect={() => setDialog('switchOn')} />
-          {isOn && integration.pendingCount > 0 && <PendingNotice integration={integration} />}
+          {integration.pendingCount > 0 && <PendingNotice integration={integration} />}
           {integration.failedCount > 0 && <FailedNotice integration={integration} />}
+          {destination === 'healthStore' && isOn && member && status !== 'denied' && (
+            <EarlierReadingsButton member={member} />
+          )}
         </Column>
       </ListCard>
       {dialog === 'switchOn' && (

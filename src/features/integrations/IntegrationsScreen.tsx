@@ -27,8 +27,8 @@ export function IntegrationsScreen({ navigation }: StackScreenProps<'Integration
         />
       </ListCard>
       <Footnote>
-        Edit or delete a reading in Barefoot and it changes there too. Earlier readings, imports and
-        readings from other phones aren’t sent.
+        While connected, edits and deletes are made there too. Google Health gets only the new
+        readings of this phone.
       </Footnote>
     </Screen>
   );

@@ -24,6 +24,7 @@ export function PendingNotice({ integration }: { integration: Integration }): Re
 }
 
 function getPendingMessage({ destination, status }: Integration, isOnline: boolean): string {
+  if (status === 'off') return 'Deleted readings stay there until you connect it again.';
   if (destination === 'fitness' && !isOnline) return 'Will be sent when you’re online.';
   return status === 'connected'
     ? 'Barefoot keeps trying by itself.'
@@ -31,7 +32,7 @@ function getPendingMessage({ destination, status }: Integration, isOnline: boole
 }
 
 export function FailedNotice({ integration }: { integration: Integration }): ReactElement {
-  const { destination, name, failedCount } = integration;
+  const { destination, name, failedCount, refusedRemovalCount } = integration;
   const { exports } = useServices();
   const retry = useAction(() => exports.retryFailedJobs(destination), 'Couldn’t retry. Try again.');
   const dismiss = useAction(
@@ -44,7 +45,11 @@ export function FailedNotice({ integration }: { integration: Integration }): Rea
         icon="alert-circle"
         color="danger"
         title={`${name} refused ${formatCount(failedCount, 'change')}`}
-        message="Your readings in Barefoot aren’t affected."
+        message={
+          refusedRemovalCount > 0
+            ? `It may still hold the old values of ${formatCount(refusedRemovalCount, 'reading')} that you deleted or changed, perhaps in an account that you connected earlier. If you dismiss this, they stay until you remove them there.`
+            : 'Your readings in Barefoot aren’t affected.'
+        }
       />
       <Row gap={8}>
         <Column fills>

@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/Text';
 import { MemberRadioList } from '@/features/members';
 import { useAction } from '@/hooks/useAction';
 import { useMember, useMembers, useSelectedMember } from '@/hooks/useMembers';
-import { useServices } from '@/hooks/useServices';
+import { useServices, useSetting } from '@/hooks/useServices';
 
 import { SampleChips } from './SampleChips';
 import { useExportMember } from './useExportMember';
@@ -21,8 +21,8 @@ interface SwitchOnDialogProps {
 /** Stays open under the system's prompt, because iOS presents nothing from a closing modal. */
 export function SwitchOnDialog({ integration, onClose }: SwitchOnDialogProps): ReactElement {
   const { destination, name } = integration;
-  const { exports, settings } = useServices();
-  const [chosenMemberId, setChosenMemberId] = useState(settings.getState().exportMemberId);
+  const { exports } = useServices();
+  const [chosenMemberId, setChosenMemberId] = useState(useSetting('exportMemberId'));
   const chosenMember = useMember(chosenMemberId ?? undefined);
   const selectedMember = useSelectedMember();
   const member = chosenMember ?? selectedMember;

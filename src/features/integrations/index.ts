@@ -1,1 +1,2 @@
 export { IntegrationsScreen } from './IntegrationsScreen';
+export { useIntegrationSummary } from './useIntegrationSummary';

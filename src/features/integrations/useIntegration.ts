@@ -1,8 +1,6 @@
 import { useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { countExportJobs } from '@/db/exportQueries';
-import { exportJobs } from '@/db/schema/exportJobs';
 import { type ConnectionStatus, getConnectionStatus } from '@/domain/exports/connectionStatus';
 import {
   type ExportDestination,
@@ -10,25 +8,27 @@ import {
   SWITCH_SETTINGS,
 } from '@/domain/exports/exportJob';
 import type { SampleType } from '@/domain/exports/exportSamples';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { GOOGLE_HEALTH } from '@/services/exports/fitnessConnection';
 
-export interface Integration {
+import { type JobCounts, useJobCounts } from './queries';
+
+export interface Integration extends JobCounts {
   destination: ExportDestination;
   name: string;
   isOn: boolean;
   status: ConnectionStatus;
   sampleTypes: readonly SampleType[];
   deniedTypes: SampleType[];
-  pendingCount: number;
-  failedCount: number;
 }
 
 /** Checks the connection again whenever the screen returns, since access changes in other apps. */
-export function useIntegration(destination: ExportDestination): Integration {
+export function useIntegration(
+  destination: ExportDestination,
+  { checksWhileOff = false } = {},
+): Integration {
   const services = useServices();
   const { healthStore, logError } = usePlatform();
   const connection = services.exports.connections[destination];
@@ -39,18 +39,10 @@ export function useIntegration(destination: ExportDestination): Integration {
   const isInForeground = useIsInForeground();
 
   useEffect(() => {
-    if (isInForeground) connection.refreshState().catch(logError);
-  }, [connection, isInForeground, isOn, logError]);
+    if (isInForeground && (isOn || checksWhileOff)) connection.refreshState().catch(logError);
+  }, [checksWhileOff, connection, isInForeground, isOn, logError]);
 
-  const { data: counts = { pendingCount: 0, failedCount: 0 } } = useDatabaseQuery(
-    ['exportJobCounts', scope],
-    [exportJobs],
-    async (db) => ({
-      pendingCount: await countExportJobs(db, scope, 'pending'),
-      failedCount: await countExportJobs(db, scope, 'failed'),
-    }),
-  );
-
+  const counts = useJobCounts(scope);
   const { name, sampleTypes } = destination === 'fitness' ? GOOGLE_HEALTH : healthStore;
   const status = getConnectionStatus(state, isOn);
   return {

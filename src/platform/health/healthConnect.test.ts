@@ -23,12 +23,17 @@ function createAdapter({ sdkStatus = 3 } = {}) {
     }),
     getGrantedPermissions: jest.fn(async () => []),
     requestPermission: jest.fn(),
+    readRecords: jest.fn(async () => ({ records: [], pageToken: '' })),
     insertRecords: jest.fn(),
     deleteRecordsByUuids: jest.fn(),
     openHealthConnectSettings: jest.fn(),
   };
   const openUrl = jest.fn();
-  return { library, openUrl, store: createHealthConnect(library, { openUrl }) };
+  return {
+    library,
+    openUrl,
+    store: createHealthConnect(library, { openUrl }, 'app.barefoot.scale'),
+  };
 }
 
 describe('access', () => {
@@ -95,7 +100,7 @@ describe('access', () => {
   });
 });
 
-describe('writeRecord', () => {
+describe('writeRecords', () => {
   it.each([
     ['weight', 'Weight', { weight: MASS }],
     ['bodyFat', 'BodyFat', { percentage: 21.5 }],
@@ -109,7 +114,7 @@ describe('writeRecord', () => {
     ],
   ])('inserts %s as one %s record', async (type, recordType, fields) => {
     const { library, store } = createAdapter();
-    await store.writeRecord({ ...RECORD, type });
+    await store.writeRecords([{ ...RECORD, type }]);
     const metadata = {
       clientRecordId: RECORD.id,
       clientRecordVersion: 2,
@@ -123,7 +128,7 @@ describe('writeRecord', () => {
 
   it('marks a manual reading as a manual entry without a device', async () => {
     const { library, store } = createAdapter();
-    await store.writeRecord({ ...RECORD, source: 'manual' });
+    await store.writeRecords([{ ...RECORD, source: 'manual' }]);
     const [[{ metadata }]] = library.insertRecords.mock.lastCall;
     expect(metadata).toEqual({
       clientRecordId: RECORD.id,
@@ -133,24 +138,101 @@ describe('writeRecord', () => {
   });
 });
 
-describe('deleteRecord', () => {
+describe('deleteRecords', () => {
   it('deletes by client record id', async () => {
     const { library, store } = createAdapter();
-    await store.deleteRecord('weight', RECORD.id);
+    await store.deleteRecords('weight', [RECORD.id]);
     expect(library.deleteRecordsByUuids.mock.calls).toEqual([['Weight', [], [RECORD.id]]]);
   });
 
   it('treats a record as missing after three underlying errors', async () => {
     const { library, store } = createAdapter();
     library.deleteRecordsByUuids.mockRejectedValue({ code: 'UNDERLYING_ERROR' });
-    await store.deleteRecord('weight', RECORD.id);
+    await store.deleteRecords('weight', [RECORD.id]);
     expect(library.deleteRecordsByUuids).toHaveBeenCalledTimes(3);
+  });
+
+  it('deletes the rest of a batch in which one record is missing', async () => {
+    const { library, store } = createAdapter();
+    const storedIds = new Set(['first', 'last']);
+    library.deleteRecordsByUuids.mockImplementation(async (_type, _uuids, ids) => {
+      if (!ids.every((id) => storedIds.has(id))) throw { code: 'UNDERLYING_ERROR' };
+      ids.forEach((id) => storedIds.delete(id));
+    });
+    await store.deleteRecords('weight', ['first', 'missing', 'last']);
+    expect([...storedIds]).toEqual([]);
   });
 
   it('rejects on any other error', async () => {
     const { library, store } = createAdapter();
     const error = { code: 'PERMISSION_ERROR' };
     library.deleteRecordsByUuids.mockRejectedValue(error);
-    await expect(store.deleteRecord('weight', RECORD.id)).rejects.toBe(error);
+    await expect(store.deleteRecords('weight', [RECORD.id])).rejects.toBe(error);
+  });
+});
+
+describe('reading', () => {
+  const WEIGHT = {
+    time: TIME,
+    weight: { inKilograms: 70 },
+    metadata: { dataOrigin: 'com.example.scale' },
+  };
+
+  async function readRecords(type, records) {
+    const { library, store } = createAdapter();
+    library.readRecords.mockResolvedValue({ records });
+    return (await store.readSamples(type, null)).samples;
+  }
+
+  it('requests permission to read weight, body fat and the history', async () => {
+    const { library, store } = createAdapter();
+    await store.requestReadAccess();
+    expect(library.requestPermission).toHaveBeenCalledWith(
+      ['Weight', 'BodyFat', 'ReadHealthDataHistory'].map((recordType) => ({
+        accessType: 'read',
+        recordType,
+      })),
+    );
+  });
+
+  it('counts only read permissions', async () => {
+    const { library, store } = createAdapter();
+    library.getGrantedPermissions.mockResolvedValue([
+      { accessType: 'read', recordType: 'Weight' },
+      { accessType: 'write', recordType: 'BodyFat' },
+    ]);
+    expect(await store.requestReadAccess()).toEqual(['weight']);
+  });
+
+  it('continues from the token of the previous page', async () => {
+    const { library, store } = createAdapter();
+    library.readRecords.mockImplementation(async (_type, { pageToken }) => ({
+      records: [],
+      pageToken: `after ${pageToken}`,
+    }));
+    expect((await store.readSamples('weight', 'first')).nextCursor).toBe('after first');
+  });
+
+  it('ends at an empty token', async () => {
+    expect((await createAdapter().store.readSamples('weight', null)).nextCursor).toBeNull();
+  });
+
+  it('keeps the UTC offset of a record', async () => {
+    const samples = await readRecords('weight', [
+      { ...WEIGHT, zoneOffset: { totalSeconds: 3600 } },
+    ]);
+    expect(samples).toEqual([{ takenAt: Date.parse(TIME), utcOffsetMinutes: 60, value: 70 }]);
+  });
+
+  it('reads body fat as a percentage', async () => {
+    expect(await readRecords('bodyFat', [{ time: TIME, percentage: 21.5 }])).toMatchObject([
+      { value: 21.5 },
+    ]);
+  });
+
+  it('leaves out the records of this app', async () => {
+    expect(
+      await readRecords('weight', [{ ...WEIGHT, metadata: { dataOrigin: 'app.barefoot.scale' } }]),
+    ).toEqual([]);
   });
 });

@@ -2,6 +2,7 @@ import type * as HealthConnect from 'react-native-health-connect';
 
 import type { SampleType } from '@/domain/exports/exportSamples';
 
+import { createHealthConnectReader } from './healthConnectReader';
 import type { SystemActions } from '../systemActions';
 import {
   getNativeType,
@@ -26,13 +27,17 @@ const MAX_DELETE_ATTEMPTS = 3;
 
 export const HEALTH_CONNECT = {
   name: 'Health Connect',
+  importSource: 'healthConnect' as const,
   permissionSteps: 'In Health Connect, tap App permissions, then Barefoot.',
+  missingReadingsHint:
+    'Health Connect shares only the last 30 days unless you allow more. In Health Connect, tap App permissions, Barefoot, Additional access, then Access past data.',
   sampleTypes: [...RECORD_TYPES.keys()],
 };
 
 export function createHealthConnect(
   library: typeof HealthConnect,
   systemActions: SystemActions,
+  applicationId: string,
 ): HealthStore {
   async function getAvailability(): Promise<HealthAccess['availability']> {
     const status = await library.getSdkStatus();
@@ -65,8 +70,25 @@ export function createHealthConnect(
     };
   }
 
+  /**
+   * Resolves to false if a record is missing. That has the same code as a failed call to the
+   * provider, so a record counts as missing only when every attempt fails with it.
+   */
+  async function tryDeleteRecords(type: SampleType, ids: string[]): Promise<boolean> {
+    for (let attemptCount = 0; attemptCount < MAX_DELETE_ATTEMPTS; attemptCount += 1) {
+      try {
+        await library.deleteRecordsByUuids(getNativeType(RECORD_TYPES, type), [], ids);
+        return true;
+      } catch (error) {
+        if ((error as { code?: string }).code !== 'UNDERLYING_ERROR') throw error;
+      }
+    }
+    return false;
+  }
+
   return {
     ...HEALTH_CONNECT,
+    ...createHealthConnectReader(library, applicationId),
 
     async getAccess() {
       const availability = await getAvailability();
@@ -82,22 +104,16 @@ export function createHealthConnect(
       );
     },
 
-    async writeRecord(record) {
-      await library.insertRecords([
-        { ...toNativeRecord(record), metadata: createMetadata(record) },
-      ]);
+    async writeRecords(records) {
+      await library.insertRecords(
+        records.map((record) => ({ ...toNativeRecord(record), metadata: createMetadata(record) })),
+      );
     },
 
-    async deleteRecord(type, id) {
-      // A missing record and a failed call to the provider have the same code. A record counts as
-      // missing when every attempt fails with it.
-      for (let attemptCount = 0; attemptCount < MAX_DELETE_ATTEMPTS; attemptCount += 1) {
-        try {
-          return await library.deleteRecordsByUuids(getNativeType(RECORD_TYPES, type), [], [id]);
-        } catch (error) {
-          if ((error as { code?: string }).code !== 'UNDERLYING_ERROR') throw error;
-        }
-      }
+    async deleteRecords(type, ids) {
+      if (await tryDeleteRecords(type, ids)) return;
+      // One missing record fails the whole call.
+      if (ids.length > 1) for (const id of ids) await tryDeleteRecords(type, [id]);
     },
 
     async openSettings() {

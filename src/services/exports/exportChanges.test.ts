@@ -4,11 +4,13 @@ import { createExportHousehold } from '@testing/exportHousehold';
 import { addManualReading, addScaleReading, createTestContext } from '@testing/testContext';
 
 import { queueExportDeletes, queueExportRewrites } from './exportChanges';
+import { updateExportPeriods } from './exportScopes';
 
 async function createHousehold() {
   const context = await createTestContext();
   const household = await createExportHousehold(context);
   await context.settings.update({ healthStoreOn: true, exportMemberId: household.sam.id });
+  await updateExportPeriods(context);
   return {
     ...household,
     listJobs: () => context.database.read((db) => db.select().from(exportJobs)),
@@ -83,11 +85,32 @@ describe('a download', () => {
     expect(await listJobs()).toMatchObject([{ revision: 1 }]);
   });
 
-  it('does not queue a reading that another phone saved', async () => {
-    const { context, sam, downloadReading, listJobs } = await createHousehold();
-    const reading = await addManualReading(context, sam);
-    await downloadReading({ ...reading, id: 'second-0001' });
-    expect(await listJobs()).toMatchObject([{ readingId: reading.id }]);
+  describe('of a reading that another phone saved', () => {
+    async function listJobsAfterDownload(getFields = () => ({})) {
+      const { context, sam, maya, downloadReading, listJobs } = await createHousehold();
+      await context.settings.update({ fitnessOn: true });
+      await updateExportPeriods(context);
+      const reading = await addManualReading(context, maya);
+      await downloadReading({
+        ...reading,
+        id: 'second-0001',
+        memberId: sam.id,
+        ...getFields(reading),
+      });
+      return listJobs();
+    }
+
+    it('queues it for the health store only', async () => {
+      expect(await listJobsAfterDownload()).toMatchObject([{ destination: 'healthStore' }]);
+    });
+
+    it('does not queue it if it was taken before the switch went on', async () => {
+      expect(await listJobsAfterDownload(({ takenAt }) => ({ takenAt: takenAt - 1 }))).toEqual([]);
+    });
+
+    it('does not queue it if it was imported', async () => {
+      expect(await listJobsAfterDownload(() => ({ importSource: 'file' }))).toEqual([]);
+    });
   });
 
   it('finds the exported reading among 500 deleted ids', async () => {

@@ -47,8 +47,8 @@ describe('writing', () => {
   it('keeps an edit that is saved during the write', async () => {
     const { context, sam, service, readings, healthStore } = await createHousehold();
     const reading = await addManualReading(context, sam);
-    jest.spyOn(healthStore, 'writeRecord').mockImplementationOnce(async (record) => {
-      await healthStore.writeRecord(record);
+    jest.spyOn(healthStore, 'writeRecords').mockImplementationOnce(async (records) => {
+      await healthStore.writeRecords(records);
       await readings.editManualReading(reading.id, { ...reading, weightKg: 80 });
     });
     await service.sendPendingJobs();
@@ -134,14 +134,14 @@ describe('a pass', () => {
     const { context, sam, service, healthStore } = await createHousehold();
     await addManualReading(context, sam, { weightKg: 70 });
     await addManualReading(context, sam, { weightKg: 80 });
-    const writeRecord = jest
-      .spyOn(healthStore, 'writeRecord')
-      .mockImplementation(async ({ value }) => {
-        if (value === 70) throw new Error('Simulated failure');
-      });
+    const writeRecords = healthStore.writeRecords.bind(healthStore);
+    healthStore.writeRecords = async (records) => {
+      if (records.some(({ value }) => value === 70)) throw new Error('Simulated failure');
+      await writeRecords(records);
+    };
     await service.sendPendingJobs();
     await service.sendPendingJobs();
-    expect(writeRecord).toHaveBeenCalledWith(expect.objectContaining({ value: 80 }));
+    expect(listValues(healthStore)).toEqual(['weight 80', 'bmi 25.2']);
   });
 
   it('commits nothing when it makes no progress', async () => {
@@ -160,5 +160,71 @@ describe('a pass', () => {
     const plans = (await recordQueryPlans(context, service.sendPendingJobs)).join('\n');
     expect(plans).toContain('export_jobs_by_state (destination=? AND state=?)');
     expect(plans).not.toMatch(/SCAN (export_jobs|readings)/);
+  });
+});
+
+describe('sending earlier readings', () => {
+  /** Sam has `readingCount` readings without a job, which differ from a manual one by `fields`. */
+  async function createHistory(readingCount, fields = {}) {
+    const household = await createHousehold();
+    const { context, sam, maya } = household;
+    const template = { ...(await addManualReading(context, maya)), memberId: sam.id, ...fields };
+    const rows = Array.from({ length: readingCount }, (_, index) => ({
+      ...template,
+      id: `old-${index}`,
+    }));
+    await context.database.write('local', (db) => upsertReadings(db, rows));
+    return household;
+  }
+
+  async function sendHistory({ service, sam }) {
+    await service.sendEarlierReadings(sam.id);
+    await service.sendPendingJobs();
+  }
+
+  it('writes a thousand readings in under 30 requests', async () => {
+    const household = await createHistory(1000);
+    const writeRecords = jest.spyOn(household.healthStore, 'writeRecords');
+    await sendHistory(household);
+    expect(household.healthStore.records).toHaveLength(2000);
+    expect(writeRecords.mock.calls.length).toBeLessThan(30);
+  });
+
+  it('sends readings that were imported from a file', async () => {
+    const household = await createHistory(1, { importSource: 'file' });
+    await sendHistory(household);
+    expect(listValues(household.healthStore)).toEqual(['weight 76.4', 'bmi 24.1']);
+  });
+
+  it('sends nothing back to the store that it came from', async () => {
+    const household = await createHistory(1, { importSource: 'appleHealth' });
+    await sendHistory(household);
+    expect(household.healthStore.records).toEqual([]);
+  });
+
+  it('resumes after a failure and a restart', async () => {
+    const household = await createHistory(20);
+    const { context, healthStore, service } = household;
+    const unsubscribe = healthStore.store.subscribe(({ records, isFailing }) => {
+      if (records.length > 10 && !isFailing) healthStore.store.setState({ isFailing: true });
+    });
+    await sendHistory(household);
+    await service.stop();
+    unsubscribe();
+    healthStore.store.setState({ isFailing: false });
+    await createTestExportService(context).sendPendingJobs();
+    expect(healthStore.records).toHaveLength(40);
+  });
+
+  it('queues nothing when it is repeated', async () => {
+    const household = await createHistory(3);
+    await sendHistory(household);
+    household.healthStore.store.setState({ isFailing: true });
+    await sendHistory(household);
+    expect((await listJobs(household.context)).map(({ state }) => state)).toEqual([
+      'done',
+      'done',
+      'done',
+    ]);
   });
 });

@@ -1,6 +1,4 @@
-import type { Db } from '@/db/database';
-import { findPendingJob, listPendingReadingIds } from '@/db/exportQueries';
-import { findReading } from '@/db/readingQueries';
+import { listPendingJobs, listPendingReadingIds } from '@/db/exportQueueQueries';
 import {
   type ExportDestination,
   type ExportScope,
@@ -9,10 +7,10 @@ import {
 
 import type { Dependencies } from '../accountContext';
 import type { ExportConnection } from './exportConnection';
-import { type PendingExport, runExportJob } from './runExportJob';
+import { runExportJobs } from './runExportJobs';
 
 export interface ExportQueue {
-  /** Runs the pending jobs one by one and rejects at the first failure. */
+  /** Runs the pending jobs in batches and rejects at the first failure. */
   runPendingJobs(signal: AbortSignal): Promise<void>;
 }
 
@@ -21,17 +19,12 @@ export function createExportQueue(
   destination: ExportDestination,
   connection: Pick<ExportConnection, 'openWriter'>,
 ): ExportQueue {
-  // A pass starts after the job that ran last, so a job that keeps failing blocks no other.
+  // A pass starts after the first job of the last batch, with a batch of one that then doubles. A
+  // job that keeps failing therefore blocks no other.
   let lastReadingId = '';
 
   function getScope(): ExportScope {
     return getExportScope(settings.getState(), destination);
-  }
-
-  async function findPendingExport(db: Db, readingId: string): Promise<PendingExport | null> {
-    const job = await findPendingJob(db, getScope(), readingId);
-    if (!job) return null;
-    return { job, reading: job.action === 'write' ? await findReading(db, readingId) : null };
   }
 
   return {
@@ -43,11 +36,13 @@ export function createExportQueue(
       const writer = await connection.openWriter();
       if (!writer) return;
 
-      for (const readingId of readingIds) {
-        if (signal.aborted) return;
-        lastReadingId = readingId;
-        const pendingExport = await database.read((db) => findPendingExport(db, readingId));
-        if (pendingExport) await runExportJob(database, writer, pendingExport, signal);
+      let batchSize = 1;
+      while (readingIds[0] !== undefined && !signal.aborted) {
+        lastReadingId = readingIds[0];
+        const batchIds = readingIds.splice(0, batchSize);
+        const jobs = await database.read((db) => listPendingJobs(db, getScope(), batchIds));
+        await runExportJobs({ database, writer, signal }, jobs);
+        batchSize = Math.min(2 * batchSize, writer.maxBatchSize);
       }
     },
   };

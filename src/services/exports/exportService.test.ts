@@ -25,7 +25,7 @@ it('exports a reading after it is saved', async () => {
 
 it('saves a reading while the destination does not answer', async () => {
   const { context, sam, healthStore } = await startExporting();
-  jest.spyOn(healthStore, 'writeRecord').mockReturnValue(new Promise(() => {}));
+  jest.spyOn(healthStore, 'writeRecords').mockReturnValue(new Promise(() => {}));
   await addScaleReading(context, sam);
   await runPendingWork();
   await expect(addScaleReading(context, sam, { weightKg: 77 })).resolves.toMatchObject({

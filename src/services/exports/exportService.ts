@@ -1,29 +1,48 @@
 import { onAuthStateChanged } from 'firebase/auth';
 
-import { setFailedJobsState } from '@/db/exportQueries';
-import { listMembers } from '@/db/memberQueries';
+import { insertExportJobs, isNotImportedFrom, listExportDestinations } from '@/db/exportQueries';
+import { setFailedJobsState } from '@/db/exportQueueQueries';
+import { hasPlausibleTime } from '@/db/readingQueries';
 import {
   type ExportDestination,
   type ExportJob,
   getExportScope,
+  type ReadingSelection,
   SWITCH_SETTINGS,
 } from '@/domain/exports/exportJob';
 
-import type { AccountContext, Dependencies, BackgroundService } from '../accountContext';
+import { switchOffIfMemberDeleted, updateExportPeriods } from './exportScopes';
+import type { BackgroundService, Dependencies } from '../accountContext';
 import { createRetryingTask } from '../retryingTask';
 import type { ExportConnection } from './exportConnection';
 import { createExportQueue } from './exportQueue';
-import { createFitnessConnection } from './fitnessConnection';
+import {
+  createFitnessConnection,
+  type FitnessDependencies,
+  GOOGLE_HEALTH,
+} from './fitnessConnection';
 import { createHealthStoreConnection } from './healthStoreConnection';
 
+export interface AffectedService {
+  name: string;
+  canDelete: boolean;
+}
+
 export interface ExportService extends BackgroundService {
-  connections: Record<ExportDestination, Omit<ExportConnection, 'switchOn' | 'openWriter'>>;
+  connections: Record<
+    ExportDestination,
+    Omit<ExportConnection, 'canDelete' | 'switchOn' | 'openWriter'>
+  >;
   /** Leaves the switch off if the user grants no access. Also renews an invalid fitness link. */
   switchOn(destination: ExportDestination, memberId: string): Promise<void>;
   /** Stops the writes at once, also offline. Queued deletes still go out. */
   switchOff(destination: ExportDestination): Promise<void>;
   /** Resolves after one attempt at each destination, whether or not it succeeded. */
   sendPendingJobs(): Promise<void>;
+  /** Queues the member's readings that the health store lacks, except those that came from it. */
+  sendEarlierReadings(memberId: string): Promise<void>;
+  /** Resolves to the services that hold the selected readings, and whether a delete reaches each. */
+  listAffectedServices(selection: ReadingSelection): Promise<AffectedService[]>;
   retryFailedJobs(destination: ExportDestination): Promise<void>;
   dismissFailedJobs(destination: ExportDestination): Promise<void>;
   /** Removes what sign-out must not leave on the phone. */
@@ -32,7 +51,9 @@ export interface ExportService extends BackgroundService {
   unlinkFitness(): Promise<void>;
 }
 
-export function createExportService(context: AccountContext): ExportService {
+export function createExportService(
+  context: FitnessDependencies & Dependencies<'appState' | 'healthStore' | 'logError'>,
+): ExportService {
   const { database, logError, settings } = context;
   const healthStore = createHealthStoreConnection(context);
   const fitness = createFitnessConnection(context);
@@ -44,7 +65,10 @@ export function createExportService(context: AccountContext): ExportService {
     createRetryingTask(healthStoreQueue.runPendingJobs, logError),
     createRetryingTask(runFitnessPass, logError),
   ];
-  const memberCheck = createRetryingTask(() => switchOffIfMemberDeleted(context), logError);
+  const scopeCheck = createRetryingTask(async () => {
+    await switchOffIfMemberDeleted(context);
+    await updateExportPeriods(context);
+  }, logError);
   let unsubscribe: (() => void) | undefined;
 
   async function runFitnessPass(signal: AbortSignal): Promise<void> {
@@ -56,7 +80,7 @@ export function createExportService(context: AccountContext): ExportService {
   }
 
   async function sendPendingJobs(): Promise<void> {
-    await memberCheck.run();
+    await scopeCheck.run();
     await Promise.all(tasks.map((task) => task.run()));
   }
 
@@ -82,7 +106,7 @@ export function createExportService(context: AccountContext): ExportService {
     },
     async stop() {
       unsubscribe?.();
-      [memberCheck, ...tasks].forEach((task) => task.stop());
+      [scopeCheck, ...tasks].forEach((task) => task.stop());
     },
     async switchOn(destination, memberId) {
       await connections[destination].switchOn(memberId);
@@ -91,6 +115,23 @@ export function createExportService(context: AccountContext): ExportService {
     async switchOff(destination) {
       await storeSwitchOff(destination);
       void sendPendingJobs();
+    },
+    async sendEarlierReadings(memberId) {
+      const isOwnReading = isNotImportedFrom(memberId, context.healthStore.importSource);
+      const isPlausible = hasPlausibleTime(context.clock.getTime());
+      await database.write('local', (db) =>
+        insertExportJobs(db, 'healthStore', isOwnReading, isPlausible),
+      );
+      void sendPendingJobs();
+    },
+    async listAffectedServices(selection) {
+      const destinations = await database.read((db) => listExportDestinations(db, selection));
+      return Promise.all(
+        destinations.map(async (destination) => ({
+          name: (destination === 'fitness' ? GOOGLE_HEALTH : context.healthStore).name,
+          canDelete: await connections[destination].canDelete(),
+        })),
+      );
     },
     async retryFailedJobs(destination) {
       await moveFailedJobs(destination, 'pending');
@@ -125,16 +166,4 @@ function subscribeToTriggers(
     onAuthStateChanged(firebase.auth, (user) => user && onTrigger()),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-}
-
-async function switchOffIfMemberDeleted({
-  database,
-  settings,
-}: Dependencies<'database' | 'settings'>): Promise<void> {
-  const { exportMemberId } = settings.getState();
-  if (exportMemberId === null) return;
-  const members = await database.read(listMembers);
-  // A household without members has not been restored yet after a sign-in.
-  if (members.length === 0 || members.some(({ id }) => id === exportMemberId)) return;
-  await settings.update({ healthStoreOn: false, fitnessOn: false, exportMemberId: null });
 }

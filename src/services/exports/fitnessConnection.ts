@@ -5,7 +5,7 @@ import type { ConnectionProblem, ConnectionState } from '@/domain/exports/connec
 import { getSwitchOnChange } from '@/domain/exports/exportJob';
 import type { FitnessClient } from '@/platform/fitnessAuthorization';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import { type ExportConnection, ExportRejectedError } from './exportConnection';
 import { createFitnessFunctions, type FitnessFailure, getFitnessFailure } from './fitnessFunctions';
 import { createFitnessPoints } from './fitnessPoints';
@@ -18,6 +18,17 @@ const PROBLEMS_BY_FAILURE = new Map<FitnessFailure | null, ConnectionProblem>([
   ['profileMissing', 'profileMissing'],
 ]);
 
+export type FitnessDependencies = Dependencies<
+  | 'account'
+  | 'clock'
+  | 'database'
+  | 'firebase'
+  | 'fitnessAuthorization'
+  | 'network'
+  | 'secureStore'
+  | 'settings'
+>;
+
 export interface FitnessConnection extends ExportConnection {
   /** Revokes and removes the token if the switch is off. */
   revokeUnusedToken(): Promise<void>;
@@ -26,7 +37,7 @@ export interface FitnessConnection extends ExportConnection {
   canCallFunctions(): boolean;
 }
 
-export function createFitnessConnection(context: AccountContext): FitnessConnection {
+export function createFitnessConnection(context: FitnessDependencies): FitnessConnection {
   const { account, firebase, fitnessAuthorization, network, secureStore, settings } = context;
   const store = createStore<ConnectionState>(() => ({ problem: null, deniedTypes: [] }));
   const functions = createFitnessFunctions(firebase.functions);
@@ -69,13 +80,15 @@ export function createFitnessConnection(context: AccountContext): FitnessConnect
     canCallFunctions,
     removeToken,
 
+    canDelete: async () => settings.getState().fitnessOn && (await findToken()) !== null,
+
     async refreshState() {
       const { fitnessOn } = settings.getState();
       if (fitnessOn && !(await findToken())) store.setState({ problem: 'linkInvalid' });
       if (!fitnessOn && store.getState().problem !== 'unavailable') {
         store.setState({ problem: null });
       }
-      if (canCallFunctions()) await fetchClient();
+      if (!fitnessOn && canCallFunctions()) await fetchClient();
     },
 
     async switchOn(memberId) {
@@ -94,18 +107,28 @@ export function createFitnessConnection(context: AccountContext): FitnessConnect
     },
 
     async openWriter() {
-      const refreshToken = canCallFunctions() && (await findToken());
+      if (!canCallFunctions()) return null;
+      const refreshToken = await findToken();
       if (!refreshToken) return null;
       return {
         permittedTypes: GOOGLE_HEALTH.sampleTypes,
-        writeSample: (sample) => trackRequest(points.createPoint(refreshToken, sample)),
-        deleteEntry: (entry) => trackRequest(points.deletePoint(refreshToken, entry)),
+        // Google takes one point a request, and may refuse any of them.
+        maxBatchSize: 1,
+        replacesSamples: false,
+        writeSamples: (samples) =>
+          Promise.all(
+            samples.map((sample) => trackRequest(points.createPoint(refreshToken, sample))),
+          ),
+        async deleteEntries(_type, entries) {
+          for (const entry of entries) await trackRequest(points.deletePoint(refreshToken, entry));
+        },
       };
     },
 
     revokeUnusedToken: () =>
       runExclusively(async () => {
-        const refreshToken = !settings.getState().fitnessOn && (await findToken());
+        if (settings.getState().fitnessOn) return;
+        const refreshToken = await findToken();
         if (!refreshToken) return;
         await functions.unlinkFitness({ refreshToken });
         await removeToken();

@@ -1,4 +1,4 @@
-import { listKnownExternalIds } from '@/db/exportQueries';
+import { listKnownExternalIds } from '@/db/exportQueueQueries';
 import type { ExportEntry } from '@/domain/exports/exportJob';
 import type { ExportSample } from '@/domain/exports/exportSamples';
 
@@ -30,7 +30,7 @@ export function createFitnessPoints(
   ): Promise<string | null> {
     const { type, takenAt } = entry;
     if (clock.getUptimeMs() < (deadlinesByTakenAt.get(takenAt) ?? previousLaunchDeadline)) {
-      throw new Error(`An unanswered call may still create the point with takenAt=${takenAt}`);
+      throw new Error(`An unacknowledged call may still create the point with takenAt=${takenAt}`);
     }
     const names = await functions.listFitnessPoints({ refreshToken, type, takenAt });
     // Two manual readings can share a time; a known name belongs to the other one.

@@ -8,6 +8,9 @@ import type { HealthAccess, HealthStore } from '@/platform/health/healthStore';
 import type { Dependencies } from '../accountContext';
 import type { ExportConnection, ExportWriter } from './exportConnection';
 
+/** Health Connect limits the number of calls, not of records. */
+const MAX_BATCH_SIZE = 256;
+
 export function createHealthStoreConnection({
   healthStore,
   settings,
@@ -34,6 +37,8 @@ export function createHealthStoreConnection({
 
     refreshState: async () => publishAccess(await healthStore.getAccess()),
 
+    canDelete: async () => (await healthStore.getAccess()).permittedTypes.includes('weight'),
+
     async switchOn(memberId) {
       await healthStore.requestAccess();
       const access = await healthStore.getAccess();
@@ -55,13 +60,21 @@ export function createHealthStoreConnection({
 function createWriter(healthStore: HealthStore, permittedTypes: SampleType[]): ExportWriter {
   return {
     permittedTypes,
-    async writeSample(sample, { readingId, writeCount }) {
-      const id = getRecordId(readingId, sample.type);
-      await healthStore.writeRecord({ ...sample, id, version: writeCount });
-      return id;
+    maxBatchSize: MAX_BATCH_SIZE,
+    replacesSamples: true,
+    async writeSamples(samples) {
+      const records = samples.map(({ readingId, ...sample }) => ({
+        ...sample,
+        id: getRecordId(readingId, sample.type),
+      }));
+      await healthStore.writeRecords(records);
+      return records.map(({ id }) => id);
     },
-    deleteEntry: ({ type }, { readingId }) =>
-      healthStore.deleteRecord(type, getRecordId(readingId, type)),
+    deleteEntries: (type, entries) =>
+      healthStore.deleteRecords(
+        type,
+        entries.map(({ readingId }) => getRecordId(readingId, type)),
+      ),
   };
 }
 

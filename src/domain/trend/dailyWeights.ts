@@ -1,4 +1,5 @@
 import { addSmoothedValues } from './smoothing';
+import type { Interval } from '../math/interval';
 import type { EpochDay } from '../time/localTime';
 
 /** The last weight of a local day. */
@@ -6,6 +7,15 @@ export interface DailyWeight {
   day: EpochDay;
   weightKg: number;
 }
+
+/** A day's last reading with the trend weight after it. */
+export interface TrendDay extends DailyWeight {
+  takenAt: number;
+  trendKg: number;
+}
+
+/** Every day that a `Date` can represent. */
+export const ALL_DAYS: Interval = { min: -100_000_000, max: 100_000_000 };
 
 const SPARKLINE_DAY_COUNT = 30;
 const SMOOTHING_DEVIATION_DAYS = 1.5;

@@ -1,1 +1,3 @@
 export { TrendScreen } from './TrendScreen';
+export { useTrendSummary } from './queries';
+export { TrendRow } from './TrendRow';

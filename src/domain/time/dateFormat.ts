@@ -16,6 +16,7 @@ const DAY_FORMATS = {
   month: createFormat({ month: 'short' }),
   longMonth: createFormat({ month: 'long' }),
   year: createFormat({ year: 'numeric' }),
+  shortMonthYear: createFormat({ month: 'short', year: 'numeric' }),
   monthYear: createFormat({ month: 'long', year: 'numeric' }),
   monthDay: createFormat({ month: 'short', day: 'numeric' }),
   weekdayMonthDay: createFormat({ weekday: 'short', month: 'short', day: 'numeric' }),

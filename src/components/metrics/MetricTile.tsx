@@ -24,18 +24,24 @@ export interface TileProps {
 
 type MetricTileProps = TileProps & { metricKey: MetricKey };
 
+interface TileTargetProps extends PropsWithChildren<MetricTileProps> {
+  /** Defaults to the label of the value's adult reference range. */
+  rangeLabel?: string;
+}
+
 /** Gives a tile its spoken label, such as "Body fat, 20.4%, High", and makes it pressable. */
 export function TileTarget({
   metricKey,
   values,
   profile,
   onPressMetric,
+  rangeLabel,
   children,
-}: PropsWithChildren<MetricTileProps>): ReactElement {
+}: TileTargetProps): ReactElement {
   const massUnit = useSetting('massUnit');
   const value = values[metricKey];
   const valueText = value === null ? 'no value' : formatMetric(metricKey, value, massUnit);
-  const rangeText = matchReferenceRange(metricKey, value, profile)?.range.label;
+  const rangeText = rangeLabel ?? matchReferenceRange(metricKey, value, profile)?.range.label;
   const props = {
     testID: 'metric-tile',
     'aria-label': [METRICS[metricKey].label, valueText, rangeText].filter(Boolean).join(', '),

@@ -53,18 +53,17 @@ function getExplanation(
       message: 'This reading was entered without body fat or the other items.',
     };
   }
-  const title = 'Composition unavailable';
   // With an impedance, only the member's age at the time can have prevented the estimates.
   if (reading.impedanceOhm !== null || isMinor(member, getLocalDay(reading))) {
     return {
       icon: 'happy-outline',
-      title,
+      title: 'Weight and BMI',
       message: 'The estimates are made for adults, so members under 18 get weight and BMI only.',
     };
   }
   return {
     icon: 'footsteps',
-    title,
+    title: 'Composition unavailable',
     message: 'Your weight is saved. For body fat and the rest, step on with bare, dry feet.',
   };
 }

@@ -1,34 +1,48 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import type { GrowthLevel } from '@/domain/growth/bmiForAge';
+import { ADULT_AGE_YEARS } from '@/domain/members/member';
 import { COMPOSITION_KEYS, hasComposition, type MetricKey } from '@/domain/metrics/metrics';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsCompact, useScaledWidth } from '@/hooks/useIsCompact';
 import { TILE_GAP } from '@/theme/layout';
 
 import { BmiTile } from './BmiTile';
-import { MetricTile } from './MetricTile';
+import { MetricTile, type TileProps } from './MetricTile';
 import { WeightTile, type WeightTileProps } from './WeightTile';
 import { FadeInView } from '../ui/FadeInView';
 import { Column, Row } from '../ui/Flex';
 import { Grid } from '../ui/Grid';
 
-interface ReadingTilesProps extends WeightTileProps {
+/** Below this scaled width, half of the screen is too narrow for "1,683 kcal". */
+const MIN_TWO_COLUMN_WIDTH = 240;
+
+interface ReadingTilesProps extends PropsWithChildren<WeightTileProps> {
+  /** Where a child's BMI lies for their age. */
+  growthLevel?: GrowthLevel;
   /** Why a single metric has no value. */
   missingValueText: string;
 }
 
-/** All 11 tiles of a reading, or weight and BMI when it has no composition. */
+/**
+ * All 11 tiles of a reading, or weight and BMI when it has no composition. `children` go between
+ * the weight and the grid.
+ */
 export function ReadingTiles({
   missingValueText,
   recentWeights,
   weightFooter,
+  growthLevel,
+  children,
   ...tileProps
 }: ReadingTilesProps): ReactElement {
   const isCompact = useIsCompact();
   const { values } = tileProps;
-  const compositionKeys = hasComposition(values) ? COMPOSITION_KEYS : [];
-  const gridKeys: readonly MetricKey[] = isCompact ? ['bmi', ...compositionKeys] : compositionKeys;
-  const columnCount = Math.min(isCompact ? 2 : 3, gridKeys.length);
+  const compactColumnCount = useScaledWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
+  const compositionKeys = listCompositionKeys(tileProps);
+  const gridKeys: readonly MetricKey[] =
+    isCompact && !growthLevel ? ['bmi', ...compositionKeys] : compositionKeys;
+  const columnCount = Math.min(isCompact ? compactColumnCount : 3, gridKeys.length);
 
   return (
     <Column gap={TILE_GAP}>
@@ -38,10 +52,12 @@ export function ReadingTiles({
         </FadeInView>
         {!isCompact && (
           <FadeInView style={styles.bmiCell}>
-            <BmiTile {...tileProps} />
+            <BmiTile growthLevel={growthLevel} {...tileProps} />
           </FadeInView>
         )}
       </Row>
+      {isCompact && growthLevel && <BmiTile growthLevel={growthLevel} {...tileProps} />}
+      {children}
       {gridKeys.length > 0 && (
         <Grid columnCount={columnCount} gap={TILE_GAP}>
           {gridKeys.map((metricKey, index) => (
@@ -62,6 +78,14 @@ export function ReadingTiles({
       )}
     </Column>
   );
+}
+
+/** A child gets no estimates, so only their entered or imported items have a tile. */
+function listCompositionKeys({ values, profile }: TileProps): readonly MetricKey[] {
+  if (profile && profile.ageYears < ADULT_AGE_YEARS) {
+    return COMPOSITION_KEYS.filter((key) => values[key] !== null);
+  }
+  return hasComposition(values) ? COMPOSITION_KEYS : [];
 }
 
 const styles = StyleSheet.create({

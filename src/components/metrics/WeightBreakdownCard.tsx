@@ -67,11 +67,11 @@ export function WeightBreakdownCard({
           </Column>
         ))}
       </Row>
-      {breakdown.exceedsWeight && (
-        <Text variant="caption" color="foregroundTertiary">
-          These add up to more than {weight}, so take them as rough.
-        </Text>
-      )}
+      <Text variant="caption" color="foregroundTertiary">
+        {breakdown.exceedsWeight
+          ? `These add up to more than ${weight}, so take them as rough.`
+          : 'A rough estimate. It can’t show which part a change in weight came from.'}
+      </Text>
     </Card>
   );
 }

@@ -12,13 +12,21 @@ export const MAX_CALIBRATION_OFFSET_PCT = 15;
 export type EstimateProfile = Pick<Member, 'sex' | 'birthDate' | 'heightCm'> &
   Partial<Pick<Member, 'formula' | 'calibration'>>;
 
+/** Returns the uncalibrated result of the profile's formula, with the age on `date`. */
+export function estimateFatPctOnDate(
+  { sex, birthDate, heightCm, formula = 'standard' }: EstimateProfile,
+  { date, weightKg, impedanceOhm }: Omit<Calibration, 'fatPct'>,
+): number {
+  const ageYears = getAgeYears(birthDate, parseIsoDate(date));
+  return estimateFatPct(formula, { sex, ageYears, heightCm, weightKg }, impedanceOhm);
+}
+
 /** Returns the scan's body fat minus the result of the profile's formula for the same body. */
 export function calculateScanDifference(
-  { sex, birthDate, heightCm, formula = 'standard' }: EstimateProfile,
-  { date, fatPct, weightKg, impedanceOhm }: Calibration,
+  profile: EstimateProfile,
+  calibration: Calibration,
 ): number {
-  const body = { sex, ageYears: getAgeYears(birthDate, parseIsoDate(date)), heightCm, weightKg };
-  return roundTo(fatPct - estimateFatPct(formula, body, impedanceOhm), 1);
+  return roundTo(calibration.fatPct - estimateFatPctOnDate(profile, calibration), 1);
 }
 
 export function isValidCalibrationOffset(offsetPct: number): boolean {

@@ -1,5 +1,5 @@
 import { formatNumber, formatQuantity, getDeltaQuantity, type Quantity } from '../units/quantity';
-import { KG_PER_POUND, type MassUnit } from '../units/units';
+import { convertMass, getMassSymbol, type MassUnit } from '../units/units';
 
 const MEASURED_WEIGHT_FORMAT = new Intl.NumberFormat(undefined, {
   minimumFractionDigits: 2,
@@ -8,20 +8,18 @@ const MEASURED_WEIGHT_FORMAT = new Intl.NumberFormat(undefined, {
 
 /** Formats a weight with the scale's two decimals. */
 export function getMeasuredWeightQuantity(weightKg: number, massUnit: MassUnit): Quantity {
-  return massUnit === 'kg'
-    ? [{ amount: MEASURED_WEIGHT_FORMAT.format(weightKg), unit: 'kg' }]
-    : [{ amount: MEASURED_WEIGHT_FORMAT.format(weightKg / KG_PER_POUND), unit: 'lb' }];
+  const amount = MEASURED_WEIGHT_FORMAT.format(convertMass(weightKg, massUnit));
+  return [{ amount, unit: getMassSymbol(massUnit) }];
 }
 
 export function getImpedanceQuantity(impedanceOhm: number): Quantity {
   return [{ amount: formatNumber(impedanceOhm), unit: 'Ω' }];
 }
 
-export function getOffsetQuantity(offsetPct: number): Quantity {
-  return getDeltaQuantity('fatPct', offsetPct, 'kg').map(({ amount }) => ({
-    amount,
-    unit: 'points',
-  }));
+/** Null gives a dash. */
+export function getOffsetQuantity(offsetPct: number | null): Quantity {
+  const quantity = getDeltaQuantity('fatPct', offsetPct, 'kg');
+  return offsetPct === null ? quantity : quantity.map(({ amount }) => ({ amount, unit: 'points' }));
 }
 
 /** Returns "+4.3 points". */

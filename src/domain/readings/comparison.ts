@@ -69,6 +69,7 @@ export function getMethodChange(
   first: ReadingMethod,
   second: ReadingMethod,
 ): MethodChange | null {
+  if (metricKey === 'fatPct' && (first.fatPct === null || second.fatPct === null)) return null;
   if (getOrigin(first) !== getOrigin(second)) return 'source';
   if (metricKey === 'weightKg') return null;
   if (metricKey === 'bmi') return hasHeightChange(member, first, second) ? 'height' : null;
@@ -77,6 +78,18 @@ export function getMethodChange(
   if (hasHeightChange(member, first, second)) return 'height';
   if (usesCurrentProfile(member, first) !== usesCurrentProfile(member, second)) return 'profile';
   return first.calibrationOffsetPct === second.calibrationOffsetPct ? null : 'calibration';
+}
+
+/** Returns each kind of change that affects one of the deltas between `latest` and `comparisons`. */
+export function listMethodChanges(
+  member: ComparedMember,
+  latest: ComparedReading,
+  comparisons: Comparisons,
+): MethodChange[] {
+  const changes = COMPARED_METRIC_KEYS.flatMap((key) =>
+    COMPARISON_PERIODS.map((period) => getMethodChange(member, key, comparisons[period], latest)),
+  );
+  return [...new Set(changes.filter((change) => change !== null))];
 }
 
 /** A scale reading that was exported and imported again still comes from the scale. */

@@ -39,6 +39,10 @@ export interface ReadingValues extends MetricValues, LocalInstant {
   calibrationOffsetPct: number | null;
 }
 
+export interface WeighIn extends LocalInstant {
+  weightKg: number;
+}
+
 /** The fields that a recalculation, an edit of the values or a move keeps. */
 export interface ReadingAnnotations {
   note: string | null;
@@ -46,12 +50,15 @@ export interface ReadingAnnotations {
   noteUpdatedAt: number | null;
   /** Null unless the reading was imported. */
   importSource: ImportSource | null;
+  /** The time and weight before their first correction, by which an import recognizes the reading. */
+  originalWeighIn: WeighIn | null;
 }
 
 export const EMPTY_ANNOTATIONS: ReadingAnnotations = {
   note: null,
   noteUpdatedAt: null,
   importSource: null,
+  originalWeighIn: null,
 };
 
 export interface Reading extends ReadingValues, ReadingAnnotations, SyncedRecord {
@@ -59,8 +66,7 @@ export interface Reading extends ReadingValues, ReadingAnnotations, SyncedRecord
   needsConfirmation: boolean;
 }
 
-export interface ScaleMeasurement extends LocalInstant {
-  weightKg: number;
+export interface ScaleMeasurement extends WeighIn {
   impedanceOhm: number | null;
 }
 

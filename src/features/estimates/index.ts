@@ -1,1 +1,3 @@
+export { CalibrationScreen } from './CalibrationScreen';
+export { EstimatesScreen } from './EstimatesScreen';
 export { MeasuredValuesCard } from './MeasuredValuesCard';

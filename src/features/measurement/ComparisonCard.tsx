@@ -4,7 +4,9 @@ import { StyleSheet } from 'react-native';
 import { DeltaText } from '@/components/metrics/DeltaText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
+import { isMinor, type Member } from '@/domain/members/member';
 import { METRICS } from '@/domain/metrics/metrics';
 import {
   COMPARED_METRIC_KEYS,
@@ -12,6 +14,9 @@ import {
   COMPARISON_PERIODS,
   type ComparisonPeriod,
   type Comparisons,
+  getMethodChange,
+  listMethodChanges,
+  METHOD_CHANGE_LABELS,
 } from '@/domain/readings/comparison';
 import { formatShortDay } from '@/domain/time/dateFormat';
 import { getLocalDay } from '@/domain/time/localTime';
@@ -29,14 +34,10 @@ const MIN_TABLE_WIDTH = 310;
 interface ComparisonCardProps {
   latest: ComparedReading;
   comparisons: Comparisons | null;
-  targetWeightKg: number | null;
+  member: Member;
 }
 
-export function ComparisonCard({
-  latest,
-  comparisons,
-  targetWeightKg,
-}: ComparisonCardProps): ReactElement {
+export function ComparisonCard({ latest, comparisons, member }: ComparisonCardProps): ReactElement {
   const today = useToday();
   const heading = (
     <Text role="heading" variant="overline" color="foregroundSecondary">
@@ -54,6 +55,9 @@ export function ComparisonCard({
       </Card>
     );
   }
+  const isChildWithoutFat = latest.fatPct === null && isMinor(member, getLocalDay(latest));
+  const metricKeys = COMPARED_METRIC_KEYS.filter((key) => key !== 'fatPct' || !isChildWithoutFat);
+  const methodChanges = listMethodChanges(member, latest, comparisons);
   return (
     <Card testID="comparison-card" gap={4} style={styles.card}>
       <TableRow label={heading} align="flex-start">
@@ -68,7 +72,7 @@ export function ComparisonCard({
           </Column>
         ))}
       </TableRow>
-      {COMPARED_METRIC_KEYS.map((metricKey) => (
+      {metricKeys.map((metricKey) => (
         <TableRow
           key={metricKey}
           label={
@@ -78,27 +82,64 @@ export function ComparisonCard({
           }
         >
           {COMPARISON_PERIODS.map((period) => (
-            <Column
+            <DeltaCell
               key={period}
-              testID={`delta-${metricKey}-${period}`}
-              fills
-              align="flex-end"
-              accessible
-              accessibilityHint={PERIOD_LABELS[period]}
-            >
-              <DeltaText
-                metricKey={metricKey}
-                change={{ from: comparisons[period][metricKey], to: latest[metricKey] }}
-                targetWeightKg={targetWeightKg}
-                variant="numberXSmall"
-                unitWidth={14}
-              />
-            </Column>
+              member={member}
+              metricKey={metricKey}
+              period={period}
+              earlier={comparisons[period]}
+              latest={latest}
+            />
           ))}
         </TableRow>
       ))}
+      {methodChanges.length > 0 && (
+        <Row align="flex-start" gap={6} style={styles.note}>
+          <MethodChangeIcon />
+          <Text variant="footnote" color="foregroundTertiary">
+            {methodChanges.map((change) => METHOD_CHANGE_LABELS[change]).join('. ')}. That can be
+            part of the difference.
+          </Text>
+        </Row>
+      )}
     </Card>
   );
+}
+
+interface DeltaCellProps {
+  member: Member;
+  metricKey: (typeof COMPARED_METRIC_KEYS)[number];
+  period: ComparisonPeriod;
+  earlier: ComparedReading;
+  latest: ComparedReading;
+}
+
+function DeltaCell({ member, metricKey, period, earlier, latest }: DeltaCellProps): ReactElement {
+  const methodChange = getMethodChange(member, metricKey, earlier, latest);
+  const hints = [PERIOD_LABELS[period], methodChange && METHOD_CHANGE_LABELS[methodChange]];
+  return (
+    <Row
+      testID={`delta-${metricKey}-${period}`}
+      fills
+      justify="flex-end"
+      gap={3}
+      accessible
+      accessibilityHint={hints.filter(Boolean).join('. ')}
+    >
+      {methodChange && <MethodChangeIcon />}
+      <DeltaText
+        metricKey={metricKey}
+        change={{ from: earlier[metricKey], to: latest[metricKey] }}
+        targetWeightKg={member.targetWeightKg}
+        variant="numberXSmall"
+        unitWidth={14}
+      />
+    </Row>
+  );
+}
+
+function MethodChangeIcon(): ReactElement {
+  return <Icon name="swap-horizontal" size={13} color="foregroundTertiary" />;
 }
 
 interface TableRowProps extends PropsWithChildren {
@@ -121,4 +162,5 @@ function TableRow({ label, align, children }: TableRowProps): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
+  note: { marginTop: 2 },
 });

@@ -5,13 +5,18 @@ import { StyleSheet } from 'react-native';
 import { MissingCompositionCard } from '@/components/metrics/MissingCompositionCard';
 import { ReadingTiles } from '@/components/metrics/ReadingTiles';
 import { WeightBreakdownCard } from '@/components/metrics/WeightBreakdownCard';
-import { Footnote } from '@/components/ui/Footnote';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
 import { getBodyProfile } from '@/domain/composition/referenceRanges';
-import { hasComposition } from '@/domain/metrics/metrics';
+import { isMinor } from '@/domain/members/member';
+import { hasComposition, type MetricKey } from '@/domain/metrics/metrics';
 import { formatShortDay } from '@/domain/time/dateFormat';
 import { getLocalDay } from '@/domain/time/localTime';
-import { GoalSummaryCard, GoalProgress } from '@/features/goal';
+import { GoalProgress } from '@/features/goal';
+import { ChildReading } from '@/features/growth';
+import { TrendRow } from '@/features/trend';
 import { useMember } from '@/hooks/useMembers';
 import { useToday } from '@/hooks/useToday';
 import type { TabScreenProps } from '@/routes';
@@ -26,6 +31,24 @@ export function LatestReading({ measurement }: { measurement: Measurement }): Re
   const member = useMember(latest.memberId);
   if (!member) return null;
 
+  const comparisonCard = (
+    <ComparisonCard member={member} latest={latest} comparisons={comparisons} />
+  );
+  const openTrend = (metricKey: MetricKey): void => navigation.navigate('Trend', { metricKey });
+
+  if (isMinor(member, getLocalDay(latest))) {
+    return (
+      <>
+        <ChildReading
+          member={member}
+          reading={latest}
+          onPressMetric={openTrend}
+          goal={<GoalProgress member={member} />}
+        />
+        {comparisons && comparisonCard}
+      </>
+    );
+  }
   return (
     <>
       <ReadingTiles
@@ -34,8 +57,10 @@ export function LatestReading({ measurement }: { measurement: Measurement }): Re
         recentWeights={recentWeights}
         missingValueText={latest.source === 'manual' ? 'Not entered' : 'No estimate'}
         weightFooter={<GoalProgress member={member} />}
-        onPressMetric={(metricKey) => navigation.navigate('Trend', { metricKey })}
-      />
+        onPressMetric={openTrend}
+      >
+        <TrendRow member={member} />
+      </ReadingTiles>
       {!hasComposition(latest) && (
         <MissingCompositionCard reading={latest} member={member}>
           {lastFullReading && (
@@ -49,18 +74,17 @@ export function LatestReading({ measurement }: { measurement: Measurement }): Re
           )}
         </MissingCompositionCard>
       )}
-      <ComparisonCard
-        latest={latest}
-        comparisons={comparisons}
-        targetWeightKg={member.targetWeightKg}
-      />
+      {comparisonCard}
       <WeightBreakdownCard values={latest} />
-      <GoalSummaryCard member={member} />
       {latest.formulaVersion !== null && (
-        <Footnote>
-          Body composition is an estimate. It follows weight, height, age and sex far more than the
-          scale’s impedance.
-        </Footnote>
+        <ListCard>
+          <ListRow
+            leading={<IconBadge icon="options-outline" />}
+            title="Body composition is an estimate"
+            subtitle="It follows weight, height, age and sex far more than the scale’s impedance."
+            onPress={() => navigation.navigate('Estimates', { memberId: member.id })}
+          />
+        </ListCard>
       )}
     </>
   );

@@ -1,4 +1,4 @@
-import type { Database } from '@/db/database';
+import type { Database, Db } from '@/db/database';
 import { listReadingBatch, queueCalculatedValues } from '@/db/estimateQueries';
 import { getMember } from '@/db/memberQueries';
 import { countReadings } from '@/db/readingQueries';
@@ -37,13 +37,23 @@ export function recalculateReadings(
   options: ProgressOptions = {},
 ): Promise<number> {
   return database.write('user', (db) => {
-    async function saveCorrections(readings: Reading[]): Promise<void> {
-      const readingIds = readings.map(({ id }) => id);
-      await queueCalculatedValues(db, readings, clock.getTime());
-      await queueExportRewrites(db, readingIds);
-    }
-    return processCorrections((runQueries) => runQueries(db), request, options, saveCorrections);
+    const readInTransaction: Database['read'] = (runQueries) => runQueries(db);
+    return processCorrections(readInTransaction, request, options, (readings) =>
+      saveCorrectedReadings(db, readings, clock.getTime()),
+    );
   });
+}
+
+/** Stores the calculated values of `readings`, and queues their uploads and exported records. */
+export async function saveCorrectedReadings(
+  db: Db,
+  readings: Reading[],
+  now: number,
+): Promise<void> {
+  if (readings.length === 0) return;
+  const readingIds = readings.map(({ id }) => id);
+  await queueCalculatedValues(db, readings, now);
+  await queueExportRewrites(db, readingIds);
 }
 
 /** Passes the corrected readings to `onBatch`, one batch at a time, and returns their count. */
@@ -63,7 +73,7 @@ async function processCorrections(
     const cursor = batch.at(-1);
     batch = await read((db) => listReadingBatch(db, memberId, cursor, RECALCULATION_BATCH_SIZE));
     const correctedReadings = listCorrectedReadings(member, batch, previousHeightCm);
-    if (correctedReadings.length > 0) await onBatch?.(correctedReadings);
+    await onBatch?.(correctedReadings);
     checkedCount += batch.length;
     correctedCount += correctedReadings.length;
   } while (batch.length === RECALCULATION_BATCH_SIZE);

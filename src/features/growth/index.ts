@@ -1,0 +1,2 @@
+export { BmiForAgeCard } from './BmiForAgeCard';
+export { ChildReading } from './ChildReading';

@@ -95,6 +95,15 @@ export function findLatestReading(db: Db, memberId: string, filter?: SQL): Promi
   return findFirst(db, [isConfirmedReadingOf(memberId), filter], NEWEST_FIRST);
 }
 
+/** Returns the confirmed reading before `reading` that is not in the future. */
+export function findPreviousReading(
+  db: Db,
+  reading: Reading,
+  now: number,
+): Promise<Reading | null> {
+  return findLatestReading(db, reading.memberId, and(isOlderThan(reading), hasPlausibleTime(now)));
+}
+
 /** Returns only the weight of `findLatestReading`. */
 export async function findLatestWeight(
   db: Db,

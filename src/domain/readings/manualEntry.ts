@@ -1,7 +1,5 @@
 /** The values and rules of the manual-entry form. */
-import { millisecondsInMinute } from 'date-fns/constants';
-
-import type { ManualMeasurement } from './reading';
+import type { ManualMeasurement, Reading } from './reading';
 import {
   formatMetricInput,
   formatWeightInput,
@@ -10,12 +8,13 @@ import {
   type WeightInput,
 } from '../metrics/metricInput';
 import { type CompositionKey, mapCompositionKeys } from '../metrics/metrics';
-import { getUtcOffsetMinutes, getWallClockMs, type LocalInstant } from '../time/localTime';
+import { getLocalDay, type LocalInstant, parseIsoDate } from '../time/localTime';
 import type { MassUnit } from '../units/units';
 
 export interface ManualEntryValues extends Record<CompositionKey, string> {
   instant: LocalInstant;
   weight: WeightInput;
+  note: string;
 }
 
 export interface ManualEntryResult {
@@ -27,8 +26,9 @@ export interface ManualEntryResult {
 interface ManualEntryOptions {
   massUnit: MassUnit;
   now: LocalInstant;
+  birthDate: string;
   /** The reading being edited; null for a new one. */
-  original: ManualMeasurement | null;
+  original: (ManualMeasurement & Pick<Reading, 'note'>) | null;
 }
 
 export function getManualEntryValues({
@@ -40,13 +40,14 @@ export function getManualEntryValues({
   return {
     instant: { takenAt, utcOffsetMinutes },
     weight: formatWeightInput(original?.weightKg ?? null, massUnit),
+    note: original?.note ?? '',
     ...mapCompositionKeys((key) => formatMetricInput(key, original?.[key] ?? null, massUnit)),
   };
 }
 
 export function parseManualEntry(
   values: ManualEntryValues,
-  { massUnit, now, original }: ManualEntryOptions,
+  { massUnit, now, birthDate, original }: ManualEntryOptions,
 ): ManualEntryResult {
   const weight = parseWeightInput(values.weight, { massUnit, initialValue: original?.weightKg });
   const weightKg = weight.value ?? undefined;
@@ -54,7 +55,7 @@ export function parseManualEntry(
     parseMetricInput(key, values[key], { massUnit, weightKg, initialValue: original?.[key] }),
   );
   const errors = {
-    instant: values.instant.takenAt > now.takenAt ? 'That time is in the future' : undefined,
+    instant: getInstantError(values.instant, { now, birthDate }),
     weight: weightKg === undefined ? (weight.error ?? 'Enter a weight') : undefined,
     ...mapCompositionKeys((key) => inputs[key].error),
   };
@@ -65,26 +66,12 @@ export function parseManualEntry(
   return { measurement: { ...values.instant, weightKg, ...composition }, errors };
 }
 
-/** Returns a `Date` that shows the wall-clock time of `instant` in the phone's time zone. */
-export function toPickerDate(instant: LocalInstant): Date {
-  const time = new Date(getWallClockMs(instant));
-  return new Date(
-    time.getUTCFullYear(),
-    time.getUTCMonth(),
-    time.getUTCDate(),
-    time.getUTCHours(),
-    time.getUTCMinutes(),
-  );
-}
-
-/**
- * Moves `instant` to the wall-clock time of `date`, with the phone's UTC offset on that date.
- * A reading that was taken in another time zone keeps its own offset.
- */
-export function applyPickerDate(instant: LocalInstant, date: Date): LocalInstant {
-  const phoneOffsetMinutes = getUtcOffsetMinutes(date.getTime());
-  const isInPhoneZone = instant.utcOffsetMinutes === getUtcOffsetMinutes(instant.takenAt);
-  const utcOffsetMinutes = isInPhoneZone ? phoneOffsetMinutes : instant.utcOffsetMinutes;
-  const shiftMs = (phoneOffsetMinutes - utcOffsetMinutes) * millisecondsInMinute;
-  return { takenAt: date.getTime() + shiftMs, utcOffsetMinutes };
+/** Returns the message for a time at which the member cannot have been weighed. */
+export function getInstantError(
+  instant: LocalInstant,
+  { now, birthDate }: Pick<ManualEntryOptions, 'now' | 'birthDate'>,
+): string | undefined {
+  if (instant.takenAt > now.takenAt) return 'That time is in the future';
+  if (getLocalDay(instant) < parseIsoDate(birthDate)) return 'That date is before the birth date';
+  return undefined;
 }

@@ -11,6 +11,7 @@ function createFormat(options: Intl.DateTimeFormatOptions): Intl.DateTimeFormat 
 const TIME_FORMAT = createFormat({ hour: 'numeric', minute: '2-digit' });
 const DAY_FORMATS = {
   dayOfMonth: createFormat({ day: 'numeric' }),
+  narrowWeekday: createFormat({ weekday: 'narrow' }),
   weekday: createFormat({ weekday: 'short' }),
   longWeekday: createFormat({ weekday: 'long' }),
   month: createFormat({ month: 'short' }),

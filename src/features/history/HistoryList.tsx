@@ -1,89 +1,130 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
 import { Separator } from '@/components/ui/ListCard';
 import { useBottomPadding } from '@/components/ui/Screen';
-import { SectionHeader } from '@/components/ui/SectionHeader';
-import { getLocalMonth, type HistoryEntry, isSameLocalMonth } from '@/domain/readings/history';
-import { formatDay } from '@/domain/time/dateFormat';
-import { formatMetric } from '@/domain/units/quantity';
-import { useIsCompact } from '@/hooks/useIsCompact';
-import { useSetting } from '@/hooks/useServices';
+import type { Member } from '@/domain/members/member';
+import type { HistoryItem, HistoryReading } from '@/domain/readings/history';
+import type { EpochDay } from '@/domain/time/localTime';
+import { CorrectDateDialog } from '@/features/manualEntry';
 import { useToday } from '@/hooks/useToday';
 import { CARD_GAP, CARD_PADDING, RADIUS, SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
+import { FutureDateNotice } from './FutureDateNotice';
 import { HistoryRow } from './HistoryRow';
+import { MonthHeader } from './MonthHeader';
+import { useScrollRestoration } from './useScrollRestoration';
+import type { Selection } from './useSelection';
 
 interface HistoryListProps {
-  entries: HistoryEntry[];
-  targetWeightKg: number | null;
+  items: HistoryItem[];
+  /** The month at which the list opens; undefined opens it at the newest reading. */
+  initialMonth: EpochDay | undefined;
+  member: Member;
+  selection: Selection;
+  onOpenMonthPicker(month: EpochDay): void;
+  onStartReached(): void;
   onEndReached(): void;
 }
 
 /** Each month looks like one card, but is drawn row by row so that the list can recycle rows. */
 export function HistoryList({
-  entries,
-  targetWeightKg,
+  items,
+  initialMonth,
+  member,
+  selection,
+  onOpenMonthPicker,
+  onStartReached,
   onEndReached,
 }: HistoryListProps): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const rowProps = { today: useToday(), isCompact: useIsCompact(), targetWeightKg };
-  const paddingBottom = useBottomPadding();
+  const today = useToday();
+  const bottomPadding = useBottomPadding();
+  const { listRef, savePosition } = useScrollRestoration();
+  const [misdatedReading, setMisdatedReading] = useState<HistoryReading | null>(null);
+  const headerIndexes = [...items.keys()].filter((index) => items[index]?.type === 'month');
+  const initialIndex = items.findIndex(
+    (item) => item.type === 'month' && item.month === initialMonth,
+  );
 
-  function renderEntry({ item: entry, index }: ListRenderItemInfo<HistoryEntry>): ReactElement {
-    const startsMonth = !isSameLocalMonth(entry, entries[index - 1]);
-    const endsMonth = !isSameLocalMonth(entry, entries[index + 1]);
-    return (
-      <>
-        {startsMonth && <MonthHeader entry={entry} />}
-        <View style={[styles.row, startsMonth && styles.firstRow, endsMonth && styles.lastRow]}>
-          {!startsMonth && <Separator />}
-          <HistoryRow
-            entry={entry}
-            onPress={() => navigation.navigate('ReadingDetail', { readingId: entry.id })}
-            {...rowProps}
-          />
+  function pressReading(readingId: string): void {
+    if (selection.isActive) selection.toggleReading(readingId);
+    else navigation.navigate('ReadingDetail', { readingId });
+  }
+
+  function renderItem({ item, target }: ListRenderItemInfo<HistoryItem>): ReactElement {
+    if (item.type === 'month') {
+      return (
+        <View style={target === 'StickyHeader' && styles.stickyHeader}>
+          <MonthHeader item={item} member={member} onPress={() => onOpenMonthPicker(item.month)} />
         </View>
-      </>
+      );
+    }
+    const { reading } = item;
+    return (
+      <View
+        style={[styles.row, item.startsMonth && styles.firstRow, item.endsMonth && styles.lastRow]}
+      >
+        {!item.startsMonth && <Separator />}
+        <HistoryRow
+          item={item}
+          member={member}
+          today={today}
+          isSelected={selection.isActive ? selection.readingIds.includes(reading.id) : undefined}
+          onPress={() => pressReading(reading.id)}
+          onLongPress={() => selection.toggleReading(reading.id)}
+        />
+        {item.isInFuture && !selection.isActive && (
+          <View style={styles.notice}>
+            <FutureDateNotice onCorrect={() => setMisdatedReading(reading)} />
+          </View>
+        )}
+      </View>
     );
   }
 
   return (
-    <FlashList
-      data={entries}
-      keyExtractor={({ id }) => id}
-      renderItem={renderEntry}
-      onEndReached={onEndReached}
-      onEndReachedThreshold={1}
-      // A new reading must appear at the top, not above the visible area.
-      maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ paddingHorizontal: SCREEN_MARGIN, paddingBottom }}
-    />
-  );
-}
-
-function MonthHeader({ entry }: { entry: HistoryEntry }): ReactElement {
-  const styles = useStyles();
-  const massUnit = useSetting('massUnit');
-  const average = `Average ${formatMetric('weightKg', entry.monthAverageKg, massUnit)}`;
-  return (
-    <View style={styles.monthHeader}>
-      <SectionHeader
-        title={formatDay(getLocalMonth(entry), 'monthYear')}
-        detail={entry.monthAverageKg === null ? undefined : average}
+    <>
+      <FlashList
+        ref={listRef}
+        testID="history-list"
+        data={items}
+        keyExtractor={({ key }) => key}
+        getItemType={({ type }) => type}
+        renderItem={renderItem}
+        stickyHeaderIndices={headerIndexes}
+        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        onScroll={savePosition}
+        onStartReached={onStartReached}
+        onStartReachedThreshold={1}
+        onEndReached={onEndReached}
+        onEndReachedThreshold={1}
+        // At the newest reading, a new one must appear at the top and not above the visible area.
+        maintainVisibleContentPosition={{ disabled: initialMonth === undefined }}
+        contentContainerStyle={{
+          paddingBottom: selection.isActive ? SCREEN_MARGIN : bottomPadding,
+        }}
       />
-    </View>
+      {misdatedReading && (
+        <CorrectDateDialog
+          reading={misdatedReading}
+          member={member}
+          onClose={() => setMisdatedReading(null)}
+        />
+      )}
+    </>
   );
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  monthHeader: { paddingTop: 4, paddingBottom: CARD_GAP },
+  stickyHeader: { backgroundColor: colors.background },
   row: {
-    paddingHorizontal: CARD_PADDING,
+    marginHorizontal: SCREEN_MARGIN,
+    paddingHorizontal: CARD_PADDING - 2,
     backgroundColor: colors.surface,
     borderColor: colors.separator,
     borderLeftWidth: 1,
@@ -100,4 +141,5 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderBottomLeftRadius: RADIUS.card,
     borderBottomRightRadius: RADIUS.card,
   },
+  notice: { paddingBottom: CARD_GAP },
 }));

@@ -1,68 +1,96 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { DeltaText } from '@/components/metrics/DeltaText';
 import { QuantityText } from '@/components/metrics/QuantityText';
 import { Column, Row } from '@/components/ui/Flex';
-import { IconBadge } from '@/components/ui/IconBadge';
+import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
-import type { HistoryEntry } from '@/domain/readings/history';
-import { formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
+import type { Member } from '@/domain/members/member';
+import type { HistoryReading, ReadingItem } from '@/domain/readings/history';
+import { formatDay, formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
 import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 import { formatMetric, getQuantity } from '@/domain/units/quantity';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 
 import { IconLabel } from './IconLabel';
-import { getStateLabel, SOURCE_LABELS } from './readingLabels';
+import { getSourceLabel, getStateLabel } from './readingLabels';
+import { useMayBelongToHiddenMember } from './useMayBelongToHiddenMember';
 
 interface HistoryRowProps {
-  entry: HistoryEntry;
+  item: ReadingItem;
+  member: Member;
   today: EpochDay;
-  targetWeightKg: number | null;
-  /** Leaves out the delta column. */
-  isCompact: boolean;
+  /** Undefined unless a selection is active. */
+  isSelected: boolean | undefined;
   onPress(): void;
+  onLongPress(): void;
 }
 
 export function HistoryRow({
-  entry,
+  item,
+  member,
   today,
-  targetWeightKg,
-  isCompact,
+  isSelected,
   onPress,
+  onLongPress,
 }: HistoryRowProps): ReactElement {
-  const massUnit = useSetting('massUnit');
-  const source = SOURCE_LABELS[entry.source];
+  const isCompact = useIsCompact();
+  const { reading, previousWeightKg } = item;
+  const day = getLocalDay(reading);
+  const isSelectable = isSelected !== undefined;
   return (
-    <Touchable testID="history-row" onPress={onPress} style={styles.row}>
-      <View role="img" aria-label={source.label}>
-        <IconBadge icon={source.icon} color={source.color} size={36} />
-      </View>
-      <Column fills gap={1}>
-        <Text variant="headline">{formatRelativeDay(getLocalDay(entry), today)}</Text>
-        <Row wraps style={styles.details}>
-          <Text variant="caption" color="foregroundTertiary">
-            {formatTime(entry)}
-          </Text>
-          <IconLabel {...getStateLabel(entry)} isLabelHidden={entry.syncState === 'synced'} />
-        </Row>
-      </Column>
-      <Column align="flex-end">
-        <QuantityText
-          quantity={getQuantity('weightKg', entry.weightKg, massUnit)}
-          variant="numberSmall"
+    <Touchable
+      testID="history-row"
+      role={isSelectable ? 'checkbox' : 'button'}
+      aria-checked={isSelected}
+      onPress={onPress}
+      onLongPress={onLongPress}
+      style={styles.row}
+    >
+      {isSelectable && (
+        <Icon
+          name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
+          color={isSelected ? 'accent' : 'fieldBorder'}
+          size={26}
         />
-        <Text variant="footnote" color="foregroundTertiary">
-          {formatMetric('fatPct', entry.fatPct, massUnit)} fat
+      )}
+      <Column
+        role="img"
+        aria-label={formatRelativeDay(day, today)}
+        align="center"
+        style={styles.day}
+      >
+        <Text variant="numberSmall" color={day === today ? 'accent' : 'foreground'}>
+          {formatDay(day, 'dayOfMonth')}
+        </Text>
+        <Text variant="footnote" color={day === today ? 'accent' : 'foregroundTertiary'}>
+          {day === today ? 'Today' : formatDay(day, 'weekday')}
         </Text>
       </Column>
-      {!isCompact && (
+      <Column fills gap={1}>
+        <Row wraps style={styles.details}>
+          <IconLabel {...getSourceLabel(reading)} isLabelHidden />
+          <Text variant="callout" color="foregroundSecondary">
+            {formatTime(reading)}
+          </Text>
+          <IconLabel {...getStateLabel(reading)} isLabelHidden={reading.syncState === 'synced'} />
+        </Row>
+        {reading.note !== null && (
+          <Text variant="caption" color="foregroundTertiary" numberOfLines={1}>
+            {reading.note}
+          </Text>
+        )}
+      </Column>
+      <RowValues reading={reading} />
+      {!isCompact && !isSelectable && (
         <Column align="flex-end" style={styles.delta}>
           <DeltaText
             metricKey="weightKg"
-            change={{ from: entry.previousWeightKg, to: entry.weightKg }}
-            targetWeightKg={targetWeightKg}
+            change={{ from: previousWeightKg, to: reading.weightKg }}
+            targetWeightKg={member.targetWeightKg}
             variant="numberXSmall"
             color="foregroundSecondary"
             hidesUnit
@@ -73,8 +101,29 @@ export function HistoryRow({
   );
 }
 
+function RowValues({ reading }: { reading: HistoryReading }): ReactElement {
+  const massUnit = useSetting('massUnit');
+  if (useMayBelongToHiddenMember(reading)) {
+    return <IconLabel icon="eye-off-outline" label="Hidden" color="foregroundTertiary" />;
+  }
+  return (
+    <Column align="flex-end">
+      <QuantityText
+        quantity={getQuantity('weightKg', reading.weightKg, massUnit)}
+        variant="numberSmall"
+      />
+      <Text variant="footnote" color="foregroundTertiary">
+        {reading.fatPct === null
+          ? 'Weight only'
+          : `${formatMetric('fatPct', reading.fatPct, massUnit)} fat`}
+      </Text>
+    </Column>
+  );
+}
+
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 11, paddingVertical: 9 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
+  day: { minWidth: 36 },
   details: { columnGap: 6 },
   delta: { minWidth: 36 },
 });

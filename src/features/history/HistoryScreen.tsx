@@ -1,63 +1,87 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { SelectedMemberDropdown } from '@/features/members';
+import type { Member } from '@/domain/members/member';
+import type { EpochDay } from '@/domain/time/localTime';
+import { RestoreNotice } from '@/features/backup';
+import { HiddenNumbersGuard } from '@/features/members';
+import { MonthPickerDialog } from '@/features/monthPicker';
 import { useSelectedMember } from '@/hooks/useMembers';
-import type { TabScreenProps } from '@/routes';
+import { useNumberVisibility } from '@/hooks/useNumberVisibility';
+import { useToday } from '@/hooks/useToday';
+import { SCREEN_MARGIN } from '@/theme/layout';
 
+import { EmptyHistory } from './EmptyHistory';
+import { HistoryHeader, SelectionHeader } from './HistoryHeader';
 import { HistoryList } from './HistoryList';
-import { useHistory } from './useHistory';
+import { useHistory } from './queries';
+import { SelectionActions } from './SelectionActions';
+import { useSelection } from './useSelection';
 
-export function HistoryScreen({ navigation }: TabScreenProps<'History'>): ReactElement {
+export function HistoryScreen(): ReactElement {
   const member = useSelectedMember();
-  const { query, loadNextPage } = useHistory(member.id);
-  const openManualEntry = (): void => navigation.navigate('ManualEntry');
-  const header = (
-    <ScreenHeader title="History">
-      <SelectedMemberDropdown />
-      <IconButton icon="add" label="Add a reading" onPress={openManualEntry} />
-    </ScreenHeader>
-  );
+  return <MemberHistory key={member.id} member={member} />;
+}
 
-  if (query.isSuccess && query.data.length > 0) {
+function MemberHistory({ member }: { member: Member }): ReactElement {
+  const { query, jumpTo, loadNewerPages, loadOlderPages } = useHistory(member.id, useToday());
+  const areNumbersHidden = useNumberVisibility().areNumbersHidden(member);
+  const showsList = query.isSuccess && query.data.items.length > 0 && !areNumbersHidden;
+  const selection = useSelection(showsList);
+  const [pickerMonth, setPickerMonth] = useState<EpochDay | null>(null);
+
+  if (!showsList) {
     return (
-      <Screen header={header} isScrollable={false}>
-        <HistoryList
-          key={member.id}
-          entries={query.data}
-          targetWeightKg={member.targetWeightKg}
-          onEndReached={loadNextPage}
-        />
+      <Screen header={<HistoryHeader />}>
+        <QueryView query={query} skeletonHeights={[360, 240]}>
+          {({ items }) =>
+            items.length === 0 ? (
+              <EmptyHistory member={member} />
+            ) : (
+              <HiddenNumbersGuard member={member} />
+            )
+          }
+        </QueryView>
       </Screen>
     );
   }
   return (
-    <Screen header={header}>
-      <QueryView query={query} skeletonHeights={[360, 240]}>
-        {() => (
-          <Card isLeading>
-            <EmptyState
-              illustration="time-outline"
-              title="Nothing here yet"
-              message={`Every reading for ${member.name} will be listed here. Used another scale app? Bring those readings along.`}
-            >
-              <Button label="Enter a reading by hand" icon="pencil" onPress={openManualEntry} />
-              <Button
-                label="Import from another app"
-                icon="download-outline"
-                variant="tinted"
-                onPress={() => navigation.navigate('CsvImport')}
-              />
-            </EmptyState>
-          </Card>
-        )}
-      </QueryView>
+    <Screen
+      header={
+        selection.isActive ? (
+          <SelectionHeader selection={selection} />
+        ) : (
+          <HistoryHeader onSelect={selection.start} />
+        )
+      }
+      footer={selection.isActive && <SelectionActions member={member} selection={selection} />}
+      isScrollable={false}
+    >
+      <View style={styles.notice}>
+        <RestoreNotice />
+      </View>
+      <HistoryList
+        key={query.data.jump?.id}
+        items={query.data.items}
+        initialMonth={query.data.jump?.day}
+        member={member}
+        selection={selection}
+        onOpenMonthPicker={setPickerMonth}
+        onStartReached={loadNewerPages}
+        onEndReached={loadOlderPages}
+      />
+      {pickerMonth !== null && (
+        <MonthPickerDialog
+          memberId={member.id}
+          selectedMonth={pickerMonth}
+          onSelect={jumpTo}
+          onClose={() => setPickerMonth(null)}
+        />
+      )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notice: { paddingHorizontal: SCREEN_MARGIN } });

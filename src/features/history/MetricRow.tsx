@@ -9,41 +9,28 @@ import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
 import { getBodyProfile, matchReferenceRange } from '@/domain/composition/referenceRanges';
-import type { Member } from '@/domain/members/member';
 import { type MetricKey, METRICS } from '@/domain/metrics/metrics';
-import type { Reading } from '@/domain/readings/reading';
-import { getQuantity } from '@/domain/units/quantity';
+import { formatQuantity, getQuantity } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
+import type { ReadingDetail } from '@/services/readings/loadReadingDetail';
+
+import { metricColumns, UNIT_WIDTH } from './metricColumns';
 
 interface MetricRowProps {
   metricKey: MetricKey;
-  reading: Reading;
-  baseline: Reading | null;
-  member: Member;
+  detail: ReadingDetail;
   onPress(): void;
 }
 
-export function MetricRow({
-  metricKey,
-  reading,
-  baseline,
-  member,
-  onPress,
-}: MetricRowProps): ReactElement {
+/** On a compact screen the baseline's value is below the reading's, not in its own column. */
+export function MetricRow({ metricKey, detail, onPress }: MetricRowProps): ReactElement {
+  const { reading, baseline, member } = detail;
   const massUnit = useSetting('massUnit');
   const isCompact = useIsCompact();
-  const value = reading[metricKey];
-  const match = matchReferenceRange(metricKey, value, getBodyProfile(member, reading));
-  const label = (
-    <>
-      <Row gap={4}>
-        <Text variant="callout">{METRICS[metricKey].label}</Text>
-        <Icon name="information-circle-outline" size={13} color="foregroundTertiary" />
-      </Row>
-      {match && <RangeLabel range={match.range} />}
-    </>
-  );
+  const change = { from: baseline?.[metricKey] ?? null, to: reading[metricKey] };
+  const baselineQuantity = getQuantity(metricKey, change.from, massUnit);
+  const match = matchReferenceRange(metricKey, change.to, getBodyProfile(member, reading));
   return (
     <Touchable
       testID={`metric-row-${metricKey}`}
@@ -51,38 +38,53 @@ export function MetricRow({
       onPress={onPress}
       style={styles.row}
     >
-      {isCompact ? (
-        <Column fills>{label}</Column>
-      ) : (
-        <Row fills justify="space-between" wraps style={styles.label}>
-          {label}
+      <Column fills>
+        <Row gap={4}>
+          <Text variant="callout">{METRICS[metricKey].label}</Text>
+          <Icon name="information-circle-outline" size={13} color="foregroundTertiary" />
         </Row>
+        {match && <RangeLabel range={match.range} />}
+      </Column>
+      {baseline && !isCompact && (
+        <Column style={metricColumns.baseline}>
+          <QuantityText
+            quantity={baselineQuantity}
+            variant="numberXSmall"
+            color="foregroundTertiary"
+            hidesUnit={baselineQuantity.length === 1}
+          />
+        </Column>
       )}
-      <Column align="flex-end" style={styles.value}>
+      <Column style={[metricColumns.value, styles.value]}>
         <QuantityText
-          quantity={getQuantity(metricKey, value, massUnit)}
+          quantity={getQuantity(metricKey, change.to, massUnit)}
           variant="numberSmall"
-          color={value === null ? 'foregroundTertiary' : 'foreground'}
-          unitWidth={24}
+          unitWidth={UNIT_WIDTH}
         />
+        {isCompact && change.from !== null && (
+          <Text variant="footnote" color="foregroundTertiary" style={styles.stackedBaseline}>
+            vs {formatQuantity(baselineQuantity)}
+          </Text>
+        )}
       </Column>
-      <Column align="flex-end" style={styles.delta}>
-        <DeltaText
-          metricKey={metricKey}
-          change={{ from: baseline?.[metricKey] ?? null, to: value }}
-          targetWeightKg={member.targetWeightKg}
-          variant="numberXSmall"
-          color="foregroundSecondary"
-          hidesUnit
-        />
-      </Column>
+      {baseline && (
+        <Column style={metricColumns.delta}>
+          <DeltaText
+            metricKey={metricKey}
+            change={change}
+            targetWeightKg={member.targetWeightKg}
+            variant="numberXSmall"
+            color="foregroundSecondary"
+            hidesUnit
+          />
+        </Column>
+      )}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 4 },
-  label: { columnGap: 4 },
-  value: { minWidth: 84 },
-  delta: { minWidth: 40, paddingLeft: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 5 },
+  value: { paddingLeft: 8 },
+  stackedBaseline: { paddingRight: UNIT_WIDTH / 2 },
 });

@@ -1,45 +1,44 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { MissingCompositionCard } from '@/components/metrics/MissingCompositionCard';
-import { WeightBreakdownCard } from '@/components/metrics/WeightBreakdownCard';
-import { DeleteButton } from '@/components/ui/DeleteButton';
 import { DeletedItemCard } from '@/components/ui/DeletedItemCard';
 import { Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
-import { hasComposition } from '@/domain/metrics/metrics';
 import { formatDayAndTime } from '@/domain/time/dateFormat';
-import { formatMetric } from '@/domain/units/quantity';
-import { Avatar } from '@/features/members';
+import { RestoreNotice } from '@/features/backup';
+import { CorrectDateDialog } from '@/features/manualEntry';
+import { Avatar, HiddenNumbersGuard } from '@/features/members';
 import { useAction } from '@/hooks/useAction';
-import { useMember } from '@/hooks/useMembers';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { StackScreenProps } from '@/routes';
 
+import { DeleteReadingsDialog } from './DeleteReadingsDialog';
+import { FutureDateNotice } from './FutureDateNotice';
 import { IconLabel } from './IconLabel';
-import { MetricTable } from './MetricTable';
-import { useReading } from './queries';
+import { useReadingDetail } from './queries';
 import { ReadingActions } from './ReadingActions';
-import { getStateLabel, SOURCE_LABELS } from './readingLabels';
+import { getSourceLabel, getStateLabel } from './readingLabels';
+import { ReadingResults } from './ReadingResults';
 
 export function ReadingDetailScreen({
   navigation,
   route,
 }: StackScreenProps<'ReadingDetail'>): ReactElement {
-  const { readings, sync } = useServices();
-  const massUnit = useSetting('massUnit');
+  const { sync } = useServices();
   const today = useToday();
-  const query = useReading(route.params.readingId);
-  const reading = query.data;
-  const member = useMember(reading?.memberId);
+  const [baselineId, setBaselineId] = useState<string | null>(null);
+  const [openDialog, setOpenDialog] = useState<'delete' | 'date' | null>(null);
+  const query = useReadingDetail(route.params.readingId, baselineId);
   const retryBackup = useAction(() => sync.retry(), 'Couldn’t start the backup. Try again.');
+  const closeDialog = (): void => setOpenDialog(null);
 
-  if (!reading || !member) {
+  if (!query.data) {
     return (
       <Screen header={<ScreenHeader title="Reading" onBack={navigation.goBack} />}>
         <QueryView query={query} skeletonHeights={[150, 540]}>
@@ -48,15 +47,16 @@ export function ReadingDetailScreen({
       </Screen>
     );
   }
+  const { reading, member, isInFuture } = query.data;
   return (
     <Screen
       header={
         <ScreenHeader title={formatDayAndTime(reading, today)} onBack={navigation.goBack}>
-          <DeleteButton
-            itemName="Reading"
-            message={`The reading of ${formatMetric('weightKg', reading.weightKg, massUnit)} is removed from all your phones, and from any health app that Barefoot sent it to.`}
-            deleteItem={async () => void (await readings.deleteReading(reading.id))}
-            onDeleted={navigation.goBack}
+          <IconButton
+            icon="trash-outline"
+            label="Delete reading"
+            color="danger"
+            onPress={() => setOpenDialog('delete')}
           />
         </ScreenHeader>
       }
@@ -68,9 +68,11 @@ export function ReadingDetailScreen({
             {member.name}
           </Text>
         </Row>
-        <IconLabel {...SOURCE_LABELS[reading.source]} color="foregroundTertiary" />
+        <IconLabel {...getSourceLabel(reading)} />
         <IconLabel {...getStateLabel(reading)} />
       </Row>
+      <RestoreNotice />
+      {isInFuture && <FutureDateNotice onCorrect={() => setOpenDialog('date')} />}
       {reading.syncState === 'failed' && (
         <Notice
           color="danger"
@@ -78,13 +80,20 @@ export function ReadingDetailScreen({
           action={{ label: 'Retry', onPress: retryBackup.run }}
         />
       )}
-      {hasComposition(reading) ? (
-        <WeightBreakdownCard values={reading} isLeading />
-      ) : (
-        <MissingCompositionCard reading={reading} member={member} isLeading />
-      )}
-      <MetricTable reading={reading} member={member} />
+      <HiddenNumbersGuard member={member}>
+        <ReadingResults detail={query.data} onSelectBaseline={setBaselineId} />
+      </HiddenNumbersGuard>
       <ReadingActions reading={reading} member={member} />
+      {openDialog === 'delete' && (
+        <DeleteReadingsDialog
+          readingIds={[reading.id]}
+          onDeleted={navigation.goBack}
+          onClose={closeDialog}
+        />
+      )}
+      {openDialog === 'date' && (
+        <CorrectDateDialog reading={reading} member={member} onClose={closeDialog} />
+      )}
     </Screen>
   );
 }

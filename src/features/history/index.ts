@@ -1,3 +1,2 @@
 export { HistoryScreen } from './HistoryScreen';
-export { useReading } from './queries';
 export { ReadingDetailScreen } from './ReadingDetailScreen';

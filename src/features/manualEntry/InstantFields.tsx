@@ -1,3 +1,4 @@
+import { parseISO } from 'date-fns';
 import type { ReactElement } from 'react';
 
 import { DateTimeField } from '@/components/ui/DateTimeField';
@@ -5,25 +6,30 @@ import { FieldMessage } from '@/components/ui/Field';
 import { Column } from '@/components/ui/Flex';
 import type { ValueFieldProps } from '@/components/ui/formFields';
 import { Grid } from '@/components/ui/Grid';
-import { applyPickerDate, toPickerDate } from '@/domain/readings/manualEntry';
 import { formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
 import { getLocalDay, type LocalInstant } from '@/domain/time/localTime';
-import { usePlatform } from '@/hooks/usePlatform';
+import { applyPickerDate, getPickerEndOfDay, toPickerDate } from '@/domain/time/pickerDate';
 import { useToday } from '@/hooks/useToday';
+
+interface InstantFieldsProps extends Omit<ValueFieldProps<LocalInstant>, 'onBlur'> {
+  birthDate: string;
+  columnCount: number;
+  onBlur?(): void;
+}
 
 export function InstantFields({
   value,
   error,
   onChange,
   onBlur,
+  birthDate,
   columnCount,
-}: ValueFieldProps<LocalInstant> & { columnCount: number }): ReactElement {
-  const { clock } = usePlatform();
+}: InstantFieldsProps): ReactElement {
   const today = useToday();
 
   function handlePick(date: Date): void {
     onChange(applyPickerDate(value, date));
-    onBlur();
+    onBlur?.();
   }
 
   const pickerProps = { value: toPickerDate(value), isLabelHidden: true, onChange: handlePick };
@@ -34,7 +40,8 @@ export function InstantFields({
           label="Date"
           mode="date"
           text={formatRelativeDay(getLocalDay(value), today)}
-          maximumDate={new Date(clock.getTime())}
+          minimumDate={parseISO(birthDate)}
+          maximumDate={getPickerEndOfDay(today)}
           {...pickerProps}
         />
         <DateTimeField label="Time" mode="time" text={formatTime(value)} {...pickerProps} />

@@ -27,17 +27,19 @@ export function LargeWeightInput({
   const massUnit = useSetting('massUnit');
   const stoneVariant = useIsCompact() ? 'numberMedium' : 'numberLarge';
   const poundsRef = useRef<TextInputHandle>(null);
-  const amountProps = {
-    unit: massUnit,
-    value: value.amount,
-    autoFocus,
-    onChangeText: (amount: string) => onChange({ ...value, amount }),
-  };
 
   /** An empty field is reported on save, so that choosing the date first shows no error. */
   function handleBlur(): void {
     if (value.amount !== '' || value.pounds !== '') onBlur();
   }
+
+  const amountProps = {
+    unit: massUnit,
+    value: value.amount,
+    autoFocus,
+    onBlur: handleBlur,
+    onChangeText: (amount: string) => onChange({ ...value, amount }),
+  };
 
   return (
     <Row align="flex-end" gap={4} style={[styles.underline, error !== undefined && styles.invalid]}>
@@ -67,7 +69,6 @@ export function LargeWeightInput({
         <AmountInput
           aria-label="Weight"
           variant="numberXLarge"
-          onBlur={handleBlur}
           onSubmitEditing={onNext}
           {...amountProps}
         />

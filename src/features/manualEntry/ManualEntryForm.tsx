@@ -19,8 +19,11 @@ import {
 } from '@/domain/readings/manualEntry';
 import type { Reading } from '@/domain/readings/reading';
 import { getDisplayUnit } from '@/domain/units/units';
+import { HiddenNumbersGuard } from '@/features/members';
+import { NoteField } from '@/features/notes';
 import { useFormStatus, useInvalidFormToast } from '@/hooks/useFormStatus';
 import { useScaledWidth } from '@/hooks/useIsCompact';
+import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useSetting } from '@/hooks/useServices';
 import { getLocalInstant } from '@/platform/clock';
@@ -40,8 +43,10 @@ interface ManualEntryFormProps {
 }
 
 export function ManualEntryForm({ header, member, reading }: ManualEntryFormProps): ReactElement {
+  const { birthDate } = member;
   const { clock } = usePlatform();
   const massUnit = useSetting('massUnit');
+  const { areNumbersHidden } = useNumberVisibility();
   // The form edits the reading as it was when the screen opened, whatever sync changes meanwhile.
   const [original] = useState(reading);
   const columnCount = useScaledWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
@@ -49,9 +54,9 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
   const { saveReading, isSaving, isSaved } = useSaveReading(member, original);
 
   const parseValues = (values: ManualEntryValues): ManualEntryResult =>
-    parseManualEntry(values, { massUnit, original, now: getLocalInstant(clock) });
+    parseManualEntry(values, { massUnit, birthDate, original, now: getLocalInstant(clock) });
   const [defaultValues] = useState(() =>
-    getManualEntryValues({ massUnit, original, now: getLocalInstant(clock) }),
+    getManualEntryValues({ massUnit, birthDate, original, now: getLocalInstant(clock) }),
   );
   const form = useForm({
     defaultValues,
@@ -60,15 +65,32 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
     onSubmitInvalid: useInvalidFormToast(),
     onSubmit({ value }) {
       const { measurement } = parseValues(value);
-      if (measurement) saveReading(measurement);
+      if (measurement) saveReading(measurement, value.note);
     },
   });
   const { hasChanges, submitForm } = useFormStatus(form);
 
+  /** The time's error also depends on the clock and the member, which change without an edit. */
+  function revalidateAndSubmit(): void {
+    void form.validate('change');
+    submitForm();
+  }
+
+  const unsavedChangesGuard = <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isSaved} />;
+  if (original && areNumbersHidden(member)) {
+    return (
+      <Screen header={header}>
+        <HiddenNumbersGuard member={member} />
+        {unsavedChangesGuard}
+      </Screen>
+    );
+  }
   return (
     <Screen
       header={header}
-      footer={<Button label="Save reading" isBusy={isSaving || isSaved} onPress={submitForm} />}
+      footer={
+        <Button label="Save reading" isBusy={isSaving || isSaved} onPress={revalidateAndSubmit} />
+      }
     >
       <Card isLeading gap={14}>
         <form.Subscribe selector={(state) => state.values.instant}>
@@ -87,7 +109,13 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
           )}
         </form.Subscribe>
         <form.Field name="instant">
-          {(field) => <InstantFields columnCount={columnCount} {...getFieldProps(field)} />}
+          {(field) => (
+            <InstantFields
+              birthDate={birthDate}
+              columnCount={columnCount}
+              {...getFieldProps(field)}
+            />
+          )}
         </form.Field>
       </Card>
       <SectionHeader title="Body composition" detail="Optional" />
@@ -107,7 +135,13 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
           ))}
         </Grid>
       </Card>
-      <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isSaved} />
+      <SectionHeader title="Note" detail="Optional" />
+      <Card>
+        <form.Field name="note">
+          {(field) => <NoteField {...getTextFieldProps(field)} />}
+        </form.Field>
+      </Card>
+      {unsavedChangesGuard}
     </Screen>
   );
 }

@@ -4,12 +4,12 @@ import { DeletedItemCard } from '@/components/ui/DeletedItemCard';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { useReading } from '@/features/history';
 import { MemberDropdown } from '@/features/members';
-import { useMember, useSelectedMember, useSelectMember } from '@/hooks/useMembers';
+import { useMember, useSelectedMember } from '@/hooks/useMembers';
 import type { StackScreenProps } from '@/routes';
 
 import { ManualEntryForm } from './ManualEntryForm';
+import { useReading } from './queries';
 
 export function ManualEntryScreen({
   navigation,
@@ -23,19 +23,13 @@ export function ManualEntryScreen({
 }
 
 function NewReading({ onBack }: { onBack(): void }): ReactElement {
-  const selectMember = useSelectMember();
   // The selection falls back to another member when this one is deleted; the form must not follow.
   const [memberId, setMemberId] = useState(useSelectedMember().id);
   const member = useMember(memberId);
 
-  function changeMember(selectedMemberId: string): void {
-    setMemberId(selectedMemberId);
-    selectMember(selectedMemberId);
-  }
-
   const header = (
     <ScreenHeader title="Add a reading" onBack={onBack}>
-      {member && <MemberDropdown member={member} onSelect={changeMember} />}
+      {member && <MemberDropdown member={member} onSelect={setMemberId} />}
     </ScreenHeader>
   );
   if (member) return <ManualEntryForm header={header} member={member} reading={null} />;

@@ -4,18 +4,18 @@ import { FieldMessage } from '@/components/ui/Field';
 import { Column, Row } from '@/components/ui/Flex';
 import type { ValueFieldProps } from '@/components/ui/formFields';
 import { Text } from '@/components/ui/Text';
-import { findLatestWeight } from '@/db/readingQueries';
-import { readings } from '@/db/schema/readings';
 import { getAgeYears, type Member } from '@/domain/members/member';
 import { parseWeightInput, type WeightInput } from '@/domain/metrics/metricInput';
 import type { Reading } from '@/domain/readings/reading';
 import { getLocalDay, type LocalInstant } from '@/domain/time/localTime';
 import { formatMetric } from '@/domain/units/quantity';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsRestorePending } from '@/hooks/useIsRestorePending';
+import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { useSetting } from '@/hooks/useServices';
 
 import { LargeWeightInput } from './LargeWeightInput';
 import { LiveBmi } from './LiveBmi';
+import { useLatestWeight } from './queries';
 
 interface WeightEntryProps extends ValueFieldProps<WeightInput> {
   member: Member;
@@ -32,9 +32,9 @@ export function WeightEntry({
   ...inputProps
 }: WeightEntryProps): ReactElement {
   const massUnit = useSetting('massUnit');
-  const { data: lastWeightKg } = useDatabaseQuery(['latestWeight', member.id], [readings], (db) =>
-    findLatestWeight(db, member.id),
-  );
+  const { data: lastWeightKg } = useLatestWeight(member.id);
+  const areNumbersHidden = useNumberVisibility().areNumbersHidden(member);
+  const isRestorePending = useIsRestorePending();
   const weight = parseWeightInput(inputProps.value, { massUnit, initialValue: original?.weightKg });
   const profile = {
     sex: member.sex,
@@ -42,7 +42,7 @@ export function WeightEntry({
     heightCm: (original ?? member).heightCm,
   };
   const hint =
-    lastWeightKg && !original
+    lastWeightKg && !original && !areNumbersHidden && !isRestorePending
       ? `Last: ${formatMetric('weightKg', lastWeightKg, massUnit)}`
       : 'Required';
 
@@ -55,7 +55,7 @@ export function WeightEntry({
         <LargeWeightInput autoFocus={!original} {...inputProps} />
         <FieldMessage error={inputProps.error} hint={hint} />
       </Column>
-      <LiveBmi weightKg={weight.value} profile={profile} />
+      {!areNumbersHidden && <LiveBmi weightKg={weight.value} profile={profile} />}
     </Row>
   );
 }

@@ -1,1 +1,2 @@
+export { CorrectDateDialog } from './CorrectDateDialog';
 export { ManualEntryScreen } from './ManualEntryScreen';

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { Text } from '@/components/ui/Text';
+import { formatNumber } from '@/domain/units/quantity';
+import { SelectedMemberDropdown } from '@/features/members';
+import { useIsCompact } from '@/hooks/useIsCompact';
+
+import type { Selection } from './useSelection';
+
+/** `onSelect` is undefined while there is no list to select from. */
+export function HistoryHeader({ onSelect }: { onSelect?(): void }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ScreenHeader title="History">
+      <SelectedMemberDropdown />
+      {onSelect && (
+        <IconButton
+          icon="checkmark-circle-outline"
+          label="Select readings"
+          onPress={onSelect}
+          style={styles.selectButton}
+        />
+      )}
+      <IconButton
+        icon="add"
+        label="Add a reading"
+        onPress={() => navigation.navigate('ManualEntry')}
+      />
+    </ScreenHeader>
+  );
+}
+
+export function SelectionHeader({ selection }: { selection: Selection }): ReactElement {
+  const variant = useIsCompact() ? 'title' : 'screenTitle';
+  const selectedCount = selection.readingIds.length;
+  return (
+    <ScreenHeader
+      title={
+        <>
+          <IconButton
+            icon="close"
+            label="Cancel selection"
+            variant="plain"
+            onPress={selection.stop}
+            style={styles.closeButton}
+          />
+          <Text role="heading" aria-live="polite" variant={variant} color="accent">
+            {selectedCount === 0 ? 'Select readings' : `${formatNumber(selectedCount)} selected`}
+          </Text>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  selectButton: { marginRight: -2 },
+  closeButton: { marginLeft: -10 },
+});

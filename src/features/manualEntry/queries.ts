@@ -1,0 +1,19 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { findLatestWeight, findReading, hasPlausibleTime } from '@/db/readingQueries';
+import { readings } from '@/db/schema/readings';
+import type { Reading } from '@/domain/readings/reading';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { usePlatform } from '@/hooks/usePlatform';
+
+/** The data is null once the reading is deleted. */
+export function useReading(readingId: string): UseQueryResult<Reading | null> {
+  return useDatabaseQuery(['reading', readingId], [readings], (db) => findReading(db, readingId));
+}
+
+export function useLatestWeight(memberId: string): UseQueryResult<number | null> {
+  const { clock } = usePlatform();
+  return useDatabaseQuery(['latestWeight', memberId], [readings], (db) =>
+    findLatestWeight(db, memberId, hasPlausibleTime(clock.getTime())),
+  );
+}

@@ -9,6 +9,7 @@ import { AccountScreen } from '@/features/account';
 import { AlarmEditScreen, useAlarmNavigation } from '@/features/alarms';
 import { BackupScreen } from '@/features/backup';
 import { CsvExportScreen, CsvImportScreen } from '@/features/csv';
+import { EstimatesScreen, CalibrationScreen } from '@/features/estimates';
 import { FriendDetailScreen, FriendsScreen } from '@/features/friends';
 import { GoalScreen } from '@/features/goal';
 import { HistoryScreen, ReadingDetailScreen } from '@/features/history';
@@ -47,8 +48,10 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="About" component={AboutScreen} />
         <Stack.Screen name="AlarmEdit" component={AlarmEditScreen} />
         <Stack.Screen name="Backup" component={BackupScreen} />
+        <Stack.Screen name="Calibration" component={CalibrationScreen} />
         <Stack.Screen name="CsvExport" component={CsvExportScreen} />
         <Stack.Screen name="CsvImport" component={CsvImportScreen} />
+        <Stack.Screen name="Estimates" component={EstimatesScreen} />
         <Stack.Screen name="FriendDetail" component={FriendDetailScreen} />
         <Stack.Screen name="Goal" component={GoalScreen} />
         <Stack.Screen name="Integrations" component={IntegrationsScreen} />

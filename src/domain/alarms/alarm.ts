@@ -29,6 +29,7 @@ export const DEFAULT_ALARM_SCHEDULE: AlarmSchedule = { time: '07:00', weekdays: 
 
 export interface Alarm extends AlarmSchedule {
   id: string;
+  /** The user's choice. It stays true while the notification permission is missing. */
   enabled: boolean;
   /** The ids of the alarm's triggers; empty while it is off. */
   notificationIds: string[];
@@ -60,6 +61,14 @@ export function getAlarmTriggers({ id, enabled, time, weekdays }: AlarmFields): 
 
 export function exceedsNotificationLimit(alarms: Alarm[]): boolean {
   return alarms.flatMap((alarm) => alarm.notificationIds).length > MAX_PENDING_NOTIFICATIONS;
+}
+
+/** Returns whether both schedules would notify at the same minute on some day. */
+export function haveOverlap(first: AlarmSchedule, second: AlarmSchedule): boolean {
+  return (
+    first.time === second.time &&
+    first.weekdays.some((weekday) => second.weekdays.includes(weekday))
+  );
 }
 
 /** Returns `weekdays` in display order, without duplicates. */

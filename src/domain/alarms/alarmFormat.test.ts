@@ -2,8 +2,8 @@ import { formatTimeUntilAlarm, formatWeekdays, getAlarmTimeQuantity } from './al
 
 it.each([
   [[1, 2, 3, 4, 5, 6, 0], 'Every day'],
-  [[1, 2, 3, 4, 5], 'Monday to Friday'],
-  [[5, 6, 0], 'Friday to Sunday'],
+  [[1, 2, 3, 4, 5], 'Monday – Friday'],
+  [[5, 6, 0], 'Friday – Sunday'],
   [[6, 0], 'Saturday, Sunday'],
   [[0], 'Sunday'],
   [[1, 3, 5], 'Mon, Wed, Fri'],

@@ -33,14 +33,14 @@ export function formatWeekday(weekday: Weekday, style: 'weekday' | 'longWeekday'
 }
 
 /**
- * Returns "Every day", "Monday to Friday", "Saturday, Sunday" or "Mon, Wed, Fri".
- * `weekdays` is in display order.
+ * Returns "Every day", "Monday – Friday", "Saturday, Sunday" or "Mon, Wed, Fri". The names are in the
+ * phone's language, so no English word joins them. `weekdays` is in display order.
  */
 export function formatWeekdays(weekdays: Weekday[]): string {
   if (weekdays.length === daysInWeek) return 'Every day';
   const longNames = weekdays.map((weekday) => formatWeekday(weekday, 'longWeekday'));
   if (weekdays.length < MIN_RANGE_LENGTH) return longNames.join(', ');
-  if (areConsecutive(weekdays)) return `${longNames[0]} to ${longNames.at(-1)}`;
+  if (areConsecutive(weekdays)) return `${longNames[0]} – ${longNames.at(-1)}`;
   return weekdays.map((weekday) => formatWeekday(weekday, 'weekday')).join(', ');
 }
 

@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 
 import { listAlarms } from '@/db/alarmQueries';
+import { DEFAULT_ALARM_SCHEDULE } from '@/domain/alarms/alarm';
 import { createAlarmService } from '@/services/alarms/alarmService';
 import { renderScreen } from '@testing/renderScreen';
 import { addMember, createTestContext, type TestContext } from '@testing/testContext';
@@ -34,13 +35,21 @@ it('shows the time until the saved alarm', async () => {
 });
 
 it('stays open when the notification limit is exceeded', async () => {
-  const fourDayAlarm = { time: '08:00', weekdays: [1, 2, 3, 4], enabled: true };
   const alarms = createAlarmService(context);
-  for (let index = 0; index < 16; index++) await alarms.saveAlarm(fourDayAlarm);
+  for (let index = 0; index < 16; index++) {
+    await alarms.saveAlarm({ time: `08:${10 + index}`, weekdays: [1, 2, 3, 4], enabled: true });
+  }
   const form = await renderScreen(context, AlarmEditScreen);
   await pressControl('Save alarm');
   expect(await screen.findByText(/^Your phone can’t hold more alarms/)).toBeOnTheScreen();
   expect(form.isClosed()).toBe(false);
+});
+
+it('says that an identical alarm exists', async () => {
+  await createAlarmService(context).saveAlarm({ ...DEFAULT_ALARM_SCHEDULE, enabled: true });
+  await renderScreen(context, AlarmEditScreen);
+  await pressControl('Save alarm');
+  expect(await screen.findByText(/^You already have an alarm at 7:00/)).toBeOnTheScreen();
 });
 
 describe('with a stored alarm', () => {

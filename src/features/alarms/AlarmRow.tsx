@@ -11,8 +11,16 @@ import { formatAlarmTime, formatWeekdays, getAlarmTimeQuantity } from '@/domain/
 
 import { useSaveAlarm } from './useSaveAlarm';
 
-export function AlarmRow({ alarm, onEdit }: { alarm: Alarm; onEdit(): void }): ReactElement {
+interface AlarmRowProps {
+  alarm: Alarm;
+  hasPermission: boolean;
+  onEdit(): void;
+}
+
+export function AlarmRow({ alarm, hasPermission, onEdit }: AlarmRowProps): ReactElement {
   const saveAlarm = useSaveAlarm();
+  const isOn = alarm.enabled && hasPermission;
+  const isPaused = alarm.enabled && !hasPermission;
   const weekdayText = formatWeekdays(alarm.weekdays);
   const description = `${formatAlarmTime(alarm.time)}, ${weekdayText}`;
   return (
@@ -21,15 +29,15 @@ export function AlarmRow({ alarm, onEdit }: { alarm: Alarm; onEdit(): void }): R
         <QuantityText
           quantity={getAlarmTimeQuantity(alarm.time)}
           variant="numberMedium"
-          color={alarm.enabled ? 'foreground' : 'foregroundTertiary'}
+          color={isOn ? 'foreground' : 'foregroundTertiary'}
         />
         <Text variant="caption" color="foregroundTertiary">
-          {weekdayText}
+          {isPaused ? `${weekdayText} · Paused` : weekdayText}
         </Text>
       </Touchable>
       <Switch
         label={`Alarm: ${description}`}
-        isOn={alarm.enabled}
+        isOn={isOn}
         onChange={(enabled) => saveAlarm.run({ ...alarm, enabled })}
       />
     </Row>

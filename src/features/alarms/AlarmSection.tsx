@@ -41,6 +41,7 @@ function AlarmList({ alarms }: { alarms: Alarm[] }): ReactElement {
           <AlarmRow
             key={alarm.id}
             alarm={alarm}
+            hasPermission={hasPermission}
             onEdit={() => navigation.navigate('AlarmEdit', { alarmId: alarm.id })}
           />
         ))}

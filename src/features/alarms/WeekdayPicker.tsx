@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
@@ -35,7 +36,7 @@ export function WeekdayPicker({ value, onChange }: WeekdayPickerProps): ReactEle
   const styles = useStyles();
   const { haptics } = usePlatform();
   const columnCount = useScaledWidth() < MIN_SINGLE_ROW_WIDTH ? 4 : WEEKDAYS.length;
-  const preset = PRESETS.find((option) => option.value.join() === value.join());
+  const preset = PRESETS.find((option) => isEqual(option.value, value));
 
   function toggleWeekday(weekday: Weekday): void {
     haptics.playSelection();

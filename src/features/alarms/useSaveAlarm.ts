@@ -1,4 +1,4 @@
-import { formatTimeUntilAlarm } from '@/domain/alarms/alarmFormat';
+import { formatAlarmTime, formatTimeUntilAlarm } from '@/domain/alarms/alarmFormat';
 import { type Action, useAction } from '@/hooks/useAction';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
@@ -13,6 +13,11 @@ export function useSaveAlarm(onStored?: () => void): Action<[AlarmInput]> {
 
   return useAction(async (input: AlarmInput) => {
     const result = await alarms.saveAlarm(input);
+    if (result === 'duplicate') {
+      const time = formatAlarmTime(input.time);
+      showToast(`You already have an alarm at ${time} on one of these days.`, 'danger');
+      return;
+    }
     if (result === 'limitExceeded') {
       showToast('Your phone can’t hold more alarms. Turn one off, or choose fewer days.', 'danger');
       return;

@@ -1,5 +1,5 @@
-import { listAlarms } from '@/db/alarmQueries';
-import { DEFAULT_ALARM_SCHEDULE } from '@/domain/alarms/alarm';
+import { listAlarms, upsertAlarm } from '@/db/alarmQueries';
+import { createAlarm, DEFAULT_ALARM_SCHEDULE } from '@/domain/alarms/alarm';
 import { createTestContext, type TestContext } from '@testing/testContext';
 
 import { type AlarmInput, type AlarmService, createAlarmService } from './alarmService';
@@ -65,11 +65,68 @@ describe('saving', () => {
   });
 });
 
-describe('with 64 pending notifications', () => {
-  const fourDayAlarm: AlarmInput = { time: '08:00', weekdays: [1, 2, 3, 4], enabled: true };
+describe('with a weekend alarm at 07:00', () => {
+  const weekendAlarm: AlarmInput = { time: '07:00', weekdays: [6, 0], enabled: true };
 
+  beforeEach(() => service.saveAlarm({ ...weekendAlarm, id: 'a' }));
+
+  it('stores no identical alarm', async () => {
+    await service.saveAlarm(weekendAlarm);
+    expect(await readAlarms()).toHaveLength(1);
+  });
+
+  it.each([
+    ['duplicate', { weekdays: [5, 6] }],
+    ['saved', { weekdays: [1, 2] }],
+    ['saved', { time: '07:01' }],
+  ])('returns %s for another one with %j', async (expected, fields) => {
+    expect(await service.saveAlarm({ ...weekendAlarm, ...fields })).toBe(expected);
+  });
+
+  it('refuses an edit that makes another alarm identical', async () => {
+    await service.saveAlarm({ ...weekendAlarm, id: 'b', time: '08:00' });
+    expect(await service.saveAlarm({ ...weekendAlarm, id: 'b' })).toBe('duplicate');
+  });
+
+  it('can switch off an identical alarm that is already stored', async () => {
+    const storedAlarm = createAlarm({ ...weekendAlarm, id: 'b' });
+    await context.database.write('local', (db) => upsertAlarm(db, storedAlarm));
+    await service.saveAlarm({ ...storedAlarm, enabled: false });
+    expect(await readAlarms()).toMatchObject([{ enabled: true }, { enabled: false }]);
+  });
+});
+
+describe('after the permission was revoked', () => {
   beforeEach(async () => {
-    for (let index = 0; index < 16; index++) await service.saveAlarm(fourDayAlarm);
+    await service.saveAlarm(DAILY_ALARM);
+    await context.notifications.setPermission('denied');
+    await resumeApp();
+    await service.start();
+  });
+
+  it('schedules nothing', async () => {
+    expect(await listScheduledIds()).toEqual([]);
+  });
+
+  it('schedules the alarms again once it is granted', async () => {
+    await context.notifications.setPermission('granted');
+    await resumeApp();
+    expect(await listScheduledIds()).toEqual(['a.daily']);
+  });
+
+  it('leaves alarms off that the user disabled meanwhile', async () => {
+    await service.disableAllAlarms();
+    await context.notifications.setPermission('granted');
+    await resumeApp();
+    expect(await listScheduledIds()).toEqual([]);
+  });
+});
+
+describe('with 64 pending notifications', () => {
+  beforeEach(async () => {
+    for (let index = 0; index < 16; index++) {
+      await service.saveAlarm({ time: `08:${10 + index}`, weekdays: [1, 2, 3, 4], enabled: true });
+    }
   });
 
   it('refuses another alarm', async () => {
@@ -86,7 +143,7 @@ describe('with 64 pending notifications', () => {
 describe('removing', () => {
   beforeEach(async () => {
     await service.saveAlarm(DAILY_ALARM);
-    await service.saveAlarm({ ...DAILY_ALARM, id: 'b' });
+    await service.saveAlarm({ ...DAILY_ALARM, id: 'b', time: '08:00' });
   });
 
   it('deletes one alarm and its notifications', async () => {
@@ -121,14 +178,6 @@ describe('resuming', () => {
     await context.notifications.scheduleNotification({ ...request, id: 'unknown' });
     await resumeApp();
     expect(await listScheduledIds()).toEqual(['a.daily']);
-  });
-
-  it('disables the alarms after permission was revoked', async () => {
-    await service.saveAlarm(DAILY_ALARM);
-    await context.notifications.setPermission('denied');
-    await resumeApp();
-    expect(await readAlarms()).toMatchObject([{ enabled: false }]);
-    expect(await listScheduledIds()).toEqual([]);
   });
 
   it('logs a failure', async () => {

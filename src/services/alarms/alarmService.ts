@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
@@ -15,11 +16,12 @@ import {
   createAlarm,
   exceedsNotificationLimit,
   getAlarmTriggers,
+  haveOverlap,
 } from '@/domain/alarms/alarm';
 import type { Notifications } from '@/platform/notifications';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
-import type { AccountContext, BackgroundService } from '../accountContext';
+import type { BackgroundService, Dependencies } from '../accountContext';
 
 export interface AlarmInput extends AlarmSchedule {
   /** Absent for a new alarm. */
@@ -27,23 +29,30 @@ export interface AlarmInput extends AlarmSchedule {
   enabled: boolean;
 }
 
-/** `permissionDenied` stores the alarm switched off. `limitExceeded` stores nothing. */
-type SaveAlarmResult = 'saved' | 'permissionDenied' | 'limitExceeded';
+/** `permissionDenied` stores the alarm switched off. `duplicate` and `limitExceeded` store nothing. */
+type SaveAlarmResult = 'saved' | 'permissionDenied' | 'duplicate' | 'limitExceeded';
 
 export interface AlarmService extends BackgroundService, ReadonlyStore<{ hasPermission: boolean }> {
   /** Adds or replaces an alarm. An enabled one first asks for the notification permission. */
   saveAlarm(input: AlarmInput): Promise<SaveAlarmResult>;
   deleteAlarm(alarmId: string): Promise<void>;
+  disableAllAlarms(): Promise<void>;
   /** Removes what sign-out must not leave on the phone. */
   clear(): Promise<void>;
 }
 
 /**
  * Each change is scheduled before it is stored, so an alarm that could not be scheduled never shows
- * as on. Launch and resume reconcile the schedule with the table.
+ * as on. Launch and resume reconcile the schedule with the table. A revoked permission only pauses
+ * the alarms: they stay enabled in the table, and are scheduled again once it is granted.
  */
-export function createAlarmService(context: AccountContext): AlarmService {
-  const { appState, crypto, database, logError, notifications } = context;
+export function createAlarmService({
+  appState,
+  crypto,
+  database,
+  logError,
+  notifications,
+}: Dependencies<'appState' | 'crypto' | 'database' | 'logError' | 'notifications'>): AlarmService {
   const store = createStore(() => ({ hasPermission: true }));
   const runExclusively = pLimit(1);
   let unsubscribe: (() => void) | undefined;
@@ -52,25 +61,25 @@ export function createAlarmService(context: AccountContext): AlarmService {
     return (await database.read(listAlarms)).filter(({ id }) => id !== alarmId);
   }
 
+  function scheduleAlarms(alarms: Alarm[]): Promise<void> {
+    return applySchedule(notifications, store.getState().hasPermission ? alarms : []);
+  }
+
   async function saveAlarm(input: AlarmInput): Promise<SaveAlarmResult> {
+    if (addsOverlap(input, await database.read(listAlarms))) return 'duplicate';
     if (input.enabled) store.setState({ hasPermission: await notifications.requestPermission() });
     const enabled = input.enabled && store.getState().hasPermission;
     const alarm = createAlarm({ ...input, id: input.id ?? crypto.createUuid(), enabled });
     const alarms = [...(await listOtherAlarms(alarm.id)), alarm];
     if (exceedsNotificationLimit(alarms)) return 'limitExceeded';
-    await applySchedule(notifications, alarms);
+    await scheduleAlarms(alarms);
     await database.write('local', (db) => upsertAlarm(db, alarm));
     return enabled === input.enabled ? 'saved' : 'permissionDenied';
   }
 
   async function reconcileSchedule(): Promise<void> {
-    const hasPermission = await notifications.hasPermission();
-    store.setState({ hasPermission });
-    const alarms = await database.read(listAlarms);
-    await applySchedule(notifications, hasPermission ? alarms : []);
-    if (!hasPermission && alarms.some(({ enabled }) => enabled)) {
-      await database.write('local', disableAllAlarms);
-    }
+    store.setState({ hasPermission: await notifications.hasPermission() });
+    await scheduleAlarms(await database.read(listAlarms));
   }
 
   function queueReconciliation(): void {
@@ -93,15 +102,28 @@ export function createAlarmService(context: AccountContext): AlarmService {
     saveAlarm: (input) => runExclusively(saveAlarm, input),
     deleteAlarm: (alarmId) =>
       runExclusively(async () => {
-        await applySchedule(notifications, await listOtherAlarms(alarmId));
+        await scheduleAlarms(await listOtherAlarms(alarmId));
         await database.write('local', (db) => deleteAlarm(db, alarmId));
+      }),
+    disableAllAlarms: () =>
+      runExclusively(async () => {
+        await scheduleAlarms([]);
+        await database.write('local', disableAllAlarms);
       }),
     clear: () =>
       runExclusively(async () => {
-        await applySchedule(notifications, []);
+        await scheduleAlarms([]);
         await database.write('local', deleteAllAlarms);
       }),
   };
+}
+
+/** An unchanged schedule adds none, so that stored alarms that overlap can still be switched. */
+function addsOverlap(input: AlarmInput, storedAlarms: Alarm[]): boolean {
+  const storedAlarm = storedAlarms.find(({ id }) => id === input.id);
+  if (storedAlarm?.time === input.time && isEqual(storedAlarm.weekdays, input.weekdays))
+    return false;
+  return storedAlarms.some((alarm) => alarm !== storedAlarm && haveOverlap(alarm, input));
 }
 
 /** Makes the pending notifications exactly those of `alarms`. */

@@ -7,6 +7,9 @@ const APPLICATION_ID = 'app.barefoot.scale';
 const BRAND_COLOR = '#0b7a75';
 
 const HEALTH_CONNECT_PERMISSIONS = [
+  'READ_WEIGHT',
+  'READ_BODY_FAT',
+  'READ_HEALTH_DATA_HISTORY',
   'WRITE_WEIGHT',
   'WRITE_BODY_FAT',
   'WRITE_LEAN_BODY_MASS',
@@ -50,7 +53,11 @@ const config: ExpoConfig = {
     ],
   },
   plugins: [
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    // An app built with the iOS 27 SDK does not launch without the scene lifecycle.
+    [
+      'expo-build-properties',
+      { android: { minSdkVersion: 26 }, ios: { enableSceneSupport: true } },
+    ],
     ['expo-notifications', { icon: './assets/notification-icon.png', color: BRAND_COLOR }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
@@ -76,10 +83,11 @@ const config: ExpoConfig = {
         NSHealthUpdateUsageDescription:
           'Barefoot saves one member’s weight, BMI, body fat and lean body mass to Health.',
         NSHealthShareUsageDescription:
-          'Barefoot looks only for the entries that it saved, to remove them when you delete a reading.',
+          'Barefoot reads your weight and body fat from Health only when you import them. They become readings in your Barefoot account.',
       },
     ],
     'react-native-health-connect',
+    ['./plugins/withHealthPrivacyLink', { url: 'barefoot://privacy' }],
   ],
 };
 

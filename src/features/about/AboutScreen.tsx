@@ -38,6 +38,16 @@ const CREDITS = [
     url: 'https://github.com/ronnnnnnnnnnnnn/etekcity_esf551_ble',
   },
   {
+    title: 'CDC growth charts',
+    subtitle: 'Children’s BMI for age · Public domain',
+    url: 'https://www.cdc.gov/growthcharts/',
+  },
+  {
+    title: 'CDC NHANES survey',
+    subtitle: 'Body scans behind the likely ranges · Public domain',
+    url: 'https://www.cdc.gov/nchs/nhanes/',
+  },
+  {
     title: 'Funnel Display, Onest, Rajdhani',
     subtitle: 'Typefaces · SIL Open Font Licence',
     url: 'https://fonts.google.com',
@@ -77,7 +87,8 @@ export function AboutScreen({ navigation }: StackScreenProps<'About'>): ReactEle
         ))}
       </ListCard>
       <Footnote>
-        Barefoot is an independent app for the ESF-551 scale. It is not affiliated with Etekcity.
+        Barefoot is an independent app for the ESF-551 scale. It is not affiliated with or endorsed
+        by Etekcity or the CDC.
       </Footnote>
     </Screen>
   );

@@ -11,10 +11,14 @@ import { CHOICE_TOPICS, getSharingTopics, PRIVACY_SUMMARY, STORAGE_TOPICS } from
 import { TopicList } from './TopicList';
 
 export function PrivacyScreen({ navigation }: StackScreenProps<'Privacy'>): ReactElement {
+  return <PrivacyPolicy onBack={navigation.goBack} />;
+}
+
+export function PrivacyPolicy({ onBack }: { onBack(): void }): ReactElement {
   const { healthStore } = usePlatform();
   const itemLabels = healthStore.sampleTypes.map((type) => SAMPLE_LABELS[type]);
   return (
-    <Screen header={<ScreenHeader title="Privacy" onBack={navigation.goBack} />}>
+    <Screen header={<ScreenHeader title="Privacy" onBack={onBack} />}>
       <TopicList topics={[PRIVACY_SUMMARY]} isLeading />
       <SectionHeader title="What is kept" />
       <TopicList topics={STORAGE_TOPICS} />

@@ -1,10 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
+import { AppShell } from '@/navigation/AppShell';
 import { HEALTH_CONNECT } from '@/platform/health/healthConnect';
-import { renderScreen } from '@testing/renderScreen';
+import { renderOnPhone, renderScreen } from '@testing/renderScreen';
 import { addMember, createTestContext } from '@testing/testContext';
 
 import { AboutScreen } from './AboutScreen';
+import { PrivacyLinkModal } from './PrivacyLinkModal';
 import { PrivacyScreen } from './PrivacyScreen';
 import { version } from '../../../package.json';
 
@@ -32,4 +34,45 @@ it('lists the items that this phone’s health store takes on Privacy', async ()
   expect(
     screen.getByText(/Weight, Body fat, Lean mass, Bone mass, Body water, BMR/),
   ).toBeOnTheScreen();
+});
+
+describe('the privacy link, while signed out', () => {
+  const openLink = (url) => act(() => context.systemActions.lastLink.setState(url));
+  const queryHeading = () => screen.queryByRole('heading', { name: 'Privacy' });
+
+  function renderModal() {
+    renderOnPhone(
+      context,
+      <AppShell appearance="light" themeColour="teal">
+        <PrivacyLinkModal />
+      </AppShell>,
+    );
+    return act(async () => {});
+  }
+
+  it('opens Privacy when it launched the app', async () => {
+    openLink('barefoot://privacy');
+    await renderModal();
+    expect(queryHeading()).toBeOnTheScreen();
+  });
+
+  it('opens Privacy in the running app', async () => {
+    await renderModal();
+    openLink('barefoot://privacy');
+    expect(queryHeading()).toBeOnTheScreen();
+  });
+
+  it('does not open Privacy again after it was closed', async () => {
+    openLink('barefoot://privacy');
+    await renderModal();
+    fireEvent.press(screen.getByLabelText('Back'));
+    await renderModal();
+    expect(queryHeading()).toBeNull();
+  });
+
+  it('ignores another link', async () => {
+    openLink('barefoot://fitness');
+    await renderModal();
+    expect(queryHeading()).toBeNull();
+  });
 });

@@ -1,2 +1,3 @@
 export { AboutScreen } from './AboutScreen';
+export { PrivacyLinkModal } from './PrivacyLinkModal';
 export { PrivacyScreen } from './PrivacyScreen';

@@ -10,12 +10,17 @@ export const STORAGE_TOPICS: Topic[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'On this phone',
-    text: 'Each member’s name, sex, birth date, height, goal and readings, and a copy of what friends share with you. Your scale, alarms, settings and passcode stay here.',
+    text: 'Each member’s name, sex, birth date, height, goal, readings and notes, and a copy of what friends share with you. Your paired scale, alarms, this phone’s settings and your passcode are never sent to your account.',
   },
   {
     icon: 'cloud-outline',
     title: 'In your account',
-    text: 'Your e-mail address, name, friends, members and readings are stored with Google’s Firebase service, so that your other phones can restore them.',
+    text: 'Your e-mail address, name, friends, members, readings and notes are stored with Google’s Firebase service, so that your other phones can restore them.',
+  },
+  {
+    icon: 'archive-outline',
+    title: 'In your phone’s own backup',
+    text: 'An iPhone’s backup to iCloud or a computer includes Barefoot’s members, readings, notes and alarms, and the copy of what friends share. Deleting them in Barefoot doesn’t change a backup that was already made. On Android, Barefoot is left out of Google’s cloud backup.',
   },
   {
     icon: 'bluetooth',
@@ -30,17 +35,32 @@ export function getSharingTopics(healthStoreName: string, itemLabels: string[]):
     {
       icon: 'people-outline',
       title: 'Friends',
-      text: 'Anyone with your friend code can see your name. Friends also see the name, colour, latest reading and a year of weights of each member you share. They never see birth dates or your e-mail address.',
+      text: 'Anyone with your friend code can see your name. Friends also see the name, colour, latest reading and a year of weights of each member you share. They never see notes, birth dates or your e-mail address.',
     },
     {
       icon: 'heart-outline',
       title: healthStoreName,
-      text: `If you switch it on, Barefoot adds these items from one member’s new readings, to keep their health record up to date: ${itemLabels.join(', ')}. It reads nothing, and changes or removes only what it added.`,
+      text: `If you switch it on, Barefoot adds these items from one member’s new readings, and from earlier ones if you ask, to keep their health record up to date: ${itemLabels.join(', ')}. It changes or removes only what it added.`,
+    },
+    {
+      icon: 'download-outline',
+      title: `Importing from ${healthStoreName}`,
+      text: 'Barefoot reads weight and body fat there, past entries included, only when you start an import. What you import becomes that member’s readings: they are stored in your account and, if you share the member, friends see them like any others.',
     },
     {
       icon: 'pulse-outline',
       title: 'Google Health',
       text: 'If you switch it on, that member’s weight and body fat go to Google Health through Barefoot’s server, for the same purpose. Google’s permission is kept on this phone; the server uses it and doesn’t store it. Barefoot can see only what it added.',
+    },
+    {
+      icon: 'document-text-outline',
+      title: 'PDF report',
+      text: 'A report holds one member’s name, details and results. It is made on this phone, and goes only where you send it.',
+    },
+    {
+      icon: 'construct-outline',
+      title: 'Connection report',
+      text: 'Scale check can share recent Bluetooth times, states and errors, the app and system versions, and the model, signal and last four ID characters of Etekcity devices nearby. It holds no name, weight or impedance, and goes only where you send it.',
     },
   ];
 }

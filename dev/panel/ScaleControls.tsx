@@ -8,6 +8,7 @@ import { parseNumberInput } from '@/domain/units/numberInput';
 
 import { ControlSection } from './ControlSection';
 import { ControlSwitch } from './ControlSwitch';
+import { ScaleFaultPicker } from './ScaleFaultPicker';
 import type { ScaleSimulator } from '../scale/ScaleSimulator';
 
 export function ScaleControls({ scale }: { scale: ScaleSimulator }): ReactElement {
@@ -50,6 +51,7 @@ export function ScaleControls({ scale }: { scale: ScaleSimulator }): ReactElemen
         isOn={isLocationOn}
         onChange={(isOn) => scale.radio.setState({ isLocationOn: isOn })}
       />
+      <ScaleFaultPicker scale={scale} />
     </ControlSection>
   );
 }

@@ -1,4 +1,4 @@
-/** Decodes the ESF-551's measurement frames. docs/scale.md describes their layout. */
+/** Decodes the ESF-551's measurement frames. docs/bluetooth.md describes their layout. */
 
 export const FRAME_CHARACTERISTIC = {
   serviceUuid: '0000fff0-0000-1000-8000-00805f9b34fb',
@@ -17,7 +17,7 @@ export interface FrameDecoder {
   decodeNotification(bytes: Uint8Array, receivedAt: number): ScaleFrame[];
 }
 
-const FRAME_SIZE = 22;
+export const FRAME_SIZE = 22;
 const OFFSETS = { weight: 10, impedance: 13, stable: 19, impedanceEnabled: 20, displayUnit: 21 };
 
 /** Start byte, type, sequence number, length, checksum and command; null matches any byte. */

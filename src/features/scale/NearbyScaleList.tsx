@@ -5,9 +5,8 @@ import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { getIdSuffix, hasStrongSignal } from '@/domain/scale/advertisement';
 import type { NearbyScale } from '@/services/scale/scaleDiscovery';
-
-const MIN_STRONG_RSSI = -70;
 
 interface NearbyScaleListProps {
   /** The strongest signal first. */
@@ -24,7 +23,7 @@ export function NearbyScaleList({ scales, onPair }: NearbyScaleListProps): React
           <ListRow
             key={scale.id}
             title={scale.name}
-            subtitle={`${scale.rssi >= MIN_STRONG_RSSI ? 'Strong' : 'Weak'} signal · ID ${scale.id.replaceAll(':', '').slice(-4)}`}
+            subtitle={`${hasStrongSignal(scale.rssi) ? 'Strong' : 'Weak'} signal · ID ${getIdSuffix(scale.id)}`}
             leading={<IconBadge icon="bluetooth" />}
             trailing={
               <Button

@@ -7,6 +7,9 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { Footnote } from '@/components/ui/Footnote';
 import { Icon } from '@/components/ui/Icon';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
@@ -66,6 +69,14 @@ export function ScalePairingScreen({ navigation }: StackScreenProps<'ScalePairin
       {unpairedScales.length > 0 && (
         <NearbyScaleList scales={unpairedScales} onPair={pairScale.run} />
       )}
+      <ListCard>
+        <ListRow
+          title="Scale check"
+          subtitle="Not connecting? Find out why"
+          leading={<IconBadge icon="pulse" />}
+          onPress={() => navigation.navigate('ScaleCheck')}
+        />
+      </ListCard>
       <Footnote>
         The scale passes a small current through bare feet, so ask your doctor first if you are
         pregnant, and don’t use it with a pacemaker or another implanted device.

@@ -1,7 +1,7 @@
 import type { NoticeProps } from '@/components/ui/Notice';
+import type { BluetoothStatus } from '@/domain/scale/connectionEvent';
 import { useAction } from '@/hooks/useAction';
 import { usePlatform } from '@/hooks/usePlatform';
-import type { BluetoothStatus } from '@/services/scale/bluetoothStatus';
 
 /** Returns the notice for a `status` that the user must resolve, or null for any other. */
 export function useBluetoothWarning(status: BluetoothStatus): NoticeProps | null {

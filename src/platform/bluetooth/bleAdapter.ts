@@ -1,7 +1,9 @@
 import { toByteArray } from 'base64-js';
+import type { Platform as NativePlatform } from 'react-native';
 import type * as BlePlx from 'react-native-ble-plx';
 
 import { connectToDevice } from './bleConnection';
+import { toBluetoothError } from './bleError';
 import type { Advertisement, Bluetooth, BluetoothState, ScanListener } from './bluetooth';
 import type { BluetoothPermission } from './bluetoothPermission';
 
@@ -19,6 +21,7 @@ const STATES: Record<`${BlePlx.State}`, BluetoothState> = {
 export function createBleAdapter(
   library: typeof BlePlx,
   permission: BluetoothPermission,
+  { OS, Version }: Pick<typeof NativePlatform, 'OS' | 'Version'> = { OS: 'android', Version: 0 },
 ): Bluetooth {
   let manager: BlePlx.BleManager | undefined;
   // Creating the manager shows the iOS permission prompt, which belongs to pairing, not to launch.
@@ -30,15 +33,18 @@ export function createBleAdapter(
     scanListener = null;
   }
 
-  function failScan(listener: ScanListener, { errorCode }: BlePlx.BleError): void {
+  function failScan(listener: ScanListener, error: BlePlx.BleError): void {
     if (scanListener !== listener) return;
     stopScan();
     listener.onFailure(
-      errorCode === library.BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'other',
+      error.errorCode === library.BleErrorCode.LocationServicesDisabled ? 'locationOff' : 'other',
+      toBluetoothError('scan', error),
     );
   }
 
   return {
+    systemVersion: OS === 'android' ? `Android API ${Version}` : `iOS ${Version}`,
+    limitsScanStarts: OS === 'android',
     requestPermission: () => permission.request(),
 
     watchState(onState) {

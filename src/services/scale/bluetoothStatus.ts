@@ -1,9 +1,5 @@
+import type { BluetoothStatus } from '@/domain/scale/connectionEvent';
 import type { Bluetooth, Cancel } from '@/platform/bluetooth/bluetooth';
-
-import type { ScanStatus } from './scanner';
-
-export type BluetoothStatus =
-  ScanStatus | 'unsupported' | 'permissionNeeded' | 'poweredOff' | 'connected';
 
 /** Runs an operation whenever Bluetooth is ready, and otherwise reports why it is not. */
 export function runWhileReady(

@@ -1,10 +1,10 @@
-import { isSupportedScale } from '@/domain/scale/advertisement';
+import { isSupportedScale, SUPPORTED_MODEL_NAME } from '@/domain/scale/advertisement';
+import type { BluetoothStatus } from '@/domain/scale/connectionEvent';
 import type { Advertisement, Bluetooth, Cancel } from '@/platform/bluetooth/bluetooth';
 
-import { type BluetoothStatus, runWhileReady } from './bluetoothStatus';
+import { runWhileReady } from './bluetoothStatus';
 import type { Scanner } from './scanner';
 
-const DEFAULT_SCALE_NAME = 'Etekcity ESF-551';
 /** Smaller changes are noise that would reorder the list under the user's finger. */
 const MIN_RSSI_CHANGE = 6;
 
@@ -36,7 +36,7 @@ export function discoverScales(
   }: Advertisement): void {
     const known = scalesById.get(id);
     if (!known && !isSupportedScale(manufacturerData)) return;
-    const name = advertisement.name ?? known?.name ?? DEFAULT_SCALE_NAME;
+    const name = advertisement.name ?? known?.name ?? SUPPORTED_MODEL_NAME;
     if (known?.name === name && Math.abs(known.rssi - rssi) < MIN_RSSI_CHANGE) return;
     scalesById.set(id, { id, name, rssi });
     onScales([...scalesById.values()].sort((a, b) => b.rssi - a.rssi));

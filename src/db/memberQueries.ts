@@ -5,6 +5,7 @@ import type { Member, MemberFields } from '@/domain/members/member';
 import { getNextUpdateTime, getQueuedFields } from '@/domain/sync/syncState';
 
 import type { Db } from './database';
+import { isConfirmedReadingOf } from './readingQueries';
 import { members } from './schema/members';
 import { readings } from './schema/readings';
 
@@ -48,9 +49,16 @@ export async function updateMemberFields(
   await queueMemberChange(db, member, { ...fields, changedFields, fieldUpdatedAt }, now);
 }
 
-/** Soft-deletes the member and removes its readings; the server removes its own copies of them. */
+/** Counts the readings that deleting the member removes. */
+export function countConfirmedReadings(db: Db, memberId: string): Promise<number> {
+  return db.$count(readings, isConfirmedReadingOf(memberId));
+}
+
+/** Soft-deletes the member and removes its confirmed readings; the server removes its own copies. */
 export async function softDeleteMember(db: Db, member: Member, now: number): Promise<void> {
-  await db.delete(readings).where(eq(readings.memberId, member.id));
+  await db
+    .delete(readings)
+    .where(and(eq(readings.memberId, member.id), eq(readings.needsConfirmation, false)));
   await queueMemberChange(db, member, { deleted: true }, now);
 }
 

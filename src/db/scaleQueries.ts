@@ -1,8 +1,11 @@
 import { and, eq, inArray } from 'drizzle-orm';
 
+import { type Interval, isWithin } from '@/domain/math/interval';
 import type { Reading } from '@/domain/readings/reading';
+import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 
 import type { Db } from './database';
+import { isConfirmedReadingOf, isNearLocalDays } from './readingQueries';
 import { lastStableFrame } from './schema/lastStableFrame';
 import { members } from './schema/members';
 import { readings } from './schema/readings';
@@ -39,4 +42,17 @@ export async function findScaleReadingAt(db: Db, takenAt: number): Promise<Readi
     )
     .get();
   return reading ?? null;
+}
+
+/** Returns those of the local `days` on which the member has a confirmed reading. */
+export async function listDaysWithReading(
+  db: Db,
+  memberId: string,
+  days: Interval,
+): Promise<EpochDay[]> {
+  const instants = await db
+    .select({ takenAt: readings.takenAt, utcOffsetMinutes: readings.utcOffsetMinutes })
+    .from(readings)
+    .where(and(isConfirmedReadingOf(memberId), isNearLocalDays(days)));
+  return [...new Set(instants.map(getLocalDay))].filter((day) => isWithin(day, days));
 }

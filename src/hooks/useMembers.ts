@@ -27,11 +27,12 @@ export function useSelectedMember(): Member {
   return useRequiredContext(HouseholdContext, 'HouseholdContext').selectedMember;
 }
 
+/** Returns the action behind every control with which the user selects a member. */
 export function useSelectMember(): (memberId: string) => void {
   const { haptics } = usePlatform();
-  const { settings } = useServices();
-  return useAction((selectedMemberId: string) => {
+  const { scale } = useServices();
+  return useAction((memberId: string) => {
     haptics.playSelection();
-    return settings.update({ selectedMemberId });
+    return scale.recorder.selectMember(memberId);
   }, 'Couldn’t switch member. Try again.').run;
 }

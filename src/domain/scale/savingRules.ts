@@ -1,11 +1,22 @@
+/** The duplicate rule and its exceptions. */
 import type { ScaleFrame } from './frameDecoder';
 import { isValidImpedance } from '../composition/composition';
+import { isWithin } from '../math/interval';
+import type { Member, MemberFields } from '../members/member';
 import type { Reading } from '../readings/reading';
 import { getDifferenceGrams } from '../units/units';
 
 const DUPLICATE_INTERVAL_MS = 60_000;
 const DUPLICATE_TOLERANCE_GRAMS = 200;
-const CONFIRMATION_THRESHOLD_GRAMS = 5000;
+
+const PROFILE_FIELD_NAMES: (keyof MemberFields)[] = [
+  'name',
+  'sex',
+  'birthDate',
+  'heightCm',
+  'formula',
+  'calibration',
+];
 
 export type FrameSummary = Pick<ScaleFrame, 'weightKg' | 'receivedAt'>;
 
@@ -23,35 +34,31 @@ export function isDuplicateFrame(frame: FrameSummary, lastFrame: FrameSummary): 
 }
 
 /**
- * Returns whether a duplicate is saved all the same: it is a new weigh-in, and `earlierReading`
- * was deleted or belongs to a member other than `memberId`.
+ * Returns whether a duplicate is saved as a further reading for `owner`: it is a new weigh-in, and
+ * `earlierReading` was deleted, belongs to another member or predates an edit of the profile.
  */
 export function isSeparateWeighIn(
   frame: StableFrame,
-  memberId: string,
+  owner: Member,
   earlierReading: Reading | null,
 ): boolean {
-  return frame.isNewWeighIn && earlierReading?.memberId !== memberId;
+  if (!frame.isNewWeighIn) return false;
+  if (earlierReading?.memberId !== owner.id) return true;
+  // Completing the earlier reading already recalculates it with the edited profile.
+  return (
+    isProfileEdited(owner, earlierReading, frame) && !addsMissingImpedance(frame, earlierReading)
+  );
 }
 
 export function addsMissingImpedance(frame: ScaleFrame, earlierReading: Reading): boolean {
   return earlierReading.impedanceOhm === null && isValidImpedance(frame.impedanceOhm);
 }
 
-/** Returns whether to ask "Is this {name}?". A member's first reading never asks. */
-export function requiresConfirmation(weightKg: number, lastWeightKg: number | null): boolean {
-  return (
-    lastWeightKg !== null &&
-    getDifferenceGrams(weightKg, lastWeightKg) > CONFIRMATION_THRESHOLD_GRAMS
-  );
-}
-
-/** Sorts by the distance of `lastWeightKg` from `weightKg`; candidates without one come last. */
-export function sortByNearestWeight<Candidate extends { lastWeightKg: number | null }>(
-  candidates: Candidate[],
-  weightKg: number,
-): Candidate[] {
-  const getDistance = ({ lastWeightKg }: Candidate): number =>
-    lastWeightKg === null ? Number.MAX_SAFE_INTEGER : getDifferenceGrams(weightKg, lastWeightKg);
-  return [...candidates].sort((a, b) => getDistance(a) - getDistance(b));
+/** Returns whether the profile of `member` was edited between `earlierReading` and `frame`. */
+function isProfileEdited(member: Member, earlierReading: Reading, frame: ScaleFrame): boolean {
+  const interval = { min: earlierReading.createdAt, max: frame.receivedAt };
+  return PROFILE_FIELD_NAMES.some((name) => {
+    const updatedAt = member.fieldUpdatedAt[name] ?? member.createdAt;
+    return updatedAt > member.createdAt && isWithin(updatedAt, interval);
+  });
 }

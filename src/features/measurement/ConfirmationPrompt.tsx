@@ -1,45 +1,43 @@
 import { type ReactElement, useState } from 'react';
 
 import { Notice } from '@/components/ui/Notice';
-import { listUnconfirmedReadings } from '@/db/readingQueries';
-import { readings as readingsTable } from '@/db/schema/readings';
-import type { Reading } from '@/domain/readings/reading';
-import { formatMetric } from '@/domain/units/quantity';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { formatDayAndTime } from '@/domain/time/dateFormat';
 import { useMember } from '@/hooks/useMembers';
-import { useSetting } from '@/hooks/useServices';
+import { useToday } from '@/hooks/useToday';
 
+import { useUnconfirmedReadings } from './queries';
 import { ReassignDialog } from './ReassignDialog';
+import { useRecorder } from './useRecorder';
 
 /** Asks about the oldest unconfirmed reading. Closing the dialog leaves a notice that reopens it. */
 export function ConfirmationPrompt(): ReactElement | null {
-  const massUnit = useSetting('massUnit');
-  const { data: readings = [] } = useDatabaseQuery(
-    ['unconfirmedReadings'],
-    [readingsTable],
-    listUnconfirmedReadings,
-  );
+  const today = useToday();
+  const isWeighing = useRecorder(({ weighIn }) => weighIn !== null && weighIn.phase !== 'saved');
+  const readings = useUnconfirmedReadings().data ?? [];
+  const [postponedIds, setPostponedIds] = useState<string[]>([]);
   const [reading] = readings;
   const owner = useMember(reading?.memberId);
-  // A further unconfirmed reading changes `readings`, which opens the dialog again.
-  const [dismissedReadings, setDismissedReadings] = useState<Reading[] | null>(null);
   if (!reading || !owner) return null;
 
-  if (readings !== dismissedReadings) {
+  const isPostponed = readings.every(({ id }) => postponedIds.includes(id));
+  // The dialog would cover the dial of the next person.
+  if (isPostponed || isWeighing) {
     return (
-      <ReassignDialog
-        key={reading.id}
-        reading={reading}
-        onClose={() => setDismissedReadings(readings)}
+      <Notice
+        icon="help-circle"
+        title={`Is this ${owner.name}?`}
+        message={
+          readings.length > 1 ? `${readings.length} readings` : formatDayAndTime(reading, today)
+        }
+        action={{ label: 'Answer', onPress: () => setPostponedIds([]) }}
       />
     );
   }
   return (
-    <Notice
-      icon="help-circle"
-      title={`Is this ${owner.name}?`}
-      message={formatMetric('weightKg', reading.weightKg, massUnit)}
-      action={{ label: 'Answer', onPress: () => setDismissedReadings(null) }}
+    <ReassignDialog
+      key={reading.id}
+      reading={reading}
+      onClose={() => setPostponedIds(readings.map(({ id }) => id))}
     />
   );
 }

@@ -3,29 +3,26 @@ import { useStore } from 'zustand';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
-import { readings } from '@/db/schema/readings';
+import { RestoreNotice } from '@/features/backup';
 import { GoalReachedBanner } from '@/features/goal';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
 import { useSelectedMember } from '@/hooks/useMembers';
+import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { useServices } from '@/hooks/useServices';
-import { loadMeasurement } from '@/services/readings/loadMeasurement';
 
 import { ConfirmationPrompt } from './ConfirmationPrompt';
+import { HiddenMeasurement } from './HiddenMeasurement';
 import { LatestReading } from './LatestReading';
 import { MemberSwitcher } from './MemberSwitcher';
 import { NoReadingsCard } from './NoReadingsCard';
+import { useMeasurement } from './queries';
 import { ScaleStatusBar } from './ScaleStatusBar';
+import { SupersededReadingPrompt } from './SupersededReadingPrompt';
 import { WeighInOverlay } from './WeighInOverlay';
 
 export function MeasurementScreen(): ReactElement {
   const member = useSelectedMember();
-  const query = useDatabaseQuery(
-    ['measurement', member.id],
-    [readings],
-    (db) => loadMeasurement(db, member.id),
-    { keepsPreviousData: true },
-  );
+  const { areNumbersHidden } = useNumberVisibility();
   useScaleConnection();
 
   return (
@@ -34,18 +31,37 @@ export function MeasurementScreen(): ReactElement {
         <>
           <MemberSwitcher />
           <ScaleStatusBar />
+          <GoalReachedBanner member={member} />
         </>
       }
       overlay={<WeighInOverlay />}
     >
+      <SupersededReadingPrompt />
       <ConfirmationPrompt />
-      <GoalReachedBanner member={member} />
-      <QueryView query={query} skeletonHeights={[138, 258, 134]}>
-        {(measurement) =>
-          measurement ? <LatestReading measurement={measurement} /> : <NoReadingsCard />
-        }
-      </QueryView>
+      {areNumbersHidden(member) ? (
+        <HiddenMeasurement member={member} />
+      ) : (
+        <VisibleMeasurement memberId={member.id} />
+      )}
     </Screen>
+  );
+}
+
+function VisibleMeasurement({ memberId }: { memberId: string }): ReactElement {
+  const query = useMeasurement(memberId);
+  return (
+    <QueryView query={query} skeletonHeights={[138, 258, 134]}>
+      {(measurement) =>
+        measurement ? (
+          <>
+            <RestoreNotice />
+            <LatestReading measurement={measurement} />
+          </>
+        ) : (
+          <NoReadingsCard />
+        )
+      }
+    </QueryView>
   );
 }
 

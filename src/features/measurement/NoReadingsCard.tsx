@@ -8,12 +8,19 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Logo } from '@/components/ui/Logo';
 import { Dial } from '@/features/scale';
 import { useIsCompact } from '@/hooks/useIsCompact';
+import { useIsRestorePending } from '@/hooks/useIsRestorePending';
 import { useServices } from '@/hooks/useServices';
+
+const RESTORE_MESSAGE = 'Your readings appear here as they arrive. You can weigh in meanwhile.';
 
 export function NoReadingsCard(): ReactElement {
   const navigation = useNavigation();
   const isPaired = useStore(useServices().scale, ({ device }) => device !== null);
   const dialSize = useIsCompact() ? 170 : 228;
+  const isRestorePending = useIsRestorePending();
+  const nextStep = isPaired
+    ? 'Your scale is paired. Step on with bare feet and hold still for a few seconds.'
+    : 'Pair your scale once. After that, open the app, step on barefoot, and you’re done.';
   return (
     <Card isLeading>
       <EmptyState
@@ -22,12 +29,8 @@ export function NoReadingsCard(): ReactElement {
             <Logo size={dialSize * 0.48} />
           </Dial>
         }
-        title="No readings yet"
-        message={
-          isPaired
-            ? 'Your scale is paired. Step on with bare feet and hold still for a few seconds.'
-            : 'Pair your scale once. After that, open the app, step on barefoot, and you’re done.'
-        }
+        title={isRestorePending ? 'Still restoring' : 'No readings yet'}
+        message={isRestorePending ? RESTORE_MESSAGE : nextStep}
       >
         {!isPaired && (
           <Button
@@ -42,6 +45,14 @@ export function NoReadingsCard(): ReactElement {
           variant="tinted"
           onPress={() => navigation.navigate('ManualEntry')}
         />
+        {!isRestorePending && (
+          <Button
+            label="Import from another app"
+            icon="download-outline"
+            variant="plain"
+            onPress={() => navigation.navigate('CsvImport')}
+          />
+        )}
       </EmptyState>
     </Card>
   );

@@ -2,24 +2,30 @@ import type { ReactElement } from 'react';
 
 import type { Reading } from '@/domain/readings/reading';
 import { ReadingOwnerDialog } from '@/features/members';
-import { useMember, useSelectMember } from '@/hooks/useMembers';
+import { useAction } from '@/hooks/useAction';
+import { useMember } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
 
 interface ReassignDialogProps {
   reading: Reading;
+  onResolve?(): void;
+  /** Called when the dialog is closed without an answer. */
   onClose(): void;
 }
 
 /** Asks whose reading it is, then selects that member, who is the one looking at the screen. */
-export function ReassignDialog({ reading, onClose }: ReassignDialogProps): ReactElement | null {
+export function ReassignDialog({
+  reading,
+  onResolve,
+  onClose,
+}: ReassignDialogProps): ReactElement | null {
   const { scale } = useServices();
+  const selectOwner = useAction(scale.recorder.selectOwner, 'Couldn’t switch member. Try again.');
   const owner = useMember(reading.memberId);
-  const selectMember = useSelectMember();
 
-  function showResult(memberId: string | null): void {
-    scale.recorder.clearResult();
-    if (memberId !== null) selectMember(memberId);
-    onClose();
+  function showResult(savedReading: Reading | null): void {
+    if (savedReading) selectOwner.run(savedReading);
+    onResolve?.();
   }
 
   if (!owner) return null;

@@ -1,47 +1,66 @@
-import { type ReactElement, useEffect, useState } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { Column, Row } from '@/components/ui/Flex';
+import { IconButton } from '@/components/ui/IconButton';
 import { Notice } from '@/components/ui/Notice';
 import type { Reading } from '@/domain/readings/reading';
-import { formatMetric } from '@/domain/units/quantity';
-import { useServices } from '@/hooks/useServices';
+import { NoteDialog } from '@/features/notes';
+import { useSelectedMember } from '@/hooks/useMembers';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
+import { useStoredReading } from './queries';
 import { ReassignDialog } from './ReassignDialog';
+import { useRecorder } from './useRecorder';
+import { useResultAnnouncement } from './useResultAnnouncement';
 import { useScaleNotice } from './useScaleNotice';
 
+/** The state of the scale, or the result of the latest weigh-in with what can be done about it. */
 export function ScaleStatusBar(): ReactElement {
+  const savedReading = useSavedReading();
   const [readingToMove, setReadingToMove] = useState<Reading | null>(null);
-  const notice = useScaleNotice(setReadingToMove);
-  useReadingAnnouncement();
+  const [readingToAnnotate, setReadingToAnnotate] = useState<Reading | null>(null);
+  const notice = useScaleNotice(savedReading, () => setReadingToMove(savedReading));
+  useResultAnnouncement();
 
   return (
-    <View style={styles.container}>
-      <Notice {...notice} />
-      {readingToMove && (
-        <ReassignDialog reading={readingToMove} onClose={() => setReadingToMove(null)} />
+    <Row gap={4} style={styles.container}>
+      <Column fills>
+        <Notice {...notice} />
+      </Column>
+      {savedReading && (
+        <IconButton
+          icon={savedReading.note ? 'document-text' : 'create-outline'}
+          label={savedReading.note ? 'Edit the note' : 'Add a note'}
+          onPress={() => setReadingToAnnotate(savedReading)}
+          style={styles.noteButton}
+        />
       )}
-    </View>
+      {readingToMove && (
+        <ReassignDialog
+          reading={readingToMove}
+          onResolve={() => setReadingToMove(null)}
+          onClose={() => setReadingToMove(null)}
+        />
+      )}
+      {readingToAnnotate && (
+        <NoteDialog reading={readingToAnnotate} onClose={() => setReadingToAnnotate(null)} />
+      )}
+    </Row>
   );
 }
 
-function useReadingAnnouncement(): void {
-  const { scale, settings } = useServices();
-  useEffect(
-    () =>
-      scale.recorder.subscribe(({ lastResult }, previousState) => {
-        if (lastResult?.type !== 'saved' || lastResult === previousState.lastResult) return;
-        const weight = formatMetric(
-          'weightKg',
-          lastResult.reading.weightKg,
-          settings.getState().massUnit,
-        );
-        AccessibilityInfo.announceForAccessibility(`New reading: ${weight}`);
-      }),
-    [scale, settings],
+/** Returns the reading of the latest weigh-in while it is confirmed and the selected member's. */
+function useSavedReading(): Reading | null {
+  const member = useSelectedMember();
+  const reading = useStoredReading(
+    useRecorder(({ lastResult }) => (lastResult?.type === 'saved' ? lastResult.reading : null)),
   );
+  return reading?.memberId === member.id && !reading.needsConfirmation ? reading : null;
 }
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SCREEN_MARGIN, paddingTop: 4, paddingBottom: 6 },
+  // The touch target is taller than the notice and must not move the tiles.
+  noteButton: { marginVertical: -2 },
 });

@@ -1,19 +1,17 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { QuantityText } from '@/components/metrics/QuantityText';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
-import { getQuantity } from '@/domain/units/quantity';
 import { Dial } from '@/features/scale';
-import { useAnimatedNumber } from '@/hooks/useAnimatedNumber';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useIsCompact } from '@/hooks/useIsCompact';
-import { useSetting } from '@/hooks/useServices';
 import type { WeighIn } from '@/services/scale/weighInTracker';
 import { createStylesHook } from '@/theme/theme';
+
+import { LiveWeight } from './LiveWeight';
 
 /** The dial reaches `progress` over `durationMs`, about as long as the scale takes for the phase. */
 const PHASES = {
@@ -42,14 +40,17 @@ const PHASES = {
 
 const STEP_LABELS = ['Weight', 'Composition', 'Saved'];
 
-export function WeighInCard({ weighIn }: { weighIn: WeighIn }): ReactElement {
+export function WeighInCard({ phase }: Pick<WeighIn, 'phase'>): ReactElement {
   const styles = useStyles();
-  const { title, hint, completedStepCount } = PHASES[weighIn.phase];
+  const isCompact = useIsCompact();
+  const { title, hint, completedStepCount, progress, durationMs } = PHASES[phase];
   // The status bar announces the saved reading.
-  useAnnouncement(weighIn.phase === 'saved' ? undefined : hint);
+  useAnnouncement(phase === 'saved' ? undefined : hint);
   return (
     <Card isLeading gap={4} style={styles.card}>
-      <WeightDial weighIn={weighIn} />
+      <Dial size={isCompact ? 240 : 268} progress={progress} durationMs={durationMs}>
+        <LiveWeight />
+      </Dial>
       <Text role="heading" variant="title" align="center" style={styles.title}>
         {title}
       </Text>
@@ -58,28 +59,6 @@ export function WeighInCard({ weighIn }: { weighIn: WeighIn }): ReactElement {
       </Text>
       <Steps completedStepCount={completedStepCount} />
     </Card>
-  );
-}
-
-function WeightDial({ weighIn }: { weighIn: WeighIn }): ReactElement {
-  const massUnit = useSetting('massUnit');
-  const isCompact = useIsCompact();
-  const { progress, durationMs } = PHASES[weighIn.phase];
-  const animatedProgress = useAnimatedNumber(progress, { initialValue: 0, durationMs });
-  const hasStones = massUnit === 'st';
-  return (
-    <Dial size={isCompact ? 240 : 268} progress={animatedProgress}>
-      <QuantityText
-        quantity={getQuantity('weightKg', weighIn.weightKg, massUnit)}
-        variant={hasStones ? 'numberLarge' : 'numberHero'}
-        hidesUnit={!hasStones}
-      />
-      {!hasStones && (
-        <Text variant="overline" color="foregroundTertiary" aria-hidden>
-          {massUnit}
-        </Text>
-      )}
-    </Dial>
   );
 }
 

@@ -1,25 +1,24 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { useStore } from 'zustand';
 
 import { FadeInView } from '@/components/ui/FadeInView';
 import { ScreenBackground } from '@/components/ui/ScreenBackground';
-import { useServices } from '@/hooks/useServices';
 import { SAVED_PHASE_DURATION_MS } from '@/services/scale/frameRecorder';
 import type { WeighIn } from '@/services/scale/weighInTracker';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
+import { useWeighInPhase } from './useRecorder';
 import { WeighInCard } from './WeighInCard';
 
-/** Covers the last reading during a weigh-in. Only this subtree renders on each frame. */
+/** Covers the last reading during a weigh-in. */
 export function WeighInOverlay(): ReactElement | null {
-  const weighIn = useStore(useServices().scale.recorder, (state) => state.weighIn);
-  return weighIn && <FadingOverlay weighIn={weighIn} />;
+  const phase = useWeighInPhase();
+  return phase && <FadingOverlay phase={phase} />;
 }
 
-function FadingOverlay({ weighIn }: { weighIn: WeighIn }): ReactElement {
-  const isSaved = weighIn.phase === 'saved';
+function FadingOverlay({ phase }: Pick<WeighIn, 'phase'>): ReactElement {
+  const isSaved = phase === 'saved';
   const fadeOut = useAnimatedStyle(() => ({
     opacity: isSaved ? withTiming(0, { duration: SAVED_PHASE_DURATION_MS }) : 1,
   }));
@@ -29,7 +28,7 @@ function FadingOverlay({ weighIn }: { weighIn: WeighIn }): ReactElement {
         <View style={[StyleSheet.absoluteFill, styles.backdrop]}>
           <ScreenBackground />
         </View>
-        <WeighInCard weighIn={weighIn} />
+        <WeighInCard phase={phase} />
       </FadeInView>
     </Animated.View>
   );

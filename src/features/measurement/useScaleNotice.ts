@@ -5,65 +5,68 @@ import type { NoticeProps } from '@/components/ui/Notice';
 import { formatRange } from '@/domain/metrics/metricInput';
 import { METRICS } from '@/domain/metrics/metrics';
 import type { Reading } from '@/domain/readings/reading';
-import { formatMetric } from '@/domain/units/quantity';
 import { useBluetoothWarning } from '@/features/scale';
-import { useIsCompact } from '@/hooks/useIsCompact';
-import { useMember, useSelectedMember } from '@/hooks/useMembers';
+import { useScaledWidth } from '@/hooks/useIsCompact';
+import { useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
 
-const OFF_NOTICE = { title: 'Off', icon: 'bluetooth', color: 'foregroundSecondary' } as const;
+import { useRecorder, useWeighInPhase } from './useRecorder';
 
-/** Returns the most important thing to say about the scale. */
-export function useScaleNotice(onMoveReading: (reading: Reading) => void): NoticeProps {
+const OFF_NOTICE = { title: 'Off', icon: 'bluetooth', color: 'foregroundSecondary' } as const;
+/** One line holds the member's name twice only within these limits. */
+const REPEATED_NAME_LIMITS = { minScaledWidth: 390, maxNameLength: 4 };
+
+/** Returns the most important thing to say about the scale and the latest weigh-in. */
+export function useScaleNotice(
+  savedReading: Reading | null,
+  onMoveReading: () => void,
+): NoticeProps {
   const navigation = useNavigation();
   const { scale } = useServices();
-  const selectedMember = useSelectedMember();
-  const isCompact = useIsCompact();
+  const member = useSelectedMember();
+  const scaledWidth = useScaledWidth();
   const massUnit = useSetting('massUnit');
-  const { device, status, hasConnectionFailures } = useStore(scale);
-  const result = useStore(scale.recorder, (state) => state.lastResult);
-  const unsavedFrame = useStore(scale.recorder, (state) => state.unsavedFrames[0]?.frame);
-  const phase = useStore(scale.recorder, (state) => state.weighIn?.phase);
-  const savedReading = result?.type === 'saved' ? result.reading : undefined;
-  const savedMember = useMember(savedReading?.memberId);
+  const device = useStore(scale, (state) => state.device);
+  const status = useStore(scale, (state) => state.status);
+  const hasConnectionFailures = useStore(scale, (state) => state.hasConnectionFailures);
+  const result = useRecorder((state) => state.lastResult);
+  const hasUnsavedFrames = useRecorder((state) => state.unsavedFrames.length > 0);
+  const phase = useWeighInPhase();
   const bluetoothWarning = useBluetoothWarning(status);
 
-  if (unsavedFrame) {
-    return {
-      title: `Couldn’t save ${formatMetric('weightKg', unsavedFrame.weightKg, massUnit)}`,
-      color: 'danger',
-      action: { label: 'Try again', onPress: scale.recorder.retryUnsavedFrames },
-    };
+  if (hasUnsavedFrames) {
+    const action = { label: 'Try again', onPress: scale.recorder.retryUnsavedFrames };
+    return { title: 'Couldn’t save the reading', color: 'danger', action };
   }
   if (!device) {
     const action = { label: 'Pair', onPress: () => navigation.navigate('ScalePairing') };
     return { ...OFF_NOTICE, message: 'No scale paired', action };
   }
   if (bluetoothWarning) return bluetoothWarning;
+
+  const checkAction = { label: 'Scale check', onPress: () => navigation.navigate('ScaleCheck') };
+  if (result?.type === 'interrupted') {
+    return { title: 'Nothing saved', message: 'Step on again', action: checkAction };
+  }
   if (status === 'off') return { ...OFF_NOTICE, message: 'Scanning starts in a moment' };
 
   const title = status === 'connected' ? 'Connected' : 'Scanning';
   const notice = { title, icon: 'bluetooth', color: 'accent' } as const;
   if (phase === 'weighing' || phase === 'measuring') return { ...notice, message: 'Hold still' };
-  if (savedReading && savedMember && !savedReading.needsConfirmation) {
-    const action = {
-      label: `Not ${savedMember.name}?`,
-      onPress: () => onMoveReading(savedReading),
-    };
-    return {
-      ...notice,
-      icon: 'checkmark-circle',
-      message: isCompact ? 'Saved' : `Saved for ${savedMember.name}`,
-      action,
-    };
+  if (hasConnectionFailures) return { ...notice, message: 'Not connecting?', action: checkAction };
+  if (savedReading) {
+    const { minScaledWidth, maxNameLength } = REPEATED_NAME_LIMITS;
+    const hasRoom = scaledWidth >= minScaledWidth && member.name.length <= maxNameLength;
+    const message = hasRoom ? `Saved for ${member.name}` : 'Saved';
+    const action = { label: `Not ${member.name}?`, onPress: onMoveReading };
+    return { ...notice, icon: 'checkmark-circle', message, action };
   }
-  if (result?.type === 'duplicate' && result.memberId === selectedMember.id)
+  if (result?.type === 'duplicate' && result.memberId === member.id) {
     return { ...notice, icon: 'checkmark-circle', message: 'Already saved' };
+  }
   if (result?.type === 'outOfRange') {
     const range = formatRange('weightKg', METRICS.weightKg.validRange, massUnit);
     return { title, message: `Not saved: outside ${range}` };
   }
-  if (hasConnectionFailures)
-    return { ...notice, message: 'Not connecting? Close VeSync on nearby phones' };
   return { ...notice, message: 'Step on the scale' };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { getNewMemberValues } from '@/domain/members/memberForm';
+import { getNewMemberDefaults } from '@/domain/members/memberForm';
 import { SignOutButton } from '@/features/backup';
 import { useServices } from '@/hooks/useServices';
 
@@ -12,9 +12,9 @@ export function FirstMemberScreen(): ReactElement {
   return (
     <MemberForm
       header={<ScreenHeader title="About you" />}
-      initialValues={getNewMemberValues([])}
-      original={null}
-      isMinimal
+      initialFields={getNewMemberDefaults([])}
+      otherNames={[]}
+      isFirstMember
       submitLabel="Continue"
       onSave={members.addMember}
     >

@@ -4,47 +4,59 @@ import { DeletedItemCard } from '@/components/ui/DeletedItemCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { UnsavedChangesGuard } from '@/components/ui/UnsavedChangesGuard';
-import type { MemberProfile } from '@/domain/members/member';
-import { getMemberValues, getNewMemberValues } from '@/domain/members/memberForm';
+import type { Member } from '@/domain/members/member';
+import { getNewMemberDefaults, type MemberFormFields } from '@/domain/members/memberForm';
 import { getChangedFields } from '@/domain/sync/changedFields';
+import { RecalculationDialog } from '@/features/recalculation';
 import { useMember, useMembers, useSelectMember } from '@/hooks/useMembers';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { StackScreenProps } from '@/routes';
 
 import { DeleteMemberButton } from './DeleteMemberButton';
+import { EstimatesLink } from './EstimatesLink';
 import { MemberForm } from './MemberForm';
+
+/** The fields of the form that BMI and the estimates are calculated from. */
+const BODY_FIELD_NAMES = ['sex', 'birthDate', 'heightCm'];
 
 export function MemberEditScreen({
   navigation,
   route,
 }: StackScreenProps<'MemberEdit'>): ReactElement {
+  const { memberId, prefill, selectsNewMember } = route.params ?? {};
   const { members } = useServices();
   const selectMember = useSelectMember();
-  const household = useMembers();
-  const massUnit = useSetting('massUnit');
   const showToast = useToast();
-  const member = useMember(route.params?.memberId);
-  // The form edits the member as it was when the screen opened, whatever sync changes meanwhile.
-  const [original] = useState(member ?? null);
-  const [isFinished, setIsFinished] = useState(false);
+  const member = useMember(memberId);
+  // The form edits the household as it was when the screen opened, whatever sync changes meanwhile.
+  const [household] = useState(useMembers());
+  const original = household.find(({ id }) => id === memberId);
+  const [step, setStep] = useState<'editing' | 'recalculating' | 'finished'>('editing');
 
-  async function saveProfile(profile: MemberProfile): Promise<void> {
-    if (isFinished) return;
-    if (original) {
-      await members.editMember(original.id, getChangedFields<MemberProfile>(original, profile));
-    } else {
-      const { id } = await members.addMember(profile);
-      if (route.params?.selectsNewMember) selectMember(id);
-    }
-    showToast(original ? 'Changes saved' : `${profile.name} added`);
-    setIsFinished(true);
+  async function addMember(fields: MemberFormFields): Promise<void> {
+    const { id } = await members.addMember(fields);
+    if (selectsNewMember) selectMember(id);
+    showToast(`${fields.name} added`);
+    setStep('finished');
+  }
+
+  async function editMember(initialMember: Member, fields: MemberFormFields): Promise<void> {
+    const change = getChangedFields<MemberFormFields>(initialMember, fields);
+    await members.editMember(initialMember.id, change);
+    showToast('Changes saved');
+    setStep(BODY_FIELD_NAMES.some((name) => name in change) ? 'recalculating' : 'finished');
+  }
+
+  async function saveMember(fields: MemberFormFields): Promise<void> {
+    if (step !== 'editing') return;
+    await (original ? editMember(original, fields) : addMember(fields));
   }
 
   const header = (
-    <ScreenHeader title={original ? 'Edit member' : 'New member'} onBack={navigation.goBack} />
+    <ScreenHeader title={memberId ? 'Edit member' : 'New member'} onBack={navigation.goBack} />
   );
-  if (original && !member && !isFinished) {
+  if (memberId && !member && step !== 'finished') {
     return (
       <Screen header={header}>
         <DeletedItemCard item="member" onBack={navigation.goBack} />
@@ -55,17 +67,28 @@ export function MemberEditScreen({
   return (
     <MemberForm
       header={header}
-      initialValues={original ? getMemberValues(original, massUnit) : getNewMemberValues(household)}
-      original={original}
+      initialFields={original ?? { ...getNewMemberDefaults(household), ...prefill }}
+      otherNames={household.filter((other) => other !== original).map(({ name }) => name)}
       submitLabel="Save member"
-      onSave={saveProfile}
+      onSave={saveMember}
     >
       {(hasChanges) => (
         <>
+          {member && <EstimatesLink member={member} />}
           {original && (
-            <DeleteMemberButton member={original} onDeleted={() => setIsFinished(true)} />
+            <DeleteMemberButton member={original} onDeleted={() => setStep('finished')} />
           )}
-          <UnsavedChangesGuard hasChanges={hasChanges} isFinished={isFinished} />
+          {original && step === 'recalculating' && (
+            <RecalculationDialog
+              memberId={original.id}
+              previousHeightCm={original.heightCm}
+              onClose={() => setStep('finished')}
+            />
+          )}
+          <UnsavedChangesGuard
+            hasChanges={hasChanges && step === 'editing'}
+            isFinished={step === 'finished'}
+          />
         </>
       )}
     </MemberForm>

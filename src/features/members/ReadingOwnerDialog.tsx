@@ -1,43 +1,30 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { QuantityText } from '@/components/metrics/QuantityText';
 import { Dialog } from '@/components/ui/Dialog';
-import { Column, Row } from '@/components/ui/Flex';
-import { SeparatedList } from '@/components/ui/ListCard';
+import { Column } from '@/components/ui/Flex';
+import { Separator } from '@/components/ui/ListCard';
 import { QueryView } from '@/components/ui/QueryView';
-import { RadioRow } from '@/components/ui/RadioRow';
-import { Text } from '@/components/ui/Text';
-import { members as membersTable } from '@/db/schema/members';
-import { readings as readingsTable } from '@/db/schema/readings';
 import type { Member } from '@/domain/members/member';
-import { calculateDelta } from '@/domain/metrics/delta';
 import type { Reading } from '@/domain/readings/reading';
-import { requiresConfirmation } from '@/domain/scale/savingRules';
-import { formatDayAndTime } from '@/domain/time/dateFormat';
-import {
-  formatMetric,
-  formatQuantity,
-  getMagnitudeQuantity,
-  getQuantity,
-} from '@/domain/units/quantity';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useSetting } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
-import {
-  loadMemberCandidates,
-  type MemberCandidate,
-} from '@/services/readings/loadMemberCandidates';
+import { useAction } from '@/hooks/useAction';
+import { useMembers, useSelectedMember } from '@/hooks/useMembers';
+import { useServices } from '@/hooks/useServices';
+import { useToast } from '@/hooks/useToast';
 
-import { AddMemberRow } from './AddMemberRow';
-import { Avatar } from './Avatar';
-import { OwnerActions } from './OwnerActions';
+import { OwnerChoices } from './OwnerChoices';
+import { useMemberCandidates } from './queries';
+import { ReadingSummary } from './ReadingSummary';
+import { RecognitionSwitch } from './RecognitionSwitch';
+import { useDiscardReading } from './useDiscardReading';
 
 interface ReadingOwnerDialogProps {
   reading: Reading;
+  /** The member whom the question names. */
   owner: Member;
-  /** Receives the id of the member who now has the reading, or null if it was discarded. */
-  onResolve(memberId: string | null): void;
+  /** Receives the confirmed or moved reading, or null if it was discarded. */
+  onResolve(reading: Reading | null): void;
   onClose(): void;
 }
 
@@ -48,96 +35,70 @@ export function ReadingOwnerDialog({
   onResolve,
   onClose,
 }: ReadingOwnerDialogProps): ReactElement | null {
+  const { readings } = useServices();
+  const showToast = useToast();
   const isFocused = useIsFocused();
-  const massUnit = useSetting('massUnit');
-  const query = useDatabaseQuery(
-    ['memberCandidates', reading.weightKg],
-    [membersTable, readingsTable],
-    (db) => loadMemberCandidates(db, reading.weightKg),
-  );
-  const [chosenMember, setChosenMember] = useState<Member | null>(null);
-  // The dialog gives way to the form for a new member, and then offers that member too.
-  if (!isFocused) return null;
-  const candidates = query.data ?? [];
-  const others = candidates.filter(({ member }) => member.id !== owner.id);
-  const target = chosenMember ?? others[0]?.member;
-  const isOwnerNearest = candidates[0]?.member.id === owner.id && !chosenMember;
+  const query = useMemberCandidates(reading.id);
+  const discardReading = useDiscardReading();
 
-  function describeCandidate(candidate: MemberCandidate): string {
-    if (candidate.lastWeightKg === null) return 'No readings yet';
-    const lastWeight = `Last ${formatMetric('weightKg', candidate.lastWeightKg, massUnit)}`;
-    return candidate === candidates[0] ? `${lastWeight} · closest match` : lastWeight;
-  }
+  const resolveReading = useAction(async (member: Member | null) => {
+    if (member === null) {
+      await discardReading(reading.id);
+      onResolve(null);
+      return;
+    }
+    const savedReading = await (member.id === reading.memberId
+      ? readings.confirmReading(reading.id)
+      : readings.moveReading(reading.id, member.id));
+    showToast(`Saved for ${member.name}`);
+    onResolve(savedReading);
+  }, 'Couldn’t save your answer. Try again.');
 
+  useAddedMember(resolveReading.run);
+
+  // A native modal would cover the form for a new member.
+  if (!isFocused || query.isPending) return null;
   return (
     <Dialog
       title={reading.needsConfirmation ? `Is this ${owner.name}?` : 'Whose reading is it?'}
       onClose={onClose}
-      actions={
-        query.data && (
-          <OwnerActions
-            reading={reading}
-            owner={owner}
-            target={target}
-            isOwnerNearest={isOwnerNearest}
-            onResolve={onResolve}
-          />
-        )
-      }
     >
-      <ReadingSummary
-        reading={reading}
-        ownerCandidate={candidates.find(({ member }) => member.id === owner.id)}
-      />
-      <QueryView query={query} skeletonHeights={[120]}>
-        {() => (
-          <SeparatedList>
-            {others.map((candidate) => (
-              <RadioRow
-                key={candidate.member.id}
-                title={candidate.member.name}
-                subtitle={describeCandidate(candidate)}
-                leading={<Avatar member={candidate.member} />}
-                isSelected={candidate.member.id === target?.id}
-                onPress={() => setChosenMember(candidate.member)}
-              />
-            ))}
-            <AddMemberRow />
-          </SeparatedList>
+      <QueryView query={query}>
+        {(candidates) => (
+          <>
+            <ReadingSummary reading={reading} candidates={candidates} />
+            <OwnerChoices
+              reading={reading}
+              candidates={candidates}
+              onAssign={resolveReading.run}
+              onDiscard={() => resolveReading.run(null)}
+            />
+            {reading.needsConfirmation && candidates.length > 1 && (
+              <Column style={styles.footer}>
+                <Separator />
+                <RecognitionSwitch />
+              </Column>
+            )}
+          </>
         )}
       </QueryView>
     </Dialog>
   );
 }
 
-interface ReadingSummaryProps {
-  reading: Reading;
-  ownerCandidate: MemberCandidate | undefined;
+/** Calls `onAdd` on return from the member form, which selects the member that it added. */
+function useAddedMember(onAdd: (member: Member) => void): void {
+  const isFocused = useIsFocused();
+  const selectedMember = useSelectedMember();
+  const [initialMembers] = useState(useMembers());
+  const isAdded = initialMembers.every(({ id }) => id !== selectedMember.id);
+  const reportMember = useEffectEvent(() => onAdd(selectedMember));
+
+  useEffect(() => {
+    if (isFocused && isAdded) reportMember();
+  }, [isAdded, isFocused]);
 }
 
-function ReadingSummary({ reading, ownerCandidate }: ReadingSummaryProps): ReactElement {
-  const massUnit = useSetting('massUnit');
-  const today = useToday();
-  const change = { from: ownerCandidate?.lastWeightKg ?? null, to: reading.weightKg };
-  const isUnexpected = reading.needsConfirmation && requiresConfirmation(change.to, change.from);
-  const delta = isUnexpected ? calculateDelta('weightKg', change, massUnit) : null;
-  return (
-    <Column>
-      <Row justify="space-between" wraps>
-        <QuantityText
-          quantity={getQuantity('weightKg', reading.weightKg, massUnit)}
-          variant="numberLarge"
-        />
-        <Text variant="caption" color="foregroundTertiary">
-          {formatDayAndTime(reading, today)}
-        </Text>
-      </Row>
-      {delta !== null && (
-        <Text variant="callout" color="foregroundSecondary">
-          That is {formatQuantity(getMagnitudeQuantity('weightKg', delta, massUnit))}{' '}
-          {delta < 0 ? 'less' : 'more'} than {ownerCandidate?.member.name}’s last reading.
-        </Text>
-      )}
-    </Column>
-  );
-}
+const styles = StyleSheet.create({
+  footer: { marginTop: -6, marginBottom: -10 },
+});

@@ -1,5 +1,6 @@
 export { AddMemberRow } from './AddMemberRow';
 export { Avatar } from './Avatar';
+export { HeightField } from './HeightField';
 export { HiddenNumbersGuard } from './HiddenNumbersGuard';
 export { HouseholdGuard } from './HouseholdGuard';
 export { MemberDropdown, SelectedMemberDropdown } from './MemberDropdown';
@@ -7,3 +8,7 @@ export { MemberEditScreen } from './MemberEditScreen';
 export { MemberPickerDialog } from './MemberPickerDialog';
 export { MemberRadioList } from './MemberRadioList';
 export { ReadingOwnerDialog } from './ReadingOwnerDialog';
+export { RecognitionSwitch } from './RecognitionSwitch';
+export { UnitPicker } from './UnitPicker';
+export { useDiscardReading } from './useDiscardReading';
+export { useWeightVisibility } from './useWeightVisibility';

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { ColorPicker } from '@/components/ui/ColorPicker';
 import { DateTimeField } from '@/components/ui/DateTimeField';
 import { Field } from '@/components/ui/Field';
+import { Column } from '@/components/ui/Flex';
 import type { ValueFieldProps } from '@/components/ui/formFields';
+import { Notice } from '@/components/ui/Notice';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
-import { NumberField } from '@/components/ui/TextField';
+import { TextField } from '@/components/ui/TextField';
 import { MEMBER_COLORS, type MemberColor, type Sex } from '@/domain/members/member';
-import { EARLIEST_BIRTH_DATE, parseHeightInput } from '@/domain/members/memberForm';
+import { EARLIEST_BIRTH_DATE, isSameName } from '@/domain/members/memberForm';
 import { formatDay } from '@/domain/time/dateFormat';
 import { parseIsoDate } from '@/domain/time/localTime';
-import { formatFeetAndInches } from '@/domain/units/quantity';
 import { usePlatform } from '@/hooks/usePlatform';
-import { useSetting } from '@/hooks/useServices';
 import { MEMBER_COLOR_VALUES } from '@/theme/colors';
 
 /** The birth-date picker opens at this age, which is a short scroll for most adults. */
@@ -23,6 +23,33 @@ const SEX_OPTIONS: SegmentOption<Sex>[] = [
   { value: 'female', label: 'Female' },
   { value: 'male', label: 'Male' },
 ];
+
+interface NameFieldProps extends ValueFieldProps<string> {
+  /** The names of the other members. */
+  otherNames: string[];
+}
+
+export function NameField({ otherNames, onChange, ...props }: NameFieldProps): ReactElement {
+  const duplicateName = otherNames.find((name) => isSameName(name, props.value));
+  return (
+    <Column gap={8}>
+      <TextField
+        label="Name"
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onChangeText={onChange}
+        {...props}
+      />
+      {duplicateName !== undefined && (
+        <Notice
+          title={`${duplicateName} is already a member`}
+          message="Add an initial or a nickname to tell them apart"
+        />
+      )}
+    </Column>
+  );
+}
 
 export function SexField({ value, error, onChange }: ValueFieldProps<Sex | null>): ReactElement {
   return (
@@ -50,13 +77,6 @@ export function BirthDateField({
       onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
     />
   );
-}
-
-export function HeightField({ onChange, ...props }: ValueFieldProps<string>): ReactElement {
-  const massUnit = useSetting('massUnit');
-  const heightCm = parseHeightInput(props.value);
-  const hint = massUnit === 'kg' || heightCm === null ? undefined : formatFeetAndInches(heightCm);
-  return <NumberField label="Height" unit="cm" hint={hint} onChangeText={onChange} {...props} />;
 }
 
 export function ColorField({ value, onChange }: ValueFieldProps<MemberColor>): ReactElement {

@@ -3,12 +3,11 @@ import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
 import { ColorPicker } from '@/components/ui/ColorPicker';
-import { Row } from '@/components/ui/Flex';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SegmentedControl, type SegmentOption } from '@/components/ui/SegmentedControl';
 import { type Settings, THEME_COLORS } from '@/domain/settings/settings';
-import { useAction } from '@/hooks/useAction';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { useSetting } from '@/hooks/useServices';
+import { useUpdateSettings } from '@/hooks/useUpdateSettings';
 import { ACCENT_COLORS } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 
@@ -18,19 +17,11 @@ const APPEARANCE_OPTIONS: SegmentOption<Settings['appearance']>[] = [
   { value: 'dark', label: 'Dark' },
 ];
 
-const MASS_UNIT_OPTIONS: SegmentOption<Settings['massUnit']>[] = [
-  { value: 'kg', label: 'kg', accessibleLabel: 'Kilograms' },
-  { value: 'lb', label: 'lb', accessibleLabel: 'Pounds' },
-  { value: 'st', label: 'st', accessibleLabel: 'Stones' },
-];
-
 export function AppearanceSection(): ReactElement {
-  const { settings } = useServices();
   const { scheme } = useTheme();
-  const themeColour = useSetting('themeColour');
+  const themeColor = useSetting('themeColour');
   const appearance = useSetting('appearance');
-  const massUnit = useSetting('massUnit');
-  const updateSettings = useAction(settings.update, 'Couldn’t save this setting. Try again.');
+  const updateSettings = useUpdateSettings();
 
   return (
     <>
@@ -39,30 +30,18 @@ export function AppearanceSection(): ReactElement {
         <ColorPicker
           label="Theme colour"
           names={THEME_COLORS}
-          value={themeColour}
+          value={themeColor}
           getColor={(name) => ACCENT_COLORS[name][scheme]}
           checkColor="onAccent"
           columnCount={THEME_COLORS.length}
-          onChange={(value) => updateSettings.run({ themeColour: value })}
+          onChange={(value) => updateSettings({ themeColour: value })}
         />
-        <Row gap={8} wraps>
-          <SegmentedControl
-            label="Light or dark"
-            options={APPEARANCE_OPTIONS}
-            value={appearance}
-            onChange={(value) => updateSettings.run({ appearance: value })}
-            width={154}
-            style={styles.control}
-          />
-          <SegmentedControl
-            label="Weight unit"
-            options={MASS_UNIT_OPTIONS}
-            value={massUnit}
-            onChange={(value) => updateSettings.run({ massUnit: value })}
-            width={132}
-            style={styles.control}
-          />
-        </Row>
+        <SegmentedControl
+          label="Light or dark"
+          options={APPEARANCE_OPTIONS}
+          value={appearance}
+          onChange={(value) => updateSettings({ appearance: value })}
+        />
       </Card>
     </>
   );
@@ -70,5 +49,4 @@ export function AppearanceSection(): ReactElement {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 12 },
-  control: { flexGrow: 1 },
 });

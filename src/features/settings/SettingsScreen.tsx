@@ -7,16 +7,25 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { SwitchRow } from '@/components/ui/SwitchRow';
 import { AlarmSection } from '@/features/alarms';
+import { RecognitionSwitch } from '@/features/members';
 import { useSetting } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/routes';
 
 import { AppearanceSection } from './AppearanceSection';
+import { UnitsSection } from './UnitsSection';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactElement {
   const lockEnabled = useSetting('lockEnabled');
   return (
     <Screen header={<ScreenHeader title="Settings" onBack={navigation.goBack} />}>
       <AppearanceSection />
+      <UnitsSection />
+
+      <SectionHeader title="Weighing in" />
+      <ListCard>
+        <RecognitionSwitch icon="people-outline" />
+      </ListCard>
+
       <AlarmSection />
 
       <SectionHeader title="Privacy" />

@@ -5,6 +5,8 @@ import {
   softDeleteMember,
   updateMemberFields,
 } from '@/db/memberQueries';
+import { reassignOrphanedReadings } from '@/db/sync/orphanedReadings';
+import { needsRestore } from '@/db/sync/progressQueries';
 import {
   type Member,
   MEMBER_DEFAULTS,
@@ -18,10 +20,10 @@ import { queueMemberExportDeletes } from '../exports/exportChanges';
 import { getGoalFields } from '../goal/goalFields';
 
 export interface MemberService {
-  addMember(profile: MemberProfile): Promise<Member>;
-  /** Applies from now on: saved readings keep their values. A new target restarts the goal. */
+  addMember(profile: MemberProfile & Partial<MemberFields>): Promise<Member>;
+  /** Applies from now on: saved readings keep their values. */
   editMember(memberId: string, change: Partial<MemberFields>): Promise<void>;
-  /** Deletes the member with all readings. Rejects the last member. */
+  /** Deletes the member with their confirmed readings. Rejects the last member, and during a restore. */
   deleteMember(memberId: string): Promise<void>;
 }
 
@@ -47,6 +49,7 @@ export function createMemberService({
           fieldUpdatedAt: {},
         };
         await insertMember(db, member);
+        await reassignOrphanedReadings(db);
         return member;
       }),
 
@@ -54,12 +57,13 @@ export function createMemberService({
       database.write('user', async (db) => {
         const now = clock.getTime();
         const member = await getMember(db, memberId);
-        const { targetWeightKg = member.targetWeightKg } = change;
+        const { heightCm = member.heightCm, targetWeightKg = member.targetWeightKg } = change;
         const goal =
           targetWeightKg === member.targetWeightKg
             ? {}
             : await getGoalFields(db, member, targetWeightKg, now);
-        await updateMemberFields(db, member, { ...change, ...goal }, now);
+        const heightSetAt = heightCm === member.heightCm ? member.heightSetAt : now;
+        await updateMemberFields(db, member, { heightSetAt, ...change, ...goal }, now);
       }),
 
     deleteMember: (memberId) =>
@@ -68,8 +72,12 @@ export function createMemberService({
         if ((await listMembers(db)).length === 1) {
           throw new Error(`Member id=${memberId} is the last member and cannot be deleted`);
         }
+        if (await needsRestore(db)) {
+          throw new Error(`Member id=${memberId} cannot be deleted during a restore`);
+        }
         await queueMemberExportDeletes(db, memberId);
         await softDeleteMember(db, member, clock.getTime());
+        await reassignOrphanedReadings(db);
       }),
   };
 }

@@ -1,84 +1,103 @@
 import type { Db } from '@/db/database';
-import { getMember, listMembers } from '@/db/memberQueries';
-import { findLatestWeight } from '@/db/readingQueries';
+import { getMember } from '@/db/memberQueries';
+import { listMemberCandidates } from '@/db/recognitionQueries';
 import { findLastStableFrame, findScaleReadingAt, saveLastStableFrame } from '@/db/scaleQueries';
-import type { Member } from '@/domain/members/member';
+import { isMemberRestored, needsRestore } from '@/db/sync/progressQueries';
+import { isValidImpedance } from '@/domain/composition/composition';
 import { isValidMetricValue } from '@/domain/metrics/metrics';
-import { calculateScaleValues, type Reading } from '@/domain/readings/reading';
+import {
+  calculateScaleValues,
+  type Reading,
+  type ScaleMeasurement,
+} from '@/domain/readings/reading';
+import { assignMeasurement, type Household } from '@/domain/recognition/assignment';
 import {
   addsMissingImpedance,
   isDuplicateFrame,
   isSeparateWeighIn,
-  requiresConfirmation,
   type StableFrame,
 } from '@/domain/scale/savingRules';
 import { findSelectedMember } from '@/domain/settings/settings';
-import { getLocalInstant } from '@/platform/clock';
+import { type Clock, getLocalInstant } from '@/platform/clock';
 
-import type { AccountContext } from '../accountContext';
-import { createReading, updateReading } from '../readings/readingChanges';
+import type { Dependencies } from '../accountContext';
+import { createReading, type ReadingDependencies, updateReading } from '../readings/readingChanges';
+
+export type RecordingDependencies = ReadingDependencies & Dependencies<'database'>;
 
 export type RecordingResult =
-  | { type: 'saved'; reading: Reading }
+  | {
+      type: 'saved';
+      reading: Reading;
+      /** The previous weigh-in, if it probably was the same person under another selected member. */
+      supersededReading?: Reading;
+    }
   | { type: 'duplicate'; memberId: string | undefined }
   | { type: 'outOfRange' };
 
 /** Applies the saving rules to `frame` in one transaction. */
 export async function recordStableFrame(
-  context: AccountContext,
+  dependencies: RecordingDependencies,
   frame: StableFrame,
   selectedMemberId: string | null,
+  { isSelectedManually = false } = {},
 ): Promise<RecordingResult> {
   if (!isValidMetricValue('weightKg', frame.weightKg)) return { type: 'outOfRange' };
+  const { clock, database, settings } = dependencies;
   const { weightKg, receivedAt } = frame;
+  const measurement = getMeasurement(clock, frame);
 
-  return context.database.write('user', async (db) => {
-    const member = findSelectedMember(await listMembers(db), selectedMemberId);
-    if (!member) throw new Error('The household has no member to record the frame for');
-
+  return database.write('user', async (db) => {
     const lastFrame = await findLastStableFrame(db);
-    if (lastFrame && isDuplicateFrame(frame, lastFrame)) {
-      const earlierReading = await findScaleReadingAt(db, lastFrame.readingTakenAt);
-      if (!isSeparateWeighIn(frame, member.id, earlierReading)) {
-        await saveLastStableFrame(db, { ...lastFrame, weightKg, receivedAt });
-        return mergeDuplicate(db, context, frame, earlierReading);
-      }
+    const isDuplicate = lastFrame !== null && isDuplicateFrame(frame, lastFrame);
+    const earlierReading = isDuplicate
+      ? await findScaleReadingAt(db, lastFrame.readingTakenAt)
+      : null;
+
+    const candidates = await listMemberCandidates(db, receivedAt, earlierReading?.id);
+    const selected = findSelectedMember(candidates, selectedMemberId);
+    if (!selected) throw new Error('The household has no member to record the frame for');
+    // Selecting another member and stepping on again is a correction, which recognition must not undo.
+    const isCorrection = earlierReading !== null && earlierReading.memberId !== selected.id;
+    const recognizesMembers = settings.getState().recognizesMembers && !isCorrection;
+    const household: Household = {
+      candidates,
+      selected,
+      isSelectedManually,
+      recognizesMembers,
+      isRestored: recognizesMembers
+        ? !(await needsRestore(db))
+        : await isMemberRestored(db, selected.id),
+    };
+    const { owner, needsConfirmation } = assignMeasurement(household, measurement);
+
+    if (isDuplicate && !isSeparateWeighIn(frame, owner, earlierReading)) {
+      await saveLastStableFrame(db, { ...lastFrame, weightKg, receivedAt });
+      return mergeDuplicate(db, dependencies, frame, earlierReading);
     }
     await saveLastStableFrame(db, { weightKg, receivedAt, readingTakenAt: receivedAt });
-    return { type: 'saved', reading: await createScaleReading(db, context, frame, member) };
+    const values = { ...calculateScaleValues(owner, measurement), needsConfirmation };
+    const reading = await createReading(db, dependencies, values);
+    return { type: 'saved', reading, supersededReading: isCorrection ? earlierReading : undefined };
   });
+}
+
+function getMeasurement(clock: Clock, frame: StableFrame): ScaleMeasurement {
+  const impedanceOhm = isValidImpedance(frame.impedanceOhm) ? frame.impedanceOhm : null;
+  return { ...getLocalInstant(clock, frame.receivedAt), weightKg: frame.weightKg, impedanceOhm };
 }
 
 async function mergeDuplicate(
   db: Db,
-  context: AccountContext,
+  dependencies: ReadingDependencies,
   frame: StableFrame,
   earlierReading: Reading | null,
 ): Promise<RecordingResult> {
   if (!earlierReading || !addsMissingImpedance(frame, earlierReading)) {
     return { type: 'duplicate', memberId: earlierReading?.memberId };
   }
+  const { weightKg, impedanceOhm } = frame;
   const member = await getMember(db, earlierReading.memberId);
-  const values = calculateScaleValues(member, {
-    ...earlierReading,
-    impedanceOhm: frame.impedanceOhm,
-  });
-  return { type: 'saved', reading: await updateReading(db, context, earlierReading, values) };
-}
-
-async function createScaleReading(
-  db: Db,
-  context: AccountContext,
-  frame: StableFrame,
-  member: Member,
-): Promise<Reading> {
-  const values = calculateScaleValues(member, {
-    ...frame,
-    ...getLocalInstant(context.clock, frame.receivedAt),
-  });
-  const needsConfirmation = requiresConfirmation(
-    frame.weightKg,
-    await findLatestWeight(db, member.id),
-  );
-  return createReading(db, context, { ...values, needsConfirmation });
+  const values = calculateScaleValues(member, { ...earlierReading, weightKg, impedanceOhm });
+  return { type: 'saved', reading: await updateReading(db, dependencies, earlierReading, values) };
 }

@@ -15,47 +15,54 @@ export interface WeighIn {
 
 export interface WeighInTracker {
   handleFrame(frame: ScaleFrame): void;
-  /** Ends the current weigh-in without a result. */
-  reset(): void;
+  /** Interrupts the weigh-in in progress, if there is one. */
+  cancelWeighIn(): void;
 }
 
 interface WeighInListener {
-  onProgress(weighIn: WeighIn | null): void;
+  onProgress(weighIn: WeighIn): void;
   onStableFrame(frame: StableFrame): void;
+  /** The weigh-in ended without a stable frame. */
+  onInterrupt(): void;
 }
 
 /** Follows the frames of a weigh-in up to its stable frame. */
 export function createWeighInTracker({
   onProgress,
   onStableFrame,
+  onInterrupt,
 }: WeighInListener): WeighInTracker {
   let timer: ReturnType<typeof setTimeout> | undefined;
   let previousFrame: ScaleFrame | undefined;
+  let isInProgress = false;
 
-  function reset(): void {
+  function cancelWeighIn(): void {
     clearTimeout(timer);
-    onProgress(null);
+    if (isInProgress) onInterrupt();
+    isInProgress = false;
   }
 
   function handleUnstableFrame({ weightKg }: ScaleFrame): void {
     if (weightKg < METRICS.weightKg.validRange.min) {
-      reset();
+      cancelWeighIn();
       return;
     }
+    isInProgress = true;
     onProgress({ phase: 'weighing', weightKg });
     timer = setTimeout(() => {
       onProgress({ phase: 'measuring', weightKg });
-      timer = setTimeout(reset, RESULT_TIMEOUT_MS);
+      timer = setTimeout(cancelWeighIn, RESULT_TIMEOUT_MS);
     }, MEASURING_DELAY_MS);
   }
 
   return {
-    reset,
+    cancelWeighIn,
     handleFrame(frame) {
       clearTimeout(timer);
       if (!frame.stable) {
         handleUnstableFrame(frame);
       } else if (!isRetransmission(frame, previousFrame)) {
+        isInProgress = false;
         onStableFrame({ ...frame, isNewWeighIn: previousFrame?.stable === false });
       }
       previousFrame = frame;

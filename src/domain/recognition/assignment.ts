@@ -1,0 +1,73 @@
+/** Decides which member gets a scale reading, and whether to ask "Is this {name}?". */
+import {
+  getLastWeight,
+  isNearLastWeight,
+  isPossibleOwner,
+  type MemberCandidate,
+} from './candidates';
+import { type BodyMeasurement, recognizeMember } from './recognizeMember';
+import type { ScaleMeasurement } from '../readings/reading';
+
+export interface Household {
+  /** Every member, `selected` included. */
+  candidates: MemberCandidate[];
+  selected: MemberCandidate;
+  /** Whether the user selected that member for this weigh-in. */
+  isSelectedManually: boolean;
+  /** "Recognise us automatically". */
+  recognizesMembers: boolean;
+  /** False while a restore has not delivered the readings that the decision depends on. */
+  isRestored: boolean;
+}
+
+export interface Assignment {
+  owner: MemberCandidate;
+  needsConfirmation: boolean;
+}
+
+export function assignMeasurement(household: Household, measurement: ScaleMeasurement): Assignment {
+  const { candidates, selected } = household;
+  if (!household.isRestored) return { owner: selected, needsConfirmation: true };
+  if (candidates.length === 1) {
+    const isFirstReading = getLastWeight(selected) === null;
+    const needsConfirmation = !isFirstReading && !isNearLastWeight(selected, measurement.weightKg);
+    return { owner: selected, needsConfirmation };
+  }
+  return household.recognizesMembers
+    ? assignToRecognized(household, measurement)
+    : { owner: selected, needsConfirmation: !isSelectionTrusted(household, measurement) };
+}
+
+function assignToRecognized(household: Household, measurement: ScaleMeasurement): Assignment {
+  const { candidates, selected, isSelectedManually } = household;
+  const recognized = findRecognized(candidates, measurement);
+  // Recognition cannot rule out a member who has no readings.
+  const isExpectedFirstReading =
+    isSelectedManually &&
+    getLastWeight(selected) === null &&
+    isPossibleOwner(selected, measurement);
+  return recognized && !isExpectedFirstReading
+    ? { owner: recognized, needsConfirmation: false }
+    : { owner: selected, needsConfirmation: true };
+}
+
+function isSelectionTrusted(household: Household, measurement: ScaleMeasurement): boolean {
+  const { candidates, selected, isSelectedManually } = household;
+  if (!isPossibleOwner(selected, measurement)) return false;
+  const recognized = findRecognized(candidates, measurement);
+  if (recognized === selected) return true;
+  if (recognized && getLastWeight(selected) === null) return false;
+
+  const isAmbiguous = candidates.some(
+    (candidate) => candidate !== selected && isNearLastWeight(candidate, measurement.weightKg),
+  );
+  return !isAmbiguous || (isSelectedManually && !recognized);
+}
+
+function findRecognized(
+  candidates: MemberCandidate[],
+  measurement: BodyMeasurement,
+): MemberCandidate | undefined {
+  const recognizedId = recognizeMember(candidates, measurement);
+  return candidates.find(({ id }) => id === recognizedId);
+}

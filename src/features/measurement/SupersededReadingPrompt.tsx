@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+
+import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useDiscardReading } from '@/features/members';
+import { useAction } from '@/hooks/useAction';
+import { useMember } from '@/hooks/useMembers';
+import { useServices } from '@/hooks/useServices';
+
+import { useStoredReading } from './queries';
+import { useRecorder } from './useRecorder';
+
+/** Offers to remove the reading that was saved while the wrong member was selected. */
+export function SupersededReadingPrompt(): ReactElement | null {
+  const { scale } = useServices();
+  const reading = useStoredReading(useRecorder((state) => state.supersededReading));
+  const owner = useMember(reading?.memberId);
+  const discardReading = useAction(useDiscardReading(), 'Couldn’t remove the reading. Try again.');
+
+  if (!reading || !owner) return null;
+  return (
+    <ConfirmDialog
+      title="Remove the earlier reading?"
+      message={`A reading was saved for ${owner.name} a moment ago. If that was you too, remove it from ${owner.name}’s history.`}
+      confirmLabel="Remove it"
+      cancelLabel="Keep both"
+      isBusy={discardReading.isPending}
+      onConfirm={() => discardReading.run(reading.id)}
+      onCancel={scale.recorder.clearSupersededReading}
+    />
+  );
+}

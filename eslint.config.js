@@ -42,7 +42,7 @@ const FEATURE_ZONES = FEATURES.map((feature) => ({
 
 const RELEASE_ZONE = {
   target: ['index.ts', 'src'],
-  from: ['bench', 'dev', 'e2e', 'emulator-tests', 'functions', 'testing'],
+  from: ['bench', 'dev', 'e2e', 'emulator-tests', 'functions', 'phone-tests', 'testing'],
   message: 'The release must build from index.ts and src/ alone.',
 };
 

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { PrivacyLinkModal } from '@/features/about';
 import { RestoreGuard } from '@/features/backup';
 import { LockGuard } from '@/features/lock';
 import { HouseholdGuard } from '@/features/members';
@@ -15,6 +16,7 @@ export function AccountRoot(): ReactElement {
           <RootNavigator />
         </HouseholdGuard>
       </RestoreGuard>
+      <PrivacyLinkModal />
     </LockGuard>
   );
 }

@@ -18,7 +18,7 @@ import { PasscodeScreen } from '@/features/lock';
 import { ManualEntryScreen } from '@/features/manualEntry';
 import { MeasurementScreen } from '@/features/measurement';
 import { MemberEditScreen } from '@/features/members';
-import { ScalePairingScreen } from '@/features/scale';
+import { ScalePairingScreen, ScaleCheckScreen } from '@/features/scale';
 import { SettingsScreen } from '@/features/settings';
 import { TrendScreen } from '@/features/trend';
 import type { StackRoutes, TabRoutes } from '@/routes';
@@ -60,6 +60,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Passcode" component={PasscodeScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+        <Stack.Screen name="ScaleCheck" component={ScaleCheckScreen} />
         <Stack.Screen name="ScalePairing" component={ScalePairingScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
       </Stack.Navigator>

@@ -94,6 +94,7 @@ function createAndroidAdapters(
     bluetooth: createBleAdapter(
       BlePlx,
       createAndroidBluetoothPermission(PermissionsAndroid, apiLevel),
+      NativePlatform,
     ),
     datePicker: createAndroidDatePicker(DateTimePickerAndroid),
     healthStore: createHealthConnect(
@@ -106,7 +107,7 @@ function createAndroidAdapters(
 
 function createIosAdapters(systemActions: SystemActions): SystemSpecificAdapters {
   return {
-    bluetooth: createBleAdapter(BlePlx, IOS_BLUETOOTH_PERMISSION),
+    bluetooth: createBleAdapter(BlePlx, IOS_BLUETOOTH_PERMISSION, NativePlatform),
     datePicker: createIosDatePicker(DateTimePicker),
     healthStore: createAppleHealth(
       HealthKit,

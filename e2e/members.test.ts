@@ -30,7 +30,7 @@ test('a member who is added from the switcher becomes the selected one', async (
   await expect(phone.getButton('Member: Jonas')).toBeVisible();
 });
 
-test('a reading can move to a member who is added from its dialog', async ({ phone, page }) => {
+test('a reading moves to a member who is added from its dialog', async ({ phone, page }) => {
   await phone.createHousehold();
   await phone.addReading('Sam', { weightKg: 76.4 });
   await phone.openTab('History');
@@ -41,5 +41,6 @@ test('a reading can move to a member who is added from its dialog', async ({ pho
   await phone.fillMemberForm('Jonas');
   await phone.tapButton('Save member');
 
-  await expect(phone.getButton('Move to Jonas')).toBeVisible();
+  await expect(phone.getButton('Member: Jonas')).toBeVisible();
+  await expect(page.getByTestId('history-row')).toHaveAccessibleName(/76\.4 kg/);
 });

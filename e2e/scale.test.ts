@@ -1,4 +1,7 @@
+import { millisecondsInDay } from 'date-fns/constants';
+
 import { expect, test } from './support/fixtures';
+import { sendStableFrame } from './support/scaleSteps';
 
 const READING_TIMEOUT_MS = 10_000;
 
@@ -57,4 +60,29 @@ test('a new user signs up, pairs and keeps the first reading across an offline r
   );
   await phone.launchApp();
   await expect(phone.getButton('Weight, 76.4 kg')).toBeVisible();
+});
+
+test('a family that switched recognition on weighs in without touching the phone', async ({
+  phone,
+  page,
+}) => {
+  await phone.createHousehold([{ name: 'Sam' }, { name: 'Maya' }]);
+  const takenAt = Date.now() - millisecondsInDay;
+  await phone.addReading('Sam', { weightKg: 76.4, takenAt });
+  await phone.addReading('Maya', { weightKg: 73.4, takenAt });
+  await phone.pairScale();
+
+  await sendStableFrame(phone, { weightKg: 58, impedanceOhm: 560 });
+  await page.getByRole('switch', { name: 'Recognise us automatically' }).click();
+  await phone.tapButton('Someone else');
+  await phone.tapButton('Add a member');
+  await phone.fillMemberForm('Jonas');
+  await phone.tapButton('Save member');
+  await expect(phone.getButton('Weight, 58.0 kg')).toBeVisible();
+
+  for (const [name, weightKg] of Object.entries({ Maya: 73.2, Sam: 76.6, Jonas: 58.1 })) {
+    await sendStableFrame(phone, { weightKg, impedanceOhm: 530 });
+    await expect(phone.getButton(`Not ${name}?`)).toBeVisible();
+    await expect(phone.getButton(`Weight, ${weightKg} kg`)).toBeVisible();
+  }
 });

@@ -1,18 +1,20 @@
-import type { MeasurementFields } from '@dev/scale/frameEncoder';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
-
-async function sendStableFrame(phone: Phone, fields: MeasurementFields): Promise<void> {
-  await phone.page.evaluate(() => preview.platform.bluetooth.wakeScale());
-  await expect(phone.getText('Connected')).toBeVisible({ timeout: 40_000 });
-  await phone.page.evaluate((frame) => preview.platform.bluetooth.sendFrame(frame), fields);
-}
+import { sendStableFrame } from '../support/scaleSteps';
+import { getSwitch } from '../support/settingsSteps';
 
 test('first use', async ({ phone }) => {
   await phone.createAccount();
   await expect(phone.getText('About you')).toBeVisible();
   await phone.saveScreenshot('member-first');
+
+  await phone.getField('Height').fill("5'9");
+  await phone.saveScreenshot('member-first-feet-offer');
+
+  await phone.tapButton('Switch');
+  await phone.saveScreenshot('member-first-feet');
+  await phone.selectOption('Kilograms');
 
   await phone.page.evaluate(() => preview.addMember());
   await expect(phone.getText('No readings yet')).toBeVisible();
@@ -52,19 +54,80 @@ test('weigh-in', async ({ phone }) => {
   await expect(phone.getButton('Not Sam?')).toBeVisible();
   await phone.saveScreenshot('measurement-saved');
 
+  await phone.stepOnScale({ weightKg: 76.4 });
+  await expect(phone.getText('Hold still')).toBeVisible();
+  await phone.page.evaluate(() => preview.platform.bluetooth.stepOff());
+  await phone.saveScreenshot('measurement-interrupted');
+
   await sendStableFrame(phone, { weightKg: 61.8, impedanceOhm: 540 });
-  await expect(phone.getButton('Move to Maya')).toBeVisible();
+  await expect(phone.getButton('Save for Maya')).toBeVisible();
   await phone.saveScreenshot('measurement-confirmation');
+
+  await phone.tapButton('Someone else');
+  await phone.saveScreenshot('measurement-confirmation-everyone');
 
   await phone.tapButton('Close');
   await sendStableFrame(phone, { weightKg: 3 });
   await phone.saveScreenshot('measurement-out-of-range');
 
   await phone.tapButton('Answer');
-  await phone.tapButton('Move to Maya');
+  await phone.tapButton('Save for Maya');
   await expect(phone.getButton('Member: Maya')).toBeVisible();
   await phone.scrollToEnd();
   await phone.saveScreenshot('measurement-scrolled');
+});
+
+test('household', async ({ phone }) => {
+  await phone.createHousehold([
+    { name: 'Christopher' },
+    { name: 'Maya', colour: 'pink' },
+    { name: 'Jennifer', colour: 'violet' },
+    { name: 'Leo', colour: 'amber', birthDate: '2019-06-21', heightCm: 124 },
+  ]);
+  for (const daysAgo of [20, 15, 10, 6, 4, 3, 1]) {
+    const takenAt = Date.now() - daysAgo * millisecondsInDay;
+    await phone.addReading('Christopher', { weightKg: 76.4, takenAt });
+    await phone.addReading('Maya', { weightKg: 73.4, takenAt });
+  }
+  await phone.pairScale();
+  await sendStableFrame(phone, { weightKg: 73.2, impedanceOhm: 520 });
+  await phone.saveScreenshot('measurement-confirmation-similar');
+
+  await phone.tapButton('Discard');
+  await phone.saveScreenshot('measurement-discarded');
+
+  await sendStableFrame(phone, { weightKg: 80, impedanceOhm: 520 });
+  await phone.saveScreenshot('measurement-saved-long-name');
+
+  await phone.tapButton('Not Christopher?');
+  await phone.saveScreenshot('measurement-move');
+
+  await phone.tapButton('Close');
+  await phone.tapButton('Member: Christopher');
+  await phone.selectOption('Jennifer');
+  await phone.stepOnScale({ weightKg: 80 });
+  await expect(phone.getButton('Keep both')).toBeVisible();
+  await phone.saveScreenshot('measurement-superseded');
+
+  await phone.tapButton('Keep both');
+  await phone.openTab('Account');
+  await phone.tapButton('Edit Maya');
+  await getSwitch(phone, 'Hide my numbers').click();
+  await phone.tapButton('Save member');
+  await phone.openTab('Measurement');
+  await phone.tapButton('Member: Jennifer');
+  await phone.selectOption('Maya');
+  await phone.saveScreenshot('measurement-hidden');
+
+  await phone.stepOnScale({ weightKg: 73.3 });
+  await expect(phone.getText('Measuring body composition')).toBeVisible();
+  await phone.saveScreenshot('measurement-hidden-on-the-scale');
+
+  await expect(phone.getText('Saved for today')).toBeVisible();
+  await phone.saveScreenshot('measurement-hidden-saved');
+
+  await sendStableFrame(phone, { weightKg: 74.6, impedanceOhm: 520 });
+  await phone.saveScreenshot('measurement-hidden-confirmation');
 });
 
 test('missing composition', async ({ phone }) => {

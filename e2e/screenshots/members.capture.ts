@@ -10,6 +10,9 @@ test('members', async ({ phone }) => {
   await phone.tapButton('Edit Sam');
   await phone.saveScreenshot('member-edit');
 
+  await phone.scrollToEnd();
+  await phone.saveScreenshot('member-edit-scrolled');
+
   await phone.tapButton('Delete member');
   await phone.saveScreenshot('member-delete');
 
@@ -18,6 +21,9 @@ test('members', async ({ phone }) => {
   await phone.tapButton('Add a member');
   await phone.tapButton('Save member');
   await phone.saveScreenshot('member-new-invalid');
+
+  await phone.getField('Name').fill('Sam');
+  await phone.saveScreenshot('member-new-same-name');
 });
 
 test('50 members', async ({ phone }) => {

@@ -1,20 +1,26 @@
 import { TEST_PROFILE } from '@testing/testContext';
 
-import { getMemberValues, getNewMemberValues, parseMemberForm } from './memberForm';
+import {
+  convertQuantities,
+  getMemberValues,
+  getNameError,
+  getNewMemberDefaults,
+  parseMemberForm,
+} from './memberForm';
 import { parseIsoDate } from '../time/localTime';
 
 function parseValues(values) {
-  const options = { massUnit: 'kg', today: parseIsoDate('2027-01-08'), original: null };
-  return parseMemberForm({ ...getMemberValues(TEST_PROFILE, 'kg'), ...values }, options);
+  const initialValues = getMemberValues(TEST_PROFILE, 'kg');
+  return parseMemberForm({ ...initialValues, ...values }, TEST_PROFILE, parseIsoDate('2027-01-08'));
 }
 
 describe('parseMemberForm', () => {
   it('returns the profile that filled the form', () => {
-    expect(parseValues({}).profile).toEqual(TEST_PROFILE);
+    expect(parseValues({}).fields).toEqual({ ...TEST_PROFILE, hidesNumbers: false });
   });
 
   it('removes extra spaces from the name', () => {
-    expect(parseValues({ name: ' Mary  Ann ' }).profile.name).toBe('Mary Ann');
+    expect(parseValues({ name: ' Mary  Ann ' }).fields.name).toBe('Mary Ann');
   });
 
   it.each([
@@ -24,27 +30,39 @@ describe('parseMemberForm', () => {
     ['birthDate', null, 'Choose a date'],
     ['birthDate', '2027-01-09', 'That date is in the future'],
     ['birthDate', '0087-05-14', 'Check the year'],
-    ['height', '1.78', 'Enter 90 to 230 cm'],
-    ['height', '231', 'Enter 90 to 230 cm'],
+    ['height', { amount: '1.78' }, 'Enter 90 to 230 cm'],
+    ['height', { amount: '231' }, 'Enter 90 to 230 cm'],
     ['targetWeight', { amount: '4', pounds: '' }, 'Enter 5 to 250 kg'],
   ])('rejects %s=%j', (name, value, message) => {
     expect(parseValues({ [name]: value })).toMatchObject({
-      profile: null,
+      fields: null,
       errors: { [name]: message },
     });
   });
 });
 
-describe('getNewMemberValues', () => {
+it('converts the height and the target to another unit', () => {
+  const profile = { ...TEST_PROFILE, targetWeightKg: 73 };
+  expect(convertQuantities(getMemberValues(profile, 'kg'), profile, 'lb')).toEqual({
+    height: { amount: '5', inches: '10' },
+    targetWeight: { amount: '160.9', pounds: '' },
+  });
+});
+
+it('rejects a name with a line break', () => {
+  expect(getNameError('Sam\nMaya')).toBe('Keep the name on one line');
+});
+
+describe('getNewMemberDefaults', () => {
   it('shares the first member with friends', () => {
-    expect(getNewMemberValues([]).sharedWithFriends).toBe(true);
+    expect(getNewMemberDefaults([]).sharedWithFriends).toBe(true);
   });
 
   it('keeps a later member private', () => {
-    expect(getNewMemberValues([TEST_PROFILE]).sharedWithFriends).toBe(false);
+    expect(getNewMemberDefaults([TEST_PROFILE]).sharedWithFriends).toBe(false);
   });
 
-  it('selects an unused colour', () => {
-    expect(getNewMemberValues([{ colour: 'blue' }, { colour: 'amber' }]).colour).toBe('pink');
+  it('selects an unused color', () => {
+    expect(getNewMemberDefaults([{ colour: 'blue' }, { colour: 'amber' }]).colour).toBe('pink');
   });
 });

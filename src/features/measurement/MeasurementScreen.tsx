@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
+import { PausedAlarmsNotice } from '@/features/alarms';
 import { RestoreNotice } from '@/features/backup';
 import { GoalReachedBanner } from '@/features/goal';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
@@ -36,6 +37,7 @@ export function MeasurementScreen(): ReactElement {
       }
       overlay={<WeighInOverlay />}
     >
+      <PausedAlarmsNotice />
       <SupersededReadingPrompt />
       <ConfirmationPrompt />
       {areNumbersHidden(member) ? (

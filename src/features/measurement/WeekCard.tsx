@@ -46,7 +46,7 @@ function DayMarker({ day, hasReading }: { day: EpochDay; hasReading: boolean }):
         {hasReading && <Icon name="checkmark" size={18} />}
       </Column>
       <Text variant="caption" color="foregroundSecondary">
-        {formatDay(day, 'weekday')}
+        {formatDay(day, 'narrowWeekday')}
       </Text>
     </Column>
   );

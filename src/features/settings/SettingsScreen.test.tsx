@@ -22,7 +22,7 @@ async function renderSettings() {
   return settingsScreen;
 }
 
-it('applies a theme colour at once', async () => {
+it('applies a theme color at once', async () => {
   await renderSettings();
   await userEvent.press(screen.getByLabelText('orange'));
   expect(screen.getByText('Settings')).toHaveStyle({ color: ACCENT_COLORS.orange.light });
@@ -40,11 +40,18 @@ it('stores the mass unit', async () => {
   expect(context.settings.getState().massUnit).toBe('st');
 });
 
+it('stores automatic recognition', async () => {
+  await renderSettings();
+  await userEvent.press(screen.getByLabelText('Recognise us automatically'));
+  expect(context.settings.getState().recognizesMembers).toBe(true);
+});
+
 it('reports a setting that cannot be stored', async () => {
   await renderSettings();
   jest.spyOn(context.keyValueStore, 'setItem').mockRejectedValue(new Error('full'));
   await userEvent.press(screen.getByLabelText('Pounds'));
   expect(screen.getByText('Couldn’t save this setting. Try again.')).toBeOnTheScreen();
+  expect(context.loggedErrors.splice(0)).toEqual([new Error('full')]);
 });
 
 it('opens the passcode setup from its switch', async () => {

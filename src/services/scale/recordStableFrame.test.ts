@@ -1,11 +1,14 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { eq } from 'drizzle-orm';
 
 import { readings } from '@/db/schema/readings';
 import { TEST_TIME } from '@testing/FakeClock';
 import { recordQueryPlans } from '@testing/queryPlans';
-import { addMember, createTestContext } from '@testing/testContext';
+import { startRestore } from '@testing/startRestore';
+import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
 
 import { recordStableFrame } from './recordStableFrame';
+import { createMemberService } from '../members/memberService';
 import { createReadingService } from '../readings/readingService';
 
 let context, sam, maya;
@@ -72,7 +75,7 @@ describe('saving', () => {
   it('never scans the readings', async () => {
     await recordFrame();
     const plans = await recordQueryPlans(context, () => recordFrame({ member: maya }));
-    expect(plans.join()).not.toMatch('SCAN readings');
+    expect(plans.join()).not.toMatch(/SCAN (readings|recent)/);
   });
 });
 
@@ -108,6 +111,12 @@ describe('the duplicate rule', () => {
     ]);
   });
 
+  it('replaces the weight of the reading that it completes', async () => {
+    await recordFrame({ weightKg: 79.2, impedanceOhm: null });
+    await recordFrame({ weightKg: 79 });
+    expect(await listReadings()).toMatchObject([{ weightKg: 79, bmi: 24.9 }]);
+  });
+
   it('completes an earlier reading that was moved to another member', async () => {
     const { reading } = await recordFrame({ impedanceOhm: null });
     await createReadingService(context).moveReading(reading.id, maya.id);
@@ -118,6 +127,42 @@ describe('the duplicate rule', () => {
   it('saves a new weigh-in for another selected member', async () => {
     await recordFrame();
     expect(await recordFrame({ member: maya })).toMatchObject({ reading: { memberId: maya.id } });
+  });
+
+  it('reports the earlier reading of the other member as superseded', async () => {
+    const { reading } = await recordFrame();
+    expect((await recordFrame({ member: maya })).supersededReading.id).toBe(reading.id);
+  });
+
+  it('does not count the superseded reading as evidence against the selection', async () => {
+    await recordFrame();
+    expect((await recordFrame({ member: maya })).reading.needsConfirmation).toBe(false);
+  });
+
+  it('does not let recognition ignore a weigh-in for another selected member', async () => {
+    await context.settings.update({ recognizesMembers: true });
+    await addScaleReading(context, sam, { weightKg: 70, takenAt: TEST_TIME - millisecondsInDay });
+    await recordFrame();
+    expect(await recordFrame({ member: maya })).toMatchObject({ reading: { memberId: maya.id } });
+  });
+
+  describe('after the profile was edited', () => {
+    beforeEach(async () => {
+      const members = createMemberService(context);
+      await members.editMember(sam.id, { birthDate: '2017-05-14' });
+      await recordFrame();
+      context.clock.advanceTime(20_000);
+      await members.editMember(sam.id, { birthDate: '1987-05-14' });
+    });
+
+    it('saves a new weigh-in with the new profile', async () => {
+      expect(await recordFrame()).toMatchObject({ type: 'saved', reading: { fatPct: 14.7 } });
+    });
+
+    it('ignores the weigh-in after that one', async () => {
+      await recordFrame();
+      expect(await recordFrame()).toMatchObject({ type: 'duplicate' });
+    });
   });
 
   it('ignores a repeated frame after the selection changed', async () => {
@@ -151,6 +196,32 @@ describe('the 5 kg rule', () => {
   ])('gives %s kg after 60.4 kg needsConfirmation=%s', async (weightKg, expected) => {
     await recordFrame({ weightKg: 60.4 });
     expect((await recordFrame({ weightKg })).reading.needsConfirmation).toBe(expected);
+  });
+
+  it('ignores a reading that a wrong clock dated in the future', async () => {
+    await recordFrame();
+    await addScaleReading(context, sam, {
+      weightKg: 90,
+      takenAt: TEST_TIME + 365 * millisecondsInDay,
+    });
+    expect((await recordFrame({ weightKg: 71 })).reading.needsConfirmation).toBe(false);
+  });
+
+  it("asks while a restore has not delivered the selected member's readings", async () => {
+    await startRestore(context, sam);
+    expect((await recordFrame()).reading.needsConfirmation).toBe(true);
+  });
+
+  it('does not ask for a member whom the restore has completed', async () => {
+    await startRestore(context, maya);
+    expect((await recordFrame()).reading.needsConfirmation).toBe(false);
+  });
+
+  it("does not recognize anyone while another member's readings are missing", async () => {
+    await recordFrame();
+    await context.settings.update({ recognizesMembers: true });
+    await startRestore(context, maya);
+    expect((await recordFrame({ weightKg: 70.3 })).reading.needsConfirmation).toBe(true);
   });
 
   it('compares with the last confirmed reading', async () => {

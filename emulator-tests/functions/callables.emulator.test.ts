@@ -9,6 +9,7 @@ afterEach(closePhones);
 it.each([
   'createAccount',
   'deleteAccount',
+  'checkFriendRequest',
   'sendFriendRequest',
   'respondFriendRequest',
   'removeFriend',
@@ -24,6 +25,8 @@ it.each([
 it.each([
   ['createAccount', { friendCode: 'ABCD2345' }],
   ['deleteAccount', { accountId: 'other' }],
+  ['getAccountStatus', { accountId: 'sam@example.com' }],
+  ['checkFriendRequest', { friendCode: 'ABCD' }],
   ['sendFriendRequest', null],
   ['sendFriendRequest', { friendCode: 'ABCD' }],
   ['sendFriendRequest', { friendCode: 'ABCD2345', status: 'accepted' }],

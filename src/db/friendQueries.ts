@@ -1,9 +1,17 @@
 import { and, eq, notInArray } from 'drizzle-orm';
 
-import type { Friend, FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
+import {
+  findOwnMember,
+  type Friend,
+  type FriendProfile,
+  type Friendship,
+  parseSharedMembers,
+  type SharedMember,
+} from '@/domain/friends/friendship';
+import type { ServerSharedMember } from '@/domain/friends/sharing';
 
 import type { Db } from './database';
-import { friendProfile, friendships } from './schema/friends';
+import { friendProfile, friendships, serverSharedMembers } from './schema/friends';
 
 export async function findFriendProfile(db: Db): Promise<FriendProfile | null> {
   return (await db.select().from(friendProfile).get()) ?? null;
@@ -14,17 +22,20 @@ export async function replaceFriendProfile(db: Db, profile: FriendProfile | null
   if (profile) await db.insert(friendProfile).values(profile);
 }
 
-/** Returns the friends and the pending requests, ordered by name. */
+/** Returns the friends and the requests, ordered by name. */
 export async function listFriendships(db: Db): Promise<Friend[]> {
   const rows = await db.select().from(friendships).orderBy(friendships.friendId);
   // SQLite has no collation for the phone's language.
-  return rows.sort((first, second) => first.displayName.localeCompare(second.displayName));
+  return rows
+    .map(parseFriend)
+    .sort((first, second) => first.displayName.localeCompare(second.displayName));
 }
 
 /** Returns null unless the friendship with `friendId` is accepted. */
 export async function findFriend(db: Db, friendId: string): Promise<Friend | null> {
   const isFriend = and(eq(friendships.friendId, friendId), eq(friendships.status, 'accepted'));
-  return (await db.select().from(friendships).where(isFriend).get()) ?? null;
+  const row = await db.select().from(friendships).where(isFriend).get();
+  return row ? parseFriend(row) : null;
 }
 
 export async function countIncomingRequests(db: Db): Promise<number> {
@@ -36,12 +47,14 @@ export async function replaceFriendships(db: Db, current: Friendship[]): Promise
   const friendIds = current.map(({ friendId }) => friendId);
   await db.delete(friendships).where(notInArray(friendships.friendId, friendIds));
   for (const friendship of current) {
-    const change =
-      friendship.status === 'accepted' ? friendship : { ...friendship, sharedMembers: null };
+    const members =
+      friendship.status === 'accepted'
+        ? { ownMemberId: await findOwnMemberId(db, friendship.friendId) }
+        : { ownMemberId: null, sharedMembers: null };
     await db
       .insert(friendships)
       .values(friendship)
-      .onConflictDoUpdate({ target: friendships.friendId, set: change });
+      .onConflictDoUpdate({ target: friendships.friendId, set: { ...friendship, ...members } });
   }
 }
 
@@ -50,9 +63,37 @@ export async function updateSharedMembers(
   friendId: string,
   sharedMembers: SharedMember[],
 ): Promise<void> {
-  await db.update(friendships).set({ sharedMembers }).where(eq(friendships.friendId, friendId));
+  const ownMemberId = await findOwnMemberId(db, friendId);
+  await db
+    .update(friendships)
+    .set({ sharedMembers, ownMemberId })
+    .where(eq(friendships.friendId, friendId));
 }
 
 export async function deleteFriendship(db: Db, friendId: string): Promise<void> {
   await db.delete(friendships).where(eq(friendships.friendId, friendId));
+}
+
+/** Returns the rows ordered by id. */
+export function listServerSharedMembers(db: Db): Promise<ServerSharedMember[]> {
+  return db.select().from(serverSharedMembers).orderBy(serverSharedMembers.id);
+}
+
+export async function replaceServerSharedMembers(
+  db: Db,
+  members: ServerSharedMember[],
+): Promise<void> {
+  await db.delete(serverSharedMembers);
+  if (members.length > 0) await db.insert(serverSharedMembers).values(members);
+}
+
+/** Called before a write that can change a name, while the two names still match. */
+async function findOwnMemberId(db: Db, friendId: string): Promise<string | null> {
+  const friend = await findFriend(db, friendId);
+  return (friend && findOwnMember(friend)?.id) ?? null;
+}
+
+/** An earlier release may have cached summaries with other fields or without bounds. */
+function parseFriend(row: Friend): Friend {
+  return { ...row, sharedMembers: row.sharedMembers && parseSharedMembers(row.sharedMembers) };
 }

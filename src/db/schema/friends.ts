@@ -13,4 +13,11 @@ export const friendships = sqliteTable('friendships', {
   displayName: text().notNull(),
   status: text({ enum: FRIENDSHIP_STATUSES }).notNull(),
   sharedMembers: text({ mode: 'json' }).$type<SharedMember[]>(),
+  ownMemberId: text(),
+});
+
+/** The signed-in account's members that the server last reported as shared. */
+export const serverSharedMembers = sqliteTable('server_shared_members', {
+  id: text().primaryKey(),
+  name: text().notNull(),
 });

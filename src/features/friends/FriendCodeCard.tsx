@@ -14,13 +14,21 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { DisplayNameDialog } from './DisplayNameDialog';
 import { useShareCode } from './useShareCode';
 
-export function FriendCodeCard({ friendCode, displayName }: FriendProfile): ReactElement {
+interface FriendCodeCardProps extends FriendProfile {
+  isLeading: boolean;
+}
+
+export function FriendCodeCard({
+  friendCode,
+  displayName,
+  isLeading,
+}: FriendCodeCardProps): ReactElement {
   const isCompact = useIsCompact();
   const shareCode = useShareCode(friendCode);
   const [isRenaming, setIsRenaming] = useState(false);
 
   return (
-    <Card isLeading style={styles.card}>
+    <Card isLeading={isLeading} style={styles.card}>
       <Row gap={8} style={styles.codeRow}>
         <Column fills>
           <Text variant="overline" color="foregroundSecondary">

@@ -32,6 +32,13 @@ it('shows the latest reading as 11 read-only tiles', async () => {
   expect(screen.queryByRole('button', { name: 'Weight, 88.2 kg' })).toBeNull();
 });
 
+it('gives no verdict, because the member may be a child', async () => {
+  await renderFriend([createSharedMember('Jonas', 88.2)]);
+
+  expect(screen.getByLabelText('BMI, 25.5')).toBeOnTheScreen();
+  expect(screen.queryByText(/\b(overweight|normal|high|low|range|percentile)\b/i)).toBeNull();
+});
+
 it('labels the cached copy Offline', async () => {
   await renderFriend([createSharedMember('Jonas', 88.2)]);
 

@@ -3,20 +3,24 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { Footnote } from '@/components/ui/Footnote';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { findFriend } from '@/db/friendQueries';
-import { friendships } from '@/db/schema/friends';
-import { findPrimaryMember, type Friend, type SharedMember } from '@/domain/friends/friendship';
+import {
+  findPrimaryMember,
+  type Friend,
+  MAX_SHARED_MEMBER_COUNT,
+  type SharedMember,
+} from '@/domain/friends/friendship';
 import { MemberDropdown } from '@/features/members';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { StackScreenProps } from '@/routes';
 
 import { ConnectionNotice } from './ConnectionNotice';
 import { NotLoadedCard } from './NotLoadedCard';
+import { useFriend } from './queries';
 import { RemoveFriendDialog } from './RemoveFriendDialog';
 import { SharedMemberResults } from './SharedMemberResults';
 
@@ -27,9 +31,7 @@ export function FriendDetailScreen({
   route,
 }: StackScreenProps<'FriendDetail'>): ReactElement {
   const { friendId } = route.params;
-  const query = useDatabaseQuery(['friend', friendId], [friendships], (db) =>
-    findFriend(db, friendId),
-  );
+  const query = useFriend(friendId);
   const [memberId, setMemberId] = useState<string>();
   // The dialog holds its own copy, because the friend leaves the cache before the removal resolves.
   const [friendToRemove, setFriendToRemove] = useState<Friend | null>(null);
@@ -110,6 +112,9 @@ function FriendResults({ friend, member }: FriendResultsProps): ReactElement {
             message={`Readings appear here when ${friend.displayName} turns on “Share with friends” for a member.`}
           />
         </Card>
+      )}
+      {friend.sharedMembers.length >= MAX_SHARED_MEMBER_COUNT && (
+        <Footnote>Barefoot shows up to {MAX_SHARED_MEMBER_COUNT} of a friend’s members.</Footnote>
       )}
     </>
   );

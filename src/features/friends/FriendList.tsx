@@ -7,29 +7,33 @@ import { Footnote } from '@/components/ui/Footnote';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionHeader } from '@/components/ui/SectionHeader';
 import { TextButton } from '@/components/ui/TextButton';
-import { describeSharedReadings, type Friend } from '@/domain/friends/friendship';
-import { useMembers } from '@/hooks/useMembers';
+import type { Friend } from '@/domain/friends/friendship';
 
 import { FriendRow } from './FriendRow';
 import { RemoveFriendDialog } from './RemoveFriendDialog';
 
-export function FriendList({ friends }: { friends: Friend[] }): ReactElement {
+interface FriendListProps {
+  friends: Friend[];
+  /** What a friend can see, such as "Sam’s readings". */
+  sharedReadings: string;
+}
+
+export function FriendList({ friends, sharedReadings }: FriendListProps): ReactElement {
   const navigation = useNavigation();
-  const sharedReadings = describeSharedReadings(useMembers());
   const [isEditing, setIsEditing] = useState(false);
   const [friendToRemove, setFriendToRemove] = useState<Friend | null>(null);
 
   return (
     <>
       <Row justify="space-between" style={styles.header}>
-        <SectionHeader title="Friends" />
+        <SectionHeader title="Your friends" />
         <TextButton
           label={isEditing ? 'Done' : 'Edit'}
           onPress={() => setIsEditing(!isEditing)}
           style={styles.editButton}
         />
       </Row>
-      <ListCard>
+      <ListCard isLeading>
         {friends.map((friend) => (
           <FriendRow
             key={friend.friendId}

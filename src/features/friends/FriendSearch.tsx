@@ -14,7 +14,7 @@ import { useServices } from '@/hooks/useServices';
 import { SendRequestDialog } from './SendRequestDialog';
 import { useFriendAction } from './useFriendAction';
 
-export function FriendSearch(): ReactElement {
+export function FriendSearch({ sharedReadings }: { sharedReadings: string }): ReactElement {
   const { friends } = useServices();
   const [addressee, setAddressee] = useState<FriendProfile | null>(null);
   const lookUpCode = useFriendAction(async (codeText: string) => {
@@ -68,6 +68,7 @@ export function FriendSearch(): ReactElement {
       {addressee && (
         <SendRequestDialog
           addressee={addressee}
+          sharedReadings={sharedReadings}
           onSent={resetSearch}
           onClose={() => setAddressee(null)}
         />

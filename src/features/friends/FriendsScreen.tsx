@@ -3,14 +3,12 @@ import { useStore } from 'zustand';
 
 import { ErrorCard } from '@/components/ui/ErrorCard';
 import { ListCard } from '@/components/ui/ListCard';
+import { Notice } from '@/components/ui/Notice';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { findFriendProfile, listFriendships } from '@/db/friendQueries';
-import { friendProfile, friendships } from '@/db/schema/friends';
-import type { Friend, FriendProfile } from '@/domain/friends/friendship';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { describeReadingsOf } from '@/domain/friends/sharing';
 import { useServices } from '@/hooks/useServices';
 
 import { ConnectionNotice } from './ConnectionNotice';
@@ -21,15 +19,14 @@ import { IncomingRequestCard } from './IncomingRequestCard';
 import { NoFriendsCard } from './NoFriendsCard';
 import { NotLoadedCard } from './NotLoadedCard';
 import { OutgoingRequestRow } from './OutgoingRequestRow';
+import { type FriendsOverview, useFriendsOverview } from './queries';
 import { useFriendConnection } from './useFriendConnection';
+import { useSharing } from './useSharing';
 
 const SKELETON_HEIGHTS = [130, 48, 180];
 
 export function FriendsScreen(): ReactElement {
-  const query = useDatabaseQuery(['friends'], [friendProfile, friendships], async (db) => ({
-    profile: await findFriendProfile(db),
-    friendships: await listFriendships(db),
-  }));
+  const query = useFriendsOverview();
   return (
     <Screen header={<ScreenHeader title="Friends" />}>
       <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
@@ -39,28 +36,52 @@ export function FriendsScreen(): ReactElement {
   );
 }
 
-interface FriendsContentProps {
-  profile: FriendProfile | null;
-  friendships: Friend[];
-}
-
-function FriendsContent({ profile, friendships }: FriendsContentProps): ReactElement {
+function FriendsContent({ profile, friendships, serverMembers }: FriendsOverview): ReactElement {
+  const { visibleNames, pendingUnshareNames } = useSharing(serverMembers);
   if (!profile) return <MissingProfileCard />;
+
+  const sharedReadings = describeReadingsOf(visibleNames);
   const incomingRequests = friendships.filter(({ status }) => status === 'incoming');
-  const outgoingRequests = friendships.filter(({ status }) => status === 'outgoing');
+  const outgoingRequests = friendships.filter(
+    ({ status }) => status === 'outgoing' || status === 'declined',
+  );
   const friends = friendships.filter(({ status }) => status === 'accepted');
+  const hasFriends = friends.length > 0;
+  const requestSection = incomingRequests.length > 0 && (
+    <>
+      <SectionHeader title="Requests" />
+      {incomingRequests.map((request, index) => (
+        <IncomingRequestCard
+          key={request.friendId}
+          request={request}
+          sharedReadings={sharedReadings}
+          isFirst={index === 0}
+        />
+      ))}
+    </>
+  );
 
   return (
     <>
       <ConnectionNotice />
-      <FriendCodeCard {...profile} />
-      <FriendSearch />
+      {hasFriends && (
+        <>
+          {pendingUnshareNames.length > 0 && (
+            <Notice
+              icon="eye"
+              title="Not private yet"
+              message={`Friends see ${describeReadingsOf(pendingUnshareNames)} until your change is backed up.`}
+            />
+          )}
+          {requestSection}
+          <FriendList friends={friends} sharedReadings={sharedReadings} />
+          <SectionHeader title="Add friends" />
+        </>
+      )}
+      <FriendCodeCard {...profile} isLeading={!hasFriends} />
+      <FriendSearch sharedReadings={sharedReadings} />
       {friendships.length === 0 && <NoFriendsCard friendCode={profile.friendCode} />}
-      {incomingRequests.length > 0 && <SectionHeader title="Requests" />}
-      {incomingRequests.map((request, index) => (
-        <IncomingRequestCard key={request.friendId} request={request} isFirst={index === 0} />
-      ))}
-      {friends.length > 0 && <FriendList friends={friends} />}
+      {!hasFriends && requestSection}
       {outgoingRequests.length > 0 && (
         <>
           <SectionHeader title="Sent requests" />

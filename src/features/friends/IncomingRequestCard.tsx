@@ -9,12 +9,10 @@ import { Grid } from '@/components/ui/Grid';
 import { ListRow } from '@/components/ui/ListRow';
 import {
   createAccountAvatar,
-  describeSharedReadings,
   type Friendship,
   type RequestResponse,
 } from '@/domain/friends/friendship';
 import { Avatar } from '@/features/members';
-import { useMembers } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 
@@ -22,14 +20,19 @@ import { useFriendAction } from './useFriendAction';
 
 interface IncomingRequestCardProps {
   request: Friendship;
+  /** What a friend can see, such as "Sam’s readings". */
+  sharedReadings: string;
   /** Only the first request has the screen's filled button. */
   isFirst: boolean;
 }
 
-export function IncomingRequestCard({ request, isFirst }: IncomingRequestCardProps): ReactElement {
+export function IncomingRequestCard({
+  request,
+  sharedReadings,
+  isFirst,
+}: IncomingRequestCardProps): ReactElement {
   const { friendId, displayName } = request;
   const { friends } = useServices();
-  const sharedReadings = describeSharedReadings(useMembers());
   const showToast = useToast();
   const [lastResponse, setLastResponse] = useState<RequestResponse>();
   const sendResponse = useFriendAction(async (response: RequestResponse) => {

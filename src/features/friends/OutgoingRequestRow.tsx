@@ -14,12 +14,14 @@ import { useFriendAction } from './useFriendAction';
 
 export function OutgoingRequestRow({ request }: { request: Friendship }): ReactElement {
   const { friendId, displayName } = request;
+  const isDeclined = request.status === 'declined';
+  const actionLabel = isDeclined ? 'Dismiss' : 'Withdraw';
   const { friends } = useServices();
   const { colors } = useTheme();
   const showToast = useToast();
-  const withdrawRequest = useFriendAction(async () => {
+  const removeRequest = useFriendAction(async () => {
     await friends.removeFriend(friendId);
-    showToast('Request withdrawn');
+    if (!isDeclined) showToast('Request withdrawn');
   });
 
   return (
@@ -27,22 +29,22 @@ export function OutgoingRequestRow({ request }: { request: Friendship }): ReactE
       <ListRow
         leading={<Avatar member={createAccountAvatar(displayName)} />}
         title={displayName}
-        subtitle="Waiting for a reply"
+        subtitle={isDeclined ? 'Declined your request' : 'Waiting for a reply'}
         trailing={
-          withdrawRequest.isPending ? (
-            <ActivityIndicator aria-label="Withdrawing" color={colors.accent} />
+          removeRequest.isPending ? (
+            <ActivityIndicator aria-label="Removing" color={colors.accent} />
           ) : (
             <TextButton
-              label="Withdraw"
-              aria-label={`Withdraw request to ${displayName}`}
-              onPress={withdrawRequest.run}
+              label={actionLabel}
+              aria-label={`${actionLabel} request to ${displayName}`}
+              onPress={removeRequest.run}
             />
           )
         }
       />
-      {withdrawRequest.error !== undefined && (
+      {removeRequest.error !== undefined && (
         <View style={styles.error}>
-          <FieldMessage error={withdrawRequest.error} />
+          <FieldMessage error={removeRequest.error} />
         </View>
       )}
     </View>

@@ -6,13 +6,8 @@ import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
 import { Text } from '@/components/ui/Text';
 import { formatFriendCode } from '@/domain/friends/friendCode';
-import {
-  createAccountAvatar,
-  describeSharedReadings,
-  type FriendProfile,
-} from '@/domain/friends/friendship';
+import { createAccountAvatar, type FriendProfile } from '@/domain/friends/friendship';
 import { Avatar } from '@/features/members';
-import { useMembers } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 
@@ -20,17 +15,19 @@ import { useFriendAction } from './useFriendAction';
 
 interface SendRequestDialogProps {
   addressee: FriendProfile;
+  /** What a friend can see, such as "Sam’s readings". */
+  sharedReadings: string;
   onSent(): void;
   onClose(): void;
 }
 
 export function SendRequestDialog({
   addressee: { friendCode, displayName },
+  sharedReadings,
   onSent,
   onClose,
 }: SendRequestDialogProps): ReactElement {
   const { friends } = useServices();
-  const sharedReadings = describeSharedReadings(useMembers());
   const showToast = useToast();
   const sendRequest = useFriendAction(async () => {
     await friends.sendRequest(friendCode);

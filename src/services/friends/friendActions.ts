@@ -6,7 +6,7 @@ import { findFriendProfile } from '@/db/friendQueries';
 import { friendCodeSchema } from '@/domain/friends/friendCode';
 import type { FriendProfile, RequestResponse } from '@/domain/friends/friendship';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
 import type { FriendCache } from './friendCache';
 import { parseFriendCodeEntry } from './friendDocuments';
 import { findFriendFailure, FriendError } from './friendErrors';
@@ -15,18 +15,27 @@ const REQUEST_TIMEOUT_MS = 30_000;
 
 /** Each action needs the server. A refusal or a connection failure rejects with `FriendError`. */
 export interface FriendActions {
-  /** Returns the owner of the code in `codeText`, which may have spaces and lower case. */
+  /**
+   * Returns the owner of the code in `codeText`, which may have spaces and lower case. Rejects if
+   * a request to them would be refused, as for an existing friend.
+   */
   lookUpCode(codeText: string): Promise<FriendProfile>;
   sendRequest(friendCode: string): Promise<void>;
   respondToRequest(requesterId: string, status: RequestResponse): Promise<void>;
-  /** Also withdraws a request that was sent to `friendId`. */
+  /** Also withdraws a request that was sent to `friendId`, or dismisses a declined one. */
   removeFriend(friendId: string): Promise<void>;
   changeDisplayName(displayName: string): Promise<void>;
 }
 
-export function createFriendActions(context: AccountContext, cache: FriendCache): FriendActions {
-  const { account, database, firebase, network } = context;
-
+export function createFriendActions(
+  {
+    account,
+    database,
+    firebase,
+    network,
+  }: Dependencies<'account' | 'database' | 'firebase' | 'network'>,
+  cache: FriendCache,
+): FriendActions {
   async function runRequest<Result>(startRequest: () => Promise<Result>): Promise<Result> {
     if (!network.getState().isOnline) throw new FriendError('unreachable');
     try {
@@ -49,6 +58,7 @@ export function createFriendActions(context: AccountContext, cache: FriendCache)
       const reference = doc(firebase.firestore, 'friendCodes', friendCode);
       const profile = parseFriendCodeEntry(await runRequest(() => getDocFromServer(reference)));
       if (!profile) throw new FriendError('codeNotFound');
+      await callFunction('checkFriendRequest', { friendCode });
       return profile;
     },
     sendRequest: (friendCode) => callFunction('sendFriendRequest', { friendCode }),

@@ -1,4 +1,6 @@
 import { listFriendships } from '@/db/friendQueries';
+import { friendships } from '@/db/schema/friends';
+import { findPrimaryMember } from '@/domain/friends/friendship';
 import { createSharedMember, JONAS, OWN_PROFILE } from '@testing/friendFixtures';
 import { createTestContext, type TestContext } from '@testing/testContext';
 
@@ -24,6 +26,7 @@ it('commits nothing for unchanged data', async () => {
   await cache.saveProfile(OWN_PROFILE);
   await cache.saveFriendships([JONAS]);
   await cache.saveSharedMembers(JONAS.friendId, SHARED_MEMBERS);
+  await cache.saveServerSharedMembers([]);
   await cache.eraseFriendship('stranger');
 
   expect(onCommit).not.toHaveBeenCalled();
@@ -42,7 +45,7 @@ it('keeps the shared members of a renamed friend', async () => {
   await cache.saveFriendships([{ ...JONAS, displayName: 'Jo' }]);
 
   expect(await context.database.read(listFriendships)).toEqual([
-    { ...JONAS, displayName: 'Jo', sharedMembers: SHARED_MEMBERS },
+    { ...JONAS, displayName: 'Jo', sharedMembers: SHARED_MEMBERS, ownMemberId: 'Jonas' },
   ]);
 });
 
@@ -59,4 +62,38 @@ it('ignores shared members that arrive after a removal', async () => {
   ]);
 
   expect(await context.database.read(listFriendships)).toEqual([]);
+});
+
+it('bounds a summary that an earlier release cached', async () => {
+  const [member] = SHARED_MEMBERS;
+  const sharedMembers = [{ ...member, latestReading: { ...member.latestReading, takenAt: 1e16 } }];
+
+  await context.database.write('local', (db) => db.update(friendships).set({ sharedMembers }));
+
+  expect(await context.database.read(listFriendships)).toMatchObject([
+    { sharedMembers: [{ latestReading: null }] },
+  ]);
+});
+
+describe('the member in a friend’s row', () => {
+  const ELIN = createSharedMember('Elin', 65.4);
+
+  async function readPrimaryMemberId() {
+    const [friend] = await context.database.read(listFriendships);
+    return findPrimaryMember(friend).id;
+  }
+
+  beforeEach(() => cache.saveSharedMembers(JONAS.friendId, [ELIN, ...SHARED_MEMBERS]));
+
+  it.each(['Jo', 'Elin'])('stays after the friend is renamed to %s', async (displayName) => {
+    await cache.saveFriendships([{ ...JONAS, displayName }]);
+
+    expect(await readPrimaryMemberId()).toBe('Jonas');
+  });
+
+  it('stays after that member is renamed', async () => {
+    await cache.saveSharedMembers(JONAS.friendId, [ELIN, { ...SHARED_MEMBERS[0], name: 'Dad' }]);
+
+    expect(await readPrimaryMemberId()).toBe('Jonas');
+  });
 });

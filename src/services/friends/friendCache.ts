@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import pLimit from 'p-limit';
 
 import type { Database, Db } from '@/db/database';
@@ -6,11 +7,14 @@ import {
   findFriend,
   findFriendProfile,
   listFriendships,
+  listServerSharedMembers,
   replaceFriendProfile,
   replaceFriendships,
+  replaceServerSharedMembers,
   updateSharedMembers,
 } from '@/db/friendQueries';
 import type { FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
+import type { ServerSharedMember } from '@/domain/friends/sharing';
 
 /** Writes the offline copy. Changes apply in call order. */
 export interface FriendCache {
@@ -18,6 +22,8 @@ export interface FriendCache {
   saveFriendships(friendships: Friendship[]): Promise<void>;
   /** Ignored unless `friendId` is an accepted friend. */
   saveSharedMembers(friendId: string, sharedMembers: SharedMember[]): Promise<void>;
+  /** `members` are ordered by id. */
+  saveServerSharedMembers(members: ServerSharedMember[]): Promise<void>;
   eraseFriendship(friendId: string): Promise<void>;
   waitUntilIdle(): Promise<void>;
 }
@@ -25,7 +31,7 @@ export interface FriendCache {
 export function createFriendCache(database: Database): FriendCache {
   const runExclusively = pLimit(1);
 
-  /** Every commit reloads the visible screen, so unchanged data is not written. */
+  /** A commit reloads the Friends screens, so unchanged data is not written. */
   function writeIfChanged(
     hasChanged: (db: Db) => Promise<boolean>,
     writeChange: (db: Db) => Promise<void>,
@@ -38,22 +44,27 @@ export function createFriendCache(database: Database): FriendCache {
   return {
     saveProfile: (profile) =>
       writeIfChanged(
-        async (db) => !isSameJson(await findFriendProfile(db), profile),
+        async (db) => !isEqual(await findFriendProfile(db), profile),
         (db) => replaceFriendProfile(db, profile),
       ),
     saveFriendships: (friendships) =>
       writeIfChanged(
         async (db) =>
-          !isSameJson(getComparisonKeys(await listFriendships(db)), getComparisonKeys(friendships)),
+          !isEqual(getComparisonKeys(await listFriendships(db)), getComparisonKeys(friendships)),
         (db) => replaceFriendships(db, friendships),
       ),
     saveSharedMembers: (friendId, sharedMembers) =>
       writeIfChanged(
         async (db) => {
           const friend = await findFriend(db, friendId);
-          return friend !== null && !isSameJson(friend.sharedMembers, sharedMembers);
+          return friend !== null && !isEqual(friend.sharedMembers, sharedMembers);
         },
         (db) => updateSharedMembers(db, friendId, sharedMembers),
+      ),
+    saveServerSharedMembers: (members) =>
+      writeIfChanged(
+        async (db) => !isEqual(await listServerSharedMembers(db), members),
+        (db) => replaceServerSharedMembers(db, members),
       ),
     eraseFriendship: (friendId) =>
       writeIfChanged(
@@ -62,10 +73,6 @@ export function createFriendCache(database: Database): FriendCache {
       ),
     waitUntilIdle: () => runExclusively(() => undefined),
   };
-}
-
-function isSameJson(first: unknown, second: unknown): boolean {
-  return JSON.stringify(first) === JSON.stringify(second);
 }
 
 function getComparisonKeys(friendships: Friendship[]): string[] {

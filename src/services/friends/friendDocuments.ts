@@ -1,11 +1,17 @@
 import type { DocumentSnapshot, QuerySnapshot } from 'firebase/firestore';
 import { z } from 'zod';
 
-import type { FriendProfile, Friendship, SharedMember } from '@/domain/friends/friendship';
-import { memberSummarySchema } from '@/domain/friends/memberSummary';
+import {
+  type FriendProfile,
+  type Friendship,
+  parseSharedMembers,
+  type SharedMember,
+} from '@/domain/friends/friendship';
+import { sharedNameSchema } from '@/domain/friends/memberSummary';
+import type { ServerSharedMember } from '@/domain/friends/sharing';
 
 /** An account has an empty name until its first member is uploaded. */
-const nameSchema = z.string().transform((name) => name || 'Barefoot user');
+const nameSchema = sharedNameSchema.catch('Barefoot user');
 
 const accountSchema = z.object({ friendCode: z.string(), displayName: nameSchema });
 
@@ -15,6 +21,7 @@ const friendshipSchema = z.object({
   requesterName: nameSchema,
   addresseeName: nameSchema,
   status: z.enum(['pending', 'accepted', 'declined']),
+  isDismissed: z.boolean().default(false),
 });
 
 export function parseAccount(snapshot: DocumentSnapshot): FriendProfile | null {
@@ -26,29 +33,28 @@ export function parseFriendCodeEntry(snapshot: DocumentSnapshot): FriendProfile 
   return { friendCode: snapshot.id, displayName: nameSchema.parse(snapshot.get('displayName')) };
 }
 
-/** Returns the friendships as `accountId` sees them. Neither side sees a declined request. */
+/** Returns the friendships as `accountId` sees them. Only its sender sees a declined request. */
 export function parseFriendships({ docs }: QuerySnapshot, accountId: string): Friendship[] {
   return docs
     .map((snapshot) => friendshipSchema.parse(snapshot.data()))
-    .filter(({ status }) => status !== 'declined')
+    .filter(({ isDismissed }) => !isDismissed)
+    .filter(({ requesterId, status }) => status !== 'declined' || requesterId === accountId)
     .map(({ requesterId, requesterName, addresseeId, addresseeName, status }) => {
       const request: Friendship =
         requesterId === accountId
           ? { friendId: addresseeId, displayName: addresseeName, status: 'outgoing' }
           : { friendId: requesterId, displayName: requesterName, status: 'incoming' };
-      return status === 'accepted' ? { ...request, status } : request;
+      return status === 'pending' ? request : { ...request, status };
     });
 }
 
-/** Skips an invalid summary, so that one friend's data cannot break the whole list. */
-export function parseSharedMembers(
-  { docs }: QuerySnapshot,
-  onInvalid: (error: Error) => void,
-): SharedMember[] {
-  return docs.flatMap((snapshot) => {
-    const result = memberSummarySchema.safeParse(snapshot.data());
-    if (result.success) return [{ id: snapshot.id, ...result.data }];
-    onInvalid(result.error);
-    return [];
-  });
+export function parseSummaries({ docs }: QuerySnapshot): SharedMember[] {
+  return parseSharedMembers(docs.map((snapshot) => ({ ...snapshot.data(), id: snapshot.id })));
+}
+
+/** Returns the shared ones among the account's own member documents. */
+export function parseServerSharedMembers({ docs }: QuerySnapshot): ServerSharedMember[] {
+  return docs
+    .filter((snapshot) => snapshot.get('sharedWithFriends') === true)
+    .map((snapshot) => ({ id: snapshot.id, name: nameSchema.parse(snapshot.get('name')) }));
 }

@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
-import type { AccountContext, BackgroundService } from '../accountContext';
+import type { BackgroundService, Dependencies } from '../accountContext';
 import { getBackoffDelayMs } from '../backoff';
 import { createFriendActions, type FriendActions } from './friendActions';
 import { createFriendCache } from './friendCache';
@@ -16,6 +16,12 @@ import { isSignedIn } from '../sync/passContext';
  * while it confirms that a friendship was removed, and that must not show as offline.
  */
 export const CONNECTION_TIMEOUT_MS = 5000;
+
+/**
+ * How long the connection must stay `live` to reset the backoff. The first snapshot alone is no
+ * success, because a failure that repeats, such as a full disk, follows it.
+ */
+export const STABLE_CONNECTION_MS = 10_000;
 
 /** The cached friend data is current only while the connection is `live`. */
 export type FriendConnection = 'connecting' | 'live' | 'offline' | 'failed';
@@ -33,8 +39,18 @@ export interface FriendService
   clear(): Promise<void>;
 }
 
-export function createFriendService(context: AccountContext): FriendService {
-  const { database, firebase, logError, network } = context;
+interface FriendDependencies extends Dependencies<
+  'account' | 'database' | 'firebase' | 'logError' | 'network'
+> {
+  /** Called when the server removes the account document while the connection is open. */
+  onAccountRemoved(): void;
+}
+
+export function createFriendService(
+  dependencies: FriendDependencies,
+  startListeners = listenToFriends,
+): FriendService {
+  const { database, firebase, logError, network } = dependencies;
   const store = createStore<FriendState>(() => ({ connection: 'connecting' }));
   const cache = createFriendCache(database);
   const subscriptions: (() => void)[] = [];
@@ -47,6 +63,9 @@ export function createFriendService(context: AccountContext): FriendService {
     clearTimeout(connectionTimer);
     if (connection === 'connecting') {
       connectionTimer = setTimeout(() => setConnection('offline'), CONNECTION_TIMEOUT_MS);
+    }
+    if (connection === 'live') {
+      connectionTimer = setTimeout(() => (failureCount = 0), STABLE_CONNECTION_MS);
     }
     store.setState({ connection });
   }
@@ -67,9 +86,9 @@ export function createFriendService(context: AccountContext): FriendService {
     disconnect();
     const { isOnline } = network.getState();
     setConnection(isOnline ? 'connecting' : 'offline');
-    if (!isOnline || !isSignedIn(context)) return;
-    stopListening = listenToFriends({
-      context,
+    if (!isOnline || !isSignedIn(dependencies)) return;
+    stopListening = startListeners({
+      ...dependencies,
       cache,
       onMetadata: handleMetadata,
       onError: scheduleRetry,
@@ -99,7 +118,7 @@ export function createFriendService(context: AccountContext): FriendService {
 
   return {
     ...store,
-    ...createFriendActions(context, cache),
+    ...createFriendActions(dependencies, cache),
     reconnect: resetConnection,
     async start() {
       setConnection(network.getState().isOnline ? 'connecting' : 'offline');
@@ -115,6 +134,7 @@ export function createFriendService(context: AccountContext): FriendService {
     async clear() {
       await stop();
       await cache.saveFriendships([]);
+      await cache.saveServerSharedMembers([]);
       await cache.saveProfile(null);
     },
   };

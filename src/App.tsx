@@ -5,10 +5,11 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
-import { FailureScreen } from './components/ui/FailureScreen';
 import { ScreenBackground } from './components/ui/ScreenBackground';
 import { DEFAULT_SETTINGS } from './domain/settings/settings';
+import { PrivacyLinkModal } from './features/about';
 import { SignInScreen } from './features/auth';
+import { RecoveryScreen } from './features/backup';
 import { PlatformContext } from './hooks/usePlatform';
 import { AccountProviders } from './navigation/AccountProviders';
 import { AccountRoot } from './navigation/AccountRoot';
@@ -28,7 +29,10 @@ export function App({ platform, session }: AppProps): ReactElement | null {
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
   const canRender = areFontsLoaded || fontError !== null;
 
-  useEffect(() => session.start(), [session]);
+  useEffect(() => {
+    session.start();
+    return () => void session.stop();
+  }, [session]);
   useEffect(() => {
     if (canRender && state.status !== 'loading') SplashScreen.hide();
   }, [canRender, state.status]);
@@ -48,10 +52,15 @@ export function App({ platform, session }: AppProps): ReactElement | null {
               themeColour={DEFAULT_SETTINGS.themeColour}
             >
               {state.status === 'loading' && <ScreenBackground />}
-              {state.status === 'signedOut' && <SignInScreen />}
-              {state.status === 'failed' && (
-                <FailureScreen title="Couldn’t open your readings" onRetry={session.retry} />
+              {state.status === 'signedOut' && <SignInScreen outcome={state.outcome} />}
+              {(state.status === 'failed' || state.status === 'damaged') && (
+                <RecoveryScreen
+                  isDatabaseDamaged={state.status === 'damaged'}
+                  onRetry={session.retry}
+                  onRestore={session.restoreDatabase}
+                />
               )}
+              {state.status !== 'loading' && <PrivacyLinkModal />}
             </AppShell>
           )}
         </PlatformContext>

@@ -12,7 +12,7 @@ export class InMemorySqlite implements Sqlite {
   async openConnection(fileName: string): Promise<SqliteConnection> {
     const sqlJs = await initSqlJs();
     const database = this.databases.get(fileName) ?? new sqlJs.Database();
-    this.databases.set(fileName, database);
+    if (fileName !== ':memory:') this.databases.set(fileName, database);
     let isOpen = true;
 
     return {
@@ -27,6 +27,14 @@ export class InMemorySqlite implements Sqlite {
         isOpen = false;
       },
     };
+  }
+
+  /** Overwrites the bytes of a closed database from `startOffset` up to `endOffset`. */
+  async damageDatabase(fileName: string, startOffset: number, endOffset: number): Promise<void> {
+    const sqlJs = await initSqlJs();
+    const bytes = this.databases.get(fileName)?.export();
+    if (!bytes) throw new Error(`No database has fileName=${fileName}`);
+    this.databases.set(fileName, new sqlJs.Database(bytes.fill(0xff, startOffset, endOffset)));
   }
 
   async deleteDatabase(fileName: string): Promise<void> {

@@ -14,13 +14,16 @@ export function createBrowserSqlite(): Sqlite {
   const sqlite = createSqlite(ExpoSqlite);
   const unlocking = waitUntilFilesAreUnlocked();
   return {
-    ...sqlite,
     async openConnection(fileName) {
       await unlocking;
       const connection = await sqlite.openConnection(fileName);
       // Without shared memory, SQLite allows the app's write-ahead log only under an exclusive lock.
       await connection.executeScript('PRAGMA locking_mode = EXCLUSIVE');
       return connection;
+    },
+    async deleteDatabase(fileName) {
+      await unlocking;
+      await sqlite.deleteDatabase(fileName);
     },
   };
 }

@@ -36,3 +36,23 @@ describe('when the statement fails', () => {
     await expect(connection.executeStatement('insert', [])).rejects.toThrow('Disk full');
   });
 });
+
+it.each([[['test.db']], [[]]])(
+  'leaves no file after a delete among the files %j',
+  async (fileNames) => {
+    const files = new Set(fileNames);
+    const library = {
+      async openDatabaseAsync(fileName) {
+        files.add(fileName);
+        return { closeAsync: async () => {} };
+      },
+      async deleteDatabaseAsync(fileName) {
+        if (!files.delete(fileName)) throw new Error('Database not found');
+      },
+    };
+
+    await createSqlite(library).deleteDatabase('test.db');
+
+    expect(files.size).toBe(0);
+  },
+);

@@ -4,7 +4,7 @@ import type { SqliteConnection, SqlValue } from '@/domain/storage/sqlite';
 
 export interface Sqlite {
   openConnection(fileName: string): Promise<SqliteConnection>;
-  /** The connection must be closed first. */
+  /** The connection must be closed first. A missing file is no error. */
   deleteDatabase(fileName: string): Promise<void>;
 }
 
@@ -19,7 +19,11 @@ export function createSqlite(library: typeof ExpoSqlite): Sqlite {
         close: () => database.closeAsync(),
       };
     },
-    deleteDatabase: (fileName) => library.deleteDatabaseAsync(fileName),
+    async deleteDatabase(fileName) {
+      // The library rejects for a missing file and has no existence check. Opening creates the file.
+      await (await library.openDatabaseAsync(fileName)).closeAsync();
+      await library.deleteDatabaseAsync(fileName);
+    },
   };
 }
 

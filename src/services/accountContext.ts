@@ -1,6 +1,8 @@
-import { type Database, openDatabase } from '@/db/database';
+import type { Database } from '@/db/database';
 import type { Platform } from '@/platform/platform';
 
+import { openAccountDatabase } from './account/accountDatabase';
+import { hasStoredPasscode } from './lock/passcodeRecord';
 import { loadSettingsStore, type SettingsStore } from './settings/settingsStore';
 
 export interface SignedInAccount {
@@ -25,22 +27,20 @@ export interface BackgroundService {
   start(): Promise<void>;
   /** Unsubscribes and stops using the database. It may be called more than once. */
   stop(): Promise<void>;
-  /** Removes what must not stay on the phone after a sign-out. */
+  /** Removes what must not stay on the phone after a sign-out. It works without `start`. */
   clear?(): Promise<void>;
 }
 
-export function getDatabaseFileName(accountId: string): string {
-  return `barefoot-${accountId}.db`;
-}
+export { getDatabaseFileName } from './account/accountDatabase';
 
 /** Opens the local data of `account`. Nothing here waits for the network. */
 export async function openAccountContext(
   platform: Platform,
   account: SignedInAccount,
 ): Promise<AccountContext> {
-  const [database, settings] = await Promise.all([
-    platform.sqlite.openConnection(getDatabaseFileName(account.id)).then(openDatabase),
-    loadSettingsStore(platform.keyValueStore, account.id),
-  ]);
+  const settings = await loadSettingsStore(platform.keyValueStore, account.id, () =>
+    hasStoredPasscode(platform.secureStore, account.id),
+  );
+  const database = await openAccountDatabase(platform, account.id);
   return { ...platform, account, database, settings };
 }

@@ -1,3 +1,4 @@
+import { createDeletionService, type DeletionService } from './account/deletionService';
 import type { AccountContext, BackgroundService, Dependencies } from './accountContext';
 import { type AlarmService, createAlarmService } from './alarms/alarmService';
 import { createCsvService, type CsvService } from './csv/csvService';
@@ -9,32 +10,52 @@ import { createReadingService, type ReadingService } from './readings/readingSer
 import { createScaleService, type ScaleService } from './scale/scaleService';
 import { createSyncService, type SyncService } from './sync/syncService';
 
-/** Everything that the screens of a signed-in account use. */
-export interface AccountServices extends Dependencies<'account' | 'database' | 'settings'> {
+type BackgroundServices = {
   alarms: AlarmService;
-  csv: CsvService;
+  deletion: DeletionService;
   exports: ExportService;
   friends: FriendService;
   lock: LockService;
-  members: MemberService;
-  readings: ReadingService;
   scale: ScaleService;
   sync: SyncService;
-  /** Calls `clear` on every background service that has it. */
-  clearSessionData(): Promise<void>;
+};
+
+/** Everything that the screens of a signed-in account use. */
+export interface AccountServices
+  extends BackgroundServices, Dependencies<'account' | 'database' | 'settings'> {
+  csv: CsvService;
+  members: MemberService;
+  readings: ReadingService;
   /** Stops the background services and closes the database. Later calls share the first result. */
   close(): Promise<void>;
 }
 
-export async function startAccountServices(context: AccountContext): Promise<AccountServices> {
-  const backgroundServices = {
+function createBackgroundServices(context: AccountContext): BackgroundServices {
+  const exportService = createExportService(context);
+  const sync = createSyncService(context);
+  return {
     alarms: createAlarmService(context),
-    exports: createExportService(context),
-    friends: createFriendService(context),
+    deletion: createDeletionService({
+      ...context,
+      sync,
+      unlinkFitness: exportService.unlinkFitness,
+    }),
+    exports: exportService,
+    friends: createFriendService({ ...context, onAccountRemoved: () => void sync.synchronize() }),
     lock: createLockService(context),
     scale: createScaleService(context),
-    sync: createSyncService(context),
+    sync,
   };
+}
+
+/** Removes what must not stay on the phone after a sign-out: alarms, tokens, passcode and caches. */
+export async function clearSessionData(context: AccountContext): Promise<void> {
+  const serviceList: BackgroundService[] = Object.values(createBackgroundServices(context));
+  for (const service of serviceList) await service.clear?.();
+}
+
+export async function startAccountServices(context: AccountContext): Promise<AccountServices> {
+  const backgroundServices = createBackgroundServices(context);
   const serviceList: BackgroundService[] = Object.values(backgroundServices);
   let closing: Promise<void> | undefined;
 
@@ -43,9 +64,12 @@ export async function startAccountServices(context: AccountContext): Promise<Acc
     await context.database.close();
   }
 
+  const startups = serviceList.map((service) => service.start());
   try {
-    await Promise.all(serviceList.map((service) => service.start()));
+    await Promise.all(startups);
   } catch (error) {
+    // A service that is still starting would subscribe after it was stopped.
+    await Promise.allSettled(startups);
     await closeServices();
     throw error;
   }
@@ -57,9 +81,6 @@ export async function startAccountServices(context: AccountContext): Promise<Acc
     csv: createCsvService(context),
     members: createMemberService(context),
     readings: createReadingService(context),
-    async clearSessionData() {
-      await Promise.all(serviceList.map((service) => service.clear?.()));
-    },
     close: () => (closing ??= closeServices()),
   };
 }

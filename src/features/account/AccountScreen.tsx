@@ -8,10 +8,9 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { formatCount } from '@/domain/units/quantity';
 import { BackupStatusCard } from '@/features/backup';
 import { useIncomingRequestCount } from '@/features/friends';
-import { usePlatform } from '@/hooks/usePlatform';
-import { useServices, useSetting } from '@/hooks/useServices';
+import { useIntegrationSummary } from '@/features/integrations';
+import { useServices } from '@/hooks/useServices';
 import type { TabScreenProps } from '@/routes';
-import { GOOGLE_HEALTH } from '@/services/exports/fitnessConnection';
 
 import { HouseholdList } from './HouseholdList';
 
@@ -51,12 +50,4 @@ export function AccountScreen({ navigation }: TabScreenProps<'Account'>): ReactE
       <BackupStatusCard />
     </Screen>
   );
-}
-
-function useIntegrationSummary(): string | undefined {
-  const { healthStore } = usePlatform();
-  const healthStoreOn = useSetting('healthStoreOn');
-  const fitnessOn = useSetting('fitnessOn');
-  if (healthStoreOn) return fitnessOn ? 'Both on' : healthStore.name;
-  return fitnessOn ? GOOGLE_HEALTH.name : undefined;
 }

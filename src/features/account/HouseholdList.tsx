@@ -24,9 +24,11 @@ export function HouseholdList(): ReactElement {
   const [isExpanded, setIsExpanded] = useState(members.length <= COLLAPSED_MEMBER_COUNT + 1);
   const visibleMembers = isExpanded ? members : members.slice(0, COLLAPSED_MEMBER_COUNT);
 
-  function describeMember({ birthDate, heightCm, sharedWithFriends }: Member): string {
-    const profile = `${getAgeYears(birthDate, today)} · ${formatHeight(heightCm, massUnit)}`;
-    return sharedWithFriends ? `${profile} · Shared with friends` : profile;
+  function describeMember(member: Member): string {
+    const parts = [getAgeYears(member.birthDate, today), formatHeight(member.heightCm, massUnit)];
+    if (member.hidesNumbers) parts.push('Numbers hidden');
+    if (member.sharedWithFriends) parts.push('Shared with friends');
+    return parts.join(' · ');
   }
 
   return (

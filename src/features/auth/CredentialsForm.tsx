@@ -40,7 +40,13 @@ export function CredentialsForm({
     defaultValues: { email: initialEmail, password: '' },
     validators: { onChange: schema },
     canSubmitWhenInvalid: true,
-    listeners: { onChange: ({ formApi }) => onChangeEmail(formApi.state.values.email) },
+    listeners: {
+      onChange({ formApi }) {
+        // The outcome describes the values that were submitted.
+        setOutcome(null);
+        onChangeEmail(formApi.state.values.email);
+      },
+    },
     async onSubmit({ value }) {
       setOutcome(null);
       try {

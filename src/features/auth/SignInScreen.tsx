@@ -6,16 +6,19 @@ import { AppIcon } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
+import type { SignOutOutcome } from '@/services/auth/session';
 
 import { AUTH_MODES, type AuthMode } from './authModes';
 import { CredentialsForm } from './CredentialsForm';
+import { SignOutNotice } from './SignOutNotice';
 
 /** The distance from the e-mail field to the bottom of the submit button. */
 const SUBMIT_BUTTON_CLEARANCE = 220;
 
-export function SignInScreen(): ReactElement {
+export function SignInScreen({ outcome }: { outcome: SignOutOutcome | null }): ReactElement {
   const [mode, setMode] = useState<AuthMode>('signIn');
-  const [email, setEmail] = useState('');
+  const canSignInAgain = outcome?.type === 'forced' || outcome?.type === 'unsynced';
+  const [email, setEmail] = useState(canSignInAgain ? outcome.email : '');
   const { tagline, alternative } = AUTH_MODES[mode];
 
   useEffect(() => {
@@ -29,7 +32,7 @@ export function SignInScreen(): ReactElement {
 
   return (
     <Screen keyboardClearance={SUBMIT_BUTTON_CLEARANCE}>
-      <Column align="center" style={styles.brand}>
+      <Column align="center" style={outcome ? styles.compactBrand : styles.brand}>
         <AppIcon size={84} />
         <Text role="heading" variant="brand" color="accent" style={styles.name}>
           Barefoot
@@ -38,6 +41,7 @@ export function SignInScreen(): ReactElement {
           {tagline}
         </Text>
       </Column>
+      {outcome && mode === 'signIn' && <SignOutNotice outcome={outcome} />}
       <CredentialsForm
         key={mode}
         mode={mode}
@@ -57,5 +61,6 @@ export function SignInScreen(): ReactElement {
 
 const styles = StyleSheet.create({
   brand: { paddingTop: 46, paddingBottom: 22 },
+  compactBrand: { paddingTop: 12, paddingBottom: 8 },
   name: { marginTop: 18 },
 });

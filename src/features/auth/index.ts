@@ -1,2 +1,3 @@
 export { AuthFailureNotice } from './AuthFailureNotice';
 export { SignInScreen } from './SignInScreen';
+export { useAuthAction } from './useAuthAction';

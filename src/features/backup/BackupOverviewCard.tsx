@@ -8,22 +8,17 @@ import { Notice } from '@/components/ui/Notice';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
 import { usePlatform } from '@/hooks/usePlatform';
 
-import { formatPendingCount } from './backupDescriptions';
+import { describePendingWork } from './backupDescriptions';
 import { useBackup } from './useBackup';
 
 export function BackupOverviewCard({ counts }: { counts: BackupCounts }): ReactElement {
   const { isOnline } = useStore(usePlatform().network);
   const { icon, color, title, message, needsRetry, retry } = useBackup(counts);
+  const pendingWork = describePendingWork(counts);
   return (
     <Card isLeading aria-live="polite">
       <EmptyState illustration={icon} color={color} title={title} message={message}>
-        {counts.pendingCount > 0 && (
-          <Notice
-            icon="time-outline"
-            color="info"
-            title={formatPendingCount(counts.pendingCount)}
-          />
-        )}
+        {pendingWork !== null && <Notice icon="time-outline" color="info" title={pendingWork} />}
         <Button
           label={needsRetry ? 'Retry' : 'Sync now'}
           icon="refresh"

@@ -1,6 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { updateUnreadableDocuments } from '@/db/sync/progressQueries';
+import {
+  updateAccountSync,
+  updateUnreadableDocuments,
+  upsertMemberSync,
+} from '@/db/sync/progressQueries';
 import { applyUploadResult } from '@/db/sync/queueQueries';
 import { renderScreen } from '@testing/renderScreen';
 import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
@@ -11,13 +15,21 @@ import { BackupStatusCard } from './BackupStatusCard';
 /** Renders `component` for one member whose upload is `accepted`, `refused` or still `pending`. */
 async function renderAfterUpload(component, outcome) {
   const context = await createTestContext();
-  const member = await addMember(context);
+  const member = await addMember(context, { sharedWithFriends: true });
   const result = { accepted: [], refused: [], [outcome]: [member] };
   await context.database.write('sync', (db) => applyUploadResult(db, 'members', result));
   const rendered = await renderScreen(context, component);
   // No pass runs, because Firebase has no signed-in user.
   act(() => context.network.setState({ isOnline: true }));
   return { context, member, ...rendered };
+}
+
+function interruptRestore(db, documentId) {
+  return updateAccountSync(db, { memberCursor: { seconds: 1, nanoseconds: 0, documentId } });
+}
+
+function markSummaryStale(db, memberId) {
+  return upsertMemberSync(db, { memberId, isSummaryStale: true });
 }
 
 describe('the card on the Account tab', () => {
@@ -64,6 +76,28 @@ describe('the Backup screen', () => {
     );
     expect(await screen.findByText('1 item not restored')).toBeOnTheScreen();
   });
+
+  describe.each([
+    ['a restore', interruptRestore, 'Still restoring', /^The restore isn’t finished/],
+    ['a summary', markSummaryStale, 'Updating what friends see', /^What your friends see/],
+  ])(
+    'while %s is outstanding',
+    (_description, changeProgress, expectedTitle, expectedSignOutText) => {
+      beforeEach(async () => {
+        const { context, member } = await renderAfterUpload(BackupScreen, 'accepted');
+        await act(() => context.database.write('sync', (db) => changeProgress(db, member.id)));
+        await screen.findByText(expectedTitle);
+      });
+
+      it('says so, also before sign-out, and never that everything is backed up', () => {
+        fireEvent.press(screen.getByText('Sign out'));
+        expect(screen.getByText(expectedSignOutText)).toBeOnTheScreen();
+        expect(
+          screen.queryByText(/Everything is backed up/, { includeHiddenElements: true }),
+        ).toBeNull();
+      });
+    },
+  );
 
   it('states the pending count before sign-out', async () => {
     await renderAfterUpload(BackupScreen, 'pending');

@@ -7,29 +7,34 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import { members } from '@/db/schema/members';
-import { readings } from '@/db/schema/readings';
-import { unreadableDocuments } from '@/db/schema/sync';
-import { getBackupCounts } from '@/db/sync/queueQueries';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import {
+  DeleteAccountDialog,
+  DeletionProgressCard,
+  useIsDeletionPending,
+} from '@/features/deletion';
 import { useServices } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/routes';
 
 import { BackupOverviewCard } from './BackupOverviewCard';
-import { DeleteAccountDialog } from './DeleteAccountDialog';
+import { useBackupCounts } from './queries';
 import { SignOutDialog } from './SignOutDialog';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
   const { account } = useServices();
-  const query = useDatabaseQuery(
-    ['backupCounts'],
-    [members, readings, unreadableDocuments],
-    getBackupCounts,
-  );
+  const query = useBackupCounts();
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
+  const isDeletionPending = useIsDeletionPending();
+  const header = <ScreenHeader title="Backup" onBack={navigation.goBack} />;
 
+  if (isDeletionPending) {
+    return (
+      <Screen header={header}>
+        <DeletionProgressCard />
+      </Screen>
+    );
+  }
   return (
-    <Screen header={<ScreenHeader title="Backup" onBack={navigation.goBack} />}>
+    <Screen header={header}>
       <QueryView query={query} skeletonHeights={[220]}>
         {(counts) => <BackupOverviewCard counts={counts} />}
       </QueryView>
@@ -52,7 +57,9 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
         />
       </ListCard>
 
-      {dialog === 'signOut' && <SignOutDialog onClose={() => setDialog(null)} />}
+      {dialog === 'signOut' && (
+        <SignOutDialog counts={query.data} onClose={() => setDialog(null)} />
+      )}
       {dialog === 'deleteAccount' && <DeleteAccountDialog onClose={() => setDialog(null)} />}
     </Screen>
   );

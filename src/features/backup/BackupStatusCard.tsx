@@ -6,30 +6,32 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
-import { members } from '@/db/schema/members';
-import { readings } from '@/db/schema/readings';
-import { unreadableDocuments } from '@/db/schema/sync';
-import { getBackupCounts } from '@/db/sync/queueQueries';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsDeletionPending } from '@/features/deletion';
 import { useServices } from '@/hooks/useServices';
 
+import { useBackupCounts } from './queries';
 import { useBackup } from './useBackup';
 
 /** The account's e-mail address and backup status. It opens the Backup screen. */
 export function BackupStatusCard(): ReactElement {
   const navigation = useNavigation();
   const { account } = useServices();
-  const { data: counts } = useDatabaseQuery(
-    ['backupCounts'],
-    [members, readings, unreadableDocuments],
-    getBackupCounts,
-  );
+  const { data: counts } = useBackupCounts();
+  const isDeletionPending = useIsDeletionPending();
   const rowProps = {
     title: account.email,
     maxTitleLineCount: 1,
     onPress: () => navigation.navigate('Backup'),
   };
+  if (isDeletionPending) {
+    const icon = <Icon name="trash-outline" color="danger" size={22} />;
+    return (
+      <ListCard>
+        <ListRow leading={icon} subtitle="Deleting your account" {...rowProps} />
+      </ListCard>
+    );
+  }
   return (
     <ListCard>
       {counts ? (

@@ -5,7 +5,7 @@ import { useServices } from '@/hooks/useServices';
 
 import { RestoreScreen } from './RestoreScreen';
 
-/** Holds `children` back on a new phone, so that an account with members is never asked for one. */
+/** Replaces `children` during a restore, so that an account with members is never asked for one. */
 export function RestoreGuard({ children }: PropsWithChildren): ReactNode {
   const isRestorePending = useStore(useServices().sync, (state) => state.isRestorePending);
   const [isSkipped, setIsSkipped] = useState(false);

@@ -1,4 +1,3 @@
-import { useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
@@ -9,10 +8,8 @@ import { FadeInView } from '@/components/ui/FadeInView';
 import { Column } from '@/components/ui/Flex';
 import { AppIcon } from '@/components/ui/Logo';
 import { Screen } from '@/components/ui/Screen';
-import { members } from '@/db/schema/members';
-import { readings } from '@/db/schema/readings';
-import { getHouseholdSize } from '@/db/sync/householdQueries';
 import { useAction } from '@/hooks/useAction';
+import { useHouseholdSize } from '@/hooks/useHouseholdSize';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { CARD_GAP } from '@/theme/layout';
@@ -35,15 +32,11 @@ const TEXTS = {
 
 export function RestoreScreen({ onContinue }: { onContinue(): void }): ReactElement {
   const { network } = usePlatform();
-  const { database, sync } = useServices();
+  const { sync } = useServices();
   const { isOnline } = useStore(network);
   const { hasLastPassFailed, restoreReadingCount } = useStore(sync);
   const retry = useAction(sync.retry, 'Couldn’t start the restore. Try again.');
-  const { data: { memberCount = 0, readingCount = 0 } = {} } = useQuery({
-    queryKey: ['householdSize'],
-    meta: { tables: [members, readings] },
-    queryFn: () => database.read(getHouseholdSize),
-  });
+  const { memberCount = 0, readingCount = 0 } = useHouseholdSize().data ?? {};
   // Weighing needs only the members; their readings keep arriving in the background.
   const continueButton = memberCount > 0 && (
     <Button label="Finish in the background" variant="tinted" isSmall onPress={onContinue} />

@@ -14,12 +14,37 @@ export interface BackupDescription {
   needsRetry?: boolean;
 }
 
-export function formatPendingCount(pendingCount: number): string {
-  return pendingCount === 0 ? 'Nothing pending' : `${formatCount(pendingCount, 'change')} pending`;
+const RESTORING: BackupDescription = {
+  icon: 'cloud-download-outline',
+  color: 'info',
+  title: 'Still restoring',
+  message: 'Some of your readings haven’t reached this phone yet. You can weigh in meanwhile.',
+};
+
+const UPDATING_SUMMARIES: BackupDescription = {
+  icon: 'cloud-upload-outline',
+  color: 'accent',
+  title: 'Updating what friends see',
+  message: 'Until this is done, your friends may see an earlier reading.',
+};
+
+const ACCOUNT_DELETED: BackupDescription = {
+  icon: 'alert-circle-outline',
+  color: 'danger',
+  title: 'This account was deleted',
+  message: 'Its backup is gone. Your readings are only on this phone; export them in Settings.',
+};
+
+/** Returns the most important work that sync still has to do, or null if there is none. */
+export function describePendingWork(counts: BackupCounts): string | null {
+  if (counts.pendingCount > 0) return `${formatCount(counts.pendingCount, 'change')} pending`;
+  if (counts.isRestorePending) return 'Restore not finished';
+  return counts.staleSummaryCount > 0 ? 'Update for friends pending' : null;
 }
 
 export function describeBackup(status: BackupStatus, counts: BackupCounts): BackupDescription {
-  const pendingText = formatPendingCount(counts.pendingCount);
+  if (counts.isAccountDeleted) return ACCOUNT_DELETED;
+  const pendingText = describePendingWork(counts) ?? 'Nothing pending';
   switch (status) {
     case 'backedUp':
       return {
@@ -29,6 +54,8 @@ export function describeBackup(status: BackupStatus, counts: BackupCounts): Back
         message: 'Sign in on any phone and your whole household comes with you.',
       };
     case 'pending':
+      if (counts.isRestorePending) return RESTORING;
+      if (counts.pendingCount === 0) return UPDATING_SUMMARIES;
       return {
         icon: 'cloud-upload-outline',
         color: 'accent',

@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/Flex';
 import { MAX_FAILED_ATTEMPTS } from '@/domain/lock/lock';
 import { formatCount } from '@/domain/units/quantity';
+import { EraseCopyDialog } from '@/features/deletion';
 import { useServices } from '@/hooks/useServices';
 import type { PasscodeState } from '@/services/lock/passcodeStore';
 
@@ -23,8 +24,9 @@ export function CurrentPasscodeForm({
   onPasscodeVerified,
   onPasswordVerified,
 }: CurrentPasscodeFormProps): ReactElement {
-  const { lock } = useServices();
+  const { deletion, lock } = useServices();
   const state = useStore(lock.passcode);
+  const isAccountDeleted = useStore(deletion, ({ status }) => status === 'reported');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   async function submitPasscode(passcode: string): Promise<boolean> {
@@ -59,7 +61,13 @@ export function CurrentPasscodeForm({
           <Button label="Forgot passcode?" variant="plain" onPress={() => setIsDialogOpen(true)} />
         </Column>
       )}
-      {isDialogOpen && (
+      {isDialogOpen && isAccountDeleted && (
+        <EraseCopyDialog
+          reason="This account was deleted, so the passcode can’t be reset."
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+      {isDialogOpen && !isAccountDeleted && (
         <ForgotPasscodeDialog
           onVerified={onPasswordVerified}
           onClose={() => setIsDialogOpen(false)}

@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -6,11 +5,11 @@ import { Dialog } from '@/components/ui/Dialog';
 import { Notice } from '@/components/ui/Notice';
 import { PasswordField } from '@/components/ui/PasswordField';
 import { Text } from '@/components/ui/Text';
-import { AuthFailureNotice } from '@/features/auth';
+import { AuthFailureNotice, useAuthAction } from '@/features/auth';
+import { useIsMounted } from '@/hooks/useIsMounted';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import { requestPasswordReset, verifyPassword } from '@/services/auth/authentication';
-import { getAuthFailure } from '@/services/auth/authErrors';
 
 type AuthRequest = 'signIn' | 'resetPassword';
 
@@ -24,27 +23,30 @@ export function ForgotPasscodeDialog({
   onVerified,
   onClose,
 }: ForgotPasscodeDialogProps): ReactElement {
-  const { firebase, logError } = usePlatform();
+  const { firebase } = usePlatform();
   const { account } = useServices();
+  const isMounted = useIsMounted();
   const [password, setPassword] = useState('');
-  const request = useMutation({
-    mutationFn: (type: AuthRequest) =>
-      type === 'signIn'
-        ? verifyPassword(firebase.auth, password)
-        : requestPasswordReset(firebase.auth, account),
-    onError(error) {
-      if (getAuthFailure(error) === 'unknown') logError(error);
-    },
-    // Releases the password when the dialog closes.
-    gcTime: 0,
+  const [lastRequest, setLastRequest] = useState<AuthRequest>();
+  const [isLinkSent, setIsLinkSent] = useState(false);
+  const request = useAuthAction(async (type: AuthRequest) => {
+    setLastRequest(type);
+    setIsLinkSent(false);
+    if (type === 'signIn') {
+      await verifyPassword(firebase.auth, password);
+      if (isMounted()) onVerified();
+    } else {
+      await requestPasswordReset(firebase.auth, account);
+      setIsLinkSent(true);
+    }
   });
 
   function submitPassword(): void {
-    if (password !== '') request.mutate('signIn', { onSuccess: onVerified });
+    if (password !== '') request.run('signIn');
   }
 
   function sendResetLink(): void {
-    request.mutate('resetPassword');
+    request.run('resetPassword');
   }
 
   return (
@@ -56,13 +58,13 @@ export function ForgotPasscodeDialog({
           <Button
             label="Sign in"
             disabled={password === ''}
-            isBusy={request.isPending && request.variables === 'signIn'}
+            isBusy={request.isPending && lastRequest === 'signIn'}
             onPress={submitPassword}
           />
           <Button
             label="Forgot password too?"
             variant="plain"
-            isBusy={request.isPending && request.variables === 'resetPassword'}
+            isBusy={request.isPending && lastRequest === 'resetPassword'}
             onPress={sendResetLink}
           />
         </>
@@ -77,13 +79,13 @@ export function ForgotPasscodeDialog({
         enterKeyHint="go"
         onSubmitEditing={submitPassword}
       />
-      {request.isError && (
+      {request.failure && (
         <AuthFailureNotice
-          failure={getAuthFailure(request.error)}
-          onRetry={request.variables === 'signIn' ? submitPassword : sendResetLink}
+          failure={request.failure}
+          onRetry={lastRequest === 'signIn' ? submitPassword : sendResetLink}
         />
       )}
-      {request.isSuccess && request.variables === 'resetPassword' && (
+      {isLinkSent && (
         <Notice
           icon="mail"
           color="success"

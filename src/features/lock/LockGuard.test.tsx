@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/Button';
 import { Dialog } from '@/components/ui/Dialog';
 import { TextField } from '@/components/ui/TextField';
 import { useToast } from '@/hooks/useToast';
+import { getStoredDeletion } from '@/services/auth/sessionStorage';
 import { createLockService } from '@/services/lock/lockService';
 import { enterPasscode } from '@testing/passcodeInput';
 import { renderWithServices } from '@testing/renderScreen';
@@ -117,6 +118,7 @@ it('reports a storage failure during verification', async () => {
   jest.spyOn(context.secureStore, 'getItem').mockRejectedValue(new Error('unavailable'));
   await enterPasscode(PASSCODE);
   expect(screen.getByText('Couldn’t check your passcode. Try again.')).toBeVisible();
+  expect(context.loggedErrors.splice(0)).toEqual([new Error('unavailable')]);
 });
 
 it('offers a retry when secure storage fails at launch', async () => {
@@ -125,6 +127,14 @@ it('offers a retry when secure storage fails at launch', async () => {
   getItem.mockRestore();
   fireEvent.press(screen.getByLabelText('Try again'));
   expect(await screen.findByText('Enter your passcode')).toBeVisible();
+  expect(context.loggedErrors.splice(0)).toEqual([new Error('locked')]);
+});
+
+it('offers to erase a deleted account whose passcode is forgotten', async () => {
+  await getStoredDeletion(context.keyValueStore, context.account.id).save('reported');
+  await renderGuard();
+  fireEvent.press(screen.getByLabelText('Forgot passcode?'));
+  expect(screen.getByLabelText('Erase everything')).toBeOnTheScreen();
 });
 
 describe('app switcher', () => {

@@ -1,20 +1,23 @@
-import { signOut } from 'firebase/auth';
-
-import { eraseHousehold } from '@/db/sync/householdQueries';
-import { countUnsyncedChanges } from '@/db/sync/queueQueries';
+import { signOut, updateCurrentUser } from 'firebase/auth';
 
 import type { Dependencies } from '../accountContext';
-import type { AccountServices } from '../accountServices';
+import { getStoredSignOut } from '../auth/sessionStorage';
 
-/** Signs out. Members and readings are erased only if the server has all of them. */
-export async function signOutAccount(
-  { firebase }: Dependencies<'firebase'>,
-  services: AccountServices,
-): Promise<void> {
-  await services.clearSessionData();
-  await services.database.write('local', async (db) => {
-    if ((await countUnsyncedChanges(db)) === 0) await eraseHousehold(db);
-    // Inside the transaction, so that a failure keeps the household and no download refills it.
-    await signOut(firebase.auth);
-  });
+/** Signs out of Firebase. Only then does the session clean up the phone, so a failure removes nothing. */
+export async function signOutAccount({
+  firebase: { auth },
+  keyValueStore,
+  logError,
+}: Dependencies<'firebase' | 'keyValueStore' | 'logError'>): Promise<void> {
+  const storedSignOut = getStoredSignOut(keyValueStore);
+  const user = auth.currentUser;
+  await storedSignOut.save('requested');
+  try {
+    await signOut(auth);
+  } catch (error) {
+    // Firebase clears `currentUser` before the storage write that failed, which would stop sync.
+    await updateCurrentUser(auth, user).catch(logError);
+    await storedSignOut.save(null);
+    throw error;
+  }
 }

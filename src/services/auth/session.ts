@@ -1,80 +1,188 @@
-import { onAuthStateChanged } from 'firebase/auth';
+import { onAuthStateChanged, type User } from 'firebase/auth';
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 
 import type { Platform } from '@/platform/platform';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
+import { isCorruptionError, observeCorruption } from '@/platform/sqliteCorruption';
 
+import { cleanUpAfterSignOut, eraseAccount } from '../account/accountCleanup';
+import { setDatabaseAside } from '../account/accountDatabase';
+import { watchForDeletion } from '../account/watchForDeletion';
 import { openAccountContext, type SignedInAccount } from '../accountContext';
 import { type AccountServices, startAccountServices } from '../accountServices';
+import {
+  getStoredAccount,
+  getStoredDeletion,
+  getStoredSignOut,
+  type SignOutStatus,
+} from './sessionStorage';
 
-const CACHED_ACCOUNT_KEY = 'session.account';
-
-export type SessionState =
-  { status: 'loading' | 'signedOut' | 'failed' } | { status: 'open'; services: AccountServices };
-
-export interface Session extends ReadonlyStore<SessionState> {
-  /** Follows the auth state and returns the function that stops following it. */
-  start(): () => void;
-  /** Opens the account again after the `failed` status. */
-  retry(): void;
+/** What the sign-in screen has to say about the account that was open before. */
+export interface SignOutOutcome {
+  type: 'forced' | 'unsynced' | 'deleted' | 'cleanupFailed';
+  email: string;
 }
 
-/** Keeps the services of the signed-in account open, and closes them when the account changes. */
+export type SessionState =
+  | { status: 'loading' | 'failed' | 'damaged' }
+  | { status: 'signedOut'; outcome: SignOutOutcome | null }
+  | { status: 'open'; services: AccountServices };
+
+export interface Session extends ReadonlyStore<SessionState> {
+  /** Opens the stored account and follows the auth state. */
+  start(): void;
+  /** Stops following the auth state and closes the account. */
+  stop(): Promise<void>;
+  /** Opens the account again after the `failed` or `damaged` status. */
+  retry(): Promise<void>;
+  /** Sets a `damaged` database aside and opens an empty one, which sync fills from the server. */
+  restoreDatabase(): Promise<void>;
+}
+
+/** Keeps the services of the signed-in account open, and cleans up after a sign-out or deletion. */
 export function createSession(platform: Platform): Session {
-  const { keyValueStore } = platform;
+  const { keyValueStore, logError } = platform;
   const store = createStore<SessionState>(() => ({ status: 'loading' }));
+  const storedAccount = getStoredAccount(keyValueStore);
+  const storedSignOut = getStoredSignOut(keyValueStore);
   const runExclusively = pLimit(1);
   let account: SignedInAccount | null = null;
+  /** Null while `account` is signed in. */
+  let signOutStatus: SignOutStatus | null = null;
+  let stopWatchingAuth: (() => void) | undefined;
+  let stopWatchingDeletion: (() => void) | undefined;
 
-  function queueTransition(runTransition: () => Promise<void>): void {
-    runExclusively(runTransition).catch((error: unknown) => {
-      platform.logError(error);
-      store.setState({ status: 'failed' }, true);
-    });
+  function queueTransition(runTransition: () => Promise<void>): Promise<void> {
+    return runExclusively(() => runTransition().catch(showFailure)).catch(logError);
   }
 
-  async function closeAccount(status: 'loading' | 'signedOut'): Promise<void> {
+  function queueUpdate(): Promise<void> {
+    return queueTransition(updateState);
+  }
+
+  /** Replaces the state, then closes the services of the previous one. */
+  async function enterState(state: SessionState): Promise<void> {
+    const previous = store.getState();
+    stopWatchingDeletion?.();
+    store.setState(state, true);
+    if (previous.status === 'open') await previous.services.close();
+  }
+
+  function showFailure(error: unknown): Promise<void> {
+    logError(error);
+    return enterState({ status: isCorruptionError(error) ? 'damaged' : 'failed' });
+  }
+
+  /** Enters the state that follows from `account`, `signOutStatus` and the stored deletion status. */
+  async function updateState(): Promise<void> {
+    if (!account) {
+      if (store.getState().status !== 'signedOut') await showSignIn(null);
+      return;
+    }
+    const deletionStatus = await getStoredDeletion(keyValueStore, account.id).load();
+    if (deletionStatus === 'confirmed') return runCleanup(account, finishDeletion);
+    if (signOutStatus === 'requested') return runCleanup(account, finishSignOut);
+    if (signOutStatus === null || deletionStatus === 'reported') return openAccount(account);
+    await showSignIn({ type: signOutStatus, email: account.email });
+    stopWatchingDeletion = watchForDeletion(platform, account.id, queueUpdate);
+  }
+
+  function showSignIn(outcome: SignOutOutcome | null): Promise<void> {
+    return enterState({ status: 'signedOut', outcome });
+  }
+
+  async function openAccount(accountToOpen: SignedInAccount): Promise<void> {
     const state = store.getState();
-    store.setState({ status }, true);
-    if (state.status === 'open') await state.services.close();
+    if (state.status === 'open' && state.services.account.id === accountToOpen.id) return;
+    await enterState({ status: 'loading' });
+    const sqlite = observeCorruption(platform.sqlite, handleCorruption);
+    const context = await openAccountContext({ ...platform, sqlite }, accountToOpen);
+    const services = await startAccountServices(context);
+    await enterState({ status: 'open', services });
+    stopWatchingDeletion = services.deletion.subscribe(queueUpdate);
   }
 
-  async function openAccount(): Promise<void> {
-    if (!account) return closeAccount('signedOut');
-    const state = store.getState();
-    if (state.status === 'open' && state.services.account.id === account.id) return;
-    await closeAccount('loading');
-    const services = await startAccountServices(await openAccountContext(platform, account));
-    store.setState({ status: 'open', services }, true);
+  /** While the account is opening, the error rejects that transition instead. */
+  function handleCorruption(error: unknown): void {
+    if (store.getState().status === 'open') void queueTransition(() => showFailure(error));
   }
 
-  /** Firebase can take a minute to report a stored user on a poor network, so the cache goes first. */
-  async function openCachedAccount(): Promise<void> {
-    account = JSON.parse((await keyValueStore.getItem(CACHED_ACCOUNT_KEY)) ?? 'null');
-    if (account) await openAccount();
+  /** A cleanup that fails runs again at the next launch, and does not block a new sign-in. */
+  async function runCleanup(
+    closedAccount: SignedInAccount,
+    cleanUp: typeof finishSignOut,
+  ): Promise<void> {
+    try {
+      await enterState({ status: 'loading' });
+      await cleanUp(closedAccount);
+    } catch (error) {
+      logError(error);
+      await showSignIn({ type: 'cleanupFailed', email: closedAccount.email });
+    }
   }
 
-  async function switchAccount(signedInAccount: SignedInAccount | null): Promise<void> {
-    account = signedInAccount;
-    await keyValueStore
-      .setItem(CACHED_ACCOUNT_KEY, JSON.stringify(account))
-      .catch(platform.logError);
-    await openAccount();
+  async function finishSignOut(closedAccount: SignedInAccount): Promise<void> {
+    const { hasUnsyncedChanges } = await cleanUpAfterSignOut(platform, closedAccount);
+    if (!hasUnsyncedChanges) await saveAccount(null);
+    await saveSignOutStatus(hasUnsyncedChanges ? 'unsynced' : null);
+    await updateState();
+  }
+
+  async function finishDeletion(closedAccount: SignedInAccount): Promise<void> {
+    await eraseAccount(platform, closedAccount);
+    await saveAccount(null);
+    await saveSignOutStatus(null);
+    await getStoredDeletion(keyValueStore, closedAccount.id).save(null);
+    await showSignIn({ type: 'deleted', email: closedAccount.email });
+  }
+
+  // The two writes below only log a failure, so that a full disk does not block a sign-in.
+  async function saveAccount(value: SignedInAccount | null): Promise<void> {
+    account = value;
+    await storedAccount.save(value).catch(logError);
+  }
+
+  async function saveSignOutStatus(value: SignOutStatus | null): Promise<void> {
+    if (value === signOutStatus) return;
+    signOutStatus = value;
+    await storedSignOut.save(value).catch(logError);
+  }
+
+  /** Firebase can take a minute to report a stored user on a poor network, so storage goes first. */
+  async function openStoredAccount(): Promise<void> {
+    [account, signOutStatus] = await Promise.all([storedAccount.load(), storedSignOut.load()]);
+    if (account && signOutStatus === null) await updateState();
+  }
+
+  async function handleUser(user: User | null): Promise<void> {
+    if (user) {
+      await saveAccount({ id: user.uid, email: user.email ?? '' });
+      await saveSignOutStatus(null);
+    } else {
+      await saveSignOutStatus((await storedSignOut.load()) ?? (account ? 'forced' : null));
+    }
+    await updateState();
   }
 
   return {
     ...store,
     start() {
-      queueTransition(openCachedAccount);
-      const unsubscribe = onAuthStateChanged(platform.firebase.auth, (user) => {
-        queueTransition(() => switchAccount(user && { id: user.uid, email: user.email ?? '' }));
+      void queueTransition(openStoredAccount);
+      stopWatchingAuth = onAuthStateChanged(platform.firebase.auth, (user) => {
+        void queueTransition(() => handleUser(user));
       });
-      return () => {
-        unsubscribe();
-        queueTransition(() => closeAccount('loading'));
-      };
     },
-    retry: () => queueTransition(openAccount),
+    stop() {
+      stopWatchingAuth?.();
+      return queueTransition(() => enterState({ status: 'loading' }));
+    },
+    retry: queueUpdate,
+    restoreDatabase: () =>
+      queueTransition(async () => {
+        if (!account || store.getState().status !== 'damaged') return;
+        await setDatabaseAside(keyValueStore, account.id);
+        await updateState();
+      }),
   };
 }

@@ -128,6 +128,13 @@ describe('lockout', () => {
     expect(getLockoutSeconds()).toBe(30);
   });
 
+  it('still begins when the stored attempt count is damaged', async () => {
+    await context.secureStore.setItem('passcodeAttempts.test-account', '?');
+    await restartApp();
+    await submitWrongPasscodes(5);
+    expect(getLockoutSeconds()).toBe(30);
+  });
+
   it('is not shortened by setting the clock forward', async () => {
     await submitWrongPasscodes(5);
     context.clock.time += 3_600_000;

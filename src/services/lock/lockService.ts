@@ -4,8 +4,12 @@ import { type ClockSample, hasBackgroundTimedOut } from '@/domain/lock/lock';
 import type { AppStatus } from '@/platform/appState';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
-import type { AccountContext, BackgroundService } from '../accountContext';
-import { createPasscodeStore, type PasscodeState } from './passcodeStore';
+import type { BackgroundService, Dependencies } from '../accountContext';
+import {
+  createPasscodeStore,
+  type PasscodeDependencies,
+  type PasscodeState,
+} from './passcodeStore';
 
 interface LockState {
   isLocked: boolean;
@@ -33,9 +37,11 @@ export interface LockService extends BackgroundService, ReadonlyStore<LockState>
  * The `lockEnabled` setting alone decides whether the app locks. Secure storage cannot: it may
  * fail, and on iOS it outlives the app, so it may hold the hash of an earlier install.
  */
-export function createLockService(context: AccountContext): LockService {
-  const { appState, clock, logError, settings } = context;
-  const passcodeStore = createPasscodeStore(context);
+export function createLockService(
+  dependencies: PasscodeDependencies & Dependencies<'appState' | 'settings'>,
+): LockService {
+  const { appState, clock, logError, settings } = dependencies;
+  const passcodeStore = createPasscodeStore(dependencies);
   const isLockEnabled = (): boolean => settings.getState().lockEnabled;
   const store = createStore<LockState>(() => ({
     isLocked: isLockEnabled(),

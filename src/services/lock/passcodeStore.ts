@@ -3,23 +3,14 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import {
-  isValidPasscode,
-  LOCKOUT_DURATION_MS,
-  MAX_FAILED_ATTEMPTS,
-  PASSCODE_LENGTHS,
-} from '@/domain/lock/lock';
+import { isValidPasscode, LOCKOUT_DURATION_MS, MAX_FAILED_ATTEMPTS } from '@/domain/lock/lock';
+import { readStoredJson } from '@/platform/keyValueStore';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
-import type { AccountContext } from '../accountContext';
+import type { Dependencies } from '../accountContext';
+import { getPasscodeKey, readPasscodeRecord } from './passcodeRecord';
 
 const COUNTDOWN_INTERVAL_MS = 250;
-
-const recordSchema = z.object({
-  salt: z.string(),
-  passcodeHash: z.string(),
-  digitCount: z.literal(PASSCODE_LENGTHS),
-});
 
 export interface PasscodeState {
   /** Null until a passcode has been loaded or saved. */
@@ -40,9 +31,13 @@ interface PasscodeStore extends ReadonlyStore<PasscodeState> {
   stopCountdown(): Promise<void>;
 }
 
-export function createPasscodeStore(context: AccountContext): PasscodeStore {
-  const { account, clock, crypto, logError, secureStore } = context;
-  const recordKey = `passcode.${account.id}`;
+export type PasscodeDependencies = Dependencies<
+  'account' | 'clock' | 'crypto' | 'logError' | 'secureStore'
+>;
+
+export function createPasscodeStore(dependencies: PasscodeDependencies): PasscodeStore {
+  const { account, clock, crypto, logError, secureStore } = dependencies;
+  const recordKey = getPasscodeKey(account.id);
   const attemptCountKey = `passcodeAttempts.${account.id}`;
   const store = createStore<PasscodeState>(() => ({
     digitCount: null,
@@ -54,12 +49,6 @@ export function createPasscodeStore(context: AccountContext): PasscodeStore {
 
   function hashPasscode(passcode: string, salt: string): Promise<string> {
     return crypto.hashSha256(`${salt}:${passcode}`);
-  }
-
-  async function readRecord(): Promise<z.infer<typeof recordSchema>> {
-    const json = await secureStore.getItem(recordKey);
-    if (json === null) throw new Error(`Secure storage has no value for key=${recordKey}`);
-    return recordSchema.parse(JSON.parse(json));
   }
 
   function setFailedAttemptCount(failedAttemptCount: number): void {
@@ -86,15 +75,17 @@ export function createPasscodeStore(context: AccountContext): PasscodeStore {
   }
 
   async function loadPasscode(): Promise<void> {
-    const { digitCount } = await readRecord();
-    setFailedAttemptCount(Number((await secureStore.getItem(attemptCountKey)) ?? 0));
+    const { digitCount } = await readPasscodeRecord(secureStore, account.id);
+    setFailedAttemptCount(
+      (await readStoredJson(secureStore, attemptCountKey, z.int().min(0))) ?? 0,
+    );
     store.setState({ digitCount });
   }
 
   async function verifyPasscode(passcode: string): Promise<boolean> {
     const { failedAttemptCount, lockoutSecondsLeft } = store.getState();
     if (lockoutSecondsLeft > 0) return false;
-    const { salt, passcodeHash } = await readRecord();
+    const { salt, passcodeHash } = await readPasscodeRecord(secureStore, account.id);
     // Stored before the comparison, so that ending the app cannot discard a failed attempt.
     await secureStore.setItem(attemptCountKey, String(failedAttemptCount + 1));
     const isCorrect = (await hashPasscode(passcode, salt)) === passcodeHash;

@@ -4,7 +4,8 @@ import { FakeKeyValueStore } from '@testing/FakeKeyValueStore';
 import { loadSettingsStore } from './settingsStore';
 
 let storage;
-const loadSettings = (accountId = 'sam') => loadSettingsStore(storage, accountId);
+const loadSettings = (accountId = 'sam') =>
+  loadSettingsStore(storage, accountId, async () => false);
 
 beforeEach(() => {
   storage = new FakeKeyValueStore();
@@ -35,3 +36,19 @@ it('applies no change that it could not store', async () => {
   await expect(settings.update({ massUnit: 'lb' })).rejects.toThrow('disk full');
   expect(settings.getState().massUnit).toBe('kg');
 });
+
+describe.each(['{"massUnit":"l', '', 'null', '[]', '{"lockEnabled":"tr"}'])(
+  'the damaged text %j',
+  (text) => {
+    beforeEach(() => storage.setItem('settings.sam', text));
+
+    it('gives the defaults', async () => {
+      expect((await loadSettings()).getState()).toEqual(DEFAULT_SETTINGS);
+    });
+
+    it('keeps the lock on while a passcode is stored', async () => {
+      const settings = await loadSettingsStore(storage, 'sam', async () => true);
+      expect(settings.getState().lockEnabled).toBe(true);
+    });
+  },
+);

@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
+import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
-import { type Settings, settingsSchema } from '@/domain/settings/settings';
-import type { KeyValueStore } from '@/platform/keyValueStore';
+import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/settings/settings';
+import { type KeyValueStore, readStoredJson } from '@/platform/keyValueStore';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
 export interface SettingsStore extends ReadonlyStore<Settings> {
@@ -12,13 +13,15 @@ export interface SettingsStore extends ReadonlyStore<Settings> {
   erase(): Promise<void>;
 }
 
+/** A damaged value takes its default, except `lockEnabled`, which takes the result of `hasPasscode`. */
 export async function loadSettingsStore(
   keyValueStore: KeyValueStore,
   accountId: string,
+  hasPasscode: () => Promise<boolean>,
 ): Promise<SettingsStore> {
   const storageKey = `settings.${accountId}`;
-  const storedJson = await keyValueStore.getItem(storageKey);
-  const store = createStore(() => settingsSchema.parse(JSON.parse(storedJson ?? '{}')));
+  const settings = await readSettings(keyValueStore, storageKey, hasPasscode);
+  const store = createStore(() => settings);
   const runExclusively = pLimit(1);
 
   return {
@@ -30,4 +33,16 @@ export async function loadSettingsStore(
       }),
     erase: () => runExclusively(() => keyValueStore.removeItem(storageKey)),
   };
+}
+
+async function readSettings(
+  keyValueStore: KeyValueStore,
+  storageKey: string,
+  hasPasscode: () => Promise<boolean>,
+): Promise<Settings> {
+  const values = await readStoredJson(keyValueStore, storageKey, z.looseObject({}));
+  if (typeof values?.lockEnabled === 'boolean') return settingsSchema.parse(values);
+  // Without stored settings, a passcode in secure storage is that of an earlier install.
+  if ((await keyValueStore.getItem(storageKey)) === null) return DEFAULT_SETTINGS;
+  return settingsSchema.parse({ ...values, lockEnabled: await hasPasscode() });
 }

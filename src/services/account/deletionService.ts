@@ -1,0 +1,111 @@
+import { onAuthStateChanged } from 'firebase/auth';
+import { createStore } from 'zustand/vanilla';
+
+import type { ReadonlyStore } from '@/platform/readonlyStore';
+
+import type { BackgroundService, Dependencies } from '../accountContext';
+import { type DeletionStatus, getStoredDeletion } from '../auth/sessionStorage';
+import { createRetryingTask } from '../retryingTask';
+import { deleteAccountOnServer, fetchAccountStatus } from './accountFunctions';
+import { isSignedIn } from '../sync/passContext';
+import { isConnectionError } from '../sync/syncErrors';
+
+interface DeletionState {
+  status: DeletionStatus | null;
+  hasLastAttemptFailed: boolean;
+  /** True after a request reached the server too long after the password. Nothing was deleted. */
+  isRefused: boolean;
+}
+
+interface DeletionDependencies extends Dependencies<
+  'account' | 'firebase' | 'keyValueStore' | 'logError' | 'network'
+> {
+  sync: ReadonlyStore<{ isAccountDeleted: boolean }>;
+  unlinkFitness(): Promise<void>;
+}
+
+/** Deletes the account on the server. The session erases the phone once `status` is `confirmed`. */
+export interface DeletionService extends BackgroundService, ReadonlyStore<DeletionState> {
+  /**
+   * Resolves when the request is stored. It is then sent until the server answers, across restarts.
+   * The caller has verified the password.
+   */
+  requestDeletion(): Promise<void>;
+  /** Sends the request now. Resolves when the attempt has ended, whether or not it succeeded. */
+  retry(): Promise<void>;
+  /** Agrees to erase this phone's copy of an account whose deletion was `reported`. */
+  confirmErasure(): Promise<void>;
+  dismissRefusal(): void;
+}
+
+export function createDeletionService(dependencies: DeletionDependencies): DeletionService {
+  const { account, firebase, keyValueStore, logError, network, sync, unlinkFitness } = dependencies;
+  const storedDeletion = getStoredDeletion(keyValueStore, account.id);
+  const store = createStore<DeletionState>(() => ({
+    status: null,
+    hasLastAttemptFailed: false,
+    isRefused: false,
+  }));
+  const task = createRetryingTask(advanceDeletion, handleFailure);
+  let unsubscribers: (() => void)[] = [];
+
+  async function saveStatus(status: DeletionStatus | null): Promise<void> {
+    await storedDeletion.save(status);
+    store.setState({ status, hasLastAttemptFailed: false });
+  }
+
+  async function advanceDeletion(signal: AbortSignal): Promise<void> {
+    if (!network.getState().isOnline || !isSignedIn(dependencies)) return;
+    if (store.getState().status === 'requested') await sendRequest(signal);
+    else if (sync.getState().isAccountDeleted) await verifyDeletion(signal);
+  }
+
+  async function sendRequest(signal: AbortSignal): Promise<void> {
+    const result = await deleteAccountOnServer(firebase.functions);
+    if (signal.aborted) return;
+    await saveStatus(result === 'deleted' ? 'confirmed' : null);
+    if (result === 'refused') store.setState({ isRefused: true });
+  }
+
+  async function verifyDeletion(signal: AbortSignal): Promise<void> {
+    const accountStatus = await fetchAccountStatus(firebase.functions, account.id);
+    if (signal.aborted || accountStatus === 'active') return;
+    if (store.getState().status === null) await saveStatus('reported');
+    // The phone that started the deletion may never connect again.
+    if (accountStatus === 'deleting') await deleteAccountOnServer(firebase.functions);
+  }
+
+  function handleFailure(error: unknown): void {
+    store.setState({ hasLastAttemptFailed: true });
+    if (!isConnectionError(error)) logError(error);
+  }
+
+  return {
+    ...store,
+    async requestDeletion() {
+      await saveStatus('requested');
+      // Not awaited: the deletion must not depend on an answer from Google.
+      unlinkFitness().catch(logError);
+      void task.run();
+    },
+    retry: task.run,
+    confirmErasure: () => saveStatus('confirmed'),
+    dismissRefusal: () => store.setState({ isRefused: false }),
+    async start() {
+      store.setState({ status: await storedDeletion.load() });
+      unsubscribers = [
+        onAuthStateChanged(firebase.auth, () => void task.run()),
+        network.subscribe((state, previous) => {
+          if (state.isOnline && !previous.isOnline) void task.run();
+        }),
+        sync.subscribe((state, previous) => {
+          if (state.isAccountDeleted && !previous.isAccountDeleted) void task.run();
+        }),
+      ];
+    },
+    async stop() {
+      unsubscribers.forEach((unsubscribe) => unsubscribe());
+      task.stop();
+    },
+  };
+}

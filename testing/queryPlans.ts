@@ -1,5 +1,5 @@
 import type { SqlValue } from '@/domain/storage/sqlite';
-import { getDatabaseFileName } from '@/services/accountContext';
+import { getDatabaseFileName } from '@/services/account/accountDatabase';
 
 import type { TestContext } from './testContext';
 

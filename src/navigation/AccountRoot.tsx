@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 
 import { PrivacyLinkModal } from '@/features/about';
 import { RestoreGuard } from '@/features/backup';
+import { DeletionGuard } from '@/features/deletion';
 import { LockGuard } from '@/features/lock';
 import { HouseholdGuard } from '@/features/members';
 
@@ -11,11 +12,13 @@ import { RootNavigator } from './RootNavigator';
 export function AccountRoot(): ReactElement {
   return (
     <LockGuard>
-      <RestoreGuard>
-        <HouseholdGuard>
-          <RootNavigator />
-        </HouseholdGuard>
-      </RestoreGuard>
+      <DeletionGuard>
+        <RestoreGuard>
+          <HouseholdGuard>
+            <RootNavigator />
+          </HouseholdGuard>
+        </RestoreGuard>
+      </DeletionGuard>
       <PrivacyLinkModal />
     </LockGuard>
   );

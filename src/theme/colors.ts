@@ -74,7 +74,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
 export const BASE_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
 /** The vertical gradient over filled buttons and avatars. */
-export const GLOSS_COLORS = ['#ffffff26', '#ffffff00', '#0000001f'] as const;
+export const HIGHLIGHT_COLORS = ['#ffffff26', '#ffffff00', '#0000001f'] as const;
 
 /** Returns the `#rrggbb` color `hexColor` with an `opacity` from 0 to 1. */
 export function withOpacity(hexColor: string, opacity: number): string {

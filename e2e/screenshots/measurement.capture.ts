@@ -126,7 +126,7 @@ test('household', async ({ phone }) => {
   await expect(phone.getText('Saved for today')).toBeVisible();
   await phone.saveScreenshot('measurement-hidden-saved');
 
-  await sendStableFrame(phone, { weightKg: 74.6, impedanceOhm: 520 });
+  await sendStableFrame(phone, { weightKg: 78.6, impedanceOhm: 520 });
   await phone.saveScreenshot('measurement-hidden-confirmation');
 });
 

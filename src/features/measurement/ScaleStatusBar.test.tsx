@@ -71,7 +71,7 @@ describe('after stepping on again as another member', () => {
   });
 
   it('removes the earlier reading on request', async () => {
-    await pressEnabledButton('Remove it');
+    await pressEnabledButton('Remove earlier reading');
     await pressEnabledButton('Switch to Sam');
     expect(await screen.findByText('No readings yet')).toBeOnTheScreen();
   });

@@ -19,9 +19,9 @@ export function SupersededReadingPrompt(): ReactElement | null {
   if (!reading || !owner) return null;
   return (
     <ConfirmDialog
-      title="Remove the earlier reading?"
-      message={`A reading was saved for ${owner.name} a moment ago. If that was you too, remove it from ${owner.name}’s history.`}
-      confirmLabel="Remove it"
+      title="Was that you too?"
+      message={`A reading was saved for ${owner.name} a moment ago. If you stepped on twice, it doesn’t belong there.`}
+      confirmLabel="Remove earlier reading"
       cancelLabel="Keep both"
       isBusy={discardReading.isPending}
       onConfirm={() => discardReading.run(reading.id)}

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
@@ -12,6 +13,9 @@ import { createStylesHook } from '@/theme/theme';
 
 import { Avatar } from './Avatar';
 
+/** Two buttons fit a row on every phone, and one does at large text sizes. */
+const MIN_WIDTH = 116;
+
 interface CandidateButtonProps extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   candidate: MemberCandidate;
   isSuggested: boolean;
@@ -24,6 +28,7 @@ export function CandidateButton({
   ...props
 }: CandidateButtonProps): ReactElement {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const massUnit = useSetting('massUnit');
   const isRestorePending = useIsRestorePending();
   const { areNumbersHidden } = useNumberVisibility();
@@ -40,7 +45,11 @@ export function CandidateButton({
     <Touchable
       feedback="scale"
       accessibilityHint={isSuggested ? `Suggested. ${description}` : description}
-      style={[styles.button, isSuggested && styles.suggested]}
+      style={[
+        styles.button,
+        isSuggested && styles.suggested,
+        { flexBasis: MIN_WIDTH * Math.max(fontScale, 1) },
+      ]}
       {...props}
     >
       <Avatar member={candidate} size={60} />
@@ -59,7 +68,7 @@ const useStyles = createStylesHook(({ colors, getTint }) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'flex-start',
-    paddingHorizontal: 4,
+    paddingHorizontal: 2,
     paddingTop: 16,
     paddingBottom: 12,
     borderRadius: RADIUS.card,

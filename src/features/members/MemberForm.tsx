@@ -137,7 +137,7 @@ export function MemberForm({
               {(field) => (
                 <SwitchRow
                   title="Hide my numbers"
-                  subtitle="Weigh in as usual, and see them only when you ask"
+                  subtitle="Weigh in without seeing the result"
                   isOn={field.state.value}
                   onChange={field.handleChange}
                 />

@@ -1,15 +1,11 @@
-import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
-import { Grid } from '@/components/ui/Grid';
 import { TextButton } from '@/components/ui/TextButton';
-import type { Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
 import type { MemberCandidate } from '@/domain/recognition/candidates';
 import { getOwnerOptions } from '@/domain/recognition/ownerQuestion';
-import { useIsCompact } from '@/hooks/useIsCompact';
 import { CARD_GAP } from '@/theme/layout';
 
 import { CandidateButton } from './CandidateButton';
@@ -20,7 +16,8 @@ const INPUT_DELAY_MS = 500;
 interface OwnerChoicesProps {
   reading: Reading;
   candidates: MemberCandidate[];
-  onAssign(member: Member): void;
+  onAssign(candidate: MemberCandidate): void;
+  onAddMember(): void;
   onDiscard(): void;
 }
 
@@ -28,15 +25,13 @@ export function OwnerChoices({
   reading,
   candidates,
   onAssign,
+  onAddMember,
   onDiscard,
 }: OwnerChoicesProps): ReactElement {
-  const navigation = useNavigation();
-  const isCompact = useIsCompact();
   const [isExpanded, setIsExpanded] = useState(false);
   const [isDisabled, setIsDisabled] = useState(true);
   const { all, shortlist, suggestion } = getOwnerOptions(candidates, reading);
   const options = isExpanded ? all : shortlist;
-  const columnCount = options.length === 3 && !isCompact ? 3 : Math.min(options.length, 2);
   const linkProps = {
     color: 'foregroundSecondary',
     disabled: isDisabled,
@@ -56,30 +51,23 @@ export function OwnerChoices({
 
   return (
     <Column gap={6}>
-      {options.length > 0 && (
-        <Grid columnCount={columnCount} gap={CARD_GAP}>
-          {options.map((candidate) => (
-            <CandidateButton
-              key={candidate.id}
-              candidate={candidate}
-              aria-label={`${reading.needsConfirmation ? 'Save for' : 'Move to'} ${candidate.name}`}
-              isSuggested={candidate === suggestion}
-              disabled={isDisabled}
-              onPress={() => onAssign(candidate)}
-            />
-          ))}
-        </Grid>
-      )}
+      <Row align="stretch" gap={CARD_GAP} wraps>
+        {options.map((candidate) => (
+          <CandidateButton
+            key={candidate.id}
+            candidate={candidate}
+            aria-label={`${reading.needsConfirmation ? 'Save for' : 'Move to'} ${candidate.name}`}
+            isSuggested={candidate === suggestion}
+            disabled={isDisabled}
+            onPress={() => onAssign(candidate)}
+          />
+        ))}
+      </Row>
       <Row justify={reading.needsConfirmation ? 'space-between' : 'center'} wraps>
         {options.length < all.length ? (
           <TextButton label="Someone else" onPress={expandOptions} {...linkProps} />
         ) : (
-          <TextButton
-            label="Add a member"
-            onPress={() => navigation.navigate('MemberEdit', { selectsNewMember: true })}
-            {...linkProps}
-            color="accent"
-          />
+          <TextButton label="Add a member" onPress={onAddMember} {...linkProps} color="accent" />
         )}
         {reading.needsConfirmation && (
           <TextButton label="Discard" onPress={onDiscard} {...linkProps} />

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
@@ -9,7 +9,6 @@ import { QueryView } from '@/components/ui/QueryView';
 import type { Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
 import { useAction } from '@/hooks/useAction';
-import { useMembers, useSelectedMember } from '@/hooks/useMembers';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 
@@ -18,6 +17,7 @@ import { useMemberCandidates } from './queries';
 import { ReadingSummary } from './ReadingSummary';
 import { RecognitionSwitch } from './RecognitionSwitch';
 import { useDiscardReading } from './useDiscardReading';
+import { useNewMemberForm } from './useNewMemberForm';
 
 interface ReadingOwnerDialogProps {
   reading: Reading;
@@ -54,7 +54,7 @@ export function ReadingOwnerDialog({
     onResolve(savedReading);
   }, 'Couldn’t save your answer. Try again.');
 
-  useAddedMember(resolveReading.run);
+  const openMemberForm = useNewMemberForm(resolveReading.run);
 
   // A native modal would cover the form for a new member.
   if (!isFocused || query.isPending) return null;
@@ -71,6 +71,7 @@ export function ReadingOwnerDialog({
               reading={reading}
               candidates={candidates}
               onAssign={resolveReading.run}
+              onAddMember={openMemberForm}
               onDiscard={() => resolveReading.run(null)}
             />
             {reading.needsConfirmation && candidates.length > 1 && (
@@ -84,19 +85,6 @@ export function ReadingOwnerDialog({
       </QueryView>
     </Dialog>
   );
-}
-
-/** Calls `onAdd` on return from the member form, which selects the member that it added. */
-function useAddedMember(onAdd: (member: Member) => void): void {
-  const isFocused = useIsFocused();
-  const selectedMember = useSelectedMember();
-  const [initialMembers] = useState(useMembers());
-  const isAdded = initialMembers.every(({ id }) => id !== selectedMember.id);
-  const reportMember = useEffectEvent(() => onAdd(selectedMember));
-
-  useEffect(() => {
-    if (isFocused && isAdded) reportMember();
-  }, [isAdded, isFocused]);
 }
 
 const styles = StyleSheet.create({

@@ -44,7 +44,7 @@ export function NameField({ otherNames, onChange, ...props }: NameFieldProps): R
       {duplicateName !== undefined && (
         <Notice
           title={`${duplicateName} is already a member`}
-          message="Add an initial or a nickname to tell them apart"
+          message="Add an initial to tell them apart"
         />
       )}
     </Column>

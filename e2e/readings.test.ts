@@ -54,7 +54,7 @@ test('History loads older pages while it scrolls', async ({ phone }) => {
 
   await expect(async () => {
     await phone.scrollToEnd();
-    await expect(phone.getText('Mar 5, 2020')).toBeVisible({ timeout: 500 });
+    await expect(phone.getButton(/^Mar 5, 2020/)).toBeVisible({ timeout: 500 });
   }).toPass();
 });
 

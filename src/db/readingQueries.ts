@@ -1,9 +1,9 @@
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
-import { and, asc, between, desc, eq, lte, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, lte, type Placeholder, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/math/interval';
 import { getMaxPlausibleTime, type Reading } from '@/domain/readings/reading';
-import { getNextUpdateTime, getQueuedFields } from '@/domain/sync/syncState';
+import { getQueuedFields, getQueuedNoteFields } from '@/domain/sync/syncState';
 
 import type { Db } from './database';
 import { readingCounts } from './schema/readingCounts';
@@ -25,12 +25,12 @@ export const OLDEST_FIRST = [asc(readings.takenAt), asc(readings.createdAt), asc
 export type ReadingCursor = Pick<Reading, 'takenAt' | 'createdAt' | 'id'>;
 
 /** Matches the readings that History lists, unconfirmed ones included. */
-export function isListedReadingOf(memberId: string): SQL {
+export function isListedReadingOf(memberId: string | Placeholder): SQL {
   return sql`${readings.memberId} = ${memberId} and ${isNotDeleted}`;
 }
 
 /** Matches the readings that count for tiles, deltas, charts and the goal. */
-export function isConfirmedReadingOf(memberId: string): SQL {
+export function isConfirmedReadingOf(memberId: string | Placeholder): SQL {
   return sql`${isListedReadingOf(memberId)} and ${isConfirmed}`;
 }
 
@@ -162,12 +162,7 @@ export async function queueNoteChange(
   note: string | null,
   now: number,
 ): Promise<Reading> {
-  const columns = {
-    ...getQueuedFields(reading, now),
-    updatedAt: reading.updatedAt,
-    note,
-    noteUpdatedAt: getNextUpdateTime(reading.noteUpdatedAt ?? 0, now),
-  };
+  const columns = { note, ...getQueuedNoteFields(reading, now) };
   await db.update(readings).set(columns).where(eq(readings.id, reading.id));
   return { ...reading, ...columns };
 }

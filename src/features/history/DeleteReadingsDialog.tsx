@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { formatCount } from '@/domain/units/quantity';
 import { useAction } from '@/hooks/useAction';
+import { useExportRemovalText } from '@/hooks/useExportRemovalText';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 import type { DeletedReading } from '@/services/readings/undoableDelete';
@@ -20,9 +21,10 @@ export function DeleteReadingsDialog({
   readingIds,
   onDeleted,
   onClose,
-}: DeleteReadingsDialogProps): ReactElement {
+}: DeleteReadingsDialogProps): ReactElement | null {
   const { readings } = useServices();
   const showToast = useToast();
+  const exportRemovalText = useExportRemovalText({ readingIds });
   const isSingle = readingIds.length === 1;
 
   const restoration = useAction(async (deletedReadings: DeletedReading[]) => {
@@ -39,10 +41,11 @@ export function DeleteReadingsDialog({
     onDeleted();
   }, 'Couldn’t delete. Try again.');
 
+  if (exportRemovalText === undefined) return null;
   return (
     <ConfirmDialog
       title={`Delete ${isSingle ? 'this reading' : formatCount(readingIds.length, 'reading')}?`}
-      message={`${isSingle ? 'It is' : 'They are'} removed from all your phones.`}
+      message={`${isSingle ? 'It is' : 'They are'} removed from all your phones. ${exportRemovalText}`.trim()}
       confirmLabel="Delete"
       isDestructive
       isBusy={deletion.isPending}

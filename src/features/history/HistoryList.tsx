@@ -9,6 +9,7 @@ import type { Member } from '@/domain/members/member';
 import type { HistoryItem, HistoryReading } from '@/domain/readings/history';
 import type { EpochDay } from '@/domain/time/localTime';
 import { CorrectDateDialog } from '@/features/manualEntry';
+import { useWeightVisibility } from '@/features/members';
 import { useToday } from '@/hooks/useToday';
 import { CARD_GAP, CARD_PADDING, RADIUS, SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
@@ -43,6 +44,7 @@ export function HistoryList({
   const styles = useStyles();
   const navigation = useNavigation();
   const today = useToday();
+  const { isWeightHidden } = useWeightVisibility();
   const bottomPadding = useBottomPadding();
   const { listRef, savePosition } = useScrollRestoration();
   const [misdatedReading, setMisdatedReading] = useState<HistoryReading | null>(null);
@@ -74,6 +76,9 @@ export function HistoryList({
           item={item}
           member={member}
           today={today}
+          isWeightHidden={
+            reading.needsConfirmation && isWeightHidden({ ...reading, memberId: member.id })
+          }
           isSelected={selection.isActive ? selection.readingIds.includes(reading.id) : undefined}
           onPress={() => pressReading(reading.id)}
           onLongPress={() => selection.toggleReading(reading.id)}

@@ -17,12 +17,12 @@ import { useSetting } from '@/hooks/useServices';
 
 import { IconLabel } from './IconLabel';
 import { getSourceLabel, getStateLabel } from './readingLabels';
-import { useMayBelongToHiddenMember } from './useMayBelongToHiddenMember';
 
 interface HistoryRowProps {
   item: ReadingItem;
   member: Member;
   today: EpochDay;
+  isWeightHidden: boolean;
   /** Undefined unless a selection is active. */
   isSelected: boolean | undefined;
   onPress(): void;
@@ -33,6 +33,7 @@ export function HistoryRow({
   item,
   member,
   today,
+  isWeightHidden,
   isSelected,
   onPress,
   onLongPress,
@@ -84,7 +85,11 @@ export function HistoryRow({
           </Text>
         )}
       </Column>
-      <RowValues reading={reading} />
+      {isWeightHidden ? (
+        <IconLabel icon="eye-off-outline" label="Hidden" color="foregroundTertiary" />
+      ) : (
+        <RowValues reading={reading} />
+      )}
       {!isCompact && !isSelectable && (
         <Column align="flex-end" style={styles.delta}>
           <DeltaText
@@ -103,9 +108,6 @@ export function HistoryRow({
 
 function RowValues({ reading }: { reading: HistoryReading }): ReactElement {
   const massUnit = useSetting('massUnit');
-  if (useMayBelongToHiddenMember(reading)) {
-    return <IconLabel icon="eye-off-outline" label="Hidden" color="foregroundTertiary" />;
-  }
   return (
     <Column align="flex-end">
       <QuantityText

@@ -7,10 +7,11 @@ import { isMinor } from '@/domain/members/member';
 import { hasComposition } from '@/domain/metrics/metrics';
 import { getLocalDay } from '@/domain/time/localTime';
 import { MeasuredValuesCard } from '@/features/estimates';
+import { BmiForAgeCard } from '@/features/growth';
+import { useWeightVisibility } from '@/features/members';
 import type { ReadingDetail } from '@/services/readings/loadReadingDetail';
 
 import { MetricTable } from './MetricTable';
-import { useMayBelongToHiddenMember } from './useMayBelongToHiddenMember';
 import { WeightCard } from './WeightCard';
 
 interface ReadingResultsProps {
@@ -21,7 +22,8 @@ interface ReadingResultsProps {
 /** The cards of Reading detail that show numbers. */
 export function ReadingResults({ detail, onSelectBaseline }: ReadingResultsProps): ReactElement {
   const { reading, member } = detail;
-  if (useMayBelongToHiddenMember(reading)) {
+  const { isWeightHidden } = useWeightVisibility();
+  if (reading.needsConfirmation && isWeightHidden(reading)) {
     return (
       <Notice
         icon="eye-off-outline"
@@ -39,6 +41,7 @@ export function ReadingResults({ detail, onSelectBaseline }: ReadingResultsProps
       {expectsComposition && !hasComposition(reading) && (
         <MissingCompositionCard reading={reading} member={member} />
       )}
+      <BmiForAgeCard member={member} reading={reading} />
       <MetricTable detail={detail} onSelectBaseline={onSelectBaseline} />
       <MeasuredValuesCard reading={reading} />
     </>

@@ -1,18 +1,15 @@
 import type { Db } from '@/db/database';
-import { findReading, listReadingsBetween } from '@/db/readingQueries';
+import { findReading, insertReading, listReadingsBetween } from '@/db/readingQueries';
 import type { Member } from '@/domain/members/member';
 import { hasComposition } from '@/domain/metrics/metrics';
 import { joinNotes } from '@/domain/readings/note';
 import { type Reading, recalculateValues } from '@/domain/readings/reading';
 import { getDifferenceGrams } from '@/domain/units/units';
 
-import {
-  createReading,
-  type ReadingDependencies,
-  removeReading,
-  updateNote,
-} from './readingChanges';
+import { type ReadingDependencies, removeReading, updateNote } from './readingChanges';
 import { createSuccessorRecord, deriveSuccessorId } from './successorRecord';
+import { queueMovedReadingExport } from '../exports/exportChanges';
+import { updateGoalReached } from '../goal/goalChanges';
 
 const SAME_WEIGH_IN_INTERVAL_MS = 60_000;
 const SAME_WEIGH_IN_TOLERANCE_GRAMS = 200;
@@ -39,7 +36,10 @@ export async function moveReading(
     await removeReading(db, dependencies, duplicate);
   }
   const record = await createSuccessorRecord(db, dependencies, reading, member.id);
-  const successor = await createReading(db, dependencies, content, record);
+  const successor = { ...content, ...record };
+  await insertReading(db, successor);
+  await updateGoalReached(db, dependencies, { before: null, after: successor });
+  await queueMovedReadingExport(db, successor.id);
   return duplicate ? updateNote(db, dependencies, successor, note) : successor;
 }
 

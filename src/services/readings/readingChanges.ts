@@ -33,9 +33,9 @@ export async function createReading(
   db: Db,
   dependencies: ReadingDependencies,
   content: ReadingContent,
-  record = createLocalRecord(dependencies.crypto.createUuid(), dependencies.clock.getTime()),
 ): Promise<Reading> {
   assertValidMetrics(content);
+  const record = createLocalRecord(dependencies.crypto.createUuid(), dependencies.clock.getTime());
   const reading = { ...EMPTY_ANNOTATIONS, ...content, ...record };
   await insertReading(db, reading);
   await propagateChange(db, dependencies, null, reading);

@@ -1,6 +1,10 @@
-import { findLatestReading, findReading } from '@/db/readingQueries';
+import { millisecondsInDay } from 'date-fns/constants';
+
+import { countReadings, findLatestReading, findReading, purgeReading } from '@/db/readingQueries';
 import { readings } from '@/db/schema/readings';
+import { upsertReadings } from '@/db/upsertReadings';
 import { calculateScaleValues } from '@/domain/readings/reading';
+import { TEST_TIME } from '@testing/FakeClock';
 import {
   addManualReading,
   addMember,
@@ -54,10 +58,77 @@ describe('editManualReading', () => {
     expect(edited).toMatchObject({ heightCm: 178, bmi: 25.2 });
   });
 
+  it('remembers the weigh-in from before the first correction', async () => {
+    const { context, sam, service } = await createHousehold();
+    const { id } = await addManualReading(context, sam, { weightKg: 38.2 });
+    await service.editManualReading(id, { weightKg: 83 });
+    const edited = await service.editManualReading(id, { weightKg: 83.2 });
+    expect(edited.originalWeighIn).toMatchObject({ takenAt: TEST_TIME, weightKg: 38.2 });
+  });
+
+  it('keeps the edit time of the values when only the note changes', async () => {
+    const { context, sam, service } = await createHousehold();
+    const { id, updatedAt } = await addManualReading(context, sam);
+    expect(await service.editManualReading(id, {}, 'Hotel')).toMatchObject({
+      note: 'Hotel',
+      updatedAt,
+    });
+  });
+
   it('rejects a scale reading', async () => {
     const { context, sam, service } = await createHousehold();
     const reading = await addScaleReading(context, sam);
     await expect(service.editManualReading(reading.id, reading)).rejects.toThrow('source=scale');
+  });
+});
+
+describe('saveNote', () => {
+  it('queues the note without changing the edit time of the values', async () => {
+    const { context, sam, listRows, service } = await createHousehold();
+    const { id } = await addScaleReading(context, sam);
+    await context.database.write('sync', (db) => db.update(readings).set({ syncState: 'synced' }));
+    context.clock.advanceTime(1000);
+    await service.saveNote(id, 'After a run');
+    expect(await listRows()).toMatchObject([
+      {
+        note: 'After a run',
+        noteUpdatedAt: TEST_TIME + 1000,
+        updatedAt: TEST_TIME,
+        syncState: 'local',
+      },
+    ]);
+  });
+
+  it('removes the note for blank text', async () => {
+    const { context, sam, service } = await createHousehold();
+    const { id } = await addScaleReading(context, sam);
+    await service.saveNote(id, 'After a run');
+    expect(await service.saveNote(id, ' ')).toMatchObject({
+      note: null,
+      noteUpdatedAt: TEST_TIME + 1,
+    });
+  });
+});
+
+describe('correctTime', () => {
+  const NOW = { takenAt: TEST_TIME, utcOffsetMinutes: -300 };
+
+  it("recalculates a scale reading for the member's age on the right date", async () => {
+    const { context, sam, service } = await createHousehold();
+    const reading = await addScaleReading(context, sam, {
+      takenAt: TEST_TIME + 3650 * millisecondsInDay,
+    });
+    expect(await service.correctTime(reading.id, NOW)).toMatchObject(
+      calculateScaleValues(sam, { ...reading, ...NOW }),
+    );
+  });
+
+  it('rejects a future time', async () => {
+    const { context, sam, service } = await createHousehold();
+    const { id } = await addScaleReading(context, sam);
+    await expect(service.correctTime(id, { ...NOW, takenAt: TEST_TIME + 1 })).rejects.toThrow(
+      'in the future',
+    );
   });
 });
 
@@ -95,6 +166,72 @@ describe('moveReading', () => {
     expect(await context.database.read((db) => findReading(db, reading.id))).toBeNull();
   });
 
+  it('keeps the note and the import source', async () => {
+    const { context, sam, maya, service } = await createHousehold();
+    const { id } = await addManualReading(context, sam);
+    const annotations = { note: 'Hotel', noteUpdatedAt: 5, importSource: 'file' };
+    await context.database.write('user', (db) => db.update(readings).set(annotations));
+    expect(await service.moveReading(id, maya.id)).toMatchObject(annotations);
+  });
+
+  it('gives the same reading on a second phone that moves it later', async () => {
+    async function moveAfter(delayMs) {
+      const { context, sam, maya, service } = await createHousehold();
+      const { id } = await addScaleReading(context, sam);
+      context.clock.advanceTime(delayMs);
+      context.crypto.createUuid = () => `random-${delayMs}`;
+      return service.moveReading(id, maya.id);
+    }
+    expect(await moveAfter(60_000)).toEqual(await moveAfter(0));
+  });
+
+  it('never reuses an id when a reading moves back and forth', async () => {
+    const { context, sam, maya, service } = await createHousehold();
+    const ids = [(await addScaleReading(context, sam)).id];
+    for (const member of [maya, sam, maya]) {
+      ids.push((await service.moveReading(ids.at(-1), member.id)).id);
+      await context.database.write('sync', (db) => purgeReading(db, ids.at(-2)));
+    }
+    expect(new Set(ids).size).toBe(4);
+  });
+
+  it("keeps the edited result of another phone's move whose tombstone has not arrived", async () => {
+    const { context, sam, maya, service } = await createHousehold();
+    const reading = await addManualReading(context, sam);
+    const { id } = await service.moveReading(reading.id, maya.id);
+    await service.editManualReading(id, { weightKg: 60 });
+    await context.database.write('sync', (db) => upsertReadings(db, [reading]));
+    expect(await service.moveReading(reading.id, maya.id)).toMatchObject({ id, weightKg: 60 });
+  });
+
+  it.each([
+    [60_000, 76.6, 1],
+    [60_001, 76.4, 2],
+    [0, 76.61, 2],
+  ])(
+    'beside a reading %d ms earlier of %d kg, leaves %d',
+    async (intervalMs, weightKg, expectedCount) => {
+      const { context, sam, maya, service } = await createHousehold();
+      await addScaleReading(context, maya, { takenAt: TEST_TIME - intervalMs, weightKg });
+      await service.moveReading((await addScaleReading(context, sam)).id, maya.id);
+      expect(await context.database.read((db) => countReadings(db, maya.id))).toBe(expectedCount);
+    },
+  );
+
+  it('keeps both notes of the same weigh-in', async () => {
+    const { context, sam, maya, service } = await createHousehold();
+    await service.saveNote((await addScaleReading(context, maya)).id, 'Holiday');
+    const { id } = await service.saveNote((await addScaleReading(context, sam)).id, 'After a run');
+    expect((await service.moveReading(id, maya.id)).note).toBe('After a run · Holiday');
+  });
+
+  it('replaces the same weigh-in if that has no composition', async () => {
+    const { context, sam, maya, listRows, service } = await createHousehold();
+    await addScaleReading(context, maya, { impedanceOhm: null });
+    await service.moveReading((await addScaleReading(context, sam)).id, maya.id);
+    expect((await listRows()).filter((row) => !row.deleted)).toMatchObject([{ impedanceOhm: 520 }]);
+  });
+
   it('keeps the original reading when the insert fails', async () => {
     const { context, sam, maya, listRows, service } = await createHousehold();
     const reading = await addScaleReading(context, sam);
@@ -111,6 +248,12 @@ describe('deleteReading', () => {
     const { context, sam, listRows, service } = await createHousehold();
     await service.deleteReading((await addScaleReading(context, sam)).id);
     expect(await listRows()).toMatchObject([{ deleted: true, syncState: 'local', revision: 2 }]);
+  });
+
+  it('skips a selected reading that another phone has deleted', async () => {
+    const { context, sam, service } = await createHousehold();
+    const reading = await addScaleReading(context, sam);
+    expect(await service.deleteReadings(['purged', reading.id])).toMatchObject([{ reading }]);
   });
 
   it('purges an unconfirmed reading', async () => {

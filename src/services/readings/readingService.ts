@@ -5,6 +5,7 @@ import {
   calculateManualValues,
   type ManualMeasurement,
   type Reading,
+  type ReadingValues,
   recalculateValues,
 } from '@/domain/readings/reading';
 import type { LocalInstant } from '@/domain/time/localTime';
@@ -55,6 +56,15 @@ export function createReadingService(
     if (takenAt > clock.getTime()) throw new RangeError(`takenAt=${takenAt} is in the future`);
   }
 
+  /** Records the first time and weight, so that an import does not add that weigh-in again. */
+  function correctValues(db: Db, reading: Reading, values: ReadingValues): Promise<Reading> {
+    const { takenAt, utcOffsetMinutes, weightKg } = reading;
+    const isSameWeighIn = values.takenAt === takenAt && values.weightKg === weightKg;
+    const replacedWeighIn = isSameWeighIn ? null : { takenAt, utcOffsetMinutes, weightKg };
+    const originalWeighIn = reading.originalWeighIn ?? replacedWeighIn;
+    return updateReading(db, dependencies, reading, { ...values, originalWeighIn });
+  }
+
   async function editValues(
     db: Db,
     reading: Reading,
@@ -67,7 +77,7 @@ export function createReadingService(
     if (change.takenAt !== undefined) assertNotInFuture(change.takenAt);
     const member = { id: reading.memberId, heightCm: reading.heightCm };
     const values = calculateManualValues(member, { ...reading, ...change });
-    return updateReading(db, dependencies, reading, values);
+    return correctValues(db, reading, values);
   }
 
   return {
@@ -96,7 +106,7 @@ export function createReadingService(
         const reading = await getReading(db, readingId);
         const member = { ...(await getMember(db, reading.memberId)), heightCm: reading.heightCm };
         const values = recalculateValues(member, { ...reading, ...instant });
-        return updateReading(db, dependencies, reading, values);
+        return correctValues(db, reading, values);
       }),
 
     confirmReading: (readingId) =>

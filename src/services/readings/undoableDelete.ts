@@ -1,6 +1,5 @@
 import type { Db } from '@/db/database';
-import { listExportDestinations } from '@/db/exportDestinationQueries';
-import { insertExportJob } from '@/db/exportQueries';
+import { listExportDestinations } from '@/db/exportQueries';
 import { getMember } from '@/db/memberQueries';
 import { findReading, insertReading } from '@/db/readingQueries';
 import type { ExportDestination } from '@/domain/exports/exportJob';
@@ -8,6 +7,7 @@ import type { Reading } from '@/domain/readings/reading';
 
 import { type ReadingDependencies, removeReading } from './readingChanges';
 import { createSuccessorRecord, deriveSuccessorId } from './successorRecord';
+import { queueExportWrites } from '../exports/exportChanges';
 import { updateGoalReached } from '../goal/goalChanges';
 
 /** All that Undo needs, because sync may purge the row before the user presses it. */
@@ -21,7 +21,7 @@ export async function deleteReading(
   dependencies: ReadingDependencies,
   reading: Reading,
 ): Promise<DeletedReading> {
-  const exportDestinations = await listExportDestinations(db, reading.id);
+  const exportDestinations = await listExportDestinations(db, { readingIds: [reading.id] });
   await removeReading(db, dependencies, reading);
   return { reading, exportDestinations };
 }
@@ -48,6 +48,6 @@ export async function restoreReading(
   if (restored.needsConfirmation) return restored;
 
   await updateGoalReached(db, dependencies, { before: null, after: restored });
-  for (const destination of exportDestinations) await insertExportJob(db, restored, destination);
+  await queueExportWrites(db, restored.id, exportDestinations);
   return restored;
 }

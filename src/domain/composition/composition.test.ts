@@ -82,3 +82,39 @@ it('never lowers body fat when impedance rises', () => {
     expect(fatPct).toBeGreaterThanOrEqual(estimateComposition(input).fatPct);
   });
 });
+
+describe('other formulas', () => {
+  const WOMAN = { sex: 'female', ageYears: 26, heightCm: 175, weightKg: 80.5, impedanceOhm: 525 };
+
+  it.each([
+    ['man', { ...MAN, ageYears: 43, heightCm: 170, weightKg: 74.55, impedanceOhm: 526 }, 14.5],
+    ['woman', WOMAN, 20.7],
+  ])('matches the athlete mode of the maker’s app for a %s', (_, input, expected) => {
+    expect(estimateComposition({ ...input, formula: 'athlete' }).fatPct).toBe(expected);
+  });
+
+  it.each([
+    ['man', MAN, 20.9],
+    ['woman', WOMAN, 34.1],
+  ])('follows the equation of Jebb et al. for a %s', (_, input, expected) => {
+    expect(estimateComposition({ ...input, formula: 'jebb' }).fatPct).toBe(expected);
+  });
+});
+
+describe('calibration offset', () => {
+  it('is added to the body fat', () => {
+    expect(estimateComposition({ ...MAN, calibrationOffsetPct: 7.3 }).fatPct).toBe(25);
+  });
+
+  it('reaches the estimates that follow from body fat', () => {
+    expect(estimateComposition({ ...MAN, calibrationOffsetPct: 7.3 })).toMatchObject({
+      boneMassKg: 3,
+      muscleMassKg: 57,
+      bmrKcal: 1666,
+    });
+  });
+
+  it('cannot take body fat below 5 percent', () => {
+    expect(estimateComposition({ ...MAN, calibrationOffsetPct: -15 }).fatPct).toBe(5);
+  });
+});

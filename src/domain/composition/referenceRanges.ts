@@ -7,7 +7,7 @@ import { roundTo } from '../math/rounding';
 import { ADULT_AGE_YEARS, getAgeYears, type Member, type Sex } from '../members/member';
 import { type MetricKey, METRICS } from '../metrics/metrics';
 import type { ReadingValues } from '../readings/reading';
-import { getLocalDay } from '../time/localTime';
+import { getLocalDay, type LocalInstant } from '../time/localTime';
 
 export interface BodyProfile {
   sex: Sex;
@@ -72,7 +72,10 @@ const MUSCLE_BOUNDS = {
 };
 
 /** Returns the member's age, height and formula at the time of `reading`. */
-export function getBodyProfile(member: Member, reading: ReadingValues): BodyProfile {
+export function getBodyProfile(
+  member: Member,
+  reading: LocalInstant & Pick<ReadingValues, 'heightCm' | 'formula' | 'calibrationOffsetPct'>,
+): BodyProfile {
   const ageYears = getAgeYears(member.birthDate, getLocalDay(reading));
   const formula = reading.calibrationOffsetPct === null ? reading.formula : null;
   return { sex: member.sex, ageYears, heightCm: reading.heightCm, formula };

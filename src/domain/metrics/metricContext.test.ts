@@ -8,6 +8,7 @@ it.each([
   ['bodyAge', 39, '2 years younger'],
   ['bodyAge', 36, '1 year older'],
   ['bodyAge', null, null],
+  ['bodyAge', 17, null],
 ])('describes %s at ageYears=%s as %j', (key, ageYears, expected) => {
   expect(getMetricContext(key, VALUES, ageYears, 'kg')).toBe(expected);
 });

@@ -13,6 +13,7 @@ import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 
 import { BmiForAgeCard } from './BmiForAgeCard';
+import { HeightPrompt } from './HeightPrompt';
 import { useEarlierMonthlySamples } from './queries';
 
 interface ChildReadingProps {
@@ -42,6 +43,7 @@ export function ChildReading({
         onPressMetric={onPressMetric}
       />
       <BmiForAgeCard member={member} reading={reading} />
+      <HeightPrompt key={member.id} member={member} />
     </>
   );
 }

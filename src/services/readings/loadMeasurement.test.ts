@@ -8,7 +8,8 @@ import { loadMeasurement } from './loadMeasurement';
 import { createReadingService } from './readingService';
 
 let context, sam;
-const loadForSam = () => context.database.read((db) => loadMeasurement(db, sam.id));
+const loadForSam = () =>
+  context.database.read((db) => loadMeasurement(db, sam.id, context.clock.getTime()));
 const addReading = (daysAgo, fields) =>
   addScaleReading(context, sam, { takenAt: subDays(TEST_TIME, daysAgo).getTime(), ...fields });
 
@@ -58,6 +59,24 @@ it('finds the last full reading when the latest has no composition', async () =>
   await addReading(1, { impedanceOhm: null });
   await addReading(0, { impedanceOhm: null });
   expect((await loadForSam()).lastFullReading).toEqual(fullReading);
+});
+
+describe('a reading dated a year ahead', () => {
+  beforeEach(() => addReading(-365, { weightKg: 90 }));
+
+  it('is neither the latest nor a compared reading', async () => {
+    await addReading(1, { weightKg: 72 });
+    await addReading(0, { weightKg: 71.4 });
+    expect(await loadForSam()).toMatchObject({
+      latest: { weightKg: 71.4 },
+      comparisons: { previous: { weightKg: 72 } },
+    });
+  });
+
+  it('is not the last full reading', async () => {
+    await addReading(0, { impedanceOhm: null });
+    expect(await loadForSam()).toMatchObject({ latest: { fatPct: null }, lastFullReading: null });
+  });
 });
 
 it('neither scans nor sorts the history', async () => {

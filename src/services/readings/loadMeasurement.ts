@@ -1,8 +1,11 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { findLatestWithComposition, listComparedReadings } from '@/db/comparisonQueries';
+import {
+  findCurrentReading,
+  findLatestWithComposition,
+  listComparedReadings,
+} from '@/db/comparisonQueries';
 import type { Db } from '@/db/database';
-import { findLatestReading, hasPlausibleTime } from '@/db/readingQueries';
 import { hasComposition } from '@/domain/metrics/metrics';
 import { type Comparisons, MONTH_MS, selectComparisons } from '@/domain/readings/comparison';
 import type { Reading } from '@/domain/readings/reading';
@@ -24,9 +27,9 @@ export interface Measurement {
 export async function loadMeasurement(
   db: Db,
   memberId: string,
-  now = Number.MAX_SAFE_INTEGER,
+  now: number,
 ): Promise<Measurement | null> {
-  const latest = await findLatestReading(db, memberId, hasPlausibleTime(now));
+  const latest = await findCurrentReading(db, memberId, now);
   if (!latest) return null;
   const recentReadings = await listComparedReadings(db, latest, MONTH_MS);
   return {

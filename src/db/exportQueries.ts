@@ -120,11 +120,3 @@ export async function queueJobDeletes(db: Db, filter: SQL): Promise<void> {
     .set({ ...NEXT_REVISION, action: 'delete' })
     .where(and(isWrite, filter));
 }
-
-export function insertExportJob(
-  db: Db,
-  { id }: { id: string },
-  destination: ExportDestination,
-): Promise<void> {
-  return insertExportJobs(db, destination, hasReadingId([id]));
-}

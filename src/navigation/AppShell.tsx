@@ -26,16 +26,16 @@ export function AppShell({
   return (
     <ThemeProvider appearance={appearance} themeColour={themeColour}>
       <SystemBars />
-      <ErrorBoundary
-        onError={logError}
-        fallbackRender={({ resetErrorBoundary }) => (
-          <FailureScreen title="Something went wrong" onRetry={resetErrorBoundary} />
-        )}
-      >
-        <ToastProvider isSuspended={isContentHidden}>
+      <ToastProvider isSuspended={isContentHidden}>
+        <ErrorBoundary
+          onError={logError}
+          fallbackRender={({ resetErrorBoundary }) => (
+            <FailureScreen title="Something went wrong" onRetry={resetErrorBoundary} />
+          )}
+        >
           <ModalQueueProvider>{children}</ModalQueueProvider>
-        </ToastProvider>
-      </ErrorBoundary>
+        </ErrorBoundary>
+      </ToastProvider>
     </ThemeProvider>
   );
 }

@@ -7,12 +7,18 @@ service cloud.firestore {
       return request.auth != null;
     }
 
+    function getStoredData() {
+      return resource == null ? {} : resource.data;
+    }
+
     function hasExactFields(data, fields) {
       return data.keys().toSet() == fields.toSet();
     }
 
+    // A write keeps a stored field that these rules do not know, but cannot add or change one.
     function hasFields(data, requiredFields, optionalFields) {
-      return data.keys().hasAll(requiredFields) && data.keys().hasOnly(requiredFields.concat(optionalFields));
+      let writtenFields = data.keys().toSet().difference(data.diff(getStoredData()).unchangedKeys());
+      return data.keys().hasAll(requiredFields) && writtenFields.hasOnly(requiredFields.concat(optionalFields));
     }
 
     function isInRange(value, min, max) {
@@ -27,31 +33,46 @@ service cloud.firestore {
       return value == null || value is number;
     }
 
+    // One line with at least one character that is not white space.
     function isName(value) {
-      return value is string && value.size() >= 1 && value.size() <= 30;
+      return value is string
+        && value.size() <= 30
+        && value.matches('[^\\n\\r\\x{2028}\\x{2029}]+')
+        && !value.matches('[\\s\\p{Z}]+');
+    }
+
+    function isDate(value) {
+      return value.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])');
+    }
+
+    function isFormula(value) {
+      return value in ['standard', 'athlete', 'jebb'];
     }
 
     function isColor(value) {
       return value in ['blue', 'pink', 'amber', 'violet', 'green', 'red', 'teal', 'slate'];
     }
 
+    function getRecordFields() {
+      return ['deleted', 'createdAt', 'updatedAt', 'serverUpdatedAt'];
+    }
+
     // Download cursors follow `serverUpdatedAt`, so a client must not choose its value.
-    function isRecord(data, otherFields, optionalFields) {
-      return hasFields(data, otherFields.concat(['deleted', 'createdAt', 'updatedAt', 'serverUpdatedAt']), optionalFields)
-        && data.createdAt is number
-        && data.updatedAt is number
-        && data.serverUpdatedAt == request.time;
+    function hasRecordTimes(data) {
+      return data.createdAt is number && data.updatedAt is number && data.serverUpdatedAt == request.time;
     }
 
     function isTombstone(data) {
-      return data.deleted == true && isRecord(data, [], []);
+      return data.deleted == true && hasExactFields(data, getRecordFields()) && hasRecordTimes(data);
     }
 
     // A tombstone is final: only a document that is new or not deleted can receive values.
-    function isLiveRecord(data, otherFields, optionalFields) {
+    // Release 1.0 does not write the `optionalFields`.
+    function isLiveRecord(data, requiredFields, optionalFields) {
       return data.deleted == false
-        && (resource == null || resource.data.deleted == false)
-        && isRecord(data, otherFields, optionalFields);
+        && getStoredData().get('deleted', false) == false
+        && hasFields(data, requiredFields.concat(getRecordFields()), optionalFields)
+        && hasRecordTimes(data);
     }
 
     function getMemberFields() {
@@ -65,24 +86,25 @@ service cloud.firestore {
       return ['goalDirection', 'hidesNumbers', 'formula', 'calibration', 'heightSetAt'];
     }
 
-    function hasTimePerMemberField(times) {
-      return hasFields(times, getMemberFields(), getOptionalMemberFields())
-        && times.name is number
-        && times.sex is number
-        && times.birthDate is number
-        && times.heightCm is number
-        && times.colour is number
-        && times.targetWeightKg is number
-        && times.sharedWithFriends is number
-        && times.goalSetAt is number
-        && times.goalReachedAt is number;
+    function isNullOrCalibration(value) {
+      return value == null
+        || (hasExactFields(value, ['date', 'fatPct', 'weightKg', 'impedanceOhm'])
+          && isDate(value.date)
+          && isInRange(value.fatPct, 3, 75)
+          && isInRange(value.weightKg, 5, 250)
+          && isInRange(value.impedanceOhm, 1, 1499));
     }
 
+    // A stored name is not checked again, so that one from release 1.0 cannot block other edits.
     function isMember(data) {
-      return isLiveRecord(data, getMemberFields().concat(['fieldUpdatedAt']), getOptionalMemberFields())
-        && isName(data.name)
+      return isLiveRecord(
+          data,
+          getMemberFields().concat(['fieldUpdatedAt']),
+          getOptionalMemberFields().concat(['seenSharingUpdatedAt'])
+        )
+        && ((resource != null && data.name == resource.data.name) || isName(data.name))
         && data.sex in ['male', 'female']
-        && data.birthDate.matches('[0-9]{4}-(0[1-9]|1[0-2])-(0[1-9]|[12][0-9]|3[01])')
+        && isDate(data.birthDate)
         && isInRange(data.heightCm, 90, 230)
         && isColor(data.colour)
         && isNullOrInRange(data.targetWeightKg, 5, 250)
@@ -91,10 +113,52 @@ service cloud.firestore {
         && isNullOrNumber(data.goalReachedAt)
         && data.get('goalDirection', null) in [null, 'lose', 'gain', 'pending']
         && data.get('hidesNumbers', false) is bool
-        && data.get('formula', 'standard') in ['standard', 'athlete', 'jebb']
-        && (data.get('calibration', null) == null || data.calibration is map)
+        && isFormula(data.get('formula', 'standard'))
+        && isNullOrCalibration(data.get('calibration', null))
         && isNullOrNumber(data.get('heightSetAt', null))
-        && hasTimePerMemberField(data.fieldUpdatedAt);
+        && isNullOrNumber(data.get('seenSharingUpdatedAt', null));
+    }
+
+    // A comparison with anything but a number is an error, which denies the write.
+    // Release 1.0 resets `goalReachedAt` with an older time when it uploads a later goal.
+    function hasNoOlderTime(times, stored) {
+      return times.name >= stored.get('name', 0)
+        && times.sex >= stored.get('sex', 0)
+        && times.birthDate >= stored.get('birthDate', 0)
+        && times.heightCm >= stored.get('heightCm', 0)
+        && times.colour >= stored.get('colour', 0)
+        && times.targetWeightKg >= stored.get('targetWeightKg', 0)
+        && times.sharedWithFriends >= stored.get('sharedWithFriends', 0)
+        && times.goalSetAt >= stored.get('goalSetAt', 0)
+        && times.goalReachedAt >= (times.goalSetAt > stored.get('goalSetAt', 0) ? 0 : stored.get('goalReachedAt', 0))
+        && times.get('goalDirection', 0) >= stored.get('goalDirection', 0)
+        && times.get('hidesNumbers', 0) >= stored.get('hidesNumbers', 0)
+        && times.get('formula', 0) >= stored.get('formula', 0)
+        && times.get('calibration', 0) >= stored.get('calibration', 0)
+        && times.get('heightSetAt', 0) >= stored.get('heightSetAt', 0);
+    }
+
+    // The SDK resends old writes, so no edit time may decrease, and a changed field needs a later one.
+    function isCurrentMemberEdit(data, stored) {
+      let fields = getMemberFields().concat(getOptionalMemberFields());
+      let storedTimes = stored.get('fieldUpdatedAt', {});
+      let editedFields = data.fieldUpdatedAt.diff(storedTimes).affectedKeys();
+      return editedFields.hasOnly(fields)
+        && editedFields.hasAll(data.diff(stored).affectedKeys().intersection(fields.toSet()))
+        && hasNoOlderTime(data.fieldUpdatedAt, storedTimes);
+    }
+
+    // An edit time more than a day ahead comes from a wrong clock and does not order the edit.
+    // It turns sharing on only if the phone had downloaded the value that it replaces.
+    function isUnorderedShare(data, stored) {
+      return data.sharedWithFriends
+        && stored.get('sharedWithFriends', true) == false
+        && data.fieldUpdatedAt.sharedWithFriends > (request.time + duration.value(1, 'd')).toMillis()
+        && !(data.get('seenSharingUpdatedAt', null) in [null, stored.fieldUpdatedAt.sharedWithFriends]);
+    }
+
+    function isMemberEdit(data, stored) {
+      return isMember(data) && isCurrentMemberEdit(data, stored) && !isUnorderedShare(data, stored);
     }
 
     function getMeasurementFields() {
@@ -104,7 +168,7 @@ service cloud.firestore {
       ];
     }
 
-    // The ranges repeat METRICS in src/domain/metrics.ts; the rules tests compare the two.
+    // The ranges repeat METRICS in src/domain/metrics/metrics.ts; the rules tests compare the two.
     function hasValidMeasurement(data) {
       return data.takenAt is number
         && isInRange(data.utcOffsetMinutes, -1440, 1440)
@@ -121,6 +185,18 @@ service cloud.firestore {
         && isNullOrInRange(data.bodyAge, 10, 99);
     }
 
+    function isNullOrNote(value) {
+      return value == null || (value is string && value.size() <= 200);
+    }
+
+    function isNullOrWeighIn(value) {
+      return value == null
+        || (hasExactFields(value, ['takenAt', 'utcOffsetMinutes', 'weightKg'])
+          && value.takenAt is number
+          && isInRange(value.utcOffsetMinutes, -1440, 1440)
+          && isInRange(value.weightKg, 5, 250));
+    }
+
     function isReading(data) {
       let otherFields = ['source', 'heightCm', 'impedanceOhm', 'formulaVersion', 'syncState'];
       let optionalFields = ['formula', 'calibrationOffsetPct', 'note', 'noteUpdatedAt', 'importSource', 'originalWeighIn'];
@@ -130,21 +206,73 @@ service cloud.firestore {
         && isInRange(data.heightCm, 90, 230)
         && isNullOrInRange(data.impedanceOhm, 1, 1499)
         && isNullOrNumber(data.formulaVersion)
+        && (data.get('formula', null) == null || isFormula(data.formula))
+        && isNullOrInRange(data.get('calibrationOffsetPct', null), -100, 100)
+        && isNullOrNote(data.get('note', null))
+        && data.get('importSource', null) in [null, 'file', 'appleHealth', 'healthConnect']
+        && isNullOrWeighIn(data.get('originalWeighIn', null))
         && data.syncState == 'synced';
     }
 
-    function isLatestReading(data) {
-      return hasExactFields(data, getMeasurementFields()) && hasValidMeasurement(data);
+    function hasCurrentValues(data, stored) {
+      return resource == null
+        || data.updatedAt > stored.updatedAt
+        || (data.updatedAt == stored.updatedAt && !data.diff(stored).affectedKeys().hasAny(getMeasurementFields()));
     }
 
-    // Rules cannot iterate over a list, so the reader validates the entries of `dailyWeights`.
+    function getNoteTime(data) {
+      return data.get('noteUpdatedAt', null) == null ? 0 : data.noteUpdatedAt;
+    }
+
+    // Release 1.0 replaces a reading without its note. A phone that has the note then uploads it again.
+    function hasCurrentNote(data, stored) {
+      let time = getNoteTime(data);
+      let storedTime = getNoteTime(stored);
+      return !data.keys().hasAny(['note', 'noteUpdatedAt'])
+        || time > storedTime
+        || (time == storedTime && data.note == stored.get('note', null));
+    }
+
+    function isReadingEdit(data, stored) {
+      return isReading(data) && hasCurrentValues(data, stored) && hasCurrentNote(data, stored);
+    }
+
+    // The bounds of `takenAt` and `day` are the years 1900 and 2100.
+    function isLatestReading(data) {
+      return hasExactFields(data, getMeasurementFields())
+        && hasValidMeasurement(data)
+        && isInRange(data.takenAt, -2208988800000, 4102444800000);
+    }
+
+    function isDailyWeight(data) {
+      return hasExactFields(data, ['day', 'weightKg'])
+        && isInRange(data.day, -25567, 47482)
+        && isInRange(data.weightKg, 5, 250);
+    }
+
+    // Rules cannot iterate over a list, so they check its ends and the reader checks every entry.
+    function isDailyWeightList(value) {
+      return value is list
+        && value.size() <= 365
+        && (value.size() == 0 || (isDailyWeight(value[0]) && isDailyWeight(value[value.size() - 1])));
+    }
+
     function isSummary(data) {
-      return hasExactFields(data, ['name', 'colour', 'latestReading', 'dailyWeights'])
-        && isName(data.name)
-        && isColor(data.colour)
+      return hasFields(data, ['name', 'colour', 'latestReading', 'dailyWeights'], ['readingsUpdatedAt'])
         && (data.latestReading == null || isLatestReading(data.latestReading))
-        && data.dailyWeights is list
-        && data.dailyWeights.size() <= 365;
+        && isDailyWeightList(data.dailyWeights);
+    }
+
+    // Release 1.0 does not write `readingsUpdatedAt`.
+    function isCurrentSummary(data, member) {
+      return data.name == member.name
+        && data.colour == member.colour
+        && (!('readingsUpdatedAt' in data)
+          || isInRange(
+            data.readingsUpdatedAt,
+            getStoredData().get('readingsUpdatedAt', 0),
+            (request.time + duration.value(1, 'm')).toMillis()
+          ));
     }
 
     match /accounts/{accountId} {
@@ -184,14 +312,14 @@ service cloud.firestore {
       match /members/{memberId} {
         allow read: if isOwner();
         allow create, update: if isOwnerOfExistingAccount()
-          && (isTombstone(request.resource.data) || isMember(request.resource.data))
+          && (isTombstone(request.resource.data) || isMemberEdit(request.resource.data, getStoredData()))
           && (isShared(request.resource.data) || !existsAfter(getSummaryPath(memberId)));
 
         match /readings/{readingId} {
           allow read: if isOwner();
           allow create, update: if isOwnerOfExistingAccount()
             && get(getMemberPath(memberId)).data.deleted == false
-            && (isTombstone(request.resource.data) || isReading(request.resource.data));
+            && (isTombstone(request.resource.data) || isReadingEdit(request.resource.data, getStoredData()));
         }
       }
 
@@ -199,7 +327,8 @@ service cloud.firestore {
         allow read: if isOwner() || (isSignedIn() && isAcceptedFriend());
         allow create, update: if isOwnerOfExistingAccount()
           && isShared(getAfter(getMemberPath(memberId)).data)
-          && isSummary(request.resource.data);
+          && isSummary(request.resource.data)
+          && isCurrentSummary(request.resource.data, getAfter(getMemberPath(memberId)).data);
         allow delete: if isOwner();
       }
     }

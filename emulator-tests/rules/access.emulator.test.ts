@@ -17,7 +17,10 @@ import {
 import {
   ACCOUNT_DOCUMENT,
   createRulesEnvironment,
+  LATER_TIME,
   MEMBER_DOCUMENT,
+  OPTIONAL_MEMBER_FIELDS,
+  OPTIONAL_READING_FIELDS,
   READING_DOCUMENT,
   seedDocuments,
   SUMMARY_DOCUMENT,
@@ -40,11 +43,14 @@ const OPERATIONS = ['get', 'list', 'create', 'update', 'delete'] as const;
 type Role = (typeof ROLES)[number];
 type Operation = (typeof OPERATIONS)[number];
 
-interface AccessCase {
+interface DocumentCase {
   path: string;
   /** A valid document and a valid change, so that only the role decides. */
   data: DocumentData;
   change: DocumentData;
+}
+
+interface AccessCase extends DocumentCase {
   /** Every other combination of operation and role is denied. */
   allowedRoles: Partial<Record<Operation, readonly Role[]>>;
 }
@@ -66,19 +72,19 @@ const ACCESS_CASES: AccessCase[] = [
   {
     path: 'accounts/owner/members/sam',
     data: MEMBER_DOCUMENT,
-    change: { heightCm: 179, serverUpdatedAt: serverTimestamp() },
+    change: { heightCm: 179, 'fieldUpdatedAt.heightCm': LATER_TIME, serverUpdatedAt: serverTimestamp() },
     allowedRoles: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   },
   {
     path: 'accounts/owner/members/sam/readings/first',
     data: READING_DOCUMENT,
-    change: { weightKg: 76, serverUpdatedAt: serverTimestamp() },
+    change: { weightKg: 76, updatedAt: LATER_TIME, serverUpdatedAt: serverTimestamp() },
     allowedRoles: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   },
   {
     path: 'accounts/owner/memberSummaries/sam',
     data: SUMMARY_DOCUMENT,
-    change: { colour: 'green' },
+    change: { readingsUpdatedAt: 1000 },
     allowedRoles: {
       get: OWNER_AND_FRIENDS,
       list: OWNER_AND_FRIENDS,
@@ -131,7 +137,7 @@ function deleteDocument(path: string): Promise<void> {
 function runOperation(
   role: Role,
   operation: Operation,
-  { path, data, change }: AccessCase,
+  { path, data, change }: DocumentCase,
 ): Promise<unknown> {
   const reference = doc(clients[role], path);
   switch (operation) {
@@ -159,15 +165,15 @@ async function isAllowed(request: Promise<unknown>): Promise<boolean> {
 }
 
 /** Tries `operation` as each role, always on the same state of the document. */
-async function listAllowedRoles(operation: Operation, accessCase: AccessCase): Promise<Role[]> {
-  const { path, data } = accessCase;
+async function listAllowedRoles(operation: Operation, documentCase: DocumentCase): Promise<Role[]> {
+  const { path, data } = documentCase;
   const restoreDocument = () => seedDocuments(environment, { [path]: data });
   const prepareDocument = operation === 'create' ? () => deleteDocument(path) : restoreDocument;
   const allowedRoles: Role[] = [];
 
   await prepareDocument();
   for (const role of ROLES) {
-    if (await isAllowed(runOperation(role, operation, accessCase))) {
+    if (await isAllowed(runOperation(role, operation, documentCase))) {
       allowedRoles.push(role);
       await prepareDocument();
     }
@@ -198,6 +204,25 @@ describe.each(ACCESS_CASES)('$path', (accessCase) => {
       expect(await listAllowedRoles(operation, accessCase)).toEqual(expectedRoles);
     });
   }
+});
+
+it.each(Object.entries(OPTIONAL_MEMBER_FIELDS))('lets only the owner write the member field %s', async (name, value) => {
+  const allowedRoles = await listAllowedRoles('update', {
+    path: 'accounts/owner/members/sam',
+    data: MEMBER_DOCUMENT,
+    change: { [name]: value, [`fieldUpdatedAt.${name}`]: LATER_TIME, serverUpdatedAt: serverTimestamp() },
+  });
+  expect(allowedRoles).toEqual(OWNER);
+});
+
+it.each(Object.entries(OPTIONAL_READING_FIELDS))('lets only the owner write the reading field %s', async (name, value) => {
+  const editTimes = { updatedAt: LATER_TIME, noteUpdatedAt: LATER_TIME, serverUpdatedAt: serverTimestamp() };
+  const allowedRoles = await listAllowedRoles('update', {
+    path: 'accounts/owner/members/sam/readings/first',
+    data: { ...READING_DOCUMENT, note: null },
+    change: { ...editTimes, [name]: value },
+  });
+  expect(allowedRoles).toEqual(OWNER);
 });
 
 describe.each(['requesterId', 'addresseeId'])('friendships where %s is the owner', (field) => {

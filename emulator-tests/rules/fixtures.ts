@@ -3,7 +3,7 @@ import {
   type RulesTestContext,
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
-import { doc, type DocumentData, serverTimestamp, setDoc, setLogLevel } from 'firebase/firestore';
+import { doc, type DocumentData, serverTimestamp, setDoc } from 'firebase/firestore';
 import { readFileSync } from 'node:fs';
 
 import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
@@ -11,6 +11,9 @@ import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/emulators';
 import { TEST_TIME } from '@testing/FakeClock';
 
 export type TestFirestore = ReturnType<RulesTestContext['firestore']>;
+
+/** An edit time after every time in these documents. */
+export const LATER_TIME = TEST_TIME + 1000;
 
 const TIMESTAMPS = {
   createdAt: TEST_TIME,
@@ -64,6 +67,25 @@ export const READING_DOCUMENT = {
   syncState: 'synced',
 };
 
+/** A valid value for each member field that release 1.0 does not write. */
+export const OPTIONAL_MEMBER_FIELDS = {
+  goalDirection: 'lose',
+  hidesNumbers: true,
+  formula: 'athlete',
+  calibration: { date: '2027-01-05', fatPct: 21.5, weightKg: 76.4, impedanceOhm: 520 },
+  heightSetAt: TEST_TIME,
+};
+
+/** A valid value for each reading field that release 1.0 does not write. */
+export const OPTIONAL_READING_FIELDS = {
+  formula: 'athlete',
+  calibrationOffsetPct: -3.5,
+  note: 'After the run',
+  noteUpdatedAt: TEST_TIME,
+  importSource: 'file',
+  originalWeighIn: { takenAt: TEST_TIME, utcOffsetMinutes: -300, weightKg: 67.4 },
+};
+
 export const TOMBSTONE_DOCUMENT = { ...TIMESTAMPS, deleted: true };
 
 export const SUMMARY_DOCUMENT = {
@@ -75,8 +97,6 @@ export const SUMMARY_DOCUMENT = {
 
 /** Loads firestore.rules into a project of its own, so that a test file can clear its data. */
 export function createRulesEnvironment(projectId: string): Promise<RulesTestEnvironment> {
-  // The SDK logs a warning for each denied write.
-  setLogLevel('silent');
   const rules = readFileSync('firestore.rules', 'utf8');
   return initializeTestEnvironment({
     projectId,

@@ -5,6 +5,7 @@ import {
   createEmptyPhone,
   createSyncedHousehold,
   createTwoPhoneHousehold,
+  importWeights,
   synchronizeInOrder,
 } from './syncPhone';
 
@@ -50,6 +51,15 @@ describe('a weigh-in', () => {
     expect(await countWrittenDocuments(phone)).toBe(1);
   });
 
+  it('does not read a preceding large upload again', async () => {
+    const { phone, member } = await createSyncedHousehold();
+    await importWeights(phone, member, Array(150).fill(80));
+    await synchronizeInOrder(phone);
+    await addScaleReading(phone, member, { weightKg: 75 });
+    // The weigh-in itself and the count of the overlap.
+    expect(await countReadDocuments(phone)).toBe(2);
+  });
+
   it('causes no write on the account’s other phone', async () => {
     const { phone, otherPhone, member } = await createTwoPhoneHousehold(SHARED_WITH_GOAL);
     await addScaleReading(phone, member, { weightKg: 75 });
@@ -59,9 +69,9 @@ describe('a weigh-in', () => {
 });
 
 describe('a pass with nothing new', () => {
-  it('reads no document', async () => {
+  it('reads only the account document', async () => {
     const { phone } = await createSyncedHousehold(SHARED_WITH_GOAL);
-    expect(await countReadDocuments(phone)).toBe(0);
+    expect(await countReadDocuments(phone)).toBe(1);
   });
 
   it('commits no transaction', async () => {

@@ -6,6 +6,7 @@ import { addManualReading, addMember } from '@testing/testContext';
 import {
   createSyncedHousehold,
   createTwoPhoneHousehold,
+  importWeights,
   listLocalMembers,
   listLocalReadings,
   listServerReadings,
@@ -39,7 +40,7 @@ describe('a reading on two phones', () => {
     expect(await listLocalReadings(otherPhone)).toEqual([]);
   });
 
-  it('is purged, not failed, when its deletion overtakes an edit in flight', async () => {
+  it('is purged, not failed, when it is deleted while an edit is in flight', async () => {
     const { phone, otherPhone, reading } = await createTwoPhoneHousehold();
     await editWeight(phone, reading, 70);
     await otherPhone.readings.deleteReading(reading.id);
@@ -52,9 +53,11 @@ describe('a reading on two phones', () => {
     expect(await listLocalReadings(phone)).toEqual([]);
   });
 
-  it('arrives with the next change when it was committed behind the cursor', async () => {
+  it.each([1, 30])('arrives with the next change when it was committed behind an upload of %i', async (uploadSize) => {
     const { phone, member } = await createSyncedHousehold();
-    const [{ serverUpdatedAt }] = await listServerReadings(phone, member);
+    await importWeights(phone, member, Array(uploadSize).fill(80));
+    await synchronizeInOrder(phone);
+    const { serverUpdatedAt } = (await listServerReadings(phone, member)).at(-1);
     await mergeDocument(`accounts/${phone.account.id}/members/${member.id}/readings/late`, {
       ...READING_DOCUMENT,
       serverUpdatedAt: Timestamp.fromMillis(serverUpdatedAt.toMillis() - 1000),
@@ -73,20 +76,50 @@ describe('a member on two phones', () => {
     await otherPhone.members.editMember(member.id, { name: 'Samuel' });
     await phone.members.editMember(member.id, { sharedWithFriends: false });
     await synchronizeInOrder(phone);
-    await otherPhone.server.writeMembers(await listLocalMembers(otherPhone));
+    const [staleMember] = await listLocalMembers(otherPhone);
+    await otherPhone.server.writeMember(staleMember, null);
     await synchronizeInOrder(phone);
     expect(await listLocalMembers(phone)).toMatchObject([
       { name: 'Samuel', sharedWithFriends: false },
     ]);
   });
 
-  it('takes its pending readings with it when the other phone deletes it', async () => {
-    const { phone, otherPhone, member } = await createTwoPhoneHousehold();
-    await addManualReading(otherPhone, member);
-    await addMember(phone);
-    await phone.members.deleteMember(member.id);
-    await synchronizeInOrder(phone, otherPhone);
-    expect(await listLocalReadings(otherPhone)).toEqual([]);
+  describe('that the other phone deletes', () => {
+    async function deleteOnOtherPhone(otherPhone, member) {
+      const remainingMember = await addMember(otherPhone);
+      await otherPhone.members.deleteMember(member.id);
+      await synchronizeInOrder(otherPhone);
+      return remainingMember;
+    }
+
+    it('leaves a reading that was never uploaded as unconfirmed', async () => {
+      const { phone, otherPhone, member } = await createTwoPhoneHousehold();
+      await addManualReading(phone, member, { weightKg: 70 });
+      const remainingMember = await deleteOnOtherPhone(otherPhone, member);
+      await synchronizeInOrder(phone);
+      expect(await listLocalReadings(phone)).toMatchObject([
+        { memberId: remainingMember.id, weightKg: 70, needsConfirmation: true },
+      ]);
+    });
+
+    it('uploads that reading once it is confirmed', async () => {
+      const { phone, otherPhone, member } = await createTwoPhoneHousehold();
+      await addManualReading(phone, member, { weightKg: 70 });
+      await deleteOnOtherPhone(otherPhone, member);
+      await synchronizeInOrder(phone);
+      const [keptReading] = await listLocalReadings(phone);
+      await phone.readings.confirmReading(keptReading.id);
+      await synchronizeInOrder(phone, otherPhone);
+      expect(await listLocalReadings(otherPhone)).toMatchObject([{ weightKg: 70 }]);
+    });
+
+    it('removes an uploaded reading despite a pending edit', async () => {
+      const { phone, otherPhone, member, reading } = await createTwoPhoneHousehold();
+      await editWeight(phone, reading, 70);
+      await deleteOnOtherPhone(otherPhone, member);
+      await synchronizeInOrder(phone);
+      expect(await listLocalReadings(phone)).toEqual([]);
+    });
   });
 
   it('is gone from both when each phone deletes one of the last two', async () => {

@@ -1,8 +1,10 @@
 import { disableNetwork, serverTimestamp } from 'firebase/firestore';
+import { TimeoutError } from 'p-timeout';
 
-import { needsRestore } from '@/db/sync/progressQueries';
+import { isMemberRestored, needsRestore } from '@/db/sync/progressQueries';
 import { getBackupCounts } from '@/db/sync/queueQueries';
-import { DOWNLOAD_PAGE_SIZE } from '@/services/sync/downloadCollection';
+import { MIN_PAGE_SIZE } from '@/domain/sync/pageSize';
+import { REQUEST_TIMEOUT_MS } from '@/services/sync/passContext';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addMember, addScaleReading } from '@testing/testContext';
 
@@ -25,15 +27,21 @@ async function runFailingPass({ sync }) {
   await sync.stop();
 }
 
+/** Returns the members and readings without `revision`, which each phone counts itself. */
+async function listRows(phone) {
+  const rows = [...(await listLocalMembers(phone)), ...(await listLocalReadings(phone))];
+  return rows.map(({ revision, ...fields }) => fields);
+}
+
 describe('a household of more than one page', () => {
-  const readingCount = DOWNLOAD_PAGE_SIZE + 2;
+  const readingCount = MIN_PAGE_SIZE + 2;
   let oldPhone;
 
   beforeAll(async () => {
     const { phone, member } = await createSyncedHousehold({ targetWeightKg: 70 });
     await addMember(phone, { name: 'Without readings' });
     await addScaleReading(phone, member);
-    await importWeights(phone, member, Array(DOWNLOAD_PAGE_SIZE).fill(80));
+    await importWeights(phone, member, Array(MIN_PAGE_SIZE).fill(80));
     await synchronizeInOrder(phone);
     oldPhone = phone;
   });
@@ -43,7 +51,7 @@ describe('a household of more than one page', () => {
     const { fetchAfter } = phone.server;
     jest.spyOn(phone.server, 'fetchAfter').mockImplementation(async (...parameters) => {
       const page = await fetchAfter(...parameters);
-      if (page.length === DOWNLOAD_PAGE_SIZE) phone.network.setState({ isOnline: false });
+      if (page.length === MIN_PAGE_SIZE) phone.network.setState({ isOnline: false });
       return page;
     });
     await phone.sync.synchronize();
@@ -53,8 +61,7 @@ describe('a household of more than one page', () => {
   it('is restored with every field', async () => {
     const phone = await createEmptyPhone(oldPhone);
     await synchronizeInOrder(phone);
-    expect(await listLocalMembers(phone)).toEqual(await listLocalMembers(oldPhone));
-    expect(await listLocalReadings(phone)).toEqual(await listLocalReadings(oldPhone));
+    expect(await listRows(phone)).toEqual(await listRows(oldPhone));
   });
 
   it('is counted for the progress display', async () => {
@@ -69,6 +76,23 @@ describe('a household of more than one page', () => {
     expect(await phone.database.read(needsRestore)).toBe(true);
   });
 
+  it('does not count as backed up after an interruption', async () => {
+    const phone = await restoreFirstPage();
+    expect(await phone.database.read(getBackupCounts)).toMatchObject({ isRestorePending: true });
+  });
+
+  it('reports a member as restored once all of their readings have arrived', async () => {
+    const phone = await createEmptyPhone(oldPhone);
+    const memberIds = (await listLocalMembers(oldPhone)).map(({ id }) => id);
+    const { fetchAfter } = phone.server;
+    jest.spyOn(phone.server, 'fetchAfter').mockImplementation((memberId, ...parameters) =>
+      memberId === memberIds[1] ? Promise.reject(new TimeoutError()) : fetchAfter(memberId, ...parameters),
+    );
+    await runFailingPass(phone);
+    const restoredFlags = memberIds.map((id) => phone.database.read((db) => isMemberRestored(db, id)));
+    expect(await Promise.all(restoredFlags)).toEqual([true, false]);
+  });
+
   it('resumes after the last stored page', async () => {
     const phone = await restoreFirstPage();
     // Fetching the first page again would take the phone offline again.
@@ -76,6 +100,24 @@ describe('a household of more than one page', () => {
     await synchronizeInOrder(phone);
     expect(await listLocalReadings(phone)).toHaveLength(readingCount);
   });
+});
+
+it('finishes a restore on a connection too slow for the largest page', async () => {
+  const documentTransferMs = 150;
+  const { phone: oldPhone, member } = await createSyncedHousehold();
+  await importWeights(oldPhone, member, Array(299).fill(80));
+  await synchronizeInOrder(oldPhone);
+  const phone = await createEmptyPhone(oldPhone);
+  const { fetchAfter } = phone.server;
+  jest.spyOn(phone.server, 'fetchAfter').mockImplementation(async (...parameters) => {
+    const page = await fetchAfter(...parameters);
+    const durationMs = page.length * documentTransferMs;
+    if (durationMs > REQUEST_TIMEOUT_MS) throw new TimeoutError();
+    phone.clock.advanceTime(durationMs);
+    return page;
+  });
+  await synchronizeInOrder(phone);
+  expect(await listLocalReadings(phone)).toHaveLength(300);
 });
 
 describe('an account without members', () => {

@@ -1,11 +1,12 @@
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInYear } from 'date-fns/constants';
 
+import { countUnsyncedChanges } from '@/db/sync/queueQueries';
 import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
 import { getLocalDay } from '@/domain/time/localTime';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addMember } from '@testing/testContext';
 
-import { createSyncedHousehold, listServerDocuments, synchronizeInOrder } from './syncPhone';
+import { createSyncedHousehold, holdWrite, listLocalReadings, listServerDocuments, synchronizeInOrder } from './syncPhone';
 
 const SHARED = { sharedWithFriends: true };
 
@@ -16,14 +17,16 @@ async function listSummariesAfterPass(phone) {
   return listServerDocuments(phone, 'memberSummaries');
 }
 
-it('holds only the name, colour, latest reading and daily weights', async () => {
+it('holds only the name, color, latest reading and daily weights', async () => {
   const { phone, member, reading } = await createSyncedHousehold(SHARED);
+  await phone.readings.saveNote(reading.id, 'Private');
   const { takenAt, utcOffsetMinutes, weightKg, bmi } = reading;
   expect(await listSummariesAfterPass(phone)).toEqual([
     {
       id: member.id,
       name: 'Sam',
       colour: 'blue',
+      readingsUpdatedAt: expect.any(Number),
       latestReading: { takenAt, utcOffsetMinutes, weightKg, bmi, ...EMPTY_COMPOSITION },
       dailyWeights: [{ day: getLocalDay(reading), weightKg }],
     },
@@ -50,6 +53,34 @@ it('is emptied when the only reading is deleted', async () => {
   expect(await listSummariesAfterPass(phone)).toMatchObject([
     { latestReading: null, dailyWeights: [] },
   ]);
+});
+
+it('counts as an unsynced change while it still holds a deleted reading', async () => {
+  const { phone, reading } = await createSyncedHousehold(SHARED);
+  await phone.readings.deleteReading(reading.id);
+  const { writeReadings } = phone.server;
+  jest.spyOn(phone.server, 'writeReadings').mockImplementationOnce(async (rows) => {
+    await writeReadings(rows);
+    phone.network.setState({ isOnline: false });
+  });
+  await phone.sync.synchronize();
+  expect(await listLocalReadings(phone)).toEqual([]);
+  expect(await phone.database.read(countUnsyncedChanges)).toBe(1);
+});
+
+it('is written by the next pass after a timeout', async () => {
+  const { phone, reading } = await createSyncedHousehold(SHARED);
+  await phone.readings.deleteReading(reading.id);
+  await holdWrite(phone, 'writeSummary');
+  expect(await listSummariesAfterPass(phone)).toMatchObject([{ latestReading: null }]);
+});
+
+it('omits a reading from a clock that is still a year ahead', async () => {
+  const { phone, member, reading } = await createSyncedHousehold(SHARED);
+  phone.clock.advanceTime(millisecondsInYear);
+  await addManualReading(phone, member, { weightKg: 70 });
+  const { weightKg } = reading;
+  expect(await listSummariesAfterPass(phone)).toMatchObject([{ latestReading: { weightKg }, dailyWeights: [{ weightKg }] }]);
 });
 
 it('does not exist for an unshared member', async () => {

@@ -1,4 +1,3 @@
-import { setLogLevel } from 'firebase/firestore';
 import {
   collection,
   connectFirestoreEmulator,
@@ -6,7 +5,9 @@ import {
   getDocs,
   getFirestore,
 } from 'firebase/firestore/lite';
+import { TimeoutError } from 'p-timeout';
 
+import { isWriteAccepted } from '@/services/sync/syncErrors';
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
 import { upsertReadings } from '@/db/upsertReadings';
@@ -20,11 +21,8 @@ import { createReadingService, type ReadingService } from '@/services/readings/r
 import { createSyncServer, type SyncServer } from '@/services/sync/syncServer';
 import { createSyncService, type SyncService } from '@/services/sync/syncService';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/emulators';
-import { createSecondPhone, createSignedInPhone } from '@testing/signedInPhone';
+import { closeWithPhones, createSecondPhone, createSignedInPhone } from '@testing/signedInPhone';
 import { addManualReading, addMember, type TestContext } from '@testing/testContext';
-
-// The SDK logs a warning for each refused write.
-setLogLevel('error');
 
 /** A phone whose sync service is not started, so that a pass runs only when a test asks for it. */
 export interface SyncPhone extends TestContext {
@@ -41,14 +39,16 @@ interface Household {
   reading: Reading;
 }
 
-function addServices(context: TestContext): SyncPhone {
+export function addServices(context: TestContext): SyncPhone {
   const server = createSyncServer(context);
+  const sync = createSyncService(context, server);
+  closeWithPhones(sync.stop);
   return {
     ...context,
     members: createMemberService(context),
     readings: createReadingService(context),
     server,
-    sync: createSyncService(context, server),
+    sync,
   };
 }
 
@@ -88,6 +88,19 @@ export async function synchronizeInOrder(...phones: SyncPhone[]): Promise<void> 
       throw new Error(`The sync pass failed with loggedErrors=[${loggedErrors.join(', ')}]`);
     }
   }
+}
+
+/** Runs a pass in which the first `requestName` times out unsent. Returns the function that sends it. */
+export async function holdWrite(
+  phone: SyncPhone,
+  requestName: 'writeMember' | 'writeReadings' | 'writeSummary',
+): Promise<() => Promise<boolean>> {
+  const sendRequest = jest.fn().mockRejectedValue(new TimeoutError());
+  const sync = createSyncService(phone, { ...phone.server, [requestName]: sendRequest });
+  await sync.synchronize();
+  await sync.stop();
+  const [parameters] = sendRequest.mock.calls;
+  return () => isWriteAccepted(Reflect.apply(phone.server[requestName], null, parameters));
 }
 
 /** Queues a reading for each of `weightsKg` in one transaction, without validating them. */

@@ -1,5 +1,5 @@
 import { FirebaseError } from 'firebase/app';
-import { disableNetwork, enableNetwork } from 'firebase/firestore';
+import { disableNetwork } from 'firebase/firestore';
 import { TimeoutError } from 'p-timeout';
 
 import { getBackupCounts } from '@/db/sync/queueQueries';
@@ -31,7 +31,7 @@ async function listSyncStates(phone) {
 describe('a reading', () => {
   it('reaches the server with its values', async () => {
     const { phone, member } = await createSyncedHousehold();
-    const { memberId, revision, needsConfirmation, ...values } = await addScaleReading(
+    const { memberId, revision, isUploaded, needsConfirmation, ...values } = await addScaleReading(
       phone,
       member,
     );
@@ -77,7 +77,6 @@ describe('a reading', () => {
       throw new TimeoutError();
     });
     await phone.sync.synchronize();
-    await enableNetwork(phone.firebase.firestore);
     await synchronizeInOrder(phone);
     expect(await listServerReadings(phone, member)).toHaveLength(2);
   });
@@ -130,8 +129,9 @@ describe('a refusal', () => {
   it('is sent again by retry', async () => {
     const { phone, member } = await createSyncedHousehold();
     await addManualReading(phone, member);
-    jest.spyOn(phone.server, 'writeReadings').mockRejectedValueOnce(PERMISSION_DENIED);
+    const writeReadings = jest.spyOn(phone.server, 'writeReadings').mockRejectedValue(PERMISSION_DENIED);
     await synchronizeInOrder(phone);
+    writeReadings.mockRestore();
     await phone.sync.retry();
     expect(await listSyncStates(phone)).toEqual(['synced', 'synced']);
   });
@@ -148,7 +148,7 @@ describe('a refusal', () => {
     expect(await listSyncStates(phone)).toEqual(['synced', 'local']);
   });
 
-  it('of a new member holds back that member’s readings only', async () => {
+  it('of a new member blocks that member’s readings only', async () => {
     const { phone, member } = await createSyncedHousehold();
     await addManualReading(phone, await addMember(phone, { name: '' }));
     await addManualReading(phone, member);

@@ -17,7 +17,8 @@ const VALUE_LIST = sql.raw(FIELD_NAMES.map((_, index) => `value ->> ${index}`).j
 export async function upsertReadings(db: Db, rows: Reading[]): Promise<void> {
   if (rows.length === 0) return;
   const json = JSON.stringify(rows.map((row) => FIELD_NAMES.map((name) => row[name])));
-  await db.run(
-    sql`insert or replace into ${readings} (${COLUMN_LIST}) select ${VALUE_LIST} from json_each(${json})`,
-  );
+  // `jsonb` parses each row once, instead of once for each column.
+  await db.run(sql`
+    with batch(value) as materialized (select jsonb(value) from json_each(${json}))
+    insert or replace into ${readings} (${COLUMN_LIST}) select ${VALUE_LIST} from batch`);
 }

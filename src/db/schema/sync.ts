@@ -1,6 +1,6 @@
 import { integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
-import type { Cursor } from '@/domain/sync/documents';
+import type { Cursor } from '@/domain/sync/cursor';
 
 /** Always holds exactly one row. */
 export const accountSync = sqliteTable('account_sync', {

@@ -29,11 +29,6 @@ export async function upsertMember(db: Db, member: Member): Promise<void> {
   await db.insert(members).values(member).onConflictDoUpdate({ target: members.id, set: member });
 }
 
-/** Also removes the member's readings and sync progress, through their foreign keys. */
-export async function purgeMember(db: Db, memberId: string): Promise<void> {
-  await db.delete(members).where(eq(members.id, memberId));
-}
-
 export async function purgeReadings(db: Db, readingIds: string[]): Promise<void> {
   await db.delete(readings).where(inArray(readings.id, readingIds));
 }

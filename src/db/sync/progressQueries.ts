@@ -1,7 +1,8 @@
-/** How far sync has come: cursors, the restore, stale summaries and unreadable documents. */
-import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
+/** The progress of sync: cursors, the restore, stale summaries and unreadable documents. */
+import { and, eq, getTableColumns, inArray, isNotNull, type SQL } from 'drizzle-orm';
 
 import type { Member } from '@/domain/members/member';
+import { START_CURSOR } from '@/domain/sync/cursor';
 
 import type { Db } from '../database';
 import { members } from '../schema/members';
@@ -67,7 +68,11 @@ export async function upsertMemberSync(db: Db, row: typeof memberSync.$inferInse
     .onConflictDoUpdate({ target: memberSync.memberId, set: row });
 }
 
-/** Records `unreadableIds`, and forgets those of `readableIds` that were unreadable before. */
+export async function markMemberRestored(db: Db, memberId: string): Promise<void> {
+  await db.update(memberSync).set({ isRestored: true }).where(eq(memberSync.memberId, memberId));
+}
+
+/** Records `unreadableIds`, and removes those of `readableIds` that were unreadable before. */
 export async function updateUnreadableDocuments(
   db: Db,
   parentMemberId: string | null,
@@ -79,13 +84,15 @@ export async function updateUnreadableDocuments(
   await db.insert(unreadableDocuments).values(rows).onConflictDoNothing();
 }
 
+/** Makes the next download fetch the members again, and the readings of those that match `filter`. */
+export async function rewindCursors(db: Db, filter?: SQL): Promise<void> {
+  await db.update(memberSync).set({ readingCursor: null }).where(filter);
+  // Not null, which would tell `needsRestore` that no member was ever downloaded.
+  await db.update(accountSync).set({ memberCursor: START_CURSOR }).where(isNotNull(accountSync.memberCursor));
+}
+
 /** Makes the next download fetch the unreadable documents again. */
-export async function rewindCursorsOfUnreadableDocuments(db: Db): Promise<void> {
+export function rewindCursorsOfUnreadableDocuments(db: Db): Promise<void> {
   const memberIds = db.select({ id: unreadableDocuments.parentMemberId }).from(unreadableDocuments);
-  await db
-    .update(memberSync)
-    .set({ readingCursor: null })
-    .where(inArray(memberSync.memberId, memberIds));
-  await updateAccountSync(db, { memberCursor: null });
-  await db.delete(unreadableDocuments);
+  return rewindCursors(db, inArray(memberSync.memberId, memberIds));
 }

@@ -9,10 +9,11 @@ import {
 
 import { upsertMemberSync } from './progressQueries';
 import {
-  applyUploadResult,
   countUnsyncedChanges,
   getBackupCounts,
   listPendingReadings,
+  markRowsFailed,
+  markRowsUploaded,
 } from './queueQueries';
 
 /** Returns a context whose only member is on the server. */
@@ -20,7 +21,7 @@ async function createHousehold() {
   const context = await createTestContext();
   const member = await addMember(context);
   await context.database.write('sync', async (db) => {
-    await applyUploadResult(db, 'members', { accepted: [member], refused: [] });
+    await markRowsUploaded(db, 'members', [member]);
     await upsertMemberSync(db, { memberId: member.id, isSummaryStale: false });
   });
   return { context, member };
@@ -38,14 +39,13 @@ it('lists the latest change first', async () => {
   expect(await listQueue(context)).toEqual([laterReading, earlierReading]);
 });
 
-it.each(['accepted', 'refused'])(
+it.each([['accepted', markRowsUploaded], ['refused', markRowsFailed]])(
   'keeps a deletion pending when an older revision is %s',
-  async (outcome) => {
+  async (_outcome, markRows) => {
     const { context, member } = await createHousehold();
     const reading = await addManualReading(context, member);
     await createReadingService(context).deleteReading(reading.id);
-    const result = { accepted: [], refused: [], [outcome]: [reading] };
-    await context.database.write('sync', (db) => applyUploadResult(db, 'readings', result));
+    await context.database.write('sync', (db) => markRows(db, 'readings', [reading]));
     expect(await listQueue(context)).toMatchObject([{ id: reading.id, deleted: true }]);
   },
 );

@@ -1,5 +1,5 @@
 /** The sync queue: the members and confirmed readings whose `syncState` is not `synced`. */
-import { and, asc, desc, eq, exists, type SQL, sql } from 'drizzle-orm';
+import { and, asc, desc, eq, exists, inArray, type SQL, sql } from 'drizzle-orm';
 
 import type { Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
@@ -40,7 +40,7 @@ export function listPendingMembers(db: Db): Promise<Member[]> {
 
 /**
  * Returns pending readings whose member is on the server. The latest change comes first, so that a
- * weigh-in overtakes a large import.
+ * weigh-in does not wait for a large import.
  */
 export function listPendingReadings(db: Db, limit: number): Promise<Reading[]> {
   const isMemberOnServer = exists(
@@ -54,28 +54,32 @@ export function listPendingReadings(db: Db, limit: number): Promise<Reading[]> {
     .limit(limit);
 }
 
-export interface UploadResult {
-  accepted: SyncedRecord[];
-  refused: SyncedRecord[];
+/** Matches those of `rows` that still have the same revision. */
+function isUnchanged(queueName: QueueName, rows: SyncedRecord[]): SQL {
+  const { table } = QUEUES[queueName];
+  const json = JSON.stringify(rows.map(({ id, revision }) => [id, revision]));
+  return sql`(${table.id}, ${table.revision}) in (select value ->> 0, value ->> 1 from json_each(${json}))`;
 }
 
-/** Purges or marks the uploaded rows. A row that changed since it was sent stays pending. */
-export async function applyUploadResult(
-  db: Db,
-  queueName: QueueName,
-  { accepted, refused }: UploadResult,
-): Promise<void> {
+export function countUnchangedRows(db: Db, queueName: QueueName, rows: SyncedRecord[]): Promise<number> {
+  return db.$count(QUEUES[queueName].table, isUnchanged(queueName, rows));
+}
+
+/** Purges the deleted `rows` and marks the others synced. A row that changed since it was sent stays pending. */
+export async function markRowsUploaded(db: Db, queueName: QueueName, rows: SyncedRecord[]): Promise<void> {
   const { table } = QUEUES[queueName];
-  function isUnchanged(records: SyncedRecord[]): SQL {
-    const json = JSON.stringify(records.map(({ id, revision }) => [id, revision]));
-    return sql`(${table.id}, ${table.revision}) in (select value ->> 0, value ->> 1 from json_each(${json}))`;
-  }
-  await db.delete(table).where(and(isUnchanged(accepted), eq(table.deleted, true)));
-  await db.update(table).set({ syncState: 'synced' }).where(isUnchanged(accepted));
-  await db.update(table).set({ syncState: 'failed' }).where(isUnchanged(refused));
-  if (queueName === 'members') {
-    await db.update(members).set({ changedFields: [] }).where(isUnchanged(accepted));
-  }
+  const isUnchangedRow = isUnchanged(queueName, rows);
+  const ids = rows.map(({ id }) => id);
+  await db.delete(table).where(and(isUnchangedRow, eq(table.deleted, true)));
+  await db.update(table).set({ isUploaded: true }).where(inArray(table.id, ids));
+  await db.update(table).set({ syncState: 'synced' }).where(isUnchangedRow);
+  if (queueName === 'members') await db.update(members).set({ changedFields: [] }).where(isUnchangedRow);
+}
+
+/** A row that changed since it was sent stays pending. */
+export async function markRowsFailed(db: Db, queueName: QueueName, rows: SyncedRecord[]): Promise<void> {
+  const { table } = QUEUES[queueName];
+  await db.update(table).set({ syncState: 'failed' }).where(isUnchanged(queueName, rows));
 }
 
 export async function requeueFailedRows(db: Db): Promise<void> {

@@ -1,4 +1,5 @@
 import { memberDocumentSchema, readingDocumentSchema } from './documents';
+import { MEMBER_DEFAULTS } from '../members/member';
 
 // Documents as release 1.0 stores them. They stay on the server for good, so never edit these two.
 const STORED_MEMBER = {
@@ -47,13 +48,33 @@ it('reads a reading of release 1.0', () => {
   expect(readingDocumentSchema.parse(STORED_READING)).toMatchObject(STORED_READING);
 });
 
+it('gives a member of release 1.0 the defaults of the later fields', () => {
+  expect(memberDocumentSchema.parse(STORED_MEMBER)).toMatchObject(MEMBER_DEFAULTS);
+});
+
+it.each([
+  [1, 'standard'],
+  [null, null],
+])('reads formulaVersion=%p of release 1.0 as formula=%p', (formulaVersion, formula) => {
+  expect(readingDocumentSchema.parse({ ...STORED_READING, formulaVersion })).toMatchObject({ formula });
+});
+
+it.each([
+  ['keeps a direction that was written with the target', 100, 'lose'],
+  ['discards a direction after release 1.0 changed the target', 200, null],
+])('%s', (_title, targetTime, expected) => {
+  const fieldUpdatedAt = { goalDirection: 100, targetWeightKg: targetTime };
+  const document = { ...STORED_MEMBER, goalDirection: 'lose', fieldUpdatedAt };
+  expect(memberDocumentSchema.parse(document)).toMatchObject({ goalDirection: expected });
+});
+
 it('ignores a field that a later release added', () => {
-  expect(readingDocumentSchema.parse({ ...STORED_READING, note: 'Tired' })).not.toHaveProperty(
-    'note',
+  expect(readingDocumentSchema.parse({ ...STORED_READING, mood: 'tired' })).not.toHaveProperty(
+    'mood',
   );
 });
 
-it('reads an unknown colour as slate', () => {
+it('reads an unknown color as slate', () => {
   expect(memberDocumentSchema.parse({ ...STORED_MEMBER, colour: 'gold' })).toMatchObject({
     colour: 'slate',
   });

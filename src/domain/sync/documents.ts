@@ -4,6 +4,7 @@
  */
 import { z } from 'zod';
 
+import { getFieldUpdatedAt } from './memberPatch';
 import type { SyncedRecord } from './syncState';
 import { FORMULAS } from '../composition/formula';
 import {
@@ -75,41 +76,27 @@ const liveReadingSchema = z.object({
     .default(null),
 });
 
-export const memberDocumentSchema = z.discriminatedUnion('deleted', [
-  liveMemberSchema,
-  tombstoneSchema,
-]);
-export const readingDocumentSchema = z.discriminatedUnion('deleted', [
-  liveReadingSchema,
-  tombstoneSchema,
-]);
+export const memberDocumentSchema = z
+  .discriminatedUnion('deleted', [liveMemberSchema, tombstoneSchema])
+  .transform((document) => (document.deleted ? document : discardStaleDirection(document)));
+
+export const readingDocumentSchema = z
+  .discriminatedUnion('deleted', [liveReadingSchema, tombstoneSchema])
+  .transform((document) => (document.deleted ? document : addMissingFormula(document)));
+
+/** The fields that this release reads. When the list grows, sync downloads every document again. */
+export const DOCUMENT_FIELDS = [
+  ...Object.keys(liveMemberSchema.shape).map((name) => `members.${name}`),
+  ...Object.keys(liveReadingSchema.shape).map((name) => `readings.${name}`),
+];
 
 export type LiveMemberDocument = z.infer<typeof liveMemberSchema>;
 export type LiveReadingDocument = z.infer<typeof liveReadingSchema>;
 export type MemberDocument = z.infer<typeof memberDocumentSchema>;
 export type ReadingDocument = z.infer<typeof readingDocumentSchema>;
 
-/** A position in a collection. The writes of a batch share one timestamp, so it includes the id. */
-export interface Cursor {
-  seconds: number;
-  nanoseconds: number;
-  documentId: string;
-}
-
 export function toTombstone({ createdAt, updatedAt }: SyncedRecord): object {
   return { createdAt, updatedAt, deleted: true };
-}
-
-/** Returns the member's changed fields, to be merged into its document. */
-export function toMemberPatch(member: Member): object {
-  const { createdAt, updatedAt, changedFields } = member;
-  return {
-    ...pickMemberFields(member, changedFields),
-    fieldUpdatedAt: pickFieldTimes(member, changedFields),
-    createdAt,
-    updatedAt,
-    deleted: false,
-  };
 }
 
 /** Drops the fields that stay on the phone. `reading` must not be deleted. */
@@ -117,23 +104,15 @@ export function toReadingDocument(reading: Reading): LiveReadingDocument {
   return liveReadingSchema.parse(reading);
 }
 
-export function pickMemberFields(
-  member: MemberFields,
-  names: (keyof MemberFields)[],
-): Partial<MemberFields> {
-  return Object.fromEntries(names.map((name) => [name, member[name]]));
+/** Release 1.0 changes a target without its direction, which then describes the previous goal. */
+function discardStaleDirection(document: LiveMemberDocument): LiveMemberDocument {
+  const isStale =
+    getFieldUpdatedAt(document, 'goalDirection') < getFieldUpdatedAt(document, 'targetWeightKg');
+  return isStale ? { ...document, goalDirection: null } : document;
 }
 
-export function getFieldUpdatedAt(
-  member: Pick<Member, 'fieldUpdatedAt' | 'createdAt'>,
-  name: keyof MemberFields,
-): number {
-  return member.fieldUpdatedAt[name] ?? member.createdAt;
-}
-
-export function pickFieldTimes(
-  member: Member,
-  names: (keyof MemberFields)[],
-): Member['fieldUpdatedAt'] {
-  return Object.fromEntries(names.map((name) => [name, getFieldUpdatedAt(member, name)]));
+/** Release 1.0 has only the standard formula and does not store its name. */
+function addMissingFormula(document: LiveReadingDocument): LiveReadingDocument {
+  const isMissing = document.formula === null && document.formulaVersion !== null;
+  return isMissing ? { ...document, formula: 'standard' } : document;
 }

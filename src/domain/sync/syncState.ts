@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+
 export const SYNC_STATES = ['local', 'synced', 'failed'] as const;
 export type SyncState = (typeof SYNC_STATES)[number];
 
@@ -13,6 +15,9 @@ export interface SyncedRecord {
   /** Whether the server is known to have received any revision. */
   isUploaded: boolean;
 }
+
+/** The state of a record that was downloaded for the first time. */
+export const SYNCED_RECORD = { syncState: 'synced', revision: 1, isUploaded: true } as const;
 
 /** Returns the fields of a record that was created on this phone and is not uploaded yet. */
 export function createLocalRecord(id: string, now: number): SyncedRecord {
@@ -48,4 +53,16 @@ export function getQueuedNoteFields(
 ): Pick<SyncedRecord, 'syncState' | 'revision'> & { noteUpdatedAt: number } {
   const noteUpdatedAt = getNextUpdateTime(reading.noteUpdatedAt ?? 0, now);
   return { noteUpdatedAt, syncState: 'local', revision: reading.revision + 1 };
+}
+
+/** Returns the next revision of `row` after a merge with its document, or `row` itself if nothing changes. */
+export function applyMergedFields<Row extends SyncedRecord>(
+  row: Row,
+  mergedFields: Partial<Row>,
+  needsUpload: boolean,
+): Row {
+  const mergedRow = { ...row, ...mergedFields, isUploaded: true };
+  const isQueued = row.syncState !== 'synced';
+  if (isQueued === needsUpload && isEqual(mergedRow, row)) return row;
+  return { ...mergedRow, syncState: needsUpload ? 'local' : 'synced', revision: row.revision + 1 };
 }

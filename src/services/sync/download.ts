@@ -1,35 +1,28 @@
-import pLimit from 'p-limit';
-
 import type { Db } from '@/db/database';
+import { findMemberRow, listReadingRows, purgeReadings, upsertMember } from '@/db/sync/householdQueries';
+import { applyMemberTombstone, reassignOrphanedReadings } from '@/db/sync/orphanedReadings';
 import {
-  findMemberRow,
-  listReadingRows,
-  purgeMember,
-  purgeReadings,
-  upsertMember,
-} from '@/db/sync/householdQueries';
-import {
+  findMemberSync,
   getAccountSync,
+  listMemberSyncs,
   type MemberSync,
   updateAccountSync,
   upsertMemberSync,
 } from '@/db/sync/progressQueries';
 import { upsertReadings } from '@/db/upsertReadings';
 import type { Reading } from '@/domain/readings/reading';
-import {
-  mergeMember,
-  shouldReplaceReading,
-  toSyncedMember,
-  toSyncedReading,
-} from '@/domain/sync/conflicts';
+import { START_CURSOR } from '@/domain/sync/cursor';
 import {
   type MemberDocument,
   memberDocumentSchema,
   type ReadingDocument,
   readingDocumentSchema,
 } from '@/domain/sync/documents';
+import { getFieldUpdatedAt } from '@/domain/sync/memberPatch';
+import { mergeMember, toSyncedMember } from '@/domain/sync/mergeMember';
+import { mergeReading, toSyncedReading } from '@/domain/sync/mergeReading';
 
-import { downloadCollection } from './downloadCollection';
+import { type CollectionDownload, downloadCollections, type DownloadedDocument } from './downloadCollection';
 import type { PassContext } from './passContext';
 import {
   queueExportDeletes,
@@ -37,73 +30,78 @@ import {
   queueMemberExportDeletes,
 } from '../exports/exportChanges';
 
-const MAX_PARALLEL_DOWNLOADS = 5;
-
 export async function downloadMembers(pass: PassContext): Promise<void> {
-  await downloadCollection(pass, {
+  const download: CollectionDownload<MemberDocument> = {
     parentMemberId: null,
-    cursor: (await pass.read(getAccountSync)).memberCursor,
+    cursor: (await pass.read(getAccountSync)).memberCursor ?? START_CURSOR,
     schema: memberDocumentSchema,
-    async applyPage(db, documentsById, memberCursor) {
-      for (const [memberId, document] of documentsById) await applyMember(db, memberId, document);
+    async applyPage(db, documents, memberCursor) {
+      for (const document of documents) await applyMember(db, document);
+      await reassignOrphanedReadings(db);
       await updateAccountSync(db, { memberCursor });
     },
-  });
+  };
+  await downloadCollections(pass, [download]);
 }
 
-export async function downloadReadings(pass: PassContext, members: MemberSync[]): Promise<void> {
-  const runLimited = pLimit(MAX_PARALLEL_DOWNLOADS);
-  const downloads = members.map((member) => runLimited(downloadMemberReadings, pass, member));
-  // A download that outlived a failed pass could store an old page after the next pass's upload.
-  await Promise.allSettled(downloads);
-  await Promise.all(downloads);
+/** Downloads the readings of `memberIds`, or of every member if it is omitted. */
+export async function downloadReadings(pass: PassContext, memberIds?: string[]): Promise<void> {
+  const members = await pass.read(listMemberSyncs);
+  const selectedMembers = members.filter(({ memberId }) => memberIds?.includes(memberId) ?? true);
+  await downloadCollections(pass, selectedMembers.map(createReadingDownload));
 }
 
-function downloadMemberReadings(pass: PassContext, member: MemberSync): Promise<void> {
+function createReadingDownload(member: MemberSync): CollectionDownload<ReadingDocument> {
   const { memberId } = member;
-  return downloadCollection(pass, {
+  return {
     parentMemberId: memberId,
-    cursor: member.readingCursor,
+    cursor: member.readingCursor ?? START_CURSOR,
     schema: readingDocumentSchema,
-    async applyPage(db, documentsById, readingCursor) {
+    async applyPage(db, documents, readingCursor) {
       // The user may have deleted the member while the page was in flight.
       if ((await findMemberRow(db, memberId))?.deleted) return;
-      await applyReadings(db, memberId, documentsById);
+      await applyReadings(db, memberId, documents);
       await upsertMemberSync(db, { memberId, readingCursor, isSummaryStale: true });
     },
-  });
+  };
 }
 
-async function applyMember(db: Db, memberId: string, document: MemberDocument): Promise<void> {
+async function applyMember(
+  db: Db,
+  { id: memberId, document, serverTime }: DownloadedDocument<MemberDocument>,
+): Promise<void> {
   if (document.deleted) {
     await queueMemberExportDeletes(db, memberId);
-    await purgeMember(db, memberId);
+    await applyMemberTombstone(db, memberId);
     return;
   }
-  const member = await findMemberRow(db, memberId);
-  await upsertMember(
-    db,
-    member ? mergeMember(member, document) : toSyncedMember(memberId, document),
-  );
-  await upsertMemberSync(db, { memberId, isSummaryStale: true });
+  const row = await findMemberRow(db, memberId);
+  const seenSharingUpdatedAt = (await findMemberSync(db, memberId))?.sharingUpdatedAt ?? null;
+  const member = row
+    ? mergeMember(row, document, { serverTime, seenSharingUpdatedAt })
+    : toSyncedMember(memberId, document);
+  await upsertMember(db, member);
+  const sharingUpdatedAt = getFieldUpdatedAt(document, 'sharedWithFriends');
+  await upsertMemberSync(db, { memberId, sharingUpdatedAt, isSummaryStale: true });
 }
 
 async function applyReadings(
   db: Db,
   memberId: string,
-  documentsById: Map<string, ReadingDocument>,
+  documents: DownloadedDocument<ReadingDocument>[],
 ): Promise<void> {
-  const rows = await listReadingRows(db, [...documentsById.keys()]);
+  const rows = await listReadingRows(db, documents.map(({ id }) => id));
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const deletedIds: string[] = [];
   const changedReadings: Reading[] = [];
-  for (const [id, document] of documentsById) {
-    const row = rowsById.get(id);
+  for (const { id, document } of documents) {
     if (document.deleted) {
       deletedIds.push(id);
-    } else if (!row || shouldReplaceReading(row, document)) {
-      changedReadings.push(toSyncedReading(id, memberId, document));
+      continue;
     }
+    const row = rowsById.get(id);
+    const reading = row ? mergeReading(row, document) : toSyncedReading(id, memberId, document);
+    if (reading !== row) changedReadings.push(reading);
   }
 
   await upsertReadings(db, changedReadings);

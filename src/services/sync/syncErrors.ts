@@ -22,3 +22,20 @@ export function isConnectionError(error: unknown): boolean {
   if (error.code === 'functions/internal') return error.message.endsWith('[0]');
   return CONNECTION_ERROR_CODES.includes(error.code);
 }
+
+/** Awaits `write` and returns false if the security rules refused it. Other errors propagate. */
+export async function isWriteAccepted(write: Promise<void>): Promise<boolean> {
+  try {
+    await write;
+    return true;
+  } catch (error) {
+    if (isPermissionDenied(error)) return false;
+    throw error;
+  }
+}
+
+export class AccountDeletedError extends Error {
+  constructor() {
+    super('The account document no longer exists');
+  }
+}

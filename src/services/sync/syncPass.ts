@@ -1,12 +1,19 @@
-import { listMembers } from '@/db/memberQueries';
-import { getAccountSync, listMemberSyncs, updateAccountSync } from '@/db/sync/progressQueries';
-import { getBackupCounts } from '@/db/sync/queueQueries';
+import {
+  getAccountSync,
+  listMemberSyncs,
+  markMemberRestored,
+  rewindCursors,
+  updateAccountSync,
+} from '@/db/sync/progressQueries';
+import { getBackupCounts, requeueFailedRows } from '@/db/sync/queueQueries';
 import { calculateSum } from '@/domain/math/statistics';
+import { DOCUMENT_FIELDS } from '@/domain/sync/documents';
 
 import { downloadMembers, downloadReadings } from './download';
 import type { PassContext } from './passContext';
+import { assertAccountExists, prepareAccount } from './serverAccount';
 import { updateSummaries } from './summaries';
-import { uploadMembers, uploadReadings } from './upload';
+import { uploadQueue } from './upload';
 
 /** Receives the number of readings on the server when a restore starts to download them. */
 type OnRestoreStart = (readingCount: number) => void;
@@ -16,17 +23,29 @@ export async function runSyncPass(
   pass: PassContext,
   onRestoreStart: OnRestoreStart,
 ): Promise<void> {
-  // The SDK keeps a timed-out write, and shows it in query results in place of the server's version.
+  // The SDK keeps a timed-out write, and shows it in query results instead of the server's version.
   await pass.request((server) => server.waitForEarlierWrites());
-  const { isRestored, isAccountReady } = await pass.read(getAccountSync);
+  await rewindAfterUpgrade(pass);
 
   await downloadMembers(pass);
-  if (isRestored) await downloadReadings(pass, await pass.read(listMemberSyncs));
+  if ((await pass.read(getAccountSync)).isRestored) await downloadReadings(pass);
   else await restoreReadings(pass, onRestoreStart);
 
-  if (!isAccountReady) await prepareAccount(pass);
-  await uploadQueue(pass);
+  await prepareAccount(pass);
+  // An upload makes this check unnecessary, because the rules require the account.
+  if (!(await uploadQueue(pass))) await assertAccountExists(pass);
   await updateSummaries(pass);
+}
+
+/** An earlier release skipped the fields that it did not know, so everything is downloaded again. */
+async function rewindAfterUpgrade(pass: PassContext): Promise<void> {
+  const { downloadedFields } = await pass.read(getAccountSync);
+  if (DOCUMENT_FIELDS.every((name) => downloadedFields.includes(name))) return;
+  await pass.write(async (db) => {
+    await rewindCursors(db);
+    await requeueFailedRows(db);
+    await updateAccountSync(db, { downloadedFields: DOCUMENT_FIELDS });
+  });
 }
 
 async function restoreReadings(pass: PassContext, onRestoreStart: OnRestoreStart): Promise<void> {
@@ -39,29 +58,9 @@ async function restoreReadings(pass: PassContext, onRestoreStart: OnRestoreStart
     members.map(({ memberId }) => pass.request((server) => server.countReadings(memberId))),
   );
   onRestoreStart(calculateSum(readingCounts));
-  await downloadReadings(pass, members);
+  for (const { memberId } of members) {
+    await downloadReadings(pass, [memberId]);
+    await pass.write((db) => markMemberRestored(db, memberId));
+  }
   await pass.write((db) => updateAccountSync(db, { isRestored: true }));
-}
-
-/** Creates the account, and names it after the first member while it has no display name. */
-async function prepareAccount(pass: PassContext): Promise<void> {
-  const displayName = await pass.request((server) => server.createAccount());
-  const [firstMember] = await pass.read(listMembers);
-  if (!firstMember) return;
-  if (displayName === '') await pass.request((server) => server.writeDisplayName(firstMember.name));
-  await pass.write((db) => updateAccountSync(db, { isAccountReady: true }));
-}
-
-/**
- * Each upload is read back. That moves the cursors past it, marks the summaries stale, and purges
- * a row that was refused because another phone had just deleted it.
- */
-async function uploadQueue(pass: PassContext): Promise<void> {
-  if (await uploadMembers(pass)) await downloadMembers(pass);
-  const uploadedMemberIds = await uploadReadings(pass);
-  const members = await pass.read(listMemberSyncs);
-  await downloadReadings(
-    pass,
-    members.filter(({ memberId }) => uploadedMemberIds.has(memberId)),
-  );
 }

@@ -4,13 +4,14 @@ import {
   doc,
   documentId,
   type DocumentReference,
-  endBefore,
+  endAt,
   getCountFromServer,
   getDocFromServer,
   getDocsFromServer,
   limit,
   orderBy,
   query,
+  type Query,
   type QueryConstraint,
   type QueryDocumentSnapshot,
   serverTimestamp,
@@ -21,6 +22,7 @@ import {
   updateDoc,
   waitForPendingWrites,
   where,
+  type WriteBatch,
   writeBatch,
 } from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
@@ -28,24 +30,28 @@ import { httpsCallable } from 'firebase/functions';
 import type { MemberSummary } from '@/domain/friends/memberSummary';
 import type { Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
-import {
-  type Cursor,
-  toMemberPatch,
-  toReadingDocument,
-  toTombstone,
-} from '@/domain/sync/documents';
+import { OVERLAP_SECONDS, type Position } from '@/domain/sync/cursor';
+import { toReadingDocument, toTombstone } from '@/domain/sync/documents';
+import { toMemberPatch } from '@/domain/sync/memberPatch';
+import type { SyncedRecord } from '@/domain/sync/syncState';
 
 import type { Dependencies } from '../accountContext';
 
 export interface FetchedDocument {
-  cursor: Cursor;
+  position: Position;
   data: unknown;
+}
+
+export interface SummaryDocument extends MemberSummary {
+  /** The server's time of the last reading change that the summary includes. The rules refuse a decrease. */
+  readingsUpdatedAt: number;
 }
 
 /** The requests of a sync pass. A `parentMemberId` selects that member's readings; null, the members. */
 export interface SyncServer {
   /** Creates the account unless it exists, and returns its display name. */
   createAccount(): Promise<string>;
+  hasAccount(): Promise<boolean>;
   writeDisplayName(displayName: string): Promise<void>;
   /** Rejects if the sign-in has expired. */
   refreshIdToken(): Promise<void>;
@@ -53,17 +59,15 @@ export interface SyncServer {
   waitForEarlierWrites(): Promise<void>;
   fetchAfter(
     parentMemberId: string | null,
-    cursor: Cursor | null,
+    cursor: Position,
     maxCount: number,
   ): Promise<FetchedDocument[]>;
-  fetchBefore(
-    parentMemberId: string | null,
-    cursor: Cursor,
-    durationSeconds: number,
-  ): Promise<FetchedDocument[]>;
+  /** Returns the documents from `OVERLAP_SECONDS` before `cursor` up to and including it. */
+  fetchOverlap(parentMemberId: string | null, cursor: Position): Promise<FetchedDocument[]>;
+  countOverlap(parentMemberId: string | null, cursor: Position): Promise<number>;
   countReadings(memberId: string): Promise<number>;
-  /** Writes all of `members` or none. */
-  writeMembers(members: Member[]): Promise<void>;
+  /** `seenSharingUpdatedAt` tells the rules which value of `sharedWithFriends` an edit replaces. */
+  writeMember(member: Member, seenSharingUpdatedAt: number | null): Promise<void>;
   /** Writes all of `readings` or none. */
   writeReadings(readings: Reading[]): Promise<void>;
   fetchSummary(memberId: string): Promise<unknown>;
@@ -86,16 +90,14 @@ export function createSyncServer({
     return doc(accountRef, 'memberSummaries', memberId);
   }
 
-  async function fetchRange(
-    parentMemberId: string | null,
-    range: QueryConstraint[],
-  ): Promise<FetchedDocument[]> {
+  function queryRange(parentMemberId: string | null, ...range: QueryConstraint[]): Query {
     const order = [orderBy('serverUpdatedAt'), orderBy(documentId())];
-    // Offline, `getDocs` would resolve empty, which looks like an account without members.
-    const snapshot = await getDocsFromServer(
-      query(getCollection(parentMemberId), ...order, ...range),
-    );
-    return snapshot.docs.map(toFetchedDocument);
+    return query(getCollection(parentMemberId), ...order, ...range);
+  }
+
+  function queryOverlap(parentMemberId: string | null, cursor: Position): Query {
+    const start = new Timestamp(cursor.seconds - OVERLAP_SECONDS, 0);
+    return queryRange(parentMemberId, startAt(start), endAt(...toOrderValues(cursor)));
   }
 
   return {
@@ -106,41 +108,31 @@ export function createSyncServer({
       );
       return (await callFunction({})).data.displayName;
     },
+    hasAccount: async () => (await getDocFromServer(accountRef)).exists(),
     writeDisplayName: (displayName) => updateDoc(accountRef, { displayName }),
     async refreshIdToken() {
       await auth.currentUser?.getIdToken(true);
     },
     waitForEarlierWrites: () => waitForPendingWrites(firestore),
-    fetchAfter(parentMemberId, cursor, maxCount) {
-      const start = cursor ? startAfter(...toOrderValues(cursor)) : startAt(new Timestamp(0, 0));
-      return fetchRange(parentMemberId, [start, limit(maxCount)]);
-    },
-    fetchBefore(parentMemberId, cursor, durationSeconds) {
-      const start = startAt(new Timestamp(cursor.seconds - durationSeconds, cursor.nanoseconds));
-      return fetchRange(parentMemberId, [start, endBefore(...toOrderValues(cursor))]);
-    },
-    async countReadings(memberId) {
-      const liveReadings = query(getCollection(memberId), where('deleted', '==', false));
-      return (await getCountFromServer(liveReadings)).data().count;
-    },
-    writeMembers(members) {
+    fetchAfter: (parentMemberId, cursor, maxCount) =>
+      fetchDocuments(queryRange(parentMemberId, startAfter(...toOrderValues(cursor)), limit(maxCount))),
+    fetchOverlap: (parentMemberId, cursor) => fetchDocuments(queryOverlap(parentMemberId, cursor)),
+    countOverlap: (parentMemberId, cursor) => countDocuments(queryOverlap(parentMemberId, cursor)),
+    countReadings: (memberId) => countDocuments(query(getCollection(memberId), where('deleted', '==', false))),
+    writeMember(member, seenSharingUpdatedAt) {
       const batch = writeBatch(firestore);
-      for (const member of members) {
-        const data = member.deleted ? toTombstone(member) : toMemberPatch(member);
-        batch.set(doc(getCollection(null), member.id), addServerTime(data), {
-          merge: !member.deleted,
-        });
-        if (endsSharing(member)) batch.delete(getSummaryRef(member.id));
-      }
+      const reference = doc(getCollection(null), member.id);
+      if (member.deleted) setTombstone(batch, reference, member);
+      else mergeFields(batch, reference, { ...toMemberPatch(member), seenSharingUpdatedAt });
+      if (endsSharing(member)) batch.delete(getSummaryRef(member.id));
       return batch.commit();
     },
     writeReadings(readings) {
       const batch = writeBatch(firestore);
       for (const reading of readings) {
-        const data = reading.deleted
-          ? toTombstone(reading)
-          : { ...toReadingDocument(reading), syncState: 'synced' };
-        batch.set(doc(getCollection(reading.memberId), reading.id), addServerTime(data));
+        const reference = doc(getCollection(reading.memberId), reading.id);
+        if (reading.deleted) setTombstone(batch, reference, reading);
+        else mergeFields(batch, reference, { ...toReadingDocument(reading), syncState: 'synced' });
       }
       return batch.commit();
     },
@@ -153,16 +145,31 @@ function endsSharing({ deleted, changedFields, sharedWithFriends }: Member): boo
   return deleted || (changedFields.includes('sharedWithFriends') && !sharedWithFriends);
 }
 
-function addServerTime(data: object): object {
-  return { ...data, serverUpdatedAt: serverTimestamp() };
+/** Replaces the whole document, so that none of its values remain. */
+function setTombstone(batch: WriteBatch, reference: DocumentReference, record: SyncedRecord): void {
+  batch.set(reference, { ...toTombstone(record), serverUpdatedAt: serverTimestamp() });
 }
 
-function toOrderValues(cursor: Cursor): [Timestamp, string] {
+/** Keeps the document's other fields, including those that only a later release knows. */
+function mergeFields(batch: WriteBatch, reference: DocumentReference, fields: object): void {
+  batch.set(reference, { ...fields, serverUpdatedAt: serverTimestamp() }, { merge: true });
+}
+
+async function fetchDocuments(documentQuery: Query): Promise<FetchedDocument[]> {
+  // Offline, `getDocs` would resolve empty, which looks like an account without members.
+  return (await getDocsFromServer(documentQuery)).docs.map(toFetchedDocument);
+}
+
+async function countDocuments(documentQuery: Query): Promise<number> {
+  return (await getCountFromServer(documentQuery)).data().count;
+}
+
+function toOrderValues(cursor: Position): [Timestamp, string] {
   return [new Timestamp(cursor.seconds, cursor.nanoseconds), cursor.documentId];
 }
 
 function toFetchedDocument(snapshot: QueryDocumentSnapshot): FetchedDocument {
   const data = snapshot.data();
   const { seconds, nanoseconds }: Timestamp = data.serverUpdatedAt;
-  return { data, cursor: { seconds, nanoseconds, documentId: snapshot.id } };
+  return { data, position: { seconds, nanoseconds, documentId: snapshot.id } };
 }

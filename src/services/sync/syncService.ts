@@ -2,18 +2,19 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
 import type { Commit } from '@/db/database';
-import { needsRestore, rewindCursorsOfUnreadableDocuments } from '@/db/sync/progressQueries';
+import { getAccountSync, needsRestore, rewindCursorsOfUnreadableDocuments } from '@/db/sync/progressQueries';
 import { getBackupCounts, requeueFailedRows } from '@/db/sync/queueQueries';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
-import type { AccountContext, BackgroundService } from '../accountContext';
+import type { BackgroundService, Dependencies } from '../accountContext';
 import { createRetryingTask } from '../retryingTask';
-import { createPassContext, isSignedIn } from './passContext';
-import { isConnectionError } from './syncErrors';
+import { forwardConnectivity, restartNetwork } from './firestoreNetwork';
+import { createPassContext, isSignedIn, type PassDependencies } from './passContext';
+import { AccountDeletedError, isConnectionError } from './syncErrors';
 import { runSyncPass } from './syncPass';
 import { createSyncServer, type SyncServer } from './syncServer';
 
-/** Lets the screen read and draw first, and joins triggers that come together into one pass. */
+/** Lets the screen query and render first, and debounces triggers into one pass. */
 export const PASS_DELAY_MS = 300;
 
 interface SyncActivity {
@@ -35,10 +36,10 @@ export interface SyncService extends BackgroundService, ReadonlyStore<SyncActivi
 }
 
 export function createSyncService(
-  context: AccountContext,
-  server: SyncServer = createSyncServer(context),
+  dependencies: PassDependencies & Dependencies<'appState'>,
+  server: SyncServer = createSyncServer(dependencies),
 ): SyncService {
-  const { appState, database, firebase, logError, network } = context;
+  const { appState, database, firebase, logError, network } = dependencies;
   const store = createStore<SyncActivity>(() => ({
     hasLastPassFailed: false,
     isRestorePending: true,
@@ -48,22 +49,28 @@ export function createSyncService(
   const task = createRetryingTask(runPass, handleFailure);
   let passTimer: ReturnType<typeof setTimeout> | undefined;
   let unsubscribers: (() => void)[] = [];
+  let needsNetworkRestart = false;
 
   function canSync(): boolean {
-    return network.getState().isOnline && isSignedIn(context);
+    return network.getState().isOnline && isSignedIn(dependencies) && !store.getState().isAccountDeleted;
   }
 
   async function runPass(signal: AbortSignal): Promise<void> {
     if (!canSync()) return;
-    const pass = createPassContext(context, server, signal);
+    const pass = createPassContext(dependencies, server, signal);
+    // Not at the failure itself: on a slow connection, a timed-out write completes during the backoff.
+    if (needsNetworkRestart) await pass.request(() => restartNetwork(firebase.firestore));
+    needsNetworkRestart = false;
     await runSyncPass(pass, (restoreReadingCount) => store.setState({ restoreReadingCount }));
     store.setState({ hasLastPassFailed: false });
   }
 
   function handleFailure(error: unknown): void {
+    if (error instanceof AccountDeletedError) store.setState({ isAccountDeleted: true });
     if (!canSync()) return;
     store.setState({ hasLastPassFailed: true });
-    if (!isConnectionError(error)) logError(error);
+    if (isConnectionError(error)) needsNetworkRestart = true;
+    else logError(error);
   }
 
   function schedulePass(): void {
@@ -98,6 +105,7 @@ export function createSyncService(
     async start() {
       unsubscribers = [
         database.subscribe(handleCommit),
+        forwardConnectivity(dependencies),
         network.subscribe((state, previous) => {
           if (state.isOnline && !previous.isOnline) schedulePass();
         }),
@@ -106,6 +114,8 @@ export function createSyncService(
         }),
         onAuthStateChanged(firebase.auth, schedulePass),
       ];
+      const { isAccountDeleted } = await database.read(getAccountSync);
+      store.setState({ isAccountDeleted });
       await loadRestoreState();
     },
     async stop() {

@@ -1,71 +1,134 @@
+import { listMemberSyncs, upsertMemberSync } from '@/db/sync/progressQueries';
 import {
-  applyUploadResult,
+  countUnchangedRows,
   listPendingMembers,
   listPendingReadings,
+  markRowsFailed,
+  markRowsUploaded,
   type QueueName,
 } from '@/db/sync/queueQueries';
 import type { SyncedRecord } from '@/domain/sync/syncState';
 
+import { downloadMembers, downloadReadings } from './download';
 import type { PassContext } from './passContext';
-import { isPermissionDenied } from './syncErrors';
+import { assertAccountExists } from './serverAccount';
+import { isWriteAccepted } from './syncErrors';
 import type { SyncServer } from './syncServer';
 
-export const UPLOAD_BATCH_SIZE = 200;
+/** At 400 kbit/s a batch takes about a third of the request timeout. */
+export const UPLOAD_BATCH_SIZE = 100;
 
-type WriteRows<Row> = (server: SyncServer, rows: Row[]) => Promise<void>;
+/** The upload of one member, or of readings of one member. */
+interface Upload<Row> {
+  queueName: QueueName;
+  memberId: string;
+  writeRows(server: SyncServer, rows: Row[]): Promise<void>;
+}
+
+/**
+ * Uploads until nothing is pending, and returns whether anything was. Each upload is read back,
+ * which moves the cursors past it.
+ */
+export async function uploadQueue(pass: PassContext): Promise<boolean> {
+  const hadMembers = await uploadMembers(pass);
+  if (hadMembers) await downloadMembers(pass);
+  const memberIds = await uploadReadings(pass);
+  if (!hadMembers && memberIds.length === 0) return false;
+  await downloadReadings(pass, memberIds);
+  // A download queues a row again if it merges with another phone's edit.
+  await uploadQueue(pass);
+  return true;
+}
 
 /** Returns whether any member was pending. Each has its own batch: the rules read 20 documents at most. */
-export async function uploadMembers(pass: PassContext): Promise<boolean> {
+async function uploadMembers(pass: PassContext): Promise<boolean> {
   const members = await pass.read(listPendingMembers);
+  // Read before the first upload, because a refusal downloads the members again.
+  const memberSyncs = await pass.read(listMemberSyncs);
   for (const member of members) {
-    await uploadBatch(pass, 'members', [member], (server, rows) => server.writeMembers(rows));
+    const memberSync = memberSyncs.find(({ memberId }) => memberId === member.id);
+    await uploadBatch(pass, [member], {
+      queueName: 'members',
+      memberId: member.id,
+      writeRows: (server) => server.writeMember(member, memberSync?.sharingUpdatedAt ?? null),
+    });
   }
   return members.length > 0;
 }
 
 /** Uploads until no reading is pending, one member a batch. Returns the ids of those members. */
-export async function uploadReadings(pass: PassContext): Promise<Set<string>> {
+async function uploadReadings(pass: PassContext): Promise<string[]> {
   const uploadedMemberIds = new Set<string>();
   while (true) {
     const readings = await pass.read((db) => listPendingReadings(db, UPLOAD_BATCH_SIZE));
-    if (readings.length === 0) return uploadedMemberIds;
+    if (readings.length === 0) return [...uploadedMemberIds];
     for (const memberId of new Set(readings.map((reading) => reading.memberId))) {
       const batch = readings.filter((reading) => reading.memberId === memberId);
-      await uploadBatch(pass, 'readings', batch, (server, rows) => server.writeReadings(rows));
+      await uploadBatch(pass, batch, {
+        queueName: 'readings',
+        memberId,
+        writeRows: (server, rows) => server.writeReadings(rows),
+      });
       uploadedMemberIds.add(memberId);
     }
   }
 }
 
+/** The rules give no reason for a refusal, so a row fails only after every other cause is excluded. */
 async function uploadBatch<Row extends SyncedRecord>(
   pass: PassContext,
-  queueName: QueueName,
   rows: Row[],
-  writeRows: WriteRows<Row>,
+  upload: Upload<Row>,
 ): Promise<void> {
-  const refused = await writeAllowedRows(pass, rows, writeRows);
-  // The rules also deny an expired sign-in. That fails the pass here, and the rows stay pending.
-  if (refused.length > 0) await pass.request((server) => server.refreshIdToken());
-  const accepted = rows.filter((row) => !refused.includes(row));
-  await pass.write((db) => applyUploadResult(db, queueName, { accepted, refused }));
+  if (await writeBatch(pass, rows, upload)) return;
+
+  // A deleted account or an expired sign-in ends the pass here, and the rows stay pending.
+  await assertAccountExists(pass);
+  await pass.request((server) => server.refreshIdToken());
+  if (await mergeSupersededRows(pass, rows, upload)) return;
+
+  const refusedRows = await writeAllowedRows(pass, rows, upload);
+  if (refusedRows.length === 0 || (await mergeSupersededRows(pass, refusedRows, upload))) return;
+  await pass.write((db) => markRowsFailed(db, upload.queueName, refusedRows));
+}
+
+/** Returns false if the rules refuse any of `rows`; none is written then. */
+async function writeBatch<Row extends SyncedRecord>(
+  pass: PassContext,
+  rows: Row[],
+  { queueName, memberId, writeRows }: Upload<Row>,
+): Promise<boolean> {
+  if (!(await isWriteAccepted(pass.request((server) => writeRows(server, rows))))) return false;
+  await pass.write(async (db) => {
+    // One transaction, so that the queue is never empty while the summary still counts as current.
+    await upsertMemberSync(db, { memberId, isSummaryStale: true });
+    await markRowsUploaded(db, queueName, rows);
+  });
+  return true;
+}
+
+/** Downloads other phones' edits and deletes, and returns whether any of `rows` has changed. */
+async function mergeSupersededRows<Row extends SyncedRecord>(
+  pass: PassContext,
+  rows: Row[],
+  { queueName, memberId }: Upload<Row>,
+): Promise<boolean> {
+  await downloadMembers(pass);
+  await downloadReadings(pass, [memberId]);
+  return (await pass.read((db) => countUnchangedRows(db, queueName, rows))) < rows.length;
 }
 
 /** Returns the rows that the rules refuse. One of them fails its whole batch, which is then halved. */
-async function writeAllowedRows<Row>(
+async function writeAllowedRows<Row extends SyncedRecord>(
   pass: PassContext,
   rows: Row[],
-  writeRows: WriteRows<Row>,
+  upload: Upload<Row>,
 ): Promise<Row[]> {
-  try {
-    await pass.request((server) => writeRows(server, rows));
-    return [];
-  } catch (error) {
-    if (!isPermissionDenied(error)) throw error;
-  }
+  if (await writeBatch(pass, rows, upload)) return [];
   if (rows.length === 1) return rows;
   const middleIndex = Math.ceil(rows.length / 2);
   return [
-    ...(await writeAllowedRows(pass, rows.slice(0, middleIndex), writeRows)),
-    ...(await writeAllowedRows(pass, rows.slice(middleIndex), writeRows)),
+    ...(await writeAllowedRows(pass, rows.slice(0, middleIndex), upload)),
+    ...(await writeAllowedRows(pass, rows.slice(middleIndex), upload)),
   ];
 }

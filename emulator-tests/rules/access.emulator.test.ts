@@ -72,7 +72,11 @@ const ACCESS_CASES: AccessCase[] = [
   {
     path: 'accounts/owner/members/sam',
     data: MEMBER_DOCUMENT,
-    change: { heightCm: 179, 'fieldUpdatedAt.heightCm': LATER_TIME, serverUpdatedAt: serverTimestamp() },
+    change: {
+      heightCm: 179,
+      'fieldUpdatedAt.heightCm': LATER_TIME,
+      serverUpdatedAt: serverTimestamp(),
+    },
     allowedRoles: { get: OWNER, list: OWNER, create: OWNER, update: OWNER },
   },
   {
@@ -206,24 +210,38 @@ describe.each(ACCESS_CASES)('$path', (accessCase) => {
   }
 });
 
-it.each(Object.entries(OPTIONAL_MEMBER_FIELDS))('lets only the owner write the member field %s', async (name, value) => {
-  const allowedRoles = await listAllowedRoles('update', {
-    path: 'accounts/owner/members/sam',
-    data: MEMBER_DOCUMENT,
-    change: { [name]: value, [`fieldUpdatedAt.${name}`]: LATER_TIME, serverUpdatedAt: serverTimestamp() },
-  });
-  expect(allowedRoles).toEqual(OWNER);
-});
+it.each(Object.entries(OPTIONAL_MEMBER_FIELDS))(
+  'lets only the owner write the member field %s',
+  async (name, value) => {
+    const allowedRoles = await listAllowedRoles('update', {
+      path: 'accounts/owner/members/sam',
+      data: MEMBER_DOCUMENT,
+      change: {
+        [name]: value,
+        [`fieldUpdatedAt.${name}`]: LATER_TIME,
+        serverUpdatedAt: serverTimestamp(),
+      },
+    });
+    expect(allowedRoles).toEqual(OWNER);
+  },
+);
 
-it.each(Object.entries(OPTIONAL_READING_FIELDS))('lets only the owner write the reading field %s', async (name, value) => {
-  const editTimes = { updatedAt: LATER_TIME, noteUpdatedAt: LATER_TIME, serverUpdatedAt: serverTimestamp() };
-  const allowedRoles = await listAllowedRoles('update', {
-    path: 'accounts/owner/members/sam/readings/first',
-    data: { ...READING_DOCUMENT, note: null },
-    change: { ...editTimes, [name]: value },
-  });
-  expect(allowedRoles).toEqual(OWNER);
-});
+it.each(Object.entries(OPTIONAL_READING_FIELDS))(
+  'lets only the owner write the reading field %s',
+  async (name, value) => {
+    const editTimes = {
+      updatedAt: LATER_TIME,
+      noteUpdatedAt: LATER_TIME,
+      serverUpdatedAt: serverTimestamp(),
+    };
+    const allowedRoles = await listAllowedRoles('update', {
+      path: 'accounts/owner/members/sam/readings/first',
+      data: { ...READING_DOCUMENT, note: null },
+      change: { ...editTimes, [name]: value },
+    });
+    expect(allowedRoles).toEqual(OWNER);
+  },
+);
 
 describe.each(['requesterId', 'addresseeId'])('friendships where %s is the owner', (field) => {
   function queryFriendships(role: Role): Promise<unknown> {

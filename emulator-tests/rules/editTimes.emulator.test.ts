@@ -1,10 +1,10 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { TEST_TIME } from '@testing/FakeClock';
 import { addMember, createTestContext } from '@testing/testContext';
 
-import { LATER_TIME, MEMBER_DOCUMENT, OPTIONAL_MEMBER_FIELDS, READING_DOCUMENT } from './fixtures';
+import { LATER_TIME, OPTIONAL_MEMBER_FIELDS, READING_DOCUMENT } from './fixtures';
 import { MEMBER_PATH, READING_PATH, setUpOwnerClient } from './ownerClient';
 
 const MEMBER_EDIT = {
@@ -59,7 +59,9 @@ describe('sharing from a clock that is a year ahead', () => {
   function shareMember(seenSharingUpdatedAt) {
     return mergeFields(MEMBER_PATH, {
       sharedWithFriends: true,
-      fieldUpdatedAt: { sharedWithFriends: Math.max(Date.now(), LATER_TIME) + millisecondsInYear },
+      fieldUpdatedAt: {
+        sharedWithFriends: Math.max(Date.now(), LATER_TIME) + 365 * millisecondsInDay,
+      },
       seenSharingUpdatedAt,
     });
   }
@@ -76,7 +78,9 @@ describe('sharing from a clock that is a year ahead', () => {
 });
 
 describe('a reading', () => {
-  beforeEach(() => writeDocument(READING_PATH, { ...READING_DOCUMENT, note: 'Tired', noteUpdatedAt: TEST_TIME }));
+  beforeEach(() =>
+    writeDocument(READING_PATH, { ...READING_DOCUMENT, note: 'Tired', noteUpdatedAt: TEST_TIME }),
+  );
 
   it.each([
     ['a repeated write', {}],
@@ -92,12 +96,17 @@ describe('a reading', () => {
     ['other values with the same edit time', { weightKg: 70 }],
     ['an earlier note', { note: 'Rested', noteUpdatedAt: TEST_TIME - 1 }],
     ['another note with the same edit time', { note: 'Rested' }],
-    ['later values from a phone that lacks the note', { updatedAt: LATER_TIME, note: null, noteUpdatedAt: null }],
+    [
+      'later values from a phone that lacks the note',
+      { updatedAt: LATER_TIME, note: null, noteUpdatedAt: null },
+    ],
   ])('refuses %s', async (_name, fields) => {
     await assertFails(mergeFields(READING_PATH, fields));
   });
 
   it('accepts later values from release 1.0, which has no note fields', async () => {
-    await assertSucceeds(writeDocument(READING_PATH, { ...READING_DOCUMENT, updatedAt: LATER_TIME }));
+    await assertSucceeds(
+      writeDocument(READING_PATH, { ...READING_DOCUMENT, updatedAt: LATER_TIME }),
+    );
   });
 });

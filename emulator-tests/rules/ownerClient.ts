@@ -1,7 +1,19 @@
 import type { RulesTestEnvironment } from '@firebase/rules-unit-testing';
-import { doc, type DocumentData, type DocumentReference, serverTimestamp, setDoc } from 'firebase/firestore';
+import {
+  doc,
+  type DocumentData,
+  type DocumentReference,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
 
-import { ACCOUNT_DOCUMENT, createRulesEnvironment, MEMBER_DOCUMENT, seedDocuments, type TestFirestore } from './fixtures';
+import {
+  ACCOUNT_DOCUMENT,
+  createRulesEnvironment,
+  MEMBER_DOCUMENT,
+  seedDocuments,
+  type TestFirestore,
+} from './fixtures';
 
 export const MEMBER_PATH = 'accounts/owner/members/sam';
 export const READING_PATH = `${MEMBER_PATH}/readings/first`;
@@ -30,12 +42,19 @@ export function setUpOwnerClient(projectId: string): OwnerClient {
   });
   beforeEach(async () => {
     await environment.clearFirestore();
-    await seedDocuments(environment, { 'accounts/owner': ACCOUNT_DOCUMENT, [MEMBER_PATH]: MEMBER_DOCUMENT });
+    await seedDocuments(environment, {
+      'accounts/owner': ACCOUNT_DOCUMENT,
+      [MEMBER_PATH]: MEMBER_DOCUMENT,
+    });
   });
   afterAll(() => environment.cleanup());
 
   function mergeFields(path: string, fields: DocumentData): Promise<void> {
-    return setDoc(doc(firestore, path), { ...fields, serverUpdatedAt: serverTimestamp() }, { merge: true });
+    return setDoc(
+      doc(firestore, path),
+      { ...fields, serverUpdatedAt: serverTimestamp() },
+      { merge: true },
+    );
   }
 
   return {

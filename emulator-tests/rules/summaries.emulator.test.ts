@@ -1,5 +1,5 @@
 import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
-import { millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 import { writeBatch } from 'firebase/firestore';
 
 import { SUMMARY_DAY_COUNT } from '@/domain/friends/memberSummary';
@@ -41,10 +41,19 @@ it.each([
   ['a time after 2100', { latestReading: { ...latestReading, takenAt: 1e16 } }],
   ['a time before 1900', { latestReading: { ...latestReading, takenAt: -1e16 } }],
   ['more than a year', { dailyWeights: createDailyWeights(SUMMARY_DAY_COUNT + 1) }],
-  ['a first daily weight out of range', { dailyWeights: [{ day: 1, weightKg: 1 }, ...dailyWeights] }],
-  ['a last daily weight out of range', { dailyWeights: [...dailyWeights, { day: 20_827, weightKg: 1e12 }] }],
+  [
+    'a first daily weight out of range',
+    { dailyWeights: [{ day: 1, weightKg: 1 }, ...dailyWeights] },
+  ],
+  [
+    'a last daily weight out of range',
+    { dailyWeights: [...dailyWeights, { day: 20_827, weightKg: 1e12 }] },
+  ],
   ['a day after 2100', { dailyWeights: [{ day: 1e9, weightKg: 70 }] }],
-  ['a readingsUpdatedAt in the future', { readingsUpdatedAt: Date.now() + millisecondsInYear }],
+  [
+    'a readingsUpdatedAt in the future',
+    { readingsUpdatedAt: Date.now() + 365 * millisecondsInDay },
+  ],
 ])('refuses %s', async (_name, fields) => {
   await assertFails(writeSummary(fields));
 });

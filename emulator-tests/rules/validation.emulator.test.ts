@@ -3,7 +3,12 @@ import { assertFails, assertSucceeds } from '@firebase/rules-unit-testing';
 import { Timestamp, updateDoc } from 'firebase/firestore';
 
 import { FORMULAS } from '@/domain/composition/formula';
-import { GOAL_DIRECTIONS, HEIGHT_RANGE_CM, MAX_NAME_LENGTH, MEMBER_COLORS } from '@/domain/members/member';
+import {
+  GOAL_DIRECTIONS,
+  HEIGHT_RANGE_CM,
+  MAX_NAME_LENGTH,
+  MEMBER_COLORS,
+} from '@/domain/members/member';
 import { getValidRange, METRIC_KEYS } from '@/domain/metrics/metrics';
 import { IMPORT_SOURCES, MAX_NOTE_LENGTH } from '@/domain/readings/reading';
 
@@ -18,7 +23,15 @@ import {
 } from './fixtures';
 import { MEMBER_PATH, READING_PATH, setUpOwnerClient, SUMMARY_PATH } from './ownerClient';
 
-const INVALID_NAMES = ['', '  ', '\u00a0\t', 'Sam\nParker', 'Sam\r', 'Sam\u2028Parker', 'x'.repeat(MAX_NAME_LENGTH + 1)];
+const INVALID_NAMES = [
+  '',
+  '  ',
+  '\u00a0\t',
+  'Sam\nParker',
+  'Sam\r',
+  'Sam\u2028Parker',
+  'x'.repeat(MAX_NAME_LENGTH + 1),
+];
 const { calibration } = OPTIONAL_MEMBER_FIELDS;
 const { originalWeighIn } = OPTIONAL_READING_FIELDS;
 
@@ -109,7 +122,12 @@ describe('a member', () => {
 
   it('stays within the expression limit of the rules when every field has a value', async () => {
     const goal = { targetWeightKg: 70, goalSetAt: LATER_TIME, goalReachedAt: LATER_TIME };
-    await assertSucceeds(editMember({ ...OPTIONAL_MEMBER_FIELDS, ...goal, name: 'Samuel', sharedWithFriends: false }, LATER_TIME));
+    await assertSucceeds(
+      editMember(
+        { ...OPTIONAL_MEMBER_FIELDS, ...goal, name: 'Samuel', sharedWithFriends: false },
+        LATER_TIME,
+      ),
+    );
   });
 
   it.each([
@@ -156,7 +174,11 @@ describe('a member', () => {
 
 describe('a reading', () => {
   function writeReading(fields) {
-    return writeDocument(READING_PATH, { ...READING_DOCUMENT, ...OPTIONAL_READING_FIELDS, ...fields });
+    return writeDocument(READING_PATH, {
+      ...READING_DOCUMENT,
+      ...OPTIONAL_READING_FIELDS,
+      ...fields,
+    });
   }
 
   describe.each(METRIC_KEYS)('with %s', (key) => {
@@ -219,7 +241,9 @@ describe('a reading', () => {
   });
 
   it('is refused under a member that does not exist', async () => {
-    await assertFails(writeDocument('accounts/owner/members/unknown/readings/first', READING_DOCUMENT));
+    await assertFails(
+      writeDocument('accounts/owner/members/unknown/readings/first', READING_DOCUMENT),
+    );
   });
 
   it('is refused under a deleted member', async () => {

@@ -53,19 +53,22 @@ describe('a reading on two phones', () => {
     expect(await listLocalReadings(phone)).toEqual([]);
   });
 
-  it.each([1, 30])('arrives with the next change when it was committed behind an upload of %i', async (uploadSize) => {
-    const { phone, member } = await createSyncedHousehold();
-    await importWeights(phone, member, Array(uploadSize).fill(80));
-    await synchronizeInOrder(phone);
-    const { serverUpdatedAt } = (await listServerReadings(phone, member)).at(-1);
-    await mergeDocument(`accounts/${phone.account.id}/members/${member.id}/readings/late`, {
-      ...READING_DOCUMENT,
-      serverUpdatedAt: Timestamp.fromMillis(serverUpdatedAt.toMillis() - 1000),
-    });
-    await addManualReading(phone, member);
-    await synchronizeInOrder(phone);
-    expect((await listLocalReadings(phone)).map(({ id }) => id)).toContain('late');
-  });
+  it.each([1, 30])(
+    'arrives with the next change when it was committed behind an upload of %i',
+    async (uploadSize) => {
+      const { phone, member } = await createSyncedHousehold();
+      await importWeights(phone, member, Array(uploadSize).fill(80));
+      await synchronizeInOrder(phone);
+      const { serverUpdatedAt } = (await listServerReadings(phone, member)).at(-1);
+      await mergeDocument(`accounts/${phone.account.id}/members/${member.id}/readings/late`, {
+        ...READING_DOCUMENT,
+        serverUpdatedAt: Timestamp.fromMillis(serverUpdatedAt.toMillis() - 1000),
+      });
+      await addManualReading(phone, member);
+      await synchronizeInOrder(phone);
+      expect((await listLocalReadings(phone)).map(({ id }) => id)).toContain('late');
+    },
+  );
 });
 
 describe('a member on two phones', () => {

@@ -1,5 +1,5 @@
 /** Writes that reach the server after a later edit from another phone. */
-import { millisecondsInMinute, millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 import { getBackupCounts } from '@/db/sync/queueQueries';
 import { closePhones } from '@testing/signedInPhone';
@@ -26,7 +26,9 @@ async function setSharing(phone, member, ...values) {
 async function expectPrivateMember(phone) {
   expect(await listServerDocuments(phone, 'members')).toMatchObject([{ sharedWithFriends: false }]);
   expect(await listServerDocuments(phone, 'memberSummaries')).toEqual([]);
-  expect(await listLocalMembers(phone)).toMatchObject([{ sharedWithFriends: false, syncState: 'synced' }]);
+  expect(await listLocalMembers(phone)).toMatchObject([
+    { sharedWithFriends: false, syncState: 'synced' },
+  ]);
 }
 
 /** Makes `otherPhone` sync between the download and the next `requestName` of `phone`. */
@@ -40,7 +42,7 @@ function synchronizeBeforeWrite(phone, requestName, otherPhone) {
 
 describe.each([
   ['a correct clock', 0],
-  ['a clock that is a year ahead', millisecondsInYear],
+  ['a clock that is a year ahead', 365 * millisecondsInDay],
 ])('sharing from a phone with %s', (_name, clockErrorMs) => {
   /** Returns a household in which `phone` has just turned sharing on, without syncing. */
   async function shareOnFirstPhone() {
@@ -86,7 +88,7 @@ describe.each([
 describe('after an edit from a clock that is a year ahead', () => {
   it('lets the other phone edit the member field', async () => {
     const { phone, otherPhone, member } = await createTwoPhoneHousehold();
-    phone.clock.advanceTime(millisecondsInYear);
+    phone.clock.advanceTime(365 * millisecondsInDay);
     await phone.members.editMember(member.id, { name: 'Samuel' });
     await synchronizeInOrder(phone, otherPhone);
     await otherPhone.members.editMember(member.id, { name: 'Sammy' });
@@ -96,7 +98,7 @@ describe('after an edit from a clock that is a year ahead', () => {
 
   it('lets the other phone edit the reading', async () => {
     const { phone, otherPhone, reading } = await createTwoPhoneHousehold();
-    phone.clock.advanceTime(millisecondsInYear);
+    phone.clock.advanceTime(365 * millisecondsInDay);
     await phone.readings.editManualReading(reading.id, { weightKg: 70 });
     await synchronizeInOrder(phone, otherPhone);
     await otherPhone.readings.editManualReading(reading.id, { weightKg: 71 });
@@ -127,7 +129,9 @@ describe('an edit that is superseded while its write is in flight', () => {
     const countsAfterCommits = [];
     phone.database.subscribe(() => countsAfterCommits.push(phone.database.read(getBackupCounts)));
     await synchronizeInOrder(phone);
-    const failedCounts = (await Promise.all(countsAfterCommits)).map((counts) => counts.failedCount);
+    const failedCounts = (await Promise.all(countsAfterCommits)).map(
+      (counts) => counts.failedCount,
+    );
     expect(Math.max(...failedCounts)).toBe(0);
   });
 
@@ -138,7 +142,9 @@ describe('an edit that is superseded while its write is in flight', () => {
     await otherPhone.members.editMember(member.id, { name: 'Sammy' });
     synchronizeBeforeWrite(phone, 'writeMember', otherPhone);
     await synchronizeInOrder(phone);
-    expect(await listServerDocuments(phone, 'members')).toMatchObject([{ name: 'Sammy', colour: 'green' }]);
+    expect(await listServerDocuments(phone, 'members')).toMatchObject([
+      { name: 'Sammy', colour: 'green' },
+    ]);
   });
 
   it('still uploads the reading’s note', async () => {
@@ -147,13 +153,17 @@ describe('an edit that is superseded while its write is in flight', () => {
     await otherPhone.readings.editManualReading(reading.id, { weightKg: 71 });
     synchronizeBeforeWrite(phone, 'writeReadings', otherPhone);
     await synchronizeInOrder(phone);
-    expect(await listServerReadings(phone, member)).toMatchObject([{ weightKg: 71, note: 'After the run' }]);
+    expect(await listServerReadings(phone, member)).toMatchObject([
+      { weightKg: 71, note: 'After the run' },
+    ]);
   });
 });
 
 describe('a summary', () => {
   it('does not bring back a reading that the other phone has deleted', async () => {
-    const { phone, otherPhone, member, reading } = await createTwoPhoneHousehold({ sharedWithFriends: true });
+    const { phone, otherPhone, member, reading } = await createTwoPhoneHousehold({
+      sharedWithFriends: true,
+    });
     const { id } = await addManualReading(phone, member, { weightKg: 99 });
     const sendHeldWrite = await holdWrite(phone, 'writeSummary');
     await synchronizeInOrder(otherPhone);
@@ -166,12 +176,16 @@ describe('a summary', () => {
   });
 
   it('that is superseded in flight does not fail the pass', async () => {
-    const { phone, otherPhone, member } = await createTwoPhoneHousehold({ sharedWithFriends: true });
+    const { phone, otherPhone, member } = await createTwoPhoneHousehold({
+      sharedWithFriends: true,
+    });
     await addManualReading(phone, member, { weightKg: 70 });
     otherPhone.clock.advanceTime(millisecondsInMinute);
     await addManualReading(otherPhone, member, { weightKg: 71 });
     synchronizeBeforeWrite(phone, 'writeSummary', otherPhone);
     await synchronizeInOrder(phone);
-    expect(await listServerDocuments(phone, 'memberSummaries')).toMatchObject([{ latestReading: { weightKg: 71 } }]);
+    expect(await listServerDocuments(phone, 'memberSummaries')).toMatchObject([
+      { latestReading: { weightKg: 71 } },
+    ]);
   });
 });

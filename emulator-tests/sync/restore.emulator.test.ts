@@ -85,11 +85,17 @@ describe('a household of more than one page', () => {
     const phone = await createEmptyPhone(oldPhone);
     const memberIds = (await listLocalMembers(oldPhone)).map(({ id }) => id);
     const { fetchAfter } = phone.server;
-    jest.spyOn(phone.server, 'fetchAfter').mockImplementation((memberId, ...parameters) =>
-      memberId === memberIds[1] ? Promise.reject(new TimeoutError()) : fetchAfter(memberId, ...parameters),
-    );
+    jest
+      .spyOn(phone.server, 'fetchAfter')
+      .mockImplementation((memberId, ...parameters) =>
+        memberId === memberIds[1]
+          ? Promise.reject(new TimeoutError())
+          : fetchAfter(memberId, ...parameters),
+      );
     await runFailingPass(phone);
-    const restoredFlags = memberIds.map((id) => phone.database.read((db) => isMemberRestored(db, id)));
+    const restoredFlags = memberIds.map((id) =>
+      phone.database.read((db) => isMemberRestored(db, id)),
+    );
     expect(await Promise.all(restoredFlags)).toEqual([true, false]);
   });
 

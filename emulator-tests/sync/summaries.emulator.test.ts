@@ -1,4 +1,4 @@
-import { millisecondsInDay, millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { countUnsyncedChanges } from '@/db/sync/queueQueries';
 import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
@@ -6,7 +6,13 @@ import { getLocalDay } from '@/domain/time/localTime';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addMember } from '@testing/testContext';
 
-import { createSyncedHousehold, holdWrite, listLocalReadings, listServerDocuments, synchronizeInOrder } from './syncPhone';
+import {
+  createSyncedHousehold,
+  holdWrite,
+  listLocalReadings,
+  listServerDocuments,
+  synchronizeInOrder,
+} from './syncPhone';
 
 const SHARED = { sharedWithFriends: true };
 
@@ -77,10 +83,12 @@ it('is written by the next pass after a timeout', async () => {
 
 it('omits a reading from a clock that is still a year ahead', async () => {
   const { phone, member, reading } = await createSyncedHousehold(SHARED);
-  phone.clock.advanceTime(millisecondsInYear);
+  phone.clock.advanceTime(365 * millisecondsInDay);
   await addManualReading(phone, member, { weightKg: 70 });
   const { weightKg } = reading;
-  expect(await listSummariesAfterPass(phone)).toMatchObject([{ latestReading: { weightKg }, dailyWeights: [{ weightKg }] }]);
+  expect(await listSummariesAfterPass(phone)).toMatchObject([
+    { latestReading: { weightKg }, dailyWeights: [{ weightKg }] },
+  ]);
 });
 
 it('does not exist for an unshared member', async () => {

@@ -7,7 +7,6 @@ import {
 } from 'firebase/firestore/lite';
 import { TimeoutError } from 'p-timeout';
 
-import { isWriteAccepted } from '@/services/sync/syncErrors';
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
 import { upsertReadings } from '@/db/upsertReadings';
@@ -18,6 +17,7 @@ import { createLocalRecord } from '@/domain/sync/syncState';
 import { getLocalInstant } from '@/platform/clock';
 import { createMemberService, type MemberService } from '@/services/members/memberService';
 import { createReadingService, type ReadingService } from '@/services/readings/readingService';
+import { isWriteAccepted } from '@/services/sync/syncErrors';
 import { createSyncServer, type SyncServer } from '@/services/sync/syncServer';
 import { createSyncService, type SyncService } from '@/services/sync/syncService';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/emulators';

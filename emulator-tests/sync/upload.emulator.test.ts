@@ -129,7 +129,9 @@ describe('a refusal', () => {
   it('is sent again by retry', async () => {
     const { phone, member } = await createSyncedHousehold();
     await addManualReading(phone, member);
-    const writeReadings = jest.spyOn(phone.server, 'writeReadings').mockRejectedValue(PERMISSION_DENIED);
+    const writeReadings = jest
+      .spyOn(phone.server, 'writeReadings')
+      .mockRejectedValue(PERMISSION_DENIED);
     await synchronizeInOrder(phone);
     writeReadings.mockRestore();
     await phone.sync.retry();

@@ -49,7 +49,9 @@ export class HouseholdModel {
 
   /** Each field has the value of its latest edit, whichever phone made it. */
   private getLatestFields(id: string): Fields {
-    const edits = this.edits.filter((edit) => edit.id === id).sort((a, b) => a.editTime - b.editTime);
+    const edits = this.edits
+      .filter((edit) => edit.id === id)
+      .sort((a, b) => a.editTime - b.editTime);
     return Object.assign({ id }, ...edits.map(({ fields }) => fields));
   }
 }

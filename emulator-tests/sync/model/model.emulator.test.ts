@@ -91,7 +91,9 @@ async function expectPhoneToMatchModel(phone, model) {
   const readings = (await listLocalReadings(phone)).filter((row) => !row.needsConfirmation);
   expect(members.filter(({ deleted }) => !deleted)).toMatchObject(model.listExpectedMembers());
   for (const { id } of model.listExpectedMembers()) {
-    expect(readings.filter(({ memberId }) => memberId === id)).toMatchObject(model.listExpectedReadings(id));
+    expect(readings.filter(({ memberId }) => memberId === id)).toMatchObject(
+      model.listExpectedReadings(id),
+    );
   }
   expect(await phone.database.read(getBackupCounts)).toMatchObject({
     pendingCount: 0,

@@ -9,8 +9,14 @@ import { listLocalMembers, listLocalReadings, type SyncPhone } from '../syncPhon
 /** `choice` is a random natural number that selects the action's target. */
 type UserAction = (phone: SyncPhone, model: HouseholdModel, choice: number) => Promise<void>;
 
-async function pickMember(phone: SyncPhone, choice: number, excludedId?: string): Promise<Member | undefined> {
-  const members = (await listLocalMembers(phone)).filter(({ id, deleted }) => !deleted && id !== excludedId);
+async function pickMember(
+  phone: SyncPhone,
+  choice: number,
+  excludedId?: string,
+): Promise<Member | undefined> {
+  const members = (await listLocalMembers(phone)).filter(
+    ({ id, deleted }) => !deleted && id !== excludedId,
+  );
   return members[choice % members.length];
 }
 
@@ -89,7 +95,9 @@ export const USER_ACTIONS = {
   async toggleSharing(phone, model, choice) {
     const member = await pickMember(phone, choice);
     if (!member) return;
-    await editMemberField(phone, model, member.id, { sharedWithFriends: !member.sharedWithFriends });
+    await editMemberField(phone, model, member.id, {
+      sharedWithFriends: !member.sharedWithFriends,
+    });
   },
   async deleteMember(phone, model, choice) {
     const member = await pickMember(phone, choice);

@@ -1,4 +1,9 @@
-import { addManualReading, addMember, addScaleReading, createTestContext } from '@testing/testContext';
+import {
+  addManualReading,
+  addMember,
+  addScaleReading,
+  createTestContext,
+} from '@testing/testContext';
 
 import { findMemberRow } from './householdQueries';
 import { applyMemberTombstone, reassignOrphanedReadings } from './orphanedReadings';
@@ -22,7 +27,9 @@ it('recalculates an unconfirmed reading for the remaining member', async () => {
   const maya = await addMember(context, { heightCm: 160 });
   const { id } = await addScaleReading(context, sam, { weightKg: 64, needsConfirmation: true });
   await downloadTombstone(sam);
-  expect(await context.database.read(listUnconfirmedReadings)).toMatchObject([{ id, memberId: maya.id, bmi: 25 }]);
+  expect(await context.database.read(listUnconfirmedReadings)).toMatchObject([
+    { id, memberId: maya.id, bmi: 25 },
+  ]);
 });
 
 it('counts a kept reading for the remaining member', async () => {
@@ -42,5 +49,7 @@ it('keeps the last member’s reading until another member is added', async () =
   await addManualReading(context, sam);
   await downloadTombstone(sam);
   const maya = await addMember(context);
-  expect(await context.database.read(listUnconfirmedReadings)).toMatchObject([{ memberId: maya.id }]);
+  expect(await context.database.read(listUnconfirmedReadings)).toMatchObject([
+    { memberId: maya.id },
+  ]);
 });

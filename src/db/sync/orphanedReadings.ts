@@ -1,6 +1,7 @@
 /** The readings that outlive their member. They stay on this phone until the user says whose they are. */
-import { and, asc, eq, inArray } from 'drizzle-orm';
+import { and, asc, eq, inArray, notExists } from 'drizzle-orm';
 
+import type { Member } from '@/domain/members/member';
 import { recalculateValues } from '@/domain/readings/reading';
 
 import type { Db } from '../database';
@@ -22,8 +23,17 @@ export async function reassignOrphanedReadings(db: Db): Promise<void> {
     .where(eq(members.deleted, false))
     .orderBy(asc(members.createdAt), members.id)
     .limit(1);
-  if (!firstMember) return;
+  if (firstMember) await assignOrphans(db, firstMember);
 
+  const hasNoReadings = notExists(
+    db.select().from(readings).where(eq(readings.memberId, members.id)),
+  );
+  await db
+    .delete(members)
+    .where(and(isDeletedMember, eq(members.syncState, 'synced'), hasNoReadings));
+}
+
+async function assignOrphans(db: Db, member: Member): Promise<void> {
   const deletedMemberIds = db.select({ id: members.id }).from(members).where(isDeletedMember);
   const orphans = await db
     .select()
@@ -31,9 +41,8 @@ export async function reassignOrphanedReadings(db: Db): Promise<void> {
     .where(and(isUnconfirmed, inArray(readings.memberId, deletedMemberIds)));
   await upsertReadings(
     db,
-    orphans.map((reading) => ({ ...reading, ...recalculateValues(firstMember, reading) })),
+    orphans.map((reading) => ({ ...reading, ...recalculateValues(member, reading) })),
   );
-  await db.delete(members).where(and(isDeletedMember, eq(members.syncState, 'synced')));
 }
 
 /**

@@ -88,7 +88,10 @@ export async function updateUnreadableDocuments(
 export async function rewindCursors(db: Db, filter?: SQL): Promise<void> {
   await db.update(memberSync).set({ readingCursor: null }).where(filter);
   // Not null, which would tell `needsRestore` that no member was ever downloaded.
-  await db.update(accountSync).set({ memberCursor: START_CURSOR }).where(isNotNull(accountSync.memberCursor));
+  await db
+    .update(accountSync)
+    .set({ memberCursor: START_CURSOR })
+    .where(isNotNull(accountSync.memberCursor));
 }
 
 /** Makes the next download fetch the unreadable documents again. */

@@ -39,16 +39,16 @@ it('lists the latest change first', async () => {
   expect(await listQueue(context)).toEqual([laterReading, earlierReading]);
 });
 
-it.each([['accepted', markRowsUploaded], ['refused', markRowsFailed]])(
-  'keeps a deletion pending when an older revision is %s',
-  async (_outcome, markRows) => {
-    const { context, member } = await createHousehold();
-    const reading = await addManualReading(context, member);
-    await createReadingService(context).deleteReading(reading.id);
-    await context.database.write('sync', (db) => markRows(db, 'readings', [reading]));
-    expect(await listQueue(context)).toMatchObject([{ id: reading.id, deleted: true }]);
-  },
-);
+it.each([
+  ['accepted', markRowsUploaded],
+  ['refused', markRowsFailed],
+])('keeps a deletion pending when an older revision is %s', async (_outcome, markRows) => {
+  const { context, member } = await createHousehold();
+  const reading = await addManualReading(context, member);
+  await createReadingService(context).deleteReading(reading.id);
+  await context.database.write('sync', (db) => markRows(db, 'readings', [reading]));
+  expect(await listQueue(context)).toMatchObject([{ id: reading.id, deleted: true }]);
+});
 
 it('does not count an unconfirmed reading as pending', async () => {
   const { context, member } = await createHousehold();

@@ -61,23 +61,36 @@ function isUnchanged(queueName: QueueName, rows: SyncedRecord[]): SQL {
   return sql`(${table.id}, ${table.revision}) in (select value ->> 0, value ->> 1 from json_each(${json}))`;
 }
 
-export function countUnchangedRows(db: Db, queueName: QueueName, rows: SyncedRecord[]): Promise<number> {
+export function countUnchangedRows(
+  db: Db,
+  queueName: QueueName,
+  rows: SyncedRecord[],
+): Promise<number> {
   return db.$count(QUEUES[queueName].table, isUnchanged(queueName, rows));
 }
 
 /** Purges the deleted `rows` and marks the others synced. A row that changed since it was sent stays pending. */
-export async function markRowsUploaded(db: Db, queueName: QueueName, rows: SyncedRecord[]): Promise<void> {
+export async function markRowsUploaded(
+  db: Db,
+  queueName: QueueName,
+  rows: SyncedRecord[],
+): Promise<void> {
   const { table } = QUEUES[queueName];
   const isUnchangedRow = isUnchanged(queueName, rows);
   const ids = rows.map(({ id }) => id);
   await db.delete(table).where(and(isUnchangedRow, eq(table.deleted, true)));
   await db.update(table).set({ isUploaded: true }).where(inArray(table.id, ids));
   await db.update(table).set({ syncState: 'synced' }).where(isUnchangedRow);
-  if (queueName === 'members') await db.update(members).set({ changedFields: [] }).where(isUnchangedRow);
+  if (queueName === 'members')
+    await db.update(members).set({ changedFields: [] }).where(isUnchangedRow);
 }
 
 /** A row that changed since it was sent stays pending. */
-export async function markRowsFailed(db: Db, queueName: QueueName, rows: SyncedRecord[]): Promise<void> {
+export async function markRowsFailed(
+  db: Db,
+  queueName: QueueName,
+  rows: SyncedRecord[],
+): Promise<void> {
   const { table } = QUEUES[queueName];
   await db.update(table).set({ syncState: 'failed' }).where(isUnchanged(queueName, rows));
 }

@@ -56,7 +56,9 @@ it.each([
   [1, 'standard'],
   [null, null],
 ])('reads formulaVersion=%p of release 1.0 as formula=%p', (formulaVersion, formula) => {
-  expect(readingDocumentSchema.parse({ ...STORED_READING, formulaVersion })).toMatchObject({ formula });
+  expect(readingDocumentSchema.parse({ ...STORED_READING, formulaVersion })).toMatchObject({
+    formula,
+  });
 });
 
 it.each([

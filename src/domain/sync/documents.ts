@@ -7,14 +7,7 @@ import { z } from 'zod';
 import { getFieldUpdatedAt } from './memberPatch';
 import type { SyncedRecord } from './syncState';
 import { FORMULAS } from '../composition/formula';
-import {
-  GOAL_DIRECTIONS,
-  type Member,
-  MEMBER_COLORS,
-  MEMBER_DEFAULTS,
-  type MemberFields,
-  SEXES,
-} from '../members/member';
+import { GOAL_DIRECTIONS, MEMBER_COLORS, MEMBER_DEFAULTS, SEXES } from '../members/member';
 import { mapCompositionKeys } from '../metrics/metrics';
 import { IMPORT_SOURCES, type Reading, READING_SOURCES } from '../readings/reading';
 

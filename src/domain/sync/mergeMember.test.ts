@@ -1,4 +1,4 @@
-import { millisecondsInYear } from 'date-fns/constants';
+import { millisecondsInDay } from 'date-fns/constants';
 
 import { TEST_PROFILE } from '@testing/testContext';
 
@@ -31,7 +31,9 @@ function mergeEdits(localRecord, document) {
 }
 
 it('combines edits of different fields', () => {
-  expect(mergeEdits(editFields(100, { name: 'Samuel' }), editFields(200, { heightCm: 180 }))).toMatchObject({
+  expect(
+    mergeEdits(editFields(100, { name: 'Samuel' }), editFields(200, { heightCm: 180 })),
+  ).toMatchObject({
     name: 'Samuel',
     heightCm: 180,
     changedFields: ['name'],
@@ -64,7 +66,7 @@ describe.each([
   });
 
   it('does not turn sharing on with a clock that is a year ahead', () => {
-    const share = editFields(millisecondsInYear, { sharedWithFriends: true });
+    const share = editFields(365 * millisecondsInDay, { sharedWithFriends: true });
     expect(mergeWith(share, unshare).sharedWithFriends).toBe(false);
   });
 
@@ -77,7 +79,11 @@ describe.each([
   });
 
   it('sets a target that keeps its own direction and start', () => {
-    const earlierGoal = editFields(100, { targetWeightKg: 90, goalDirection: 'gain', goalSetAt: 100 });
+    const earlierGoal = editFields(100, {
+      targetWeightKg: 90,
+      goalDirection: 'gain',
+      goalSetAt: 100,
+    });
     expect(mergeWith(editFields(200, { targetWeightKg: 65 }), earlierGoal)).toMatchObject({
       targetWeightKg: 65,
       goalDirection: 'lose',

@@ -1,6 +1,11 @@
 /** What a downloaded member does to its row: a delete wins, otherwise each field's later edit. */
 import type { LiveMemberDocument } from './documents';
-import { getFieldUpdatedAt, GOAL_FIELDS, type MemberFieldName, pickMemberFields } from './memberPatch';
+import {
+  getFieldUpdatedAt,
+  GOAL_FIELDS,
+  type MemberFieldName,
+  pickMemberFields,
+} from './memberPatch';
 import { applyMergedFields, getNextUpdateTime, SYNCED_RECORD } from './syncState';
 import type { Member } from '../members/member';
 import { getMaxPlausibleTime } from '../readings/reading';

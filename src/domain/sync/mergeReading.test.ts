@@ -20,11 +20,27 @@ function createRow(fields) {
 }
 
 it.each([
-  ['replaces earlier values', { weightKg: 71, updatedAt: 100 }, { weightKg: 70, syncState: 'synced' }],
-  ['replaces values with the same edit time', { weightKg: 71 }, { weightKg: 70, syncState: 'synced' }],
-  ['keeps later values pending', { weightKg: 71, updatedAt: 300 }, { weightKg: 71, syncState: 'local' }],
+  [
+    'replaces earlier values',
+    { weightKg: 71, updatedAt: 100 },
+    { weightKg: 70, syncState: 'synced' },
+  ],
+  [
+    'replaces values with the same edit time',
+    { weightKg: 71 },
+    { weightKg: 70, syncState: 'synced' },
+  ],
+  [
+    'keeps later values pending',
+    { weightKg: 71, updatedAt: 300 },
+    { weightKg: 71, syncState: 'local' },
+  ],
   ['marks an unacknowledged upload as synced', {}, { syncState: 'synced' }],
-  ['keeps an earlier deletion pending', { deleted: true, updatedAt: 100 }, { deleted: true, syncState: 'local' }],
+  [
+    'keeps an earlier deletion pending',
+    { deleted: true, updatedAt: 100 },
+    { deleted: true, syncState: 'local' },
+  ],
   [
     'combines later values with the document’s later note',
     { weightKg: 71, updatedAt: 300, note: null, noteUpdatedAt: null },

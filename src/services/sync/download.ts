@@ -1,5 +1,10 @@
 import type { Db } from '@/db/database';
-import { findMemberRow, listReadingRows, purgeReadings, upsertMember } from '@/db/sync/householdQueries';
+import {
+  findMemberRow,
+  listReadingRows,
+  purgeReadings,
+  upsertMember,
+} from '@/db/sync/householdQueries';
 import { applyMemberTombstone, reassignOrphanedReadings } from '@/db/sync/orphanedReadings';
 import {
   findMemberSync,
@@ -22,7 +27,11 @@ import { getFieldUpdatedAt } from '@/domain/sync/memberPatch';
 import { mergeMember, toSyncedMember } from '@/domain/sync/mergeMember';
 import { mergeReading, toSyncedReading } from '@/domain/sync/mergeReading';
 
-import { type CollectionDownload, downloadCollections, type DownloadedDocument } from './downloadCollection';
+import {
+  type CollectionDownload,
+  downloadCollections,
+  type DownloadedDocument,
+} from './downloadCollection';
 import type { PassContext } from './passContext';
 import {
   queueExportDeletes,
@@ -90,7 +99,10 @@ async function applyReadings(
   memberId: string,
   documents: DownloadedDocument<ReadingDocument>[],
 ): Promise<void> {
-  const rows = await listReadingRows(db, documents.map(({ id }) => id));
+  const rows = await listReadingRows(
+    db,
+    documents.map(({ id }) => id),
+  );
   const rowsById = new Map(rows.map((row) => [row.id, row]));
   const deletedIds: string[] = [];
   const changedReadings: Reading[] = [];

@@ -40,7 +40,9 @@ export async function downloadCollections<Document>(
   downloads: CollectionDownload<Document>[],
 ): Promise<void> {
   const runLimited = pLimit(MAX_PARALLEL_REQUESTS);
-  const firstPages = downloads.map((download) => runLimited(() => downloadFirstPage(pass, download)));
+  const firstPages = downloads.map((download) =>
+    runLimited(() => downloadFirstPage(pass, download)),
+  );
   // A download that outlived a failed pass could store an old page after the next pass's upload.
   await Promise.allSettled(firstPages);
   for (const remainder of await Promise.all(firstPages)) {

@@ -8,7 +8,9 @@ import type { SyncServer } from './syncServer';
 /** Firestore never rejects a write for lack of a connection, so each request has its own timeout. */
 export const REQUEST_TIMEOUT_MS = 15_000;
 
-export type PassDependencies = Dependencies<'account' | 'clock' | 'database' | 'firebase' | 'logError' | 'network'>;
+export type PassDependencies = Dependencies<
+  'account' | 'clock' | 'database' | 'firebase' | 'logError' | 'network'
+>;
 
 /** The only access that a sync pass has to the server and the database. */
 export interface PassContext extends Pick<Database, 'read'>, Dependencies<'clock' | 'logError'> {

@@ -3,7 +3,11 @@ import isEqual from 'fast-deep-equal';
 import type { Db } from '@/db/database';
 import { listDailyWeights } from '@/db/metricSampleQueries';
 import { findLatestReading, hasPlausibleTime } from '@/db/readingQueries';
-import { findMemberSync, listMembersWithStaleSummary, upsertMemberSync } from '@/db/sync/progressQueries';
+import {
+  findMemberSync,
+  listMembersWithStaleSummary,
+  upsertMemberSync,
+} from '@/db/sync/progressQueries';
 import { SUMMARY_DAY_COUNT } from '@/domain/friends/memberSummary';
 import type { Member } from '@/domain/members/member';
 import { pickComposition } from '@/domain/metrics/metrics';

@@ -115,10 +115,13 @@ export function createSyncServer({
     },
     waitForEarlierWrites: () => waitForPendingWrites(firestore),
     fetchAfter: (parentMemberId, cursor, maxCount) =>
-      fetchDocuments(queryRange(parentMemberId, startAfter(...toOrderValues(cursor)), limit(maxCount))),
+      fetchDocuments(
+        queryRange(parentMemberId, startAfter(...toOrderValues(cursor)), limit(maxCount)),
+      ),
     fetchOverlap: (parentMemberId, cursor) => fetchDocuments(queryOverlap(parentMemberId, cursor)),
     countOverlap: (parentMemberId, cursor) => countDocuments(queryOverlap(parentMemberId, cursor)),
-    countReadings: (memberId) => countDocuments(query(getCollection(memberId), where('deleted', '==', false))),
+    countReadings: (memberId) =>
+      countDocuments(query(getCollection(memberId), where('deleted', '==', false))),
     writeMember(member, seenSharingUpdatedAt) {
       const batch = writeBatch(firestore);
       const reference = doc(getCollection(null), member.id);

@@ -2,7 +2,11 @@ import { onAuthStateChanged } from 'firebase/auth';
 import { createStore } from 'zustand/vanilla';
 
 import type { Commit } from '@/db/database';
-import { getAccountSync, needsRestore, rewindCursorsOfUnreadableDocuments } from '@/db/sync/progressQueries';
+import {
+  getAccountSync,
+  needsRestore,
+  rewindCursorsOfUnreadableDocuments,
+} from '@/db/sync/progressQueries';
 import { getBackupCounts, requeueFailedRows } from '@/db/sync/queueQueries';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
@@ -52,7 +56,9 @@ export function createSyncService(
   let needsNetworkRestart = false;
 
   function canSync(): boolean {
-    return network.getState().isOnline && isSignedIn(dependencies) && !store.getState().isAccountDeleted;
+    return (
+      network.getState().isOnline && isSignedIn(dependencies) && !store.getState().isAccountDeleted
+    );
   }
 
   async function runPass(signal: AbortSignal): Promise<void> {

@@ -19,7 +19,7 @@ export function createBrowserPlatform(): BrowserPlatform {
   const clock = new AdjustableClock();
   const standIns = createStandIns({ clock, storage: AsyncStorage });
   const firebase = connectToEmulators({ persistence: browserLocalPersistence });
-  simulateConnectivity(standIns.network, firebase.firestore);
+  simulateConnectivity(standIns.network);
 
   return {
     ...standIns,

@@ -1,5 +1,3 @@
-import { disableNetwork, enableNetwork, type Firestore } from 'firebase/firestore';
-
 import type { NetworkStore } from '@/platform/network';
 
 import { EMULATOR_PORTS } from '../emulators';
@@ -7,7 +5,7 @@ import { EMULATOR_PORTS } from '../emulators';
 const EMULATOR_URL = new RegExp(`:(${Object.values(EMULATOR_PORTS).join('|')})/`);
 
 /** Makes requests to the emulators fail while `network` is offline, as airplane mode would. */
-export function simulateConnectivity(network: NetworkStore, firestore: Firestore): void {
+export function simulateConnectivity(network: NetworkStore): void {
   const browserFetch = globalThis.fetch.bind(globalThis);
   globalThis.fetch = async (input, options) => {
     const url = input instanceof Request ? input.url : String(input);
@@ -16,5 +14,4 @@ export function simulateConnectivity(network: NetworkStore, firestore: Firestore
     }
     return browserFetch(input as RequestInfo, options);
   };
-  network.subscribe(({ isOnline }) => void (isOnline ? enableNetwork : disableNetwork)(firestore));
 }

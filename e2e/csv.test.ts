@@ -33,3 +33,16 @@ test('an export restores its readings in another account', async ({ phone, other
 
   await expect(otherPhone.getButton(/scale.*76\.4|76\.4.*scale/i)).toBeVisible();
 });
+
+test('a log with German headers is imported and undone', async ({ phone }) => {
+  await phone.createHousehold();
+  await openCsvScreen(phone, 'Import from another app');
+
+  await chooseCsvFile(phone, 'Datum;Gewicht (kg)\n17.03.2025;81,8\n24.03.2025;80,8\n');
+  await phone.tapButton('Preview 2 readings');
+  await phone.tapButton('Import 2 readings');
+  await phone.tapButton('Undo import');
+  await phone.tapButton('Remove readings');
+
+  await expect(phone.getText('2 readings removed')).toBeVisible();
+});

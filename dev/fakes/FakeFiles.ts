@@ -1,6 +1,7 @@
+import { strToU8 } from 'fflate';
 import { createStore } from 'zustand/vanilla';
 
-import type { Files, PickedFile, TextFile } from '@/platform/files';
+import type { Files, OutgoingFile, PickedFile, TextFile } from '@/platform/files';
 
 import { chooseBrowserFile, downloadCsvFile } from '../browser/browserFileDialogs';
 import { createSampleCsvFile, type SampleFileKind } from '../seed/sampleCsvFiles';
@@ -22,8 +23,15 @@ export class FakeFiles implements Files {
   constructor(private readonly options: StandInOptions) {}
 
   stageFile({ text = '', ...overrides }: Partial<TextFile & PickedFile>): void {
-    const defaults = { name: 'readings.csv', sizeBytes: text.length, deleteCopy() {} };
-    this.store.setState({ stagedFile: { ...defaults, readText: async () => text, ...overrides } });
+    const stagedFile = {
+      name: 'readings.csv',
+      sizeBytes: text.length,
+      readText: async () => text,
+      readBytes: async () => strToU8(text),
+      deleteCopy() {},
+      ...overrides,
+    };
+    this.store.setState({ stagedFile });
   }
 
   stageSampleFile(kind: SampleFileKind): void {
@@ -37,12 +45,25 @@ export class FakeFiles implements Files {
 
     const file = await chooseBrowserFile();
     if (!file) return null;
-    return { name: file.name, sizeBytes: file.size, readText: () => file.text(), deleteCopy() {} };
+    return {
+      name: file.name,
+      sizeBytes: file.size,
+      readText: () => file.text(),
+      readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+      deleteCopy() {},
+    };
   }
 
-  async shareCsvFile(file: TextFile): Promise<void> {
-    this.store.setState({ sharedFile: file });
-    if (IS_BROWSER) downloadCsvFile(file);
+  createCsvFile(name: string): OutgoingFile {
+    const parts: string[] = [];
+    return {
+      appendText: (text) => void parts.push(text),
+      openShareSheet: async () => {
+        const sharedFile = { name, text: parts.join('') };
+        this.store.setState({ sharedFile });
+        if (IS_BROWSER) downloadCsvFile(sharedFile);
+      },
+    };
   }
 
   deleteSharedFiles(): void {

@@ -12,6 +12,7 @@ const SAMPLE_FILES: { kind: SampleFileKind; label: string }[] = [
   { kind: 'onePerson', label: 'Sample with one person' },
   { kind: 'household', label: 'Sample with a family' },
   { kind: 'ambiguous', label: 'Sample without a unit' },
+  { kind: 'german', label: 'Sample with German headings' },
 ];
 
 export function FileControls({ standIns: { files } }: { standIns: StandIns }): ReactElement {

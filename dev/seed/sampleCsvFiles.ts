@@ -8,7 +8,7 @@ import type { TextFile } from '@/platform/files';
 import { FRIEND_HOUSEHOLD, SAMPLE_HOUSEHOLD, type SampleMember } from './sampleHouseholds';
 import { generateMeasurements } from './sampleMeasurements';
 
-export type SampleFileKind = 'onePerson' | 'household' | 'ambiguous';
+export type SampleFileKind = 'onePerson' | 'household' | 'ambiguous' | 'german';
 
 /** States neither the unit nor the order of day and month. */
 const AMBIGUOUS_TEXT = 'Date,Weight\n03/04/2025,176.8\n10/04/2025,175.9\n02/05/2025,174.6\n';
@@ -16,6 +16,7 @@ const AMBIGUOUS_TEXT = 'Date,Weight\n03/04/2025,176.8\n10/04/2025,175.9\n02/05/2
 /** Returns an export as another scale app would write it. */
 export function createSampleCsvFile(kind: SampleFileKind, clock: Clock): TextFile {
   if (kind === 'ambiguous') return { name: 'weight-log.csv', text: AMBIGUOUS_TEXT };
+  if (kind === 'german') return { name: 'gewicht.csv', text: createGermanLog(clock) };
   if (kind === 'onePerson') {
     return { name: 'scale-export.csv', text: Papa.unparse(createRows(SAMPLE_HOUSEHOLD[0], clock)) };
   }
@@ -29,6 +30,22 @@ export function createSampleCsvFile(kind: SampleFileKind, clock: Clock): TextFil
     { ...rows[0] },
   ];
   return { name: 'family-export.csv', text: Papa.unparse([...rows, ...invalidRows]) };
+}
+
+function createGermanLog(clock: Clock): string {
+  const notes = ['Urlaub', 'Nach dem Lauf'];
+  const rows = createRows(SAMPLE_HOUSEHOLD[0], clock).map((row, index) => {
+    const [datum, zeit] = String(row.Time).split(' ');
+    return {
+      datum,
+      zeit,
+      gewicht: row['Weight (kg)'],
+      fett: row['Body Fat (%)'],
+      schritte: 4000 + ((index * 4421) % 9000),
+      notiz: notes[index % 40],
+    };
+  });
+  return Papa.unparse(rows);
 }
 
 function createRows(member: SampleMember, clock: Clock): Record<string, string | number | null>[] {

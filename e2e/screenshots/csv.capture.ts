@@ -1,4 +1,7 @@
+import { strToU8, zipSync } from 'fflate';
+
 import type { SampleFileKind } from '@dev/seed/sampleCsvFiles';
+import { ZEPP_ARCHIVE } from '@testing/zeppArchive';
 
 import { chooseCsvFile, openCsvScreen } from '../support/csvScreens';
 import { expect, test } from '../support/fixtures';
@@ -31,8 +34,14 @@ test('import', async ({ phone }) => {
   await phone.setOnline(false);
   await captureState(phone, 'Bring your history', 'import-start');
 
-  await chooseSampleFile(phone, 'onePerson');
-  await captureState(phone, 'Whole file', 'import-preview');
+  await chooseSampleFile(phone, 'german');
+  await captureState(phone, 'Is this what each column holds?', 'import-columns');
+  await phone.tapButton('gewicht: Weight');
+  await phone.selectOption('kg');
+  await captureState(phone, 'Done', 'import-column-picker');
+  await phone.tapButton('Done');
+  await phone.tapButton(/^Preview/);
+  await captureState(phone, 'All readings', 'import-preview');
   await chooseSampleFile(phone, 'household');
   await captureState(phone, 'Jonas', 'import-people');
   await phone.scrollToEnd();
@@ -42,6 +51,11 @@ test('import', async ({ phone }) => {
   await phone.tapButton('Close');
   await phone.tapButton(/^Import \d/);
   await captureState(phone, / imported$/, 'import-result');
+  await phone.tapButton('Undo import');
+  await captureState(phone, 'Undo this import?', 'import-undo');
+  await phone.tapButton('Cancel');
+  await phone.tapButton('Import more');
+  await captureState(phone, 'Earlier imports', 'import-earlier');
 
   await chooseSampleFile(phone, 'ambiguous');
   await captureState(phone, 'Pounds', 'import-question-unit');
@@ -51,7 +65,17 @@ test('import', async ({ phone }) => {
   await captureState(phone, 'Day first', 'import-question-date');
   await phone.updateSettings({ massUnit: 'lb' });
   await phone.tapButton('Continue');
-  await captureState(phone, 'You chose', 'import-preview-lb');
+  await captureState(phone, 'Change answers', 'import-preview-lb');
+  await phone.tapButton('Back');
+  await captureState(phone, 'Leave the import?', 'import-leave');
+  await phone.tapButton('Stay');
+  await phone.tapButton(/^Import \d/);
+  await phone.tapButton('Import more');
+  await chooseCsvFile(
+    phone,
+    'Date,Weight (lb),Fat\n2025-04-03,176.8,\n2025-04-10,170,\n2025-06-01,174,2',
+  );
+  await captureState(phone, 'Include 1 possible duplicate', 'import-duplicates');
 });
 
 test('import limits', async ({ phone }) => {
@@ -60,8 +84,40 @@ test('import limits', async ({ phone }) => {
   await openCsvScreen(phone, 'Import from another app');
   await phone.setOnline(false);
 
+  await phone.tapButton('Import from Apple Health');
+  await captureState(phone, 'No weights from other apps', 'health-empty');
+  await phone.page.evaluate(() => {
+    const weight = Array.from({ length: 400 }, (_, day) => ({
+      takenAt: Date.UTC(2024, 0, day, 7),
+      utcOffsetMinutes: 0,
+      value: day === 0 ? 2 : 84 - day / 80 + Math.sin(day / 20),
+    }));
+    preview.platform.healthStore.store.setState({ foreignSamples: { weight, bodyFat: [] } });
+  });
+  await phone.tapButton('Try again');
+  await captureState(phone, 'Missing something?', 'health-preview');
+  await phone.tapButton('Change');
+
+  const table = strToU8('Date,Weight');
+  await chooseCsvFile(
+    phone,
+    zipSync({ 'weight.csv': table, 'users/Maya/weight.csv': table }),
+    'export.zip',
+  );
+  await captureState(phone, 'Which file has the weights?', 'archive-entries');
+  await phone.tapButton(/Main folder/);
+  await chooseCsvFile(phone, ZEPP_ARCHIVE, 'export.zip');
+  await phone.getField('Password').fill('wrong');
+  await phone.tapButton('Open');
+  await captureState(phone, 'That password doesn’t open this ZIP', 'archive-password');
+  await phone.tapButton('Back');
+  await phone.tapButton('Leave');
+  await phone.tapButton('Import from another app');
+
+  await chooseCsvFile(phone, Buffer.from('Date,Weight', 'utf16le'));
+  await captureState(phone, 'This file isn’t UTF-8 text', 'limit-encoding');
   await chooseCsvFile(phone, 'Date,Steps\n2025-03-17,9000');
-  await captureState(phone, 'No “Weight” column', 'limit-missing-column');
+  await captureState(phone, 'No weights found', 'limit-missing-column');
   await chooseLargeFile(phone, { sizeBytes: 30_000_000 });
   await captureState(phone, 'This file is too large', 'limit-too-large');
   await chooseCsvFile(

@@ -9,13 +9,13 @@ export async function openCsvScreen(
   await phone.tapButton(rowTitle);
 }
 
-/** Taps the button that opens the file picker, and picks a file with `text`. */
+/** Taps the button that opens the file picker, and picks a file with `content`. */
 export async function chooseCsvFile(
   phone: Phone,
-  text: string,
+  content: string | Uint8Array,
   name = 'readings.csv',
 ): Promise<void> {
   const fileChooser = phone.page.waitForEvent('filechooser');
   await phone.tapButton(/ file$/);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(text) });
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
 }

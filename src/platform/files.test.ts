@@ -16,7 +16,9 @@ function createFakeFileSystem(textByUri) {
     }
     listUris = () => [...textByUri.keys()].filter((uri) => uri.startsWith(this.uri));
     create = () => textByUri.set(this.uri, '');
-    write = (text) => textByUri.set(this.uri, text);
+    write = (text, { append }) =>
+      textByUri.set(this.uri, (append ? textByUri.get(this.uri) : '') + text);
+    bytes = async () => Buffer.from(textByUri.get(this.uri));
     text = async () => textByUri.get(this.uri);
     delete = () => this.listUris().forEach((uri) => textByUri.delete(uri));
   }
@@ -37,6 +39,11 @@ function createAdapter({
 it('reads the picked file', async () => {
   const file = await createAdapter().files.pickFile();
   expect(await file.readText()).toBe('Date,Weight');
+});
+
+it('reads the bytes of the picked file', async () => {
+  const file = await createAdapter().files.pickFile();
+  expect(await file.readBytes()).toEqual(Buffer.from('Date,Weight'));
 });
 
 it('resolves to null when the picker is cancelled', async () => {
@@ -65,7 +72,10 @@ describe('a shared file', () => {
 
   beforeEach(async () => {
     adapter = createAdapter();
-    await adapter.files.shareCsvFile({ name: 'export.csv', text: 'Time,Member' });
+    const file = adapter.files.createCsvFile('export.csv');
+    file.appendText('Time,');
+    file.appendText('Member');
+    await file.openShareSheet();
   });
 
   it('reaches the share sheet with its text', () => {

@@ -12,19 +12,27 @@ export interface PickedFile {
   name: string;
   sizeBytes: number;
   readText(): Promise<string>;
+  readBytes(): Promise<Uint8Array>;
   /** Deletes the picker's temporary copy, if there is one. The user's own file stays. */
   deleteCopy(): void;
+}
+
+/** A file that is written in parts, so that its text is never in memory at once. */
+export interface OutgoingFile {
+  appendText(text: string): void;
+  /** Opens the share sheet. The file stays in the cache, because the receiver may read it later. */
+  openShareSheet(): Promise<void>;
 }
 
 export interface Files {
   /** Opens the system's file picker. Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
-  /** Opens the share sheet. The file stays in the cache, because the receiver may read it later. */
-  shareCsvFile(file: TextFile): Promise<void>;
+  /** Creates an empty file in the cache, replacing one of that name. */
+  createCsvFile(name: string): OutgoingFile;
   deleteSharedFiles(): void;
 }
 
-const SHARED_DIRECTORY_NAME = 'shared-files';
+export const SHARED_DIRECTORY_NAME = 'shared-files';
 
 export function createFiles(
   documentPicker: typeof ExpoDocumentPicker,
@@ -52,20 +60,24 @@ export function createFiles(
         name: asset.name,
         sizeBytes: asset.size ?? file.size,
         readText: () => file.text(),
+        readBytes: () => file.bytes(),
         deleteCopy() {
           // iOS always hands over a copy, and Android the original.
           if (os === 'ios' && file.exists) file.delete();
         },
       };
     },
-    async shareCsvFile({ name, text }) {
+    createCsvFile(name) {
       const file = new File(sharedDirectory, name);
       file.create({ intermediates: true, overwrite: true });
-      file.write(text);
-      await sharing.shareAsync(file.uri, {
-        mimeType: 'text/csv',
-        UTI: 'public.comma-separated-values-text',
-      });
+      return {
+        appendText: (text) => file.write(text, { append: true }),
+        openShareSheet: () =>
+          sharing.shareAsync(file.uri, {
+            mimeType: 'text/csv',
+            UTI: 'public.comma-separated-values-text',
+          }),
+      };
     },
     deleteSharedFiles,
   };

@@ -2,23 +2,32 @@
 import { minutesInHour } from 'date-fns/constants';
 import Papa from 'papaparse';
 
+import { type DataRecord, getCell } from './dataRecords';
+import { parseQuantityCell } from './quantityCell';
+import { isValidImpedance } from '../composition/composition';
+import { FORMULAS } from '../composition/formula';
+import type { ReadingOrigin } from '../import/importRow';
 import type { Member } from '../members/member';
 import { METRIC_KEYS, type MetricKey, METRICS } from '../metrics/metrics';
-import type { ReadingValues } from '../readings/reading';
+import { IMPORT_SOURCES, type ReadingAnnotations, type ReadingValues } from '../readings/reading';
 import { type EpochDay, formatIsoDate, getWallClockMs, type LocalInstant } from '../time/localTime';
 
 /** Excel needs it to read the names as UTF-8. */
 const BYTE_ORDER_MARK = '\ufeff';
 const LINE_END = '\r\n';
 /** What a spreadsheet evaluates, and the apostrophe that escapes it, so that escaping is reversible. */
-const FORMULA_START = /^[=+\-@\t\r']/;
+const FORMULA_START = /^[=+\-@＝＋－＠\t\r\n']/;
 /** Every ASCII character except letters and digits. */
 const FILE_NAME_SEPARATORS = /[^a-z0-9\u0080-\uffff]+/gi;
 
 /** Returns "Barefoot-Sam-2027-01-08.csv". */
-export function formatExportFileName(today: EpochDay, memberName = ''): string {
+export function formatExportFileName(
+  today: EpochDay,
+  memberName = '',
+  extension: 'csv' | 'pdf' = 'csv',
+): string {
   const title = `Barefoot ${memberName} ${formatIsoDate(today)}`;
-  return `${title.replace(FILE_NAME_SEPARATORS, '-')}.csv`;
+  return `${title.replace(FILE_NAME_SEPARATORS, '-')}.${extension}`;
 }
 
 export function formatExportHeader(): string {
@@ -30,11 +39,18 @@ export function formatExportHeader(): string {
     'Height (cm)',
     'Impedance (ohm)',
     'Formula version',
+    'Formula',
+    'Calibration offset (%)',
+    'Imported from',
+    'Note',
   ];
   return BYTE_ORDER_MARK + formatLines([headerCells]);
 }
 
-export function formatExportRows(memberName: string, readings: ReadingValues[]): string {
+export function formatExportRows(
+  memberName: string,
+  readings: (ReadingValues & ReadingAnnotations)[],
+): string {
   return formatLines(
     readings.map((reading) => [
       formatIsoDateTime(reading),
@@ -44,6 +60,10 @@ export function formatExportRows(memberName: string, readings: ReadingValues[]):
       reading.heightCm,
       reading.impedanceOhm,
       reading.formulaVersion,
+      reading.formula,
+      reading.calibrationOffsetPct,
+      reading.importSource,
+      reading.note,
     ]),
   );
 }
@@ -61,9 +81,42 @@ export function indexByExportName<Item extends Pick<Member, 'name'>>(
   return memberByName;
 }
 
-/** Removes the apostrophe that the export puts before a name such as "=1+1". */
+/** Removes the apostrophe that the export puts before a name or note such as "=1+1". */
 export function unescapeFormula(text: string): string {
   return text.startsWith("'") && FORMULA_START.test(text.slice(1)) ? text.slice(1) : text;
+}
+
+/** Reads how a reading of an export was made. The first release had only the standard formula. */
+export function parseOrigin(record: DataRecord): ReadingOrigin {
+  const isFromScale = getCell(record, 'source').toLowerCase() === 'scale';
+  const impedanceOhm = parseInteger(getCell(record, 'impedanceOhm'));
+  const formulaVersion = parseInteger(getCell(record, 'formulaVersion'));
+  const hasEstimates = isFromScale && formulaVersion >= 1;
+  const formula = findOption(FORMULAS, getCell(record, 'formula')) ?? 'standard';
+  const offsetPct = parseFloat(getCell(record, 'calibrationOffsetPct').replace(',', '.'));
+  const hasOffset = hasEstimates && Math.abs(offsetPct) <= METRICS.fatPct.validRange.max;
+  return {
+    source: isFromScale ? 'scale' : 'manual',
+    impedanceOhm: isFromScale && isValidImpedance(impedanceOhm) ? impedanceOhm : null,
+    formulaVersion: hasEstimates ? formulaVersion : null,
+    formula: hasEstimates ? formula : null,
+    calibrationOffsetPct: hasOffset ? offsetPct : null,
+    importSource: findOption(IMPORT_SOURCES, getCell(record, 'importSource')) ?? null,
+  };
+}
+
+/** Returns NaN for a missing or invalid value. */
+function parseInteger(cell: string): number {
+  return Math.round(parseQuantityCell(cell, 'ohm')?.amount ?? NaN);
+}
+
+function findOption<Option extends string>(
+  options: readonly Option[],
+  cell: string,
+): Option | undefined {
+  return cell === ''
+    ? undefined
+    : options.find((option) => option.toLowerCase() === cell.toLowerCase());
 }
 
 function formatLines(rows: (string | number | null)[][]): string {

@@ -2,31 +2,30 @@ import {
   millisecondsInHour,
   millisecondsInMinute,
   millisecondsInSecond,
-  minutesInHour,
   secondsInDay,
 } from 'date-fns/constants';
 
 import { type DateOrder, parseCalendarDate } from './calendarDate';
+import { normalizeTimeNotation, splitDateTime } from './timeOfDay';
 import { getUtcOffsetMinutes, type LocalInstant } from '../time/localTime';
 
 export interface CellDateTime {
   takenAt: number;
   /** Null when the cell states no offset. */
   statedOffsetMinutes: number | null;
+  hasTime: boolean;
 }
 
 /** Returns null when `text` is not a date. */
 export type DateTimeParser = (text: string) => CellDateTime | null;
 
-const UNIX_SECONDS = /^\d{9,10}$/;
-const UNIX_MILLISECONDS = /^\d{12,13}$/;
+const MAX_TEXT_LENGTH = 100;
+const ISO_DATE_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.Z+-]+$/;
+const UNIX_SECONDS = /^\d{9,10}(\.\d+)?$/;
+const UNIX_MILLISECONDS = /^([3-9]|1\d)\d{11}(\.0)?$/;
 /** Spreadsheets count days from 1899-12-30, with the time of day as the fraction. */
 const SPREADSHEET_SERIAL = /^[2-6]\d{4}([.,]\d+)?$/;
 const SPREADSHEET_EPOCH_MS = Date.UTC(1899, 11, 30);
-
-const TIME_START = /[\sT]\d\d?:\d\d/i;
-const TIME_AND_ZONE = /^(\d\d?):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))?\s*(?:([ap])\.?m\.?)?\s*(.*)$/i;
-const UTC_OFFSET = /^(?:z|utc|gmt)?(?:([+-])(0?\d|1[0-4]):?([0-5]\d)?)?$/i;
 const NOON_MS = 12 * millisecondsInHour;
 
 /** A time without an offset is in the phone's time zone, and a date without a time means 12:00. */
@@ -34,24 +33,38 @@ export function createDateTimeParser(dateOrder: DateOrder): DateTimeParser {
   const wallClockMsByDate = new Map<string, number>();
 
   function parseDateCached(text: string): number {
-    const wallClockMs = wallClockMsByDate.get(text) ?? parseDate(text.trim(), dateOrder);
-    wallClockMsByDate.set(text, wallClockMs);
+    let wallClockMs = wallClockMsByDate.get(text);
+    if (wallClockMs === undefined) {
+      wallClockMs = parseDate(text.trim(), dateOrder);
+      wallClockMsByDate.set(text, wallClockMs);
+    }
     return wallClockMs;
   }
 
-  return (text) => {
-    if (UNIX_SECONDS.test(text)) return createDateTime(Number(text) * millisecondsInSecond, 0);
-    if (UNIX_MILLISECONDS.test(text)) return createDateTime(Number(text), 0);
-
-    const timeIndex = text.search(TIME_START);
-    if (timeIndex === -1) {
-      const hasTimeFraction = SPREADSHEET_SERIAL.exec(text)?.[1] !== undefined;
-      return createDateTime(parseDateCached(text) + (hasTimeFraction ? 0 : NOON_MS), null);
+  return (cell) => {
+    if (cell.length > MAX_TEXT_LENGTH) return null;
+    if (UNIX_MILLISECONDS.test(cell)) return createDateTime(Number(cell), 0, true);
+    if (UNIX_SECONDS.test(cell)) {
+      return createDateTime(Math.round(Number(cell) * millisecondsInSecond), 0, true);
     }
-    const time = parseTime(text.slice(timeIndex + 1));
-    const midnightMs = parseDateCached(text.slice(0, timeIndex));
-    return time && createDateTime(midnightMs + time.timeOfDayMs, time.offsetMinutes);
+    // Long files come from apps, which mostly write ISO dates; those need no rewriting.
+    const text = ISO_DATE_TIME.test(cell) ? cell : normalizeTimeNotation(cell);
+    const time = splitDateTime(text);
+    if (time) {
+      const wallClockMs = parseDateCached(time.dateText) + time.timeOfDayMs;
+      return createDateTime(wallClockMs, time.offsetMinutes, true);
+    }
+    const hasTime = SPREADSHEET_SERIAL.exec(text)?.[1] !== undefined;
+    return createDateTime(parseDateCached(text) + (hasTime ? 0 : NOON_MS), null, hasTime);
   };
+}
+
+/** Returns whether `text` is a date with the day or the month first. */
+export function isDate(text: string): boolean {
+  if (!/\d/.test(text)) return false;
+  return (
+    (createDateTimeParser('dayFirst')(text) ?? createDateTimeParser('monthFirst')(text)) !== null
+  );
 }
 
 /** Returns `takenAt` with the offset that the phone's time zone had at that instant. */
@@ -61,50 +74,22 @@ export function toPhoneInstant(takenAt: number): LocalInstant {
 
 /** Returns a timestamp whose UTC fields equal the date in `text`, or NaN. */
 function parseDate(text: string, dateOrder: DateOrder): number {
-  if (SPREADSHEET_SERIAL.test(text)) {
-    const secondCount = Math.round(Number(text.replace(',', '.')) * secondsInDay);
-    return SPREADSHEET_EPOCH_MS + secondCount * millisecondsInSecond;
-  }
-  const date = parseCalendarDate(text, dateOrder);
-  return date ? Date.UTC(date.getFullYear(), date.getMonth(), date.getDate()) : NaN;
-}
-
-function parseTime(text: string): { timeOfDayMs: number; offsetMinutes: number | null } | null {
-  const [, hours, minutes, seconds = '0', meridiem, zone] = TIME_AND_ZONE.exec(text) ?? [];
-  if (zone === undefined) return null;
-  const timeOfDayMs =
-    toHourOfDay(Number(hours), meridiem) * millisecondsInHour +
-    Number(minutes) * millisecondsInMinute +
-    Math.round(Number(seconds.slice(0, 'ss.SSS'.length).replace(',', '.')) * millisecondsInSecond);
-  return { timeOfDayMs, offsetMinutes: zone === '' ? null : parseOffsetMinutes(zone) };
-}
-
-/** Returns NaN for an hour that does not exist. `meridiem` is the first letter of AM or PM. */
-function toHourOfDay(hour: number, meridiem: string | undefined): number {
-  if (hour > (meridiem ? 12 : 23)) return NaN;
-  if (!meridiem) return hour;
-  return (hour % 12) + (meridiem.toLowerCase() === 'p' ? 12 : 0);
-}
-
-/** Returns NaN for a zone that is not UTC or an offset from it. */
-function parseOffsetMinutes(zone: string): number {
-  const match = UTC_OFFSET.exec(zone);
-  if (!match) return NaN;
-  const [, sign, hours = 0, minutes = 0] = match;
-  const magnitude = Number(hours) * minutesInHour + Number(minutes);
-  return sign === '-' ? 0 - magnitude : magnitude;
+  if (!SPREADSHEET_SERIAL.test(text)) return parseCalendarDate(text, dateOrder);
+  const secondCount = Math.round(Number(text.replace(',', '.')) * secondsInDay);
+  return SPREADSHEET_EPOCH_MS + secondCount * millisecondsInSecond;
 }
 
 /** Returns null when a part is NaN or the instant is before 1970. */
 function createDateTime(
   wallClockMs: number,
   statedOffsetMinutes: number | null,
+  hasTime: boolean,
 ): CellDateTime | null {
   const takenAt =
     statedOffsetMinutes === null
       ? resolveInPhoneTimeZone(new Date(wallClockMs))
       : wallClockMs - statedOffsetMinutes * millisecondsInMinute;
-  return takenAt >= 0 ? { takenAt, statedOffsetMinutes } : null;
+  return takenAt >= 0 ? { takenAt, statedOffsetMinutes, hasTime } : null;
 }
 
 function resolveInPhoneTimeZone(wallClock: Date): number {

@@ -88,6 +88,7 @@ describe('date order', () => {
     expect(parseDates(['01/01/2025', '03/04/2025'])).toEqual({
       status: 'needsDateOrder',
       exampleDate: '03/04/2025',
+      dateOrders: ['dayFirst', 'monthFirst'],
     });
   });
 
@@ -105,8 +106,18 @@ describe('date order', () => {
     );
   });
 
-  it('is proven by a later row', () => {
-    expect(parseDates(['03/04/2025', '03/25/2025']).rows[0].takenAt).toBe(
+  it('offers the year first when the last number varies more than the first', () => {
+    expect(parseDates(['25/03/17', '25/03/18']).dateOrders).toContain('yearFirst');
+  });
+
+  it('follows the answer that the year is first', () => {
+    expect(parseDates(['25/03/17', '25/03/18'], 'yearFirst').rows[0].takenAt).toBe(
+      Date.parse('2025-03-17T12:00'),
+    );
+  });
+
+  it('is proven by a row far below', () => {
+    expect(parseDates([...Array(500).fill('03/04/2025'), '03/25/2025']).rows[0].takenAt).toBe(
       Date.parse('2025-03-04T12:00'),
     );
   });
@@ -120,7 +131,6 @@ describe('skipped rows', () => {
     ['2025-03-19,--', { reason: 'missingWeight' }],
     ['2025-03-19,about 80', { reason: 'notANumber', metricKey: 'weightKg', cellText: 'about 80' }],
     ['2025-03-19,4.9', { reason: 'outOfRange', metricKey: 'weightKg', cellText: '4.9' }],
-    ['2025-03-19,80,76', { reason: 'outOfRange', metricKey: 'fatPct', cellText: '76' }],
     ['2025-03-19,80,5,24,5', { reason: 'extraCells' }],
     ['2025-03-17 06:45:00.9,81.25', { reason: 'duplicate' }],
   ])('include "%s" with its line and reason', (line, problem) => {
@@ -135,12 +145,92 @@ describe('skipped rows', () => {
   });
 });
 
+describe('an optional value', () => {
+  it.each([
+    ['76', 'outOfRange'],
+    ['about 20', 'notANumber'],
+  ])('such as a body fat of "%s" is reported, and its row stays', (cellText, reason) => {
+    expect(parseReadingsCsv(`${HEADER}\n2025-03-19,80,${cellText}`)).toMatchObject({
+      rows: [{ weightKg: 80, fatPct: null }],
+      omittedValues: [{ reason, metricKey: 'fatPct', cellText, lineNumber: 2 }],
+    });
+  });
+
+  it('such as an unreadable time is reported, and its row counts as noon', () => {
+    expect(parseReadingsCsv('Date,Time,Weight (kg)\n2025-03-19,morning,80')).toMatchObject({
+      rows: [{ takenAt: Date.parse('2025-03-19T12:00') }],
+      omittedValues: [{ reason: 'invalidTime' }],
+    });
+  });
+});
+
+describe('a comment', () => {
+  function parseComment(cell) {
+    return parseReadingsCsv(`Date,Weight (kg),Comments\n2025-03-19,80,${cell}`);
+  }
+
+  it.each([
+    ['"gym,\nthen sauna"', 'gym, then sauna'],
+    ['ran 5 km, swam 2', 'ran 5 km, swam 2'],
+    ['--', null],
+  ])('%j becomes the note %j', (cell, note) => {
+    expect(parseComment(cell).rows).toMatchObject([{ note }]);
+  });
+
+  it('that is too long is cut between characters and reported', () => {
+    expect(parseComment(`${'a'.repeat(199)}👣`)).toMatchObject({
+      rows: [{ note: 'a'.repeat(199) }],
+      omittedValues: [{ reason: 'noteTooLong' }],
+    });
+  });
+
+  it('in another encoding is reported instead of garbled', () => {
+    expect(parseComment('nach dem Fr\ufffdhst\ufffdck')).toMatchObject({
+      rows: [{ note: null }],
+      omittedValues: [{ reason: 'noteEncoding' }],
+    });
+  });
+});
+
+it('names the columns that have values and are not imported', () => {
+  const text = 'Date,Weight (kg),Steps,Waist,\n2025-03-19,80,9000,--,x';
+  expect(parseReadingsCsv(text).unusedColumnNames).toEqual(['Steps', 'Column 5']);
+});
+
 it.each([
-  ['Date,Steps\n2025-03-17,9000', ['weight']],
-  ['Day number;Weight\n1;80', ['date']],
-  ['', ['date', 'weight']],
-])('names the columns that %j lacks', (text, missingColumns) => {
-  expect(parseReadingsCsv(text)).toEqual({ status: 'unsupported', missingColumns });
+  ['Date,Steps\n2025-03-17,9000', 'noWeight'],
+  ['Day number;Weight\n1;80', 'noDate'],
+  ['', 'noDate'],
+])('refuses %j with the reason %s', (text, reason) => {
+  expect(parseReadingsCsv(text)).toEqual({ status: 'unsupported', reason });
+});
+
+it('names the encoding of a UTF-16 file', () => {
+  const text = Buffer.from(`\ufeff${FILE}`, 'utf16le').toString('utf8');
+  expect(parseReadingsCsv(text)).toEqual({ status: 'unsupported', reason: 'encoding' });
+});
+
+describe('limits', () => {
+  it.each([
+    ['a million empty rows', () => ',,,,\n'.repeat(1e6), 'tooManyRows'],
+    ['only line breaks', () => '\r'.repeat(1e6), 'tooManyRows'],
+    ['a row of 301 columns', () => ','.repeat(300), 'tooManyColumns'],
+    ['an endless cell', () => '8'.repeat(1e6), 'tooManyColumns'],
+  ])('refuse %s', (_, createRows, reason) => {
+    expect(parseReadingsCsv(FILE + createRows())).toEqual({ status: 'unsupported', reason });
+  });
+
+  it('bound the list of skipped rows but not their count', () => {
+    const { skippedRows, skippedRowCount } = parseReadingsCsv(FILE + '2025-03-19,,\n'.repeat(300));
+    expect([skippedRows.length, skippedRowCount]).toEqual([50, 300]);
+  });
+
+  it('list a rare reason after many rows with a common one', () => {
+    const { skippedRows } = parseReadingsCsv(
+      `${FILE}${'2025-03-19,,\n'.repeat(300)}2025-03-20,812`,
+    );
+    expect(skippedRows.at(-1).reason).toBe('outOfRange');
+  });
 });
 
 it('keeps an offset other than UTC as the local time', () => {
@@ -148,16 +238,15 @@ it('keeps an offset other than UTC as the local time', () => {
   expect(rows[0].utcOffsetMinutes).toBe(330);
 });
 
-it('yields rising progress through a long file', () => {
-  const text = `${HEADER}\n${'2025-03-17,80\n'.repeat(2000)}`;
-  const percentages = Array.from(parseReadingsCsvInSteps(text, {}), (progress) =>
-    Math.round(progress * 100),
-  );
-  expect(percentages).toEqual([20, 40, 60, 80, 100]);
+it('yields progress through rows that hold no data too', () => {
+  const steps = parseReadingsCsvInSteps(FILE + ',,\n'.repeat(2000), {});
+  expect([...steps].at(-1)).toBeGreaterThan(0.9);
 });
 
-it('distinguishes today’s date without a time from a future date before noon', () => {
+it('accepts today’s date without a time before noon, but not tomorrow’s', () => {
   const text = 'Date,Weight (kg)\n2027-01-08,84\n2027-01-09,84';
-  const { skippedRows } = parseReadingsCsv(text, { now: Date.parse('2027-01-08T05:50') });
-  expect(skippedRows).toMatchObject([{ reason: 'todayWithoutTime' }, { reason: 'futureDate' }]);
+  expect(parseReadingsCsv(text, { now: Date.parse('2027-01-08T05:50') })).toMatchObject({
+    rows: [{ takenAt: Date.parse('2027-01-08T12:00') }],
+    skippedRows: [{ reason: 'futureDate' }],
+  });
 });

@@ -1,102 +1,150 @@
-import { createDateTimeParser } from './dateTimeCell';
-import type { RequiredColumn } from './layout';
+import type { DateOrder } from './calendarDate';
+import { type ColumnMeanings, findColumnMeaning, findMissingColumn } from './columns';
+import { sampleColumns, type TableSample } from './columnSamples';
+import { type DataRecord, listFirstRecords } from './dataRecords';
+import { createDateTimeParser, isDate } from './dateTimeCell';
+import { readHeader } from './layout';
+import { MAX_COLUMN_COUNT, MAX_LINE_LENGTH, MAX_ROW_COUNT } from './limits';
 import {
-  detectNotation,
+  addEvidence,
+  createEvidence,
   findAmbiguity,
   inferDateOrder,
   type NotationAnswers,
-  type NotationEvidence,
   type NotationQuestion,
 } from './notation';
-import { getPersonKey } from './people';
-import { type CsvRow, getDuplicateKey, parseRow, type RowOptions, type RowProblem } from './row';
+import { type ParsedFile, parseRows } from './parseRows';
+import { splitCells, splitLines } from './records';
 import { runWithoutPausing, type Steps } from './steps';
-import { type DataRecord, findTable, readDataRecords, type Table } from './table';
-import type { Interval } from '../math/interval';
+import { suggestColumns } from './suggestColumns';
+import { findTable, type Table } from './table';
 
-interface ParseOptions extends NotationAnswers {
+export interface FileAnswers extends NotationAnswers {
+  columns?: ColumnMeanings;
+  /** Asks for the columns even when the header or `columns` settles them. */
+  reviewsColumns?: boolean;
+}
+
+interface ParseOptions extends FileAnswers {
   /** Rows after this instant are skipped. */
   now?: number;
 }
 
-export type SkippedRow = RowProblem & { lineNumber: number };
-
-interface ParsedFile {
-  status: 'parsed';
-  /** In file order. */
-  rows: CsvRow[];
-  skippedRows: SkippedRow[];
+export interface ColumnQuestion extends TableSample {
+  status: 'needsColumns';
+  suggestedColumns: ColumnMeanings;
 }
 
 export interface UnsupportedFile {
   status: 'unsupported';
-  missingColumns: RequiredColumn[];
+  reason: 'noDate' | 'noWeight' | 'encoding' | 'tooManyRows' | 'tooManyColumns' | 'tooManyPeople';
 }
 
-type ParseResult = ParsedFile | UnsupportedFile | NotationQuestion;
+type ParseResult = ParsedFile | UnsupportedFile | ColumnQuestion | NotationQuestion;
 
-interface Pass {
-  /** The part of the overall progress that the pass covers. */
-  progress: Interval;
-  recordsPerStep: number;
-}
-
-/** Any row can settle the date order, so one pass looks at every row before the next reads them. */
-const EVIDENCE_PASS: Pass = { progress: { min: 0, max: 0.2 }, recordsPerStep: 2000 };
-const ROW_PASS: Pass = { progress: { min: 0.2, max: 1 }, recordsPerStep: 500 };
+/** A header and the empty line after the last line break are not rows. */
+const MAX_LINE_COUNT = MAX_ROW_COUNT + 2;
 
 export function parseReadingsCsv(text: string, options: ParseOptions = {}): ParseResult {
   return runWithoutPausing(parseReadingsCsvInSteps(text, options));
 }
 
 export function* parseReadingsCsvInSteps(text: string, options: ParseOptions): Steps<ParseResult> {
-  const table = findTable(text);
-  const { missingColumns } = table;
-  if (missingColumns.length > 0) return { status: 'unsupported', missingColumns };
+  const table = yield* openTable(text);
+  if ('status' in table) return table;
+  const meanings = yield* decideColumns(table, options);
+  if ('status' in meanings) return meanings;
 
-  const evidence: NotationEvidence = { dates: {} };
-  yield* visitRecords(table, EVIDENCE_PASS, (record) => detectNotation(evidence, record));
+  return yield* parseWithNotation(table, meanings, options);
+}
+
+/** Any row can settle the date order, so the rows are read again if the first ones misled. */
+function* parseWithNotation(
+  table: Table,
+  meanings: ColumnMeanings,
+  options: ParseOptions,
+): Steps<ParsedFile | NotationQuestion> {
+  const evidence = createEvidence();
+  const onRecord = (record: DataRecord): void => addEvidence(evidence, record);
+  // Without proof, an answer or a question, every order gives the same dates.
+  const getDateOrder = (): DateOrder => inferDateOrder(evidence) ?? options.dateOrder ?? 'dayFirst';
+  const parseInOrder = (dateOrder: DateOrder): Steps<ParsedFile> =>
+    parseRows(table, meanings, onRecord, {
+      parseDateTime: createDateTimeParser(dateOrder),
+      massUnit: options.massUnit ?? null,
+      now: options.now ?? Infinity,
+    });
+
+  listFirstRecords(table, meanings).forEach(onRecord);
+  const assumedOrder = getDateOrder();
+  const parsedFile = yield* parseInOrder(assumedOrder);
   const question = findAmbiguity(evidence, options);
   if (question) return question;
-
-  // Without proof, an answer or a question, both orders give the same dates.
-  const dateOrder = inferDateOrder(evidence) ?? options.dateOrder ?? 'dayFirst';
-  return yield* parseRows(table, {
-    parseDateTime: createDateTimeParser(dateOrder),
-    massUnit: options.massUnit ?? null,
-    now: options.now ?? Infinity,
-  });
+  return getDateOrder() === assumedOrder ? parsedFile : yield* parseInOrder(getDateOrder());
 }
 
-function* parseRows(table: Table, options: RowOptions): Steps<ParsedFile> {
-  const rowByKey = new Map<string, CsvRow>();
-  const skippedRows: SkippedRow[] = [];
-
-  yield* visitRecords(table, ROW_PASS, (record) => {
-    const { lineNumber } = record;
-    const result = parseRow(record, options);
-    if ('reason' in result) {
-      skippedRows.push({ ...result, lineNumber });
-      return;
-    }
-    const key = `${getDuplicateKey(result)} ${getPersonKey(result)}`;
-    if (rowByKey.has(key)) skippedRows.push({ reason: 'duplicate', lineNumber });
-    else rowByKey.set(key, result);
-  });
-  return { status: 'parsed', rows: [...rowByKey.values()], skippedRows };
-}
-
-function* visitRecords(
-  table: Table,
-  { progress, recordsPerStep }: Pass,
-  visitRecord: (record: DataRecord) => void,
-): Steps<void> {
-  let recordCount = 0;
-  for (const record of readDataRecords(table)) {
-    visitRecord(record);
-    recordCount += 1;
-    if (recordCount % recordsPerStep === 0) {
-      yield progress.min + ((progress.max - progress.min) * record.lineNumber) / table.lines.length;
-    }
+/** Checks each limit before the work that it bounds. */
+function* openTable(text: string): Steps<Table | UnsupportedFile> {
+  // UTF-16 that is read as UTF-8 has a null character beside every digit.
+  if (text.slice(0, MAX_LINE_LENGTH).includes('\0')) return refuseFile('encoding');
+  if (['\n', '\r'].some((lineEnd) => hasMoreParts(text, lineEnd, MAX_LINE_COUNT))) {
+    return refuseFile('tooManyRows');
   }
+  yield 0;
+  const lines = splitLines(text);
+  if (lines.some((line) => line.length > MAX_LINE_LENGTH)) return refuseFile('tooManyColumns');
+  yield 0;
+  const table = yield* findTable(lines);
+  const isTooWide = (line: string): boolean =>
+    line.length >= MAX_COLUMN_COUNT &&
+    hasMoreParts(line, table.delimiter, MAX_COLUMN_COUNT) &&
+    splitCells(line, table.delimiter).length > MAX_COLUMN_COUNT;
+  return lines.some(isTooWide) ? refuseFile('tooManyColumns') : table;
+}
+
+function* decideColumns(
+  table: Table,
+  { columns, reviewsColumns }: FileAnswers,
+): Steps<ColumnMeanings | ColumnQuestion | UnsupportedFile> {
+  const namedColumns = readHeader(table.headerCells, table.declaredUnit);
+  const settledColumns = columns ?? (isSettled(table, namedColumns) ? namedColumns : undefined);
+  if (settledColumns && !reviewsColumns) return settledColumns;
+
+  const sample = yield* sampleColumns(table);
+  const suggestedColumns = settledColumns
+    ? sample.samples.map((_, index) => settledColumns[index] ?? null)
+    : suggestColumns(sample.samples, table.declaredUnit);
+  const missingColumn = findMissingColumn(suggestedColumns);
+  if (!missingColumn || reviewsColumns) {
+    return { status: 'needsColumns', suggestedColumns, ...sample };
+  }
+  // With the named columns, the result says for each row why it cannot be read.
+  if (!findMissingColumn(namedColumns)) return namedColumns;
+  return refuseFile(missingColumn === 'date' ? 'noDate' : 'noWeight');
+}
+
+/** Returns whether the header names one weight, and a date that the first rows really have. */
+function isSettled(table: Table, meanings: ColumnMeanings): boolean {
+  if (findMissingColumn(meanings)) return false;
+  const weights = table.headerCells
+    .map(findColumnMeaning)
+    .filter((meaning) => meaning?.field === 'weightKg');
+  if (new Set(weights.map((meaning) => meaning?.unit)).size < weights.length) return false;
+
+  return listFirstRecords(table, meanings).some(
+    ({ dateText, timeText }) => isDate(dateText) || isDate(timeText),
+  );
+}
+
+function hasMoreParts(text: string, separator: string, maxPartCount: number): boolean {
+  let index = -1;
+  for (let partCount = 1; partCount <= maxPartCount; partCount++) {
+    index = text.indexOf(separator, index + 1);
+    if (index === -1) return false;
+  }
+  return true;
+}
+
+function refuseFile(reason: UnsupportedFile['reason']): UnsupportedFile {
+  return { status: 'unsupported', reason };
 }

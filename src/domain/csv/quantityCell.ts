@@ -1,4 +1,4 @@
-import { type CsvUnit, findUnit } from './columns';
+import { type CsvUnit, findUnit } from './csvUnits';
 import { KG_PER_POUND, POUNDS_PER_STONE } from '../units/units';
 
 export interface CellQuantity {
@@ -11,6 +11,7 @@ export interface CellQuantity {
 const KG_PER_UNIT = new Map<CsvUnit | null, number>([
   ['kg', 1],
   ['g', 0.001],
+  ['jin', 0.5],
   ['lb', KG_PER_POUND],
   ['st', POUNDS_PER_STONE * KG_PER_POUND],
 ]);
@@ -20,15 +21,16 @@ const UNITS_WITH_THOUSANDS = new Set<CsvUnit | null>(['g', 'kcal', 'ohm']);
 
 const THOUSANDS_SEPARATOR = /^(\d{1,3})[.,\s'’](?=\d{3}(\D|$))/;
 const FULL_WIDTH_DIGIT = /[\uff10-\uff19]/;
-const NUMBER_AND_UNIT = /^(.*\d)\s*([a-z%]+)\.?$/i;
-const STONES_AND_POUNDS = /^(\d+)\s*st\s*(\d[\d.,]*)\s*(lbs?)?$/i;
+const NUMBER_AND_UNIT = /^(.*\d)\s*([a-z%\u0400-\uffff]+)\.?$/i;
+const STONES_AND_POUNDS = /^(\d+)\s*st(?:ones?)?[\s:,]*(\d[\d.,]*)\s*(lbs?)?$/i;
 /** Text without a digit, such as "--" or "null", or a spreadsheet error such as "#DIV/0!". */
 const MISSING_VALUE = /^(\D*$|#)/;
 
 /** Parses a trimmed cell. Returns null for a missing value, which several apps write as zero. */
 export function parseQuantityCell(text: string, columnUnit: CsvUnit | null): CellQuantity | null {
   // Most cells are plain numbers, and `Number` is several times faster than the patterns.
-  const amount = UNITS_WITH_THOUSANDS.has(columnUnit) ? NaN : Number(text);
+  const mayHaveThousands = UNITS_WITH_THOUSANDS.has(columnUnit) && text.includes('.');
+  const amount = mayHaveThousands ? NaN : Number(text);
   const quantity = Number.isNaN(amount)
     ? parseFormattedQuantity(text, columnUnit)
     : { amount, unit: columnUnit };

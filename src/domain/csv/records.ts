@@ -8,13 +8,15 @@ export interface CsvRecord {
 
 /** Papa Parse receives this many lines at a time, so that the cells of a large file never coexist. */
 const BATCH_LINE_COUNT = 200;
+/** Reading these lines singly bounds the batches that a file full of stray quotation marks needs. */
+const RECOVERY_LINE_COUNT = 20;
 
 export function splitLines(text: string): string[] {
-  return text.replaceAll('\r\n', '\n').replaceAll('\r', '\n').split('\n');
+  return text.split(/\r\n|\r|\n/);
 }
 
 export function splitCells(line: string, delimiter: string): string[] {
-  return Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? [];
+  return normalizeCells(parseLine(line, delimiter), delimiter);
 }
 
 /** Yields the records of `lines` from `firstLineIndex` on. */
@@ -26,20 +28,34 @@ export function* readRecords(
   let lineIndex = firstLineIndex;
   while (lineIndex < lines.length) {
     const batch = lines.slice(lineIndex, lineIndex + BATCH_LINE_COUNT);
-    for (const cells of parseLeadingRecords(batch, delimiter)) {
-      yield { cells, lineNumber: lineIndex + 1 };
-      lineIndex += cells.join('').split('\n').length;
+    const records = parseLeadingRecords(batch, delimiter);
+    for (const cells of records) {
+      yield { cells: normalizeCells(cells, delimiter), lineNumber: lineIndex + 1 };
+      lineIndex += records.length === batch.length ? 1 : cells.join('').split('\n').length;
     }
   }
 }
 
 /**
  * Returns the records before the first quoting error, such as a cell that continues in the next
- * batch. An error in the first record ends that record at its line break, so that a stray quotation
- * mark cannot hide the rows below it.
+ * batch. After an error in the first record, each line is a record, so that a stray quotation mark
+ * cannot hide the rows below it.
  */
 function parseLeadingRecords(lines: string[], delimiter: string): string[][] {
   const { data, errors } = Papa.parse<string[]>(lines.join('\n'), { delimiter, newline: '\n' });
   const records = data.slice(0, errors[0]?.row);
-  return records.length > 0 ? records : [splitCells(lines[0] ?? '', delimiter)];
+  if (records.length > 0) return records;
+  return lines.slice(0, RECOVERY_LINE_COUNT).map((line) => parseLine(line, delimiter));
+}
+
+function parseLine(line: string, delimiter: string): string[] {
+  return Papa.parse<string[]>(line, { delimiter, newline: '\n' }).data[0] ?? [];
+}
+
+function normalizeCells(cells: string[], delimiter: string): string[] {
+  // Columns that are aligned with spaces have a varying number of them in between.
+  if (delimiter === ' ') return cells.filter((cell) => cell !== '');
+  // A spreadsheet that expected another delimiter saves the whole line as one quoted cell.
+  const onlyCell = cells.length === 1 ? cells[0] : undefined;
+  return onlyCell?.includes(delimiter) ? parseLine(onlyCell, delimiter) : cells;
 }

@@ -1,119 +1,101 @@
-import { isSameDay } from 'date-fns';
-import { millisecondsInSecond } from 'date-fns/constants';
-
-import { unescapeFormula } from './barefootFormat';
-import type { CsvField, CsvUnit } from './columns';
-import { type CellDateTime, type DateTimeParser, toPhoneInstant } from './dateTimeCell';
+import { parseOrigin, unescapeFormula } from './barefootFormat';
+import { type DataRecord, getCell, isBlankCell } from './dataRecords';
+import type { DateTimeParser } from './dateTimeCell';
+import { isWeightRecordType } from './headerHints';
+import type { RowProblem, ValueProblem } from './problems';
 import { parseQuantityCell } from './quantityCell';
-import { type MetricProblem, parseRowMetrics } from './rowMetrics';
-import { type DataRecord, getCell } from './table';
-import { isValidImpedance } from '../composition/composition';
+import { parseRowInstant } from './rowInstant';
+import { parseCompositionValue, parseWeight } from './rowMetrics';
+import type { ImportRow } from '../import/importRow';
 import { isWithin } from '../math/interval';
-import { HEIGHT_RANGE_CM, isMinor, type Member } from '../members/member';
-import {
-  calculateManualValues,
-  calculateScaleValues,
-  type ManualMeasurement,
-  type ReadingValues,
-} from '../readings/reading';
-import { getLocalDay, type LocalInstant } from '../time/localTime';
-import { type MassUnit, toGrams } from '../units/units';
-
-type ReadingOrigin = Pick<ReadingValues, 'source' | 'impedanceOhm' | 'formulaVersion'>;
-
-/** A valid reading from a file, not yet assigned to a member. */
-export interface CsvRow extends ManualMeasurement {
-  personName: string | null;
-  heightCm: number | null;
-  /** Null unless the file is Barefoot's own export. */
-  origin: ReadingOrigin | null;
-}
-
-export type RowProblem =
-  | MetricProblem
-  | { reason: 'extraCells' | 'duplicate' | 'todayWithoutTime' }
-  | { reason: 'invalidDate' | 'futureDate'; cellText: string };
+import { HEIGHT_RANGE_CM } from '../members/member';
+import { MAX_NOTE_LENGTH } from '../readings/reading';
+import type { MassUnit } from '../units/units';
 
 export interface RowOptions {
   parseDateTime: DateTimeParser;
   massUnit: MassUnit | null;
+  delimiter: string;
   now: number;
+  /** Receives each optional value that the returned row lacks. */
+  onOmitValue: (problem: ValueProblem, lineNumber: number) => void;
 }
 
-export function parseRow(record: DataRecord, options: RowOptions): CsvRow | RowProblem {
-  const { cells, layout, dateTimeText } = record;
-  // An unquoted delimiter, such as a decimal comma, moves every later value to another column.
-  const extraCells = cells.slice(layout.headerCells.length);
-  if (extraCells.some((cell) => /\d/.test(cell))) return { reason: 'extraCells' };
+/** A decoder puts it where the bytes are not UTF-8. */
+const REPLACEMENT_CHARACTER = '\ufffd';
+const TRAILING_HIGH_SURROGATE = /[\ud800-\udbff]$/;
 
-  const dateTime = options.parseDateTime(dateTimeText);
-  if (!dateTime) return { reason: 'invalidDate', cellText: dateTimeText };
-  if (dateTime.takenAt > options.now) {
-    const isTodayWithoutTime =
-      isSameDay(dateTime.takenAt, options.now) && !dateTimeText.includes(':');
-    return isTodayWithoutTime
-      ? { reason: 'todayWithoutTime' }
-      : { reason: 'futureDate', cellText: dateTimeText };
+export function parseRow(record: DataRecord, options: RowOptions): ImportRow | RowProblem {
+  const { layout, lineNumber, timeText } = record;
+  const { onOmitValue } = options;
+  if (hasShiftedCells(record)) return { reason: 'extraCells' };
+  if (layout.columns.has('recordType') && !isWeightRecordType(getCell(record, 'recordType'))) {
+    return { reason: 'otherRecordType' };
+  }
+  const instant = parseRowInstant(record, options.parseDateTime, options.now);
+  if ('reason' in instant) return instant;
+  const weight = parseWeight(record, options.massUnit);
+  if ('reason' in weight) return weight;
+  if (!instant.hasTime && !isBlankCell(timeText)) {
+    onOmitValue({ reason: 'invalidTime', cellText: timeText }, lineNumber);
   }
 
-  const metrics = parseRowMetrics(record, options.massUnit);
-  if ('reason' in metrics) return metrics;
-
-  const heightCm = parseNumberCell(record, 'heightCm', 'cm');
+  const heightCm = parseQuantityCell(getCell(record, 'heightCm'), 'cm')?.amount ?? NaN;
+  // One literal, because spreading parts into a row takes longer than parsing it.
   return {
-    ...metrics,
-    ...toLocalInstant(dateTime, layout.isBarefootExport),
+    takenAt: instant.takenAt,
+    utcOffsetMinutes: instant.utcOffsetMinutes,
+    weightKg: weight.weightKg,
+    fatPct: parseCompositionValue(record, 'fatPct', weight, onOmitValue),
+    visceralLevel: parseCompositionValue(record, 'visceralLevel', weight, onOmitValue),
+    waterPct: parseCompositionValue(record, 'waterPct', weight, onOmitValue),
+    skeletalMusclePct: parseCompositionValue(record, 'skeletalMusclePct', weight, onOmitValue),
+    muscleMassKg: parseCompositionValue(record, 'muscleMassKg', weight, onOmitValue),
+    boneMassKg: parseCompositionValue(record, 'boneMassKg', weight, onOmitValue),
+    proteinPct: parseCompositionValue(record, 'proteinPct', weight, onOmitValue),
+    bmrKcal: parseCompositionValue(record, 'bmrKcal', weight, onOmitValue),
+    bodyAge: parseCompositionValue(record, 'bodyAge', weight, onOmitValue),
+    note: parseNote(record, options),
     personName: unescapeFormula(getCell(record, 'personName')) || null,
     heightCm: isWithin(heightCm, HEIGHT_RANGE_CM) ? heightCm : null,
     origin: layout.isBarefootExport ? parseOrigin(record) : null,
   };
 }
 
-/**
- * A row from another app becomes a manual reading. A row from an export is restored as it was,
- * except that a minor gets no estimates.
- */
-export function calculateImportedValues(member: Member, row: CsvRow): ReadingValues {
-  if (!row.origin) return calculateManualValues(member, row);
-  const heightCm = row.heightCm ?? member.heightCm;
-  if (row.origin.source === 'scale' && isMinor(member, getLocalDay(row))) {
-    return calculateScaleValues({ ...member, heightCm }, { ...row, ...row.origin });
+/** An unquoted delimiter, such as a decimal comma, moves every later value to another column. */
+function hasShiftedCells(record: DataRecord): boolean {
+  const { cells, layout } = record;
+  if (cells.length <= layout.meanings.length) return false;
+  if (isNoteLast(record)) return /^\d+$/.test(getCell(record, 'note'));
+  return cells.slice(layout.meanings.length).some((cell) => /\d/.test(cell));
+}
+
+function isNoteLast({ layout }: DataRecord): boolean {
+  return layout.meanings.at(-1)?.field === 'note';
+}
+
+function parseNote(record: DataRecord, { delimiter, onOmitValue }: RowOptions): string | null {
+  // A note is one line, as when it is typed.
+  const note = getNoteText(record, delimiter).replace(/\s+/g, ' ').trim();
+  if (!record.layout.isBarefootExport && note.includes(REPLACEMENT_CHARACTER)) {
+    onOmitValue({ reason: 'noteEncoding' }, record.lineNumber);
+    return null;
   }
-  return { ...calculateManualValues({ id: member.id, heightCm }, row), ...row.origin };
+  if (note.length <= MAX_NOTE_LENGTH) return note || null;
+  onOmitValue({ reason: 'noteTooLong' }, record.lineNumber);
+  return note.slice(0, MAX_NOTE_LENGTH).replace(TRAILING_HIGH_SURROGATE, '');
 }
 
-/** Two readings of one person are duplicates when they have the same second and weight. */
-export function getDuplicateKey(reading: Pick<CsvRow, 'takenAt' | 'weightKg'>): string {
-  return `${Math.floor(reading.takenAt / millisecondsInSecond)} ${toGrams(reading.weightKg)}`;
-}
-
-export function countRows(groups: { rows: CsvRow[] }[]): number {
-  return groups.reduce((sum, { rows }) => sum + rows.length, 0);
-}
-
-/** Other apps write UTC wherever the reading was taken, so only Barefoot's zero offset is local. */
-function toLocalInstant(dateTime: CellDateTime, isBarefootExport: boolean): LocalInstant {
-  const { takenAt, statedOffsetMinutes } = dateTime;
-  if (statedOffsetMinutes === null || (statedOffsetMinutes === 0 && !isBarefootExport)) {
-    return toPhoneInstant(takenAt);
-  }
-  return { takenAt, utcOffsetMinutes: statedOffsetMinutes };
-}
-
-function parseOrigin(record: DataRecord): ReadingOrigin {
-  if (getCell(record, 'source').toLowerCase() !== 'scale') {
-    return { source: 'manual', impedanceOhm: null, formulaVersion: null };
-  }
-  const impedanceOhm = Math.round(parseNumberCell(record, 'impedanceOhm', 'ohm'));
-  const formulaVersion = Math.round(parseNumberCell(record, 'formulaVersion', ''));
-  return {
-    source: 'scale',
-    impedanceOhm: isValidImpedance(impedanceOhm) ? impedanceOhm : null,
-    formulaVersion: formulaVersion >= 1 ? formulaVersion : null,
-  };
-}
-
-/** Returns NaN for a missing or invalid value. */
-function parseNumberCell(record: DataRecord, field: CsvField, unit: CsvUnit): number {
-  return parseQuantityCell(getCell(record, field), unit)?.amount ?? NaN;
+/** A note in the last column keeps its unquoted delimiters. */
+function getNoteText(record: DataRecord, delimiter: string): string {
+  const { cells, layout } = record;
+  const index = layout.columns.get('note')?.index;
+  if (index === undefined) return '';
+  if (layout.isBarefootExport) return unescapeFormula(cells[index] ?? '');
+  const parts = cells.slice(index, isNoteLast(record) ? undefined : index + 1);
+  const text = parts
+    .filter((part) => part !== '')
+    .join(delimiter)
+    .trim();
+  return isBlankCell(text) ? '' : text;
 }

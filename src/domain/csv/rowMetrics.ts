@@ -1,55 +1,52 @@
+import type { CsvUnit } from './csvUnits';
+import { type DataRecord, getCell, getWeightText } from './dataRecords';
+import type { MetricProblem, RowProblem } from './problems';
 import { type CellQuantity, convertQuantity, parseQuantityCell } from './quantityCell';
-import { type DataRecord, getCell, getWeightText } from './table';
 import { roundTo } from '../math/rounding';
-import {
-  type Composition,
-  COMPOSITION_KEYS,
-  type CompositionKey,
-  EMPTY_COMPOSITION,
-  isValidMetricValue,
-  METRICS,
-} from '../metrics/metrics';
+import { type CompositionKey, isValidMetricValue, METRICS } from '../metrics/metrics';
 import type { MassUnit } from '../units/units';
 
-type ImportedKey = CompositionKey | 'weightKg';
-
-export interface RowMetrics extends Composition {
+interface RowWeight {
   weightKg: number;
+  /** The unit in the file, which also applies to the row's other masses that state none. */
+  unit: CsvUnit | null;
 }
-
-export type MetricProblem =
-  | { reason: 'missingWeight' }
-  | { reason: 'notANumber' | 'outOfRange'; metricKey: ImportedKey; cellText: string };
 
 /** Masses are stored to the gram. */
 const KILOGRAM_DECIMAL_COUNT = 3;
 
-/** Returns the metrics of `record` in their storage units, or the first one that is invalid. */
-export function parseRowMetrics(
-  record: DataRecord,
-  massUnit: MassUnit | null,
-): RowMetrics | MetricProblem {
-  const { columns, weightUnit } = record.layout;
-  const weight = parseQuantityCell(getWeightText(record), weightUnit ?? massUnit);
-  if (!weight) return { reason: 'missingWeight' };
-  const weightKg = toMetricValue(record, 'weightKg', weight);
-  if (!isValidMetricValue('weightKg', weightKg)) return createProblem(record, 'weightKg', weightKg);
+export function parseWeight(record: DataRecord, massUnit: MassUnit | null): RowWeight | RowProblem {
+  const cellText = getWeightText(record);
+  const columnUnit = record.layout.columns.get('weightKg')?.unit ?? massUnit;
+  const quantity = parseQuantityCell(cellText, columnUnit);
+  if (!quantity) return { reason: 'missingWeight' };
+  const weightKg = toMetricValue(record, 'weightKg', quantity);
+  return isValidMetricValue('weightKg', weightKg)
+    ? { weightKg, unit: quantity.unit }
+    : createProblem('weightKg', weightKg, cellText);
+}
 
-  const metrics: RowMetrics = { ...EMPTY_COMPOSITION, weightKg };
-  for (const key of COMPOSITION_KEYS) {
-    const column = columns[key];
-    const quantity = column && parseQuantityCell(getCell(record, key), column.unit ?? weight.unit);
-    if (!quantity) continue;
-    const value = toMetricValue(record, key, quantity, weightKg);
-    if (!isValidMetricValue(key, value, weightKg)) return createProblem(record, key, value);
-    metrics[key] = value;
-  }
-  return metrics;
+/** Returns the metric in its storage unit, or null when the row has no valid value. */
+export function parseCompositionValue(
+  record: DataRecord,
+  key: CompositionKey,
+  { weightKg, unit }: RowWeight,
+  onOmitValue: (problem: MetricProblem, lineNumber: number) => void,
+): number | null {
+  const column = record.layout.columns.get(key);
+  if (!column) return null;
+  const cellText = getCell(record, key);
+  const quantity = parseQuantityCell(cellText, column.unit ?? unit);
+  if (!quantity) return null;
+  const value = toMetricValue(record, key, quantity, weightKg);
+  if (isValidMetricValue(key, value, weightKg)) return value;
+  onOmitValue(createProblem(key, value, cellText), record.lineNumber);
+  return null;
 }
 
 function toMetricValue(
   { layout }: DataRecord,
-  key: ImportedKey,
+  key: MetricProblem['metricKey'],
   quantity: CellQuantity,
   weightKg?: number,
 ): number {
@@ -60,7 +57,10 @@ function toMetricValue(
   return roundTo(value, unit === 'kg' ? KILOGRAM_DECIMAL_COUNT : precision);
 }
 
-function createProblem(record: DataRecord, metricKey: ImportedKey, value: number): MetricProblem {
-  const reason = Number.isNaN(value) ? 'notANumber' : 'outOfRange';
-  return { reason, metricKey, cellText: getCell(record, metricKey) };
+function createProblem(
+  metricKey: MetricProblem['metricKey'],
+  value: number,
+  cellText: string,
+): MetricProblem {
+  return { reason: Number.isNaN(value) ? 'notANumber' : 'outOfRange', metricKey, cellText };
 }

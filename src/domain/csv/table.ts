@@ -1,101 +1,141 @@
 /** Finds the table of readings among the titles, comments and other sections of a file. */
-import { type CsvField, type CsvUnit, findColumnMeaning, findUnit } from './columns';
-import { createLayout, type Layout, listMissingColumns, type RequiredColumn } from './layout';
-import { type CsvRecord, readRecords, splitCells, splitLines } from './records';
-import { POUNDS_PER_STONE } from '../units/units';
+import { findMissingColumn } from './columns';
+import { type CsvUnit, findUnit } from './csvUnits';
+import { isDate } from './dateTimeCell';
+import { getHeaderHint } from './headerHints';
+import { readHeader } from './layout';
+import { MAX_COLUMN_COUNT } from './limits';
+import { parseQuantityCell } from './quantityCell';
+import { type CsvRecord, readRecords, splitCells } from './records';
+import { type Steps, visitInSteps } from './steps';
+import { isTimeOfDay } from './timeOfDay';
 
 export interface Table {
   lines: string[];
   delimiter: string;
-  headerLineIndex: number;
-  /** Empty when the header is usable. */
-  missingColumns: RequiredColumn[];
+  /** As the file has them. Empty without a header. */
+  rawHeaderCells: string[];
+  /** With the units from a row of units below the header. */
+  headerCells: string[];
+  firstRowIndex: number;
+  /** The mass unit that the file states above the header. */
+  declaredUnit: CsvUnit | null;
 }
 
-export interface DataRecord extends CsvRecord {
-  layout: Layout;
-  /** The date and the time, joined when they have separate columns. */
-  dateTimeText: string;
+interface TableStart {
+  delimiter: string;
+  /** -1 without a header. */
+  headerIndex: number;
 }
 
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_HEADER_LINE_COUNT = 100;
-const MAX_HEADER_LENGTH = 2000;
+/** On a tie the first wins, because commas also occur inside dates and numbers. */
+const DELIMITERS = ['\t', ';', '|', ',', '，'];
+const SEARCHED_LINE_COUNT = 100;
+/** A date and a number are expected among the first cells of a row. */
+const SEARCHED_CELL_COUNT = 40;
 /** Libra writes "#Units:kg" above its header. */
-const UNIT_DECLARATION = /^\W*units?\W+(\w+)/im;
-const DIGIT = /\d/;
+const UNIT_DECLARATION = /^\W{0,3}units?\W{1,3}(\w+)/im;
+const YEAR = /^(19|20)\d\d$/;
 
-/** Returns the first line and delimiter that give the most required columns. */
-export function findTable(text: string): Table {
-  const lines = splitLines(text);
-  const candidates = lines.slice(0, MAX_HEADER_LINE_COUNT).flatMap((line, headerLineIndex) =>
-    DELIMITERS.map((delimiter): Table => {
-      const layout = createLayout(splitCells(line.slice(0, MAX_HEADER_LENGTH), delimiter));
-      return { lines, delimiter, headerLineIndex, missingColumns: listMissingColumns(layout) };
-    }),
-  );
-  return candidates.reduce((best, candidate) =>
-    candidate.missingColumns.length < best.missingColumns.length ? candidate : best,
-  );
+export function* findTable(lines: string[]): Steps<Table> {
+  const firstLines = lines.slice(0, SEARCHED_LINE_COUNT);
+  const { delimiter, headerIndex } =
+    findKnownHeader(firstLines) ?? (yield* findStartByContent(firstLines));
+  const rawHeaderCells = splitCells(lines[headerIndex] ?? '', delimiter);
+  const nextCells = splitCells(lines[headerIndex + 1] ?? '', delimiter);
+  const hasUnitRow = isUnitRow(nextCells);
+  const preamble = lines.slice(0, Math.max(headerIndex, 0)).join('\n');
+  return {
+    lines,
+    delimiter,
+    rawHeaderCells,
+    headerCells: hasUnitRow ? appendUnits(rawHeaderCells, nextCells) : rawHeaderCells,
+    firstRowIndex: headerIndex + (hasUnitRow ? 2 : 1),
+    declaredUnit: findUnit(UNIT_DECLARATION.exec(preamble)?.[1] ?? '') ?? null,
+  };
 }
 
-/**
- * Yields the records that should be readings. Each header starts a section, and a section without a
- * weight column, such as Fitbit's activities, is ignored. So is a record without a digit.
- */
-export function* readDataRecords(table: Table): Generator<DataRecord> {
-  const { lines, delimiter, headerLineIndex } = table;
-  const declaredUnit = findDeclaredUnit(table);
-  let layout = createLayout([]);
+/** Visits every record below the header. */
+export function visitRecords(
+  { lines, delimiter, firstRowIndex }: Table,
+  visitRecord: (record: CsvRecord) => void,
+): Steps<void> {
+  const records = readRecords(lines, delimiter, firstRowIndex);
+  return visitInSteps(records, { itemCount: lines.length, range: { min: 0, max: 1 } }, visitRecord);
+}
 
-  for (const { cells, lineNumber } of readRecords(lines, delimiter, headerLineIndex)) {
-    const record = { cells, lineNumber, layout, dateTimeText: getDateTimeText({ cells, layout }) };
-    const hasDate = DIGIT.test(record.dateTimeText);
-    if (!hasDate && isHeader(cells)) {
-      layout = createLayout(cells, declaredUnit);
-    } else if (!hasDate && findUnit(getCell(record, 'weightKg'))) {
-      layout = createLayout(appendUnits(layout.headerCells, cells), declaredUnit);
-    } else if (layout.columns.weightKg && (hasDate || DIGIT.test(cells.join('')))) {
-      yield record;
+/** Returns the first line that names a date and a weight as a supported app does. */
+function findKnownHeader(lines: string[]): TableStart | null {
+  for (const [headerIndex, line] of lines.entries()) {
+    if (!/weight/i.test(line)) continue;
+    const delimiter = DELIMITERS.find((candidate) => {
+      const cells = splitCells(line, candidate).slice(0, MAX_COLUMN_COUNT);
+      return findMissingColumn(readHeader(cells, null)) === null;
+    });
+    if (delimiter) return { delimiter, headerIndex };
+  }
+  return null;
+}
+
+/** Chooses the delimiter that gives the most rows with a date or time beside a number. */
+function* findStartByContent(lines: string[]): Steps<TableStart> {
+  const firstDelimiter = DELIMITERS.find((delimiter) => lines[0]?.includes(delimiter)) ?? ',';
+  let best = { delimiter: firstDelimiter, headerIndex: 0, dataRowCount: 0 };
+  for (const delimiter of [...DELIMITERS, ' ']) {
+    // Spaces also separate a date from its time and the words of a note, so they are a last resort.
+    if (delimiter === ' ' && best.dataRowCount > 0) break;
+    const rows = lines.map((line) => splitCells(line, delimiter).slice(0, SEARCHED_CELL_COUNT));
+    const areDataRows = rows.map(isDataRow);
+    const dataRowCount = areDataRows.filter(Boolean).length;
+    if (dataRowCount > best.dataRowCount) {
+      const headerIndex = findHeaderIndex(rows.slice(0, areDataRows.indexOf(true)));
+      best = { delimiter, headerIndex, dataRowCount };
     }
+    yield 0;
   }
+  return best;
 }
 
-/** Returns the trimmed cell of `field`, or an empty string when the file has no such column. */
-export function getCell(record: Pick<DataRecord, 'cells' | 'layout'>, field: CsvField): string {
-  const column = record.layout.columns[field];
-  return column ? (record.cells[column.index] ?? '').trim() : '';
+function isDataRow(row: string[]): boolean {
+  const cells = row.map((cell) => cell.trim());
+  const dateIndex = cells.findIndex((cell) => isDate(cell) || isTimeOfDay(cell));
+  const numberCount = cells.filter((cell, index) => index !== dateIndex && isNumber(cell)).length;
+  if (dateIndex !== -1) return numberCount > 0;
+  // A date in three columns has at least its year and its day beside the weight.
+  return numberCount >= 3 && cells.some((cell) => YEAR.test(cell));
 }
 
-/** Returns the weight cell, joined with a separate cell for its unit or its stones. */
-export function getWeightText(record: DataRecord): string {
-  const weightText = getCell(record, 'weightKg');
-  const stonesText = getCell(record, 'weightStones');
-  // From 14 up, the pounds are the whole weight and not the remainder after the stones.
-  if (stonesText !== '' && parseFloat(weightText || '0') < POUNDS_PER_STONE) {
-    return `${stonesText} st ${weightText}`.trim();
-  }
-  return /\d$/.test(weightText) ? weightText + getCell(record, 'weightUnit') : weightText;
+function isNumber(cell: string): boolean {
+  return (parseQuantityCell(cell, null)?.amount ?? 0) > 0;
 }
 
-function getDateTimeText(record: Pick<DataRecord, 'cells' | 'layout'>): string {
-  if (record.layout.columns.dateTime) return getCell(record, 'dateTime');
-  return `${getCell(record, 'date')} ${getCell(record, 'time')}`.trim();
+/** Returns the last of the rows above the data that has the most names, or -1. */
+function findHeaderIndex(rows: string[][]): number {
+  const nameCounts = rows.map((cells, index) => {
+    const isBelowHeader = isUnitRow(cells) && countNames(rows[index - 1] ?? []) > 1;
+    const isCandidate = cells.length > 1 && !cells.some((cell) => isDate(cell.trim()));
+    return isCandidate && !isBelowHeader ? countNames(cells) : 0;
+  });
+  return nameCounts.lastIndexOf(Math.max(1, ...nameCounts));
 }
 
-function isHeader(cells: string[]): boolean {
-  return !listMissingColumns(createLayout(cells)).includes('date');
+function countNames(cells: string[]): number {
+  return cells.filter((cell) => /^[^\d]*[a-z\u00c0-\ufffd]/i.test(cell)).length;
 }
 
-/** Merges a row of units into the header above it. A unit in the header itself stays. */
+/** "date,kg" is a header and not a row of units, because it names a column. */
+function isUnitRow(cells: string[]): boolean {
+  return (
+    cells.some((cell) => findUnit(cell)) &&
+    !cells.some((cell) => /^\s*\d/.test(cell) || isDate(cell) || getHeaderHint(cell).meaning)
+  );
+}
+
+/** A unit in the header itself stays. */
 function appendUnits(headerCells: string[], unitCells: string[]): string[] {
   return headerCells.map((headerCell, index) => {
-    const mergedCell = `${headerCell} ${unitCells[index] ?? ''}`;
-    return findColumnMeaning(mergedCell) ? mergedCell : headerCell;
+    const unitCell = unitCells[index] ?? '';
+    const isMissingUnit = findUnit(unitCell) && getHeaderHint(headerCell).unit === null;
+    return isMissingUnit ? `${headerCell} ${unitCell}` : headerCell;
   });
-}
-
-function findDeclaredUnit({ lines, headerLineIndex }: Table): CsvUnit | null {
-  const [, unitText = ''] = UNIT_DECLARATION.exec(lines.slice(0, headerLineIndex).join('\n')) ?? [];
-  return findUnit(unitText) ?? null;
 }

@@ -6,31 +6,26 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { listFirstReadingDays } from '@/db/csvQueries';
-import { members as membersTable } from '@/db/schema/members';
-import { readings as readingsTable } from '@/db/schema/readings';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
-import { useMembers } from '@/hooks/useMembers';
+import { useIsRestorePending } from '@/hooks/useIsRestorePending';
+import { useSelectedMember } from '@/hooks/useMembers';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
 import type { StackScreenProps } from '@/routes';
 
 import { ExportOptions } from './ExportOptions';
 import { ProgressCard } from './ProgressCard';
+import { useFirstReadingDays } from './queries';
+import { RestoreWaitCard } from './RestoreWaitCard';
 import { useCancellableAction } from './useCancellableAction';
 
 export function CsvExportScreen({ navigation }: StackScreenProps<'CsvExport'>): ReactElement {
   const { files } = usePlatform();
   const { csv } = useServices();
-  const members = useMembers();
-  const query = useDatabaseQuery(
-    ['firstReadingDays'],
-    [membersTable, readingsTable],
-    listFirstReadingDays,
-  );
-  const [chosenId, setChosenId] = useState<string | null>(null);
-  const member = members.length === 1 ? members[0] : members.find(({ id }) => id === chosenId);
-  const memberId = member?.id ?? null;
+  const selectedMember = useSelectedMember();
+  const isRestorePending = useIsRestorePending();
+  const query = useFirstReadingDays();
+  const [chosenId, setChosenId] = useState<string | null>(selectedMember.id);
+  const memberId = chosenId !== null && query.data?.has(chosenId) ? chosenId : null;
 
   const exportReadings = useCancellableAction(async (options) => {
     await csv.shareExport(memberId, options);
@@ -47,6 +42,13 @@ export function CsvExportScreen({ navigation }: StackScreenProps<'CsvExport'>): 
           percent={exportReadings.percent}
           onCancel={exportReadings.cancel}
         />
+      </Screen>
+    );
+  }
+  if (isRestorePending) {
+    return (
+      <Screen header={header}>
+        <RestoreWaitCard message="You can export as soon as they have all arrived, so that your file is complete." />
       </Screen>
     );
   }

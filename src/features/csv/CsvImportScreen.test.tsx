@@ -1,8 +1,12 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
 import { countReadings, findLatestReading } from '@/db/readingQueries';
+import { members } from '@/db/schema/members';
+import { importCsvText } from '@testing/csvTransfer';
 import { renderScreen } from '@testing/renderScreen';
+import { startRestore } from '@testing/startRestore';
 import { addManualReading, addMember, createTestContext } from '@testing/testContext';
+import { ZEPP_ARCHIVE, ZEPP_PASSWORD } from '@testing/zeppArchive';
 
 import { CsvImportScreen } from './CsvImportScreen';
 
@@ -54,7 +58,7 @@ function countReadingsByMember() {
 
 it('previews the count and the date range without saving', async () => {
   await chooseFile({ text: ONE_PERSON });
-  expect(await screen.findByLabelText('2 readings')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('2 new readings')).toBeOnTheScreen();
   expect(screen.getByText('Mar 17, 2025 – Apr 2, 2025')).toBeOnTheScreen();
   expect(await countReadingsByMember()).toEqual({ sam: 0, maya: 0 });
 });
@@ -70,7 +74,7 @@ describe('after an import for a chosen member', () => {
 
   beforeEach(async () => {
     ({ openedRoutes } = await chooseFile({ text: ONE_PERSON }));
-    await pressButton('Member for Whole file: Sam');
+    await pressButton('Member for All readings: Sam');
     await selectOption('Maya');
     await confirmImport();
   });
@@ -112,25 +116,138 @@ it('asks again after an answer that leaves no valid row', async () => {
   await chooseFile({ text: 'Date,Weight\n2025-03-17,200' });
   await answerQuestion(/Stones/);
   await screen.findByText('No readings to import');
-  await pressButton('Change');
+  await pressButton(/Change answers/);
   expect(await screen.findByText('Which unit is this file in?')).toBeOnTheScreen();
 });
 
-it('says how many readings were already there', async () => {
+it('names a skipped person in the result', async () => {
+  await chooseFile({ text: TWO_PEOPLE });
+  await confirmImport();
+  expect(screen.getByText('Mum was skipped')).toBeOnTheScreen();
+});
+
+it('names a skipped person when the others have nothing new', async () => {
+  await importCsvText(context, sam, ONE_PERSON);
+  await chooseFile({ text: TWO_PEOPLE });
+  expect(await screen.findByText('Skipping Mum')).toBeOnTheScreen();
+});
+
+it('prefills a new member from the file', async () => {
+  const { openedRoutes } = await chooseFile({
+    text: 'Date,Name,Weight (kg),Height\n2025-03-17,Mum,62,164',
+  });
+  await pressButton('Add Mum as a member');
+  expect(openedRoutes).toMatchObject([
+    { name: 'MemberEdit', params: { prefill: { name: 'Mum', heightCm: 164 } } },
+  ]);
+});
+
+it('counts only what is new', async () => {
   await addManualReading(context, sam, { takenAt: Date.parse('2025-03-17T12:00'), weightKg: 81 });
   await chooseFile({ text: ONE_PERSON });
+  expect(await screen.findByText('Import 1 reading')).toBeOnTheScreen();
+  expect(screen.getByText('1 already saved')).toBeOnTheScreen();
+});
+
+it('imports a possible duplicate once it is included', async () => {
+  await addManualReading(context, sam, { takenAt: Date.parse('2025-03-17T12:00'), weightKg: 85 });
+  await chooseFile({ text: ONE_PERSON });
+  await userEvent.press(
+    await screen.findByRole('switch', { name: 'Include 1 possible duplicate' }),
+  );
   await confirmImport();
-  expect(screen.getByText('Skipped 1 reading that you already had.')).toBeOnTheScreen();
+  expect(await countReadingsByMember()).toEqual({ sam: 3, maya: 0 });
+});
+
+it('imports the column and the unit that the user chose', async () => {
+  await chooseFile({ text: 'datum,früh,spät\n2025-03-17,198,200' });
+  await pressButton('spät: Skip');
+  await selectOption('Weight');
+  await selectOption('lb');
+  await pressButton('Done');
+  await pressButton('Preview 1 reading');
+  await confirmImport();
+  const reading = await context.database.read((db) => findLatestReading(db, sam.id));
+  expect(reading.weightKg).toBe(90.718);
+});
+
+it('previews an encrypted ZIP after its password', async () => {
+  await chooseFile({ name: 'export.zip', readBytes: async () => ZEPP_ARCHIVE });
+  await userEvent.type(await screen.findByLabelText('Password'), ZEPP_PASSWORD);
+  await pressButton('Open');
+  expect(await screen.findByText('Import 2 readings')).toBeOnTheScreen();
+});
+
+it('undoes an earlier import', async () => {
+  await importCsvText(context, sam, ONE_PERSON);
+  await renderScreen(context, CsvImportScreen);
+  await pressButton(/Undo/);
+  await pressButton('Remove readings');
+  await screen.findByText('2 readings removed');
+  expect(await countReadingsByMember()).toEqual({ sam: 0, maya: 0 });
+});
+
+it('asks before Back stops an import', async () => {
+  const { isClosed } = await chooseFile({ text: ONE_PERSON });
+  await screen.findByText('Import 2 readings');
+  let releaseDatabase;
+  void context.database.read(() => new Promise((resolve) => (releaseDatabase = resolve)));
+  await pressButton('Import 2 readings');
+  await pressButton('Back');
+  await pressButton('Keep importing');
+  releaseDatabase();
+  await screen.findByText('2 readings imported');
+  expect(isClosed()).toBe(false);
+});
+
+it('waits for an unfinished restore', async () => {
+  await startRestore(context, sam);
+  await renderScreen(context, CsvImportScreen);
+  expect(await screen.findByText('Still restoring your readings')).toBeOnTheScreen();
+  expect(screen.queryByText('Choose a file')).toBeNull();
+});
+
+it.each([
+  ['the preview', `${ONE_PERSON}2025-04-03,81x`],
+  ['the column step', 'datum,gewicht\n2025-03-17,81'],
+  ['the unit question', 'Date,Weight\n2025-03-17,81'],
+])('shows no weight in %s while numbers are hidden', async (_, text) => {
+  await context.database.write('user', (db) => db.update(members).set({ hidesNumbers: true }));
+  await chooseFile({ text });
+  await screen.findByText('Numbers are hidden');
+  expect(screen.queryAllByText(/81/)).toEqual([]);
+});
+
+describe('the health store', () => {
+  async function readHealthStore(state) {
+    context.healthStore.store.setState(state);
+    await renderScreen(context, CsvImportScreen);
+    await pressButton(`Import from ${context.healthStore.name}`);
+  }
+
+  it('is recorded as the source of its readings', async () => {
+    const weight = [{ takenAt: Date.parse('2025-03-17'), utcOffsetMinutes: 0, value: 81 }];
+    await readHealthStore({ foreignSamples: { weight, bodyFat: [] } });
+    await confirmImport();
+    const reading = await context.database.read((db) => findLatestReading(db, sam.id));
+    expect(reading).toMatchObject({ weightKg: 81, importSource: context.healthStore.importSource });
+  });
+
+  it('without weights names the permission that may be missing', async () => {
+    await readHealthStore({});
+    expect(await screen.findByText(context.healthStore.missingReadingsHint)).toBeOnTheScreen();
+  });
 });
 
 it('returns to the preview with a message when saving fails', async () => {
   await chooseFile({ text: ONE_PERSON });
   context.sqlite.onStatement = (sql) => {
-    if (sql.startsWith('insert')) throw new Error('Disk full');
+    if (sql.includes('insert into')) throw new Error('Disk full');
   };
   await pressButton('Import 2 readings');
   expect(await screen.findByText(/^Couldn’t import/)).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Import 2 readings' })).toBeEnabled();
+  expect(context.loggedErrors.splice(0)).toHaveLength(1);
 });
 
 it('adds nothing when the import is cancelled', async () => {
@@ -146,7 +263,7 @@ it('adds nothing when the import is cancelled', async () => {
 });
 
 it.each([
-  ['No “Weight” column', { text: 'Date,Steps' }],
+  ['No weights found', { text: 'Date,Steps\n2025-03-17,9000' }],
   ['This file is too large', { sizeBytes: 30_000_000 }],
 ])('explains an unusable file: %s', async (title, file) => {
   await chooseFile(file);

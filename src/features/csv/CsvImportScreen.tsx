@@ -1,8 +1,12 @@
 import type { ReactElement } from 'react';
 
-import { EmptyFileStep } from './EmptyFileStep';
+import { ArchiveEntryStep } from './ArchiveEntryStep';
+import { ColumnStep } from './ColumnStep';
+import { FilePreviewStep } from './FilePreviewStep';
+import { HealthPreviewStep, HealthProblemStep } from './HealthSteps';
 import { ImportPage } from './ImportPage';
-import { type PreviewProps, PreviewStep } from './PreviewStep';
+import { PasswordStep } from './PasswordStep';
+import { ProblemStep } from './ProblemStep';
 import { ProgressCard } from './ProgressCard';
 import { QuestionStep } from './QuestionStep';
 import { ResultStep } from './ResultStep';
@@ -10,46 +14,80 @@ import { StartStep } from './StartStep';
 import { useCsvImport } from './useCsvImport';
 
 export function CsvImportScreen(): ReactElement {
-  const { state, chooseFile, parseFile, showResult } = useCsvImport();
+  const flow = useCsvImport();
+  const { state, loading, undoImport, chooseFile, openArchivedFile, parseFile } = flow;
 
-  if (parseFile.percent !== null) {
+  if (undoImport.percent !== null) {
     return (
-      <ImportPage>
+      <ImportPage unfinishedWork="undo">
         <ProgressCard
-          title="Reading your file"
+          title="Undoing the import"
+          message="If you cancel, every reading stays."
+          percent={undoImport.percent}
+          onCancel={undoImport.cancel}
+        />
+      </ImportPage>
+    );
+  }
+  if (loading.percent !== null) {
+    return (
+      <ImportPage unfinishedWork="preview">
+        <ProgressCard
+          title="Reading your history"
           message="You’ll see a preview before anything is added."
-          percent={parseFile.percent}
-          onCancel={parseFile.cancel}
+          percent={loading.percent}
+          onCancel={loading.cancel}
         />
       </ImportPage>
     );
   }
   switch (state.status) {
     case 'idle':
-      return <StartStep onChooseFile={chooseFile} />;
+      return <StartStep flow={flow} />;
+    case 'refused':
+      return <ProblemStep reason={state.reason} onChooseFile={chooseFile} />;
+    case 'unsupported':
+      return (
+        <ProblemStep
+          reason={state.reason}
+          onChooseFile={chooseFile}
+          onChooseColumns={() => parseFile(state.file, { ...state.answers, reviewsColumns: true })}
+        />
+      );
+    case 'needsEntry':
+      return (
+        <ArchiveEntryStep question={state} onSelect={(file) => openArchivedFile(file, null)} />
+      );
+    case 'needsPassword':
+      return (
+        <PasswordStep question={state} onSubmit={(password) => openArchivedFile(state, password)} />
+      );
+    case 'needsColumns':
+      return (
+        <ColumnStep
+          fileName={state.file.name}
+          question={state}
+          onConfirm={(columns) =>
+            parseFile(state.file, { ...state.answers, columns, reviewsColumns: false })
+          }
+        />
+      );
     case 'needsMassUnit':
     case 'needsDateOrder':
       return (
         <QuestionStep
           key={state.status}
           question={state}
-          onAnswer={(answer) => parseFile.run(state.file, { ...state.answers, ...answer })}
+          onAnswer={(answer) => parseFile(state.file, { ...state.answers, ...answer })}
         />
       );
-    case 'preview': {
-      const props: PreviewProps = {
-        preview: state,
-        onChooseFile: chooseFile,
-        onChangeAnswers: () => parseFile.run(state.file, {}),
-      };
-      if (state.people.length === 0) return <EmptyFileStep {...props} />;
-      return <PreviewStep key={state.file.name} {...props} onImported={showResult} />;
-    }
+    case 'preview':
+      return <FilePreviewStep preview={state} flow={flow} />;
+    case 'healthPreview':
+      return <HealthPreviewStep preview={state} flow={flow} />;
+    case 'healthProblem':
+      return <HealthProblemStep problem={state} flow={flow} />;
     case 'imported':
-      return (
-        <ResultStep result={state.result} memberIds={state.memberIds} onChooseFile={chooseFile} />
-      );
-    default:
-      return <StartStep problem={state} onChooseFile={chooseFile} />;
+      return <ResultStep outcome={state} flow={flow} />;
   }
 }

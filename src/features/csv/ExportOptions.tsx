@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
 import { IconBadge } from '@/components/ui/IconBadge';
@@ -9,7 +10,7 @@ import { formatDay } from '@/domain/time/dateFormat';
 import type { EpochDay } from '@/domain/time/localTime';
 import { formatCount } from '@/domain/units/quantity';
 import { Avatar } from '@/features/members';
-import { useMembers } from '@/hooks/useMembers';
+import { useMembers, useSelectedMember } from '@/hooks/useMembers';
 
 import { type Fact, FactList } from './FactList';
 
@@ -17,7 +18,7 @@ const FILE_FACTS: Fact[] = [
   {
     icon: 'grid-outline',
     title: 'Opens in any spreadsheet',
-    subtitle: 'A CSV file with every item of every reading. Weights are in kilograms.',
+    subtitle: 'A CSV file with every item and note of every reading. Weights are in kilograms.',
   },
   {
     icon: 'refresh-outline',
@@ -44,7 +45,10 @@ export function ExportOptions({
   selectedMemberId,
   onSelect,
 }: ExportOptionsProps): ReactElement {
+  const navigation = useNavigation();
   const members = useMembers();
+  const selectedMember = useSelectedMember();
+  const reportMember = members.find(({ id }) => id === selectedMemberId) ?? selectedMember;
   return (
     <>
       <SectionHeader title="Whose readings" />
@@ -73,6 +77,14 @@ export function ExportOptions({
             />
           );
         })}
+      </ListCard>
+      <ListCard>
+        <ListRow
+          title="Report for a doctor"
+          subtitle={`A PDF of ${reportMember.name}’s trend and averages`}
+          leading={<IconBadge icon="document-text-outline" />}
+          onPress={() => navigation.navigate('Report', { memberId: reportMember.id })}
+        />
       </ListCard>
       <FactList title="About the file" facts={FILE_FACTS} />
     </>

@@ -1,42 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
+import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { DropdownButton } from '@/components/ui/DropdownButton';
 import { Column, Row } from '@/components/ui/Flex';
 import { IconBadge } from '@/components/ui/IconBadge';
+import { ListRow } from '@/components/ui/ListRow';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { Text } from '@/components/ui/Text';
-import type { Member } from '@/domain/members/member';
-import { formatCount, formatHeight } from '@/domain/units/quantity';
-import type { MassUnit } from '@/domain/units/units';
-import { MemberPickerDialog, Avatar, AddMemberRow } from '@/features/members';
-import { useSetting } from '@/hooks/useServices';
-import type { PersonPreview } from '@/services/csv/previewCsv';
+import { formatCount, formatNumber } from '@/domain/units/quantity';
+import { MemberPickerDialog, Avatar } from '@/features/members';
 
 import { PreviewChart } from './PreviewChart';
+import { useHiddenMember } from './useHiddenMember';
+import type { PersonMapping } from './usePersonMappings';
 
-interface PersonCardProps {
-  person: PersonPreview;
-  isOnlyPerson: boolean;
-  /** Null when the person is skipped. */
-  member: Member | null;
-  onSelect(memberId: string | null): void;
-}
-
-/** One person in the file, and the member who receives their readings. */
+/** One person in the source, and the member who receives their readings. */
 export function PersonCard({
-  person,
+  mapping,
   isOnlyPerson,
-  member,
-  onSelect,
-}: PersonCardProps): ReactElement {
+}: {
+  mapping: PersonMapping;
+  isOnlyPerson: boolean;
+}): ReactElement {
+  const { person, title, member, counts, possibleOwners, selectMember } = mapping;
+  const navigation = useNavigation();
+  const hiddenMember = useHiddenMember(possibleOwners);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const title = getPersonTitle(person, isOnlyPerson, useSetting('massUnit'));
   const closePicker = (): void => setIsPickerOpen(false);
+
+  function addMember(): void {
+    const { personName: name, heightCm } = person;
+    closePicker();
+    navigation.navigate('MemberEdit', {
+      prefill: { ...(name && { name }), ...(heightCm && { heightCm }) },
+    });
+  }
 
   function skipPerson(): void {
     closePicker();
-    onSelect(null);
+    selectMember(null);
   }
 
   return (
@@ -48,6 +52,7 @@ export function PersonCard({
           </Text>
           <Text variant="caption" color="foregroundTertiary">
             {formatCount(person.rows.length, 'reading')}
+            {counts && ` · ${counts.new === 0 ? 'none' : formatNumber(counts.new)} new`}
           </Text>
         </Column>
         <DropdownButton
@@ -57,12 +62,21 @@ export function PersonCard({
           onPress={() => setIsPickerOpen(true)}
         />
       </Row>
-      {!isOnlyPerson && <PreviewChart summary={person} height={36} />}
+      {!isOnlyPerson && !hiddenMember && <PreviewChart summary={person} height={36} />}
+      {mapping.isUnknown && person.personName !== null && (
+        <Button
+          label={`Add ${person.personName} as a member`}
+          icon="person-add-outline"
+          variant="tinted"
+          isSmall
+          onPress={addMember}
+        />
+      )}
       {isPickerOpen && (
         <MemberPickerDialog
           title="Whose readings?"
           selectedMemberId={member?.id ?? null}
-          onSelect={onSelect}
+          onSelect={selectMember}
           onClose={closePicker}
         >
           {!isOnlyPerson && (
@@ -73,7 +87,13 @@ export function PersonCard({
               onPress={skipPerson}
             />
           )}
-          <AddMemberRow onBeforeOpen={closePicker} />
+          <ListRow
+            title="Add a member"
+            color="accent"
+            leading={<IconBadge icon="add" isRound />}
+            trailing={null}
+            onPress={addMember}
+          />
         </MemberPickerDialog>
       )}
     </Card>
@@ -82,10 +102,4 @@ export function PersonCard({
 
 function SkipBadge({ size }: { size?: number }): ReactElement {
   return <IconBadge icon="remove" color="foregroundTertiary" size={size} isRound />;
-}
-
-function getPersonTitle(person: PersonPreview, isOnlyPerson: boolean, massUnit: MassUnit): string {
-  if (person.personName !== null) return person.personName;
-  if (isOnlyPerson) return 'Whole file';
-  return person.heightCm === null ? 'No name' : `Height ${formatHeight(person.heightCm, massUnit)}`;
 }

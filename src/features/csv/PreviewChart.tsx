@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Sparkline } from '@/components/chart/Sparkline';
 import { Column, Row } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
-import type { RowSummary } from '@/domain/csv/rowSummary';
+import type { RowSummary } from '@/domain/import/rowSummary';
 import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { RADIUS } from '@/theme/layout';

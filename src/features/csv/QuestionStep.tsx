@@ -6,10 +6,13 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { SeparatedList } from '@/components/ui/ListCard';
 import { RadioRow } from '@/components/ui/RadioRow';
 import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
+import { useMembers } from '@/hooks/useMembers';
 import { useSetting } from '@/hooks/useServices';
 
+import { HiddenNumbersNotice } from './HiddenNumbersNotice';
 import { ImportPage } from './ImportPage';
 import { type Choice, getQuestionContent } from './questions';
+import { useHiddenMember } from './useHiddenMember';
 
 interface QuestionStepProps {
   question: NotationQuestion;
@@ -17,10 +20,15 @@ interface QuestionStepProps {
 }
 
 export function QuestionStep({ question, onAnswer }: QuestionStepProps): ReactElement {
-  const { icon, title, message, choices } = getQuestionContent(question, useSetting('massUnit'));
+  const hiddenMember = useHiddenMember(useMembers());
+  const { icon, title, message, choices } = getQuestionContent(
+    question,
+    useSetting('massUnit'),
+    hiddenMember !== undefined,
+  );
   const [selectedChoice, setSelectedChoice] = useState<Choice | null>(null);
   return (
-    <ImportPage>
+    <ImportPage unfinishedWork="preview">
       <Card isLeading>
         <EmptyState illustration={icon} title={title} message={message}>
           <SeparatedList>
@@ -41,6 +49,9 @@ export function QuestionStep({ question, onAnswer }: QuestionStepProps): ReactEl
           />
         </EmptyState>
       </Card>
+      {hiddenMember && question.status === 'needsMassUnit' && (
+        <HiddenNumbersNotice member={hiddenMember} />
+      )}
     </ImportPage>
   );
 }

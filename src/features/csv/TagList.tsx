@@ -6,16 +6,10 @@ import { Text } from '@/components/ui/Text';
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
-export function TagList({
-  labels,
-  justify,
-}: {
-  labels: string[];
-  justify?: 'center';
-}): ReactElement {
+export function TagList({ labels }: { labels: string[] }): ReactElement {
   const styles = useStyles();
   return (
-    <Row wraps gap={6} justify={justify} accessible>
+    <Row wraps gap={6} accessible>
       {labels.map((label) => (
         <View key={label} style={styles.tag}>
           <Text variant="captionMedium" color="foregroundSecondary">

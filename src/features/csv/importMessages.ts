@@ -1,68 +1,115 @@
-import type { SkippedRow, UnsupportedFile } from '@/domain/csv/parseReadingsCsv';
+import {
+  MAX_ARCHIVE_SIZE_MB,
+  MAX_COLUMN_COUNT,
+  MAX_FILE_SIZE_MB,
+  MAX_LINE_LENGTH,
+  MAX_PERSON_COUNT,
+  MAX_ROW_COUNT,
+} from '@/domain/csv/limits';
+import type { UnsupportedFile } from '@/domain/csv/parseReadingsCsv';
+import type { LineProblem } from '@/domain/csv/problems';
 import { formatRange } from '@/domain/metrics/metricInput';
 import { METRICS } from '@/domain/metrics/metrics';
+import { MAX_NOTE_LENGTH } from '@/domain/readings/reading';
+import { formatNumber } from '@/domain/units/quantity';
 import type { MassUnit } from '@/domain/units/units';
-import { MAX_FILE_SIZE_MB, type RefusedFile } from '@/services/csv/pickCsvFile';
+import type { RefusedFile } from '@/services/csv/pickCsvFile';
 
-interface Explanation {
-  title: string;
-  message: string;
-}
+const UNPACK_ADVICE =
+  'Unpack it in your phone’s Files app, then choose the CSV file that has your weights.';
+const SPLIT_ADVICE = 'Export a shorter period, or one person at a time.';
 
-const REFUSALS: Record<RefusedFile['status'], Explanation> = {
+export const FILE_PROBLEMS: Record<
+  (RefusedFile | UnsupportedFile)['reason'],
+  { title: string; message: string }
+> = {
   tooLarge: {
     title: 'This file is too large',
-    message: `Barefoot reads files up to ${MAX_FILE_SIZE_MB} MB. Export a shorter period, or one person at a time.`,
+    message: `Barefoot reads up to ${MAX_FILE_SIZE_MB} MB of readings. ${SPLIT_ADVICE}`,
   },
-  archive: {
-    title: 'Unpack this file first',
-    message: 'Open it in your phone’s Files app, then choose the CSV file that has your weights.',
+  tooManyRows: {
+    title: 'This file has too many rows',
+    message: `Barefoot reads up to ${formatNumber(MAX_ROW_COUNT)} rows, empty ones included. ${SPLIT_ADVICE}`,
+  },
+  tooManyColumns: {
+    title: 'This file’s rows are too long',
+    message: `Barefoot reads up to ${MAX_COLUMN_COUNT} columns and ${formatNumber(MAX_LINE_LENGTH)} characters in a row. Check that it’s a CSV file with one reading in each row.`,
+  },
+  tooManyPeople: {
+    title: 'This file has too many names',
+    message: `Barefoot reads up to ${MAX_PERSON_COUNT} people from one file. If the name column holds something else, skip that column.`,
+  },
+  encoding: {
+    title: 'This file isn’t UTF-8 text',
+    message:
+      'Its encoding looks like UTF-16, also called “Unicode text”. Open it in a spreadsheet, save a copy as “CSV UTF-8”, then choose that copy.',
+  },
+  noDate: {
+    title: 'No dates found',
+    message: 'Every reading needs a full date, with its year, in the same row as its weight.',
+  },
+  noWeight: {
+    title: 'No weights found',
+    message: 'This file has dates, but none of its columns looks like a body weight.',
   },
   workbook: {
     title: 'Save this file as CSV first',
-    message: 'Open it in your spreadsheet app, save a copy as CSV, then choose that copy.',
+    message: 'Open it in your spreadsheet app, save a copy as “CSV UTF-8”, then choose that copy.',
   },
   unreadable: {
     title: 'Couldn’t open this file',
     message:
-      'Check that it’s a CSV file saved on this phone. From a spreadsheet, save it as “CSV UTF-8”.',
+      'Check that it’s saved on this phone and that its encoding is UTF-8. From a spreadsheet, save it as “CSV UTF-8”.',
+  },
+  otherArchive: { title: 'Barefoot opens only ZIP archives', message: UNPACK_ADVICE },
+  archiveTooLarge: {
+    title: 'This ZIP is too large',
+    message: `Barefoot opens archives up to ${MAX_ARCHIVE_SIZE_MB} MB. ${UNPACK_ADVICE}`,
+  },
+  unreadableArchive: {
+    title: 'Couldn’t open this ZIP',
+    message: `It may be incomplete, or locked in a way that Barefoot can’t open. ${UNPACK_ADVICE}`,
+  },
+  noWeightEntry: {
+    title: 'Couldn’t find the weights in this ZIP',
+    message: `Check that the export includes your weight. ${UNPACK_ADVICE}`,
   },
 };
 
-const COLUMN_LABELS = { date: '“Date”', weight: '“Weight”' };
 const MAX_QUOTE_LENGTH = 32;
 
-export function explainFileProblem(problem: RefusedFile | UnsupportedFile): Explanation {
-  if (problem.status !== 'unsupported') return REFUSALS[problem.status];
-  const labels = problem.missingColumns.map((column) => COLUMN_LABELS[column]);
-  return {
-    title: `No ${labels.join(' or ')} column`,
-    message:
-      'Every reading needs a date and a weight. If this file calls them something else, rename the headings in a spreadsheet and try again.',
-  };
-}
-
-export function explainSkippedRow(row: SkippedRow, massUnit: MassUnit): string {
-  switch (row.reason) {
+/** With `hidesValues`, no cell is quoted: a shifted row can have a weight in any column. */
+export function explainProblem(
+  problem: LineProblem,
+  massUnit: MassUnit,
+  hidesValues: boolean,
+): string {
+  const quote = 'cellText' in problem && !hidesValues ? ` ${quoteCell(problem.cellText)}` : '';
+  switch (problem.reason) {
     case 'duplicate':
       return 'Repeats an earlier row';
     case 'extraCells':
       return 'More values than columns';
     case 'missingWeight':
       return 'No weight';
+    case 'otherRecordType':
+      return 'Measures something other than weight';
     case 'invalidDate':
-      return row.cellText === '' ? 'No date' : `${quoteCell(row.cellText)} isn’t a date`;
+      return problem.cellText === '' ? 'No date' : `Date${quote} can’t be read`;
     case 'futureDate':
-      return `${quoteCell(row.cellText)} is in the future`;
-    case 'todayWithoutTime':
-      return 'No time, so it counts as noon. Import it again this afternoon.';
+      return `Date${quote} is in the future`;
+    case 'invalidTime':
+      return `Time${quote} can’t be read, so it counts as noon`;
+    case 'noteTooLong':
+      return `The note is cut after ${MAX_NOTE_LENGTH} characters`;
+    case 'noteEncoding':
+      return 'The note isn’t UTF-8. To keep it, save the file as “CSV UTF-8”.';
     case 'notANumber':
-      return `${METRICS[row.metricKey].label} ${quoteCell(row.cellText)} isn’t a number`;
+      return `${METRICS[problem.metricKey].label}${quote} isn’t a number`;
     case 'outOfRange': {
-      const { label, validRange } = METRICS[row.metricKey];
-      const value = `${label} ${quoteCell(row.cellText)}`;
-      if (row.metricKey === 'muscleMassKg') return `${value} doesn’t fit the weight`;
-      return `${value} is outside ${formatRange(row.metricKey, validRange, massUnit)}`;
+      const { label, validRange } = METRICS[problem.metricKey];
+      if (problem.metricKey === 'muscleMassKg') return `${label}${quote} doesn’t fit the weight`;
+      return `${label}${quote} is outside ${formatRange(problem.metricKey, validRange, massUnit)}`;
     }
   }
 }

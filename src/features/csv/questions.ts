@@ -1,5 +1,5 @@
 import type { IconName } from '@/components/ui/Icon';
-import { DATE_ORDERS, type DateOrder } from '@/domain/csv/calendarDate';
+import type { DateOrder } from '@/domain/csv/calendarDate';
 import { createDateTimeParser, toPhoneInstant } from '@/domain/csv/dateTimeCell';
 import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
 import { convertQuantity } from '@/domain/csv/quantityCell';
@@ -28,30 +28,36 @@ const ANSWER_LABELS: Record<MassUnit | DateOrder, string> = {
   st: 'Stones',
   dayFirst: 'Day first',
   monthFirst: 'Month first',
+  yearFirst: 'Year first',
 };
 
 export function getQuestionContent(
   question: NotationQuestion,
   displayUnit: MassUnit,
+  hidesNumbers: boolean,
 ): QuestionContent {
   if (question.status === 'needsMassUnit') {
     const amount = question.exampleWeight;
     return {
       icon: 'scale-outline',
       title: 'Which unit is this file in?',
-      message: `The file doesn’t say. Its first weight is ${formatNumber(amount, 1)}.`,
+      message: hidesNumbers
+        ? 'The file doesn’t say.'
+        : `The file doesn’t say. Its first weight is ${formatNumber(amount, 1)}.`,
       choices: MASS_UNITS.map((unit) => ({
         label: ANSWER_LABELS[unit],
-        example: formatExampleWeight(amount, unit, displayUnit),
+        example: hidesNumbers ? undefined : formatExampleWeight(amount, unit, displayUnit),
         answer: { massUnit: unit },
       })),
     };
   }
   return {
     icon: 'calendar-outline',
-    title: 'Day or month first?',
-    message: `The dates in this file can be read both ways. One of them is ${question.exampleDate}.`,
-    choices: DATE_ORDERS.map((dateOrder) => ({
+    title: question.dateOrders.includes('yearFirst')
+      ? 'What comes first in a date?'
+      : 'Day or month first?',
+    message: `The dates in this file can be read in more than one way. One of them is ${question.exampleDate}.`,
+    choices: question.dateOrders.map((dateOrder) => ({
       label: ANSWER_LABELS[dateOrder],
       example: formatExampleDate(question.exampleDate, dateOrder),
       answer: { dateOrder },
@@ -62,7 +68,8 @@ export function getQuestionContent(
 /** Returns "Pounds · Day first", or an empty string when nothing was asked. */
 export function formatAnswers({ massUnit, dateOrder }: NotationAnswers): string {
   return [massUnit, dateOrder]
-    .flatMap((answer) => (answer ? ANSWER_LABELS[answer] : []))
+    .filter((answer) => answer !== undefined)
+    .map((answer) => ANSWER_LABELS[answer])
     .join(' · ');
 }
 

@@ -1,31 +1,49 @@
-import type { NotationAnswers } from '@/domain/csv/notation';
+import type { FileAnswers } from '@/domain/csv/parseReadingsCsv';
 
 import type { Dependencies } from '../accountContext';
-import { createCsvExport } from './createCsvExport';
-import { importCsvRows, type ImportResult, type RowAssignment } from './importCsvRows';
-import { pickCsvFile } from './pickCsvFile';
+import { type ImportRequest, type ImportResult, importRows } from '../import/importRows';
+import { previewHealthStore } from '../import/previewHealthStore';
+import { undoImport } from '../import/undoImport';
+import type { ProgressOptions } from '../progress';
+import { type ArchivedFile, pickCsvFile, type PickResult, readArchivedFile } from './pickCsvFile';
 import { previewCsv } from './previewCsv';
-import type { ProgressOptions } from './progress';
+import { writeCsvExport } from './writeCsvExport';
 
 export interface CsvService {
-  pickFile(): ReturnType<typeof pickCsvFile>;
+  pickFile(options: ProgressOptions): Promise<PickResult>;
+  readArchivedFile(
+    file: ArchivedFile,
+    password: string | null,
+    options: ProgressOptions,
+  ): Promise<PickResult>;
   previewFile(
     text: string,
-    answers: NotationAnswers,
+    answers: FileAnswers,
     options: ProgressOptions,
   ): ReturnType<typeof previewCsv>;
-  importRows(assignments: RowAssignment[], options: ProgressOptions): Promise<ImportResult>;
+  previewHealthStore(options: ProgressOptions): ReturnType<typeof previewHealthStore>;
+  importRows(request: ImportRequest, options: ProgressOptions): Promise<ImportResult>;
+  undoImport(importedAt: number, options: ProgressOptions): Promise<number>;
+  /** Exports what this phone holds, also during a restore. */
   shareExport(memberId: string | null, options: ProgressOptions): Promise<void>;
 }
 
 export function createCsvService(
-  dependencies: Dependencies<'clock' | 'crypto' | 'database' | 'files' | 'logError'>,
+  dependencies: Dependencies<
+    'clock' | 'crypto' | 'database' | 'files' | 'healthStore' | 'logError'
+  >,
 ): CsvService {
   return {
-    pickFile: () => pickCsvFile(dependencies),
+    pickFile: (options) => pickCsvFile(dependencies, options),
+    readArchivedFile: (file, password, options) =>
+      readArchivedFile(dependencies, file, password, options),
     previewFile: (text, answers, options) => previewCsv(dependencies, text, answers, options),
-    importRows: (assignments, options) => importCsvRows(dependencies, assignments, options),
-    shareExport: async (memberId, options) =>
-      dependencies.files.shareCsvFile(await createCsvExport(dependencies, memberId, options)),
+    previewHealthStore: (options) => previewHealthStore(dependencies, options),
+    importRows: (request, options) => importRows(dependencies, request, options),
+    undoImport: (importedAt, options) => undoImport(dependencies, importedAt, options),
+    async shareExport(memberId, options) {
+      const file = await writeCsvExport(dependencies, memberId, options);
+      await file.openShareSheet();
+    },
   };
 }

@@ -1,46 +1,48 @@
-import type { NotationAnswers, NotationQuestion } from '@/domain/csv/notation';
+import { MAX_PERSON_COUNT } from '@/domain/csv/limits';
+import type { NotationQuestion } from '@/domain/csv/notation';
 import {
+  type ColumnQuestion,
+  type FileAnswers,
   parseReadingsCsvInSteps,
-  type SkippedRow,
   type UnsupportedFile,
 } from '@/domain/csv/parseReadingsCsv';
-import { groupByPerson, type Person } from '@/domain/csv/people';
-import { type RowSummary, summarizeRows } from '@/domain/csv/rowSummary';
+import type { ImportReport } from '@/domain/csv/problems';
+import { groupByPerson } from '@/domain/import/people';
+import type { PersonPreview } from '@/domain/import/personPreview';
 
 import type { Dependencies } from '../accountContext';
-import { type ProgressOptions, reportProgress } from './progress';
-
-export type PersonPreview = Person & RowSummary;
+import { loadPreview } from '../import/loadPreview';
+import { narrowProgress, type ProgressOptions, reportProgress, runSteps } from '../progress';
 
 export interface CsvPreview {
   status: 'preview';
   /** Empty when the file has no valid row. */
   people: PersonPreview[];
-  skippedRows: SkippedRow[];
+  report: ImportReport;
 }
+
+const PARSING_PROGRESS = { min: 0, max: 0.85 };
+const COMPARISON_PROGRESS = { min: 0.85, max: 1 };
 
 /** Parses `text` without blocking the screen. It saves nothing. */
 export async function previewCsv(
-  { clock }: Dependencies<'clock'>,
+  dependencies: Dependencies<'clock' | 'database'>,
   text: string,
-  answers: NotationAnswers = {},
+  answers: FileAnswers = {},
   options: ProgressOptions = {},
-): Promise<CsvPreview | NotationQuestion | UnsupportedFile> {
+): Promise<CsvPreview | ColumnQuestion | NotationQuestion | UnsupportedFile> {
   await reportProgress(options, 0);
-  const steps = parseReadingsCsvInSteps(text, { ...answers, now: clock.getTime() });
-  let step = steps.next();
-  while (!step.done) {
-    await reportProgress(options, step.value);
-    step = steps.next();
-  }
-  const result = step.value;
+  const steps = parseReadingsCsvInSteps(text, { ...answers, now: dependencies.clock.getTime() });
+  const result = await runSteps(steps, narrowProgress(options, PARSING_PROGRESS));
   if (result.status !== 'parsed') return result;
 
+  const comparisonOptions = narrowProgress(options, COMPARISON_PROGRESS);
+  await reportProgress(comparisonOptions, 0);
   const people = groupByPerson(result.rows);
-  await reportProgress(options, 1);
+  if (people.length > MAX_PERSON_COUNT) return { status: 'unsupported', reason: 'tooManyPeople' };
   return {
     status: 'preview',
-    people: people.map((person) => ({ ...person, ...summarizeRows(person.rows) })),
-    skippedRows: result.skippedRows,
+    people: await loadPreview(dependencies, people, comparisonOptions),
+    report: result,
   };
 }

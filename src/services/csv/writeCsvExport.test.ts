@@ -2,7 +2,8 @@ import fc from 'fast-check';
 
 import { listReadingsAfter } from '@/db/csvQueries';
 import { parseReadingsCsv } from '@/domain/csv/parseReadingsCsv';
-import { suggestMember } from '@/domain/csv/people';
+import { suggestMember } from '@/domain/import/people';
+import { exportCsvText, importCsvText } from '@testing/csvTransfer';
 import { TEST_TIME } from '@testing/FakeClock';
 import { recordQueryPlans } from '@testing/queryPlans';
 import {
@@ -12,10 +13,10 @@ import {
   createTestContext,
 } from '@testing/testContext';
 
-import { createCsvExport } from './createCsvExport';
-import { importCsvRows } from './importCsvRows';
 import { previewCsv } from './previewCsv';
-import { BATCH_ROW_COUNT } from './progress';
+import { importRows } from '../import/importRows';
+import { BATCH_ROW_COUNT } from '../progress';
+import { createReadingService } from '../readings/readingService';
 
 describe('an export', () => {
   let context;
@@ -29,7 +30,7 @@ describe('an export', () => {
   });
 
   async function exportNames(memberId) {
-    const { text } = await createCsvExport(context, memberId);
+    const text = await exportCsvText(context, memberId);
     return parseReadingsCsv(text).rows.map(({ personName }) => personName);
   }
 
@@ -42,7 +43,8 @@ describe('an export', () => {
   });
 
   it('is named after the member and the day', async () => {
-    expect((await createCsvExport(context, sam.id)).name).toBe('Barefoot-Sam-2027-01-08.csv');
+    await exportCsvText(context, sam.id);
+    expect(context.files.store.getState().sharedFile.name).toBe('Barefoot-Sam-2027-01-08.csv');
   });
 
   it('omits unconfirmed readings', async () => {
@@ -55,13 +57,12 @@ describe('an export', () => {
       { length: BATCH_ROW_COUNT + 1 },
       (_, index) => `2025-03-17,${60_000 + index}`,
     );
-    const { rows } = parseReadingsCsv(['Date,Weight (g)', ...lines].join('\n'));
-    await importCsvRows(context, [{ memberId: sam.id, rows }]);
+    await importCsvText(context, sam, ['Date,Weight (g)', ...lines].join('\n'));
     expect(await exportNames(sam.id)).toHaveLength(lines.length + 1);
   });
 
   it('reads each page by an index range', async () => {
-    const plans = await recordQueryPlans(context, () => createCsvExport(context, sam.id));
+    const plans = await recordQueryPlans(context, () => exportCsvText(context, sam.id));
     expect(plans.at(-1)).toMatch(/^SEARCH .*\(member_id=\? AND \(taken_at,created_at,id\)>.*$/);
   });
 });
@@ -74,6 +75,7 @@ describe('the round trip', () => {
   );
   const measurementArbitrary = fc.record({
     isFromScale: fc.boolean(),
+    noteText: fc.oneof(fc.string(), fc.string({ unit: 'grapheme' })),
     takenAt: fc.integer({ min: Date.parse('1990-01-01'), max: TEST_TIME }),
     utcOffsetMinutes: fc.constantFrom(-720, -210, 0, 345, 840),
     weightKg: fc.integer({ min: 50_000, max: 2_500_000 }).map((value) => value / 10_000),
@@ -98,20 +100,21 @@ describe('the round trip', () => {
       members.push(member);
       for (const measurement of measurements) {
         const addReading = measurement.isFromScale ? addScaleReading : addManualReading;
-        await addReading(context, member, measurement);
+        const { id } = await addReading(context, member, measurement);
+        await createReadingService(context).saveNote(id, measurement.noteText);
       }
     }
     return { context, members };
   }
 
   async function transferReadings(source, { context, members }) {
-    const { text } = await createCsvExport(source.context, null);
+    const text = await exportCsvText(source.context, null);
     const { people } = await previewCsv(context, text);
     const assignments = people.map((person) => ({
       memberId: suggestMember(person, people.length, { members }).id,
       rows: person.rows,
     }));
-    return importCsvRows(context, assignments);
+    return importRows(context, { importSource: 'file', sourceName: 'export.csv', assignments });
   }
 
   function listValuesByMember({ context, members }) {
@@ -120,7 +123,18 @@ describe('the round trip', () => {
         const readings = await context.database.read((db) =>
           listReadingsAfter(db, member.id, undefined, 100),
         );
-        return readings.map(({ id, memberId, createdAt, updatedAt, ...values }) => values);
+        return readings.map(
+          ({
+            id,
+            memberId,
+            createdAt,
+            updatedAt,
+            revision,
+            noteUpdatedAt,
+            importSource,
+            ...values
+          }) => values,
+        );
       }),
     );
   }

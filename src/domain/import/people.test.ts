@@ -30,8 +30,8 @@ describe('the only person in a file', () => {
     expect(suggestMember({ personName: null }, 1, HOUSEHOLD)).toBe(SAM);
   });
 
-  it('is the only member of a household, whatever the name', () => {
-    expect(suggestMember({ personName: 'Jonas' }, 1, { ...HOUSEHOLD, members: [SAM] })).toBe(SAM);
+  it('is no one when the name differs from that of the only member', () => {
+    expect(suggestMember({ personName: 'Jonas' }, 1, { ...HOUSEHOLD, members: [SAM] })).toBeNull();
   });
 
   it('is no one when the name matches none of several members', () => {

@@ -1,4 +1,4 @@
-import type { CsvRow } from './row';
+import type { ImportRow } from './importRow';
 import type { Interval } from '../math/interval';
 import { getExtent } from '../math/statistics';
 import { COMPOSITION_KEYS, type CompositionKey } from '../metrics/metrics';
@@ -19,7 +19,7 @@ export interface RowSummary {
 const MAX_CHART_POINT_COUNT = 60;
 
 /** `rows` must not be empty. */
-export function summarizeRows(rows: CsvRow[]): RowSummary {
+export function summarizeRows(rows: ImportRow[]): RowSummary {
   const weights = rows.map((row) => ({ day: getLocalDay(row), weightKg: row.weightKg }));
   const days = getExtent(weights.map(({ day }) => day));
   return {

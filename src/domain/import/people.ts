@@ -1,27 +1,28 @@
 /** Separates the people in a file and matches them to members. */
-import { indexByExportName } from './barefootFormat';
-import type { CsvRow } from './row';
+import type { ImportRow } from './importRow';
+import { indexByExportName } from '../csv/barefootFormat';
 import type { Member } from '../members/member';
 
-export interface Person extends Pick<CsvRow, 'personName' | 'heightCm'> {
+export interface Person extends Pick<ImportRow, 'personName' | 'heightCm'> {
   key: string;
   /** In file order. */
-  rows: CsvRow[];
+  rows: ImportRow[];
 }
 
 /** Zepp Life and Mi Fit mix a household's readings without names; only the height separates them. */
-export function getPersonKey({ personName, heightCm }: CsvRow): string {
+export function getPersonKey({ personName, heightCm }: ImportRow): string {
   return personName === null ? `height ${heightCm}` : `name ${personName}`;
 }
 
-/** Returns the people in the order of their first row. */
-export function groupByPerson(rows: CsvRow[]): Person[] {
+/** Returns the people in the order of their first row, each with their last height. */
+export function groupByPerson(rows: ImportRow[]): Person[] {
   const personByKey = new Map<string, Person>();
   for (const row of rows) {
     const key = getPersonKey(row);
     const { personName, heightCm } = row;
     const person = personByKey.get(key) ?? { key, personName, heightCm, rows: [] };
     person.rows.push(row);
+    person.heightCm = heightCm ?? person.heightCm;
     personByKey.set(key, person);
   }
   return [...personByKey.values()];
@@ -48,7 +49,7 @@ export function suggestMember<Item extends Pick<Member, 'name' | 'heightCm'>>(
   personCount: number,
   { members, selectedMember }: { members: Item[]; selectedMember: Item },
 ): Item | null {
-  const isOwnFile = personCount === 1 && (person.personName === null || members.length === 1);
+  const isOwnFile = personCount === 1 && person.personName === null;
   return findMatchingMember(person, members) ?? (isOwnFile ? selectedMember : null);
 }
 

@@ -7,64 +7,93 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { TextButton } from '@/components/ui/TextButton';
-import { countRows } from '@/domain/csv/row';
+import type { StatusCounts } from '@/domain/import/duplicates';
+import { countRows } from '@/domain/import/importRow';
+import type { PersonPreview } from '@/domain/import/personPreview';
 import { getExtent } from '@/domain/math/statistics';
 import { COMPOSITION_KEYS, METRICS } from '@/domain/metrics/metrics';
+import type { ImportSource } from '@/domain/readings/reading';
 import { formatDay } from '@/domain/time/dateFormat';
 import { formatCount, formatNumber } from '@/domain/units/quantity';
-import type { CsvPreview, PersonPreview } from '@/services/csv/previewCsv';
 
 import { PreviewChart } from './PreviewChart';
 import { TagList } from './TagList';
 
-interface FileSummaryCardProps {
-  fileName: string;
-  preview: CsvPreview;
-  onChooseFile(): void;
+export interface PreviewSource {
+  importSource: ImportSource;
+  /** The name of the file or of the health store. */
+  name: string;
+  people: PersonPreview[];
+  skippedRowCount: number;
+  omittedValueCount: number;
 }
 
-export function FileSummaryCard({
-  fileName,
-  preview,
-  onChooseFile,
-}: FileSummaryCardProps): ReactElement {
-  const { people, skippedRows } = preview;
-  const rowCount = countRows(people);
-  const quantity = [
-    { amount: formatNumber(rowCount), unit: rowCount === 1 ? 'reading' : 'readings' },
-  ];
+interface SummaryCardProps {
+  source: PreviewSource;
+  /** Null until a member is chosen. */
+  counts: StatusCounts | null;
+  hidesNumbers: boolean;
+  onChangeSource(): void;
+}
+
+export function SummaryCard({
+  source,
+  counts,
+  hidesNumbers,
+  onChangeSource,
+}: SummaryCardProps): ReactElement {
+  const { people, name } = source;
+  const isFile = source.importSource === 'file';
+  const readingCount = counts?.new ?? countRows(people);
+  const unit = `${counts ? 'new ' : ''}${readingCount === 1 ? 'reading' : 'readings'}`;
+  const quantity = [{ amount: formatNumber(readingCount), unit }];
+  const omissions = formatOmissions(source);
   const onlyPerson = people.length === 1 ? people[0] : undefined;
   return (
     <Card isLeading gap={12}>
       <Row gap={12} style={styles.fileRow}>
         <Row fills gap={6}>
-          <Icon name="document-text-outline" size={17} />
+          <Icon name={isFile ? 'document-text-outline' : 'heart-outline'} size={17} />
           <Text
             variant="label"
             color="foregroundSecondary"
             numberOfLines={1}
             ellipsizeMode="middle"
           >
-            {fileName}
+            {name}
           </Text>
         </Row>
-        <TextButton label="Change file" onPress={onChooseFile} />
+        <TextButton label={isFile ? 'Change file' : 'Change'} onPress={onChangeSource} />
       </Row>
       <Column>
         <QuantityText quantity={quantity} variant="numberLarge" />
         <Text variant="callout" color="foregroundSecondary">
           {formatDateRange(people)}
         </Text>
-        {skippedRows.length > 0 && (
+        {counts && counts.saved > 0 && (
+          <Text variant="callout" color="foregroundSecondary">
+            {formatNumber(counts.saved)} already saved
+          </Text>
+        )}
+        {omissions !== '' && (
           <Text variant="labelStrong" color="warning">
-            {formatCount(skippedRows.length, 'row')} skipped, listed below
+            {omissions}, listed below
           </Text>
         )}
       </Column>
-      {onlyPerson && <PreviewChart summary={onlyPerson} height={96} />}
+      {onlyPerson && !hidesNumbers && <PreviewChart summary={onlyPerson} height={96} />}
       <TagList labels={listMetricLabels(people)} />
     </Card>
   );
+}
+
+function formatOmissions({ skippedRowCount, omittedValueCount }: PreviewSource): string {
+  return [
+    skippedRowCount > 0 && `${formatNumber(skippedRowCount)} skipped`,
+    omittedValueCount > 0 && `${formatCount(omittedValueCount, 'value')} left out`,
+  ]
+    .filter(Boolean)
+    .join(' and ');
 }
 
 function formatDateRange(people: PersonPreview[]): string {

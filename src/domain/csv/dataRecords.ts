@@ -1,0 +1,110 @@
+import type { ColumnMeanings, CsvField } from './columns';
+import { isDate } from './dateTimeCell';
+import { getHeaderHint } from './headerHints';
+import { createLayout, type Layout, readHeader } from './layout';
+import { type CsvRecord, readRecords } from './records';
+import type { Table } from './table';
+import { isTimeOfDay } from './timeOfDay';
+import { POUNDS_PER_STONE } from '../units/units';
+
+export interface DataRecord extends CsvRecord {
+  layout: Layout;
+  /** It can include the time. */
+  dateText: string;
+  timeText: string;
+}
+
+type Cells = Pick<DataRecord, 'cells' | 'layout'>;
+
+const DIGIT = /[\d\uff10-\uff19]/;
+/** The header of a later section has its date among this many cells. */
+const SEARCHED_CELL_COUNT = 3;
+const FIRST_LINE_COUNT = 100;
+
+/**
+ * Returns a function that takes the table's records in order, and returns null for one that holds
+ * no data. A further header starts a section with its own layout, such as Fitbit's activities. A
+ * time without a date takes the date that stands alone in a row above it, as in Garmin's export.
+ */
+export function createDataReader(
+  table: Table,
+  meanings: ColumnMeanings,
+): (record: CsvRecord) => DataRecord | null {
+  const firstLayout = createLayout(table.headerCells, meanings);
+  let layout = firstLayout;
+  let headingDate = '';
+
+  return ({ cells, lineNumber }) => {
+    const dateText = getDateText({ cells, layout });
+    if (!DIGIT.test(dateText)) {
+      if (isHeader([dateText, ...cells.slice(0, SEARCHED_CELL_COUNT)])) {
+        const isRepeated = cells.join().trim() === table.rawHeaderCells.join().trim();
+        layout = isRepeated
+          ? firstLayout
+          : createLayout(cells, readHeader(cells, table.declaredUnit));
+        return null;
+      }
+      if (!cells.some((cell) => DIGIT.test(cell))) return null;
+    }
+    if (isHeading({ cells, layout }, dateText)) {
+      // An unreadable date also replaces the previous one, so that its rows are reported.
+      headingDate = dateText;
+      if (cells.length < layout.meanings.length && isDate(dateText)) return null;
+    }
+    return headingDate !== '' && isTimeOfDay(dateText)
+      ? { cells, lineNumber, layout, dateText: headingDate, timeText: dateText }
+      : { cells, lineNumber, layout, dateText, timeText: getCell({ cells, layout }, 'time') };
+  };
+}
+
+export function listFirstRecords(table: Table, meanings: ColumnMeanings): DataRecord[] {
+  const firstLines = table.lines.slice(0, table.firstRowIndex + FIRST_LINE_COUNT);
+  return [...readRecords(firstLines, table.delimiter, table.firstRowIndex)]
+    .map(createDataReader(table, meanings))
+    .filter((record) => record !== null);
+}
+
+/** Returns the trimmed cell of `field`, or an empty string when the file has no such column. */
+export function getCell({ cells, layout }: Cells, field: CsvField): string {
+  const column = layout.columns.get(field);
+  return column ? (cells[column.index] ?? '').trim() : '';
+}
+
+/** Returns the weight cell, joined with a separate cell for its unit or its stones. */
+export function getWeightText(record: Cells): string {
+  const weightText = getCell(record, 'weightKg');
+  const stonesText = getCell(record, 'weightStones');
+  // From 14 up, the pounds are the whole weight and not the remainder after the stones.
+  if (stonesText !== '' && parseFloat(weightText || '0') < POUNDS_PER_STONE) {
+    return `${stonesText} st ${weightText}`.trim();
+  }
+  const unitText = getCell(record, 'weightUnit');
+  return unitText !== '' && /\d$/.test(weightText) ? weightText + unitText : weightText;
+}
+
+/** Returns whether a trimmed cell is empty or one of the markers that apps write for "no value". */
+export function isBlankCell(cell: string): boolean {
+  return /^(-*|0([.,]0+)?|null|none|nan|n\/?a)$/i.test(cell);
+}
+
+function getDateText(record: Cells): string {
+  if (record.layout.columns.has('date')) return getCell(record, 'date');
+  // Four digits mark the first number as the year, whatever the date order.
+  const year = getCell(record, 'year').replace(/^\d\d$/, '20$&');
+  return `${year} ${getCell(record, 'month')} ${getCell(record, 'day')}`.trim();
+}
+
+function isHeader(cells: string[]): boolean {
+  return cells.some((cell) => {
+    const field = cell === '' ? undefined : getHeaderHint(cell).meaning?.field;
+    return field === 'date' || field === 'time';
+  });
+}
+
+function isHeading(record: Cells, dateText: string): boolean {
+  return (
+    getCell(record, 'weightKg') === '' &&
+    record.cells.join('').trim() === dateText &&
+    !isTimeOfDay(dateText)
+  );
+}

@@ -1,5 +1,6 @@
 import { mergeDocument } from '../../emulator-tests/functions/serverData';
 import { MEMBER_DOCUMENT } from '../../emulator-tests/rules/fixtures';
+import { getAccountId } from '../support/accountSteps';
 import { openCompletedBackup } from '../support/backupSteps';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -62,7 +63,7 @@ test('backup', async ({ phone }) => {
 test('backup failures', async ({ phone }) => {
   await phone.createHousehold();
   await openCompletedBackup(phone);
-  const accountId = await phone.page.evaluate(async () => (await preview.getServices()).account.id);
+  const accountId = await getAccountId(phone);
   await mergeDocument(`accounts/${accountId}/members/unreadable`, {
     ...MEMBER_DOCUMENT,
     sex: null,

@@ -10,6 +10,7 @@ import { storeHousehold } from '@dev/seed/storeHousehold';
 import { closePhones, createSignedInPhone, startPhoneServices } from '@testing/signedInPhone';
 import { waitForData } from '@testing/waitForData';
 
+import { getAccountId } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
@@ -95,9 +96,13 @@ test('adding a friend', async ({ phone }) => {
   await phone.saveScreenshot('friends-request-sent');
 
   await searchCode(phone, friendCode);
-  await phone.tapButton('Send request');
   await expect(phone.getText('You’ve already sent them a request')).toBeVisible();
   await phone.saveScreenshot('friends-request-refused');
+
+  await jonas.friends.respondToRequest(await getAccountId(phone), 'declined');
+  await expect(phone.getText('Declined your request')).toBeVisible();
+  await phone.getField('Friend’s code').clear();
+  await phone.saveScreenshot('friends-request-declined');
 });
 
 test('friends and requests', async ({ phone }) => {
@@ -123,6 +128,13 @@ test('friends and requests', async ({ phone }) => {
 
   await phone.setOnline(false);
   await phone.saveScreenshot('friends-list-offline');
+  await phone.openTab('Account');
+  await phone.tapButton('Edit Sam');
+  await phone.page.getByRole('switch', { name: /^Share with friends/ }).click();
+  await phone.tapButton(/^Save/);
+  await phone.openTab('Friends');
+  await expect(phone.getText('Not private yet')).toBeVisible();
+  await phone.saveScreenshot('friends-list-unshare-pending');
   await phone.tapButton(/^Jonas/);
   await phone.saveScreenshot('friends-detail-offline');
 
@@ -132,8 +144,7 @@ test('friends and requests', async ({ phone }) => {
   await phone.scrollToEnd();
   await phone.saveScreenshot('friends-detail-trend');
 
-  const accountId = await phone.page.evaluate(async () => (await preview.getServices()).account.id);
-  await jonas.friends.removeFriend(accountId);
+  await jonas.friends.removeFriend(await getAccountId(phone));
   await expect(phone.getText('No longer friends')).toBeVisible();
   await phone.saveScreenshot('friends-detail-removed');
 });

@@ -1,11 +1,13 @@
+import { findFriendProfile } from '@/db/friendQueries';
 import { setDatabaseAside } from '@/services/account/accountDatabase';
 import { fetchAccountStatus } from '@/services/account/accountFunctions';
 import { getStoredDeletion } from '@/services/auth/sessionStorage';
 import { waitForSession, waitForState } from '@testing/sessionState';
-import { createSecondPhone } from '@testing/signedInPhone';
+import { closePhones, createSecondPhone } from '@testing/signedInPhone';
+import { waitForData } from '@testing/waitForData';
 
-import { closeApps, launchApp, updateAuthUser } from './sessionPhone';
-import { countDocuments } from '../functions/serverData';
+import { launchApp, updateAuthUser } from './sessionPhone';
+import { countDocuments, deleteDocument } from '../functions/serverData';
 import { callFunction } from '../functions/testUsers';
 import { createSyncedHousehold, listLocalReadings } from '../sync/syncPhone';
 
@@ -20,7 +22,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   globalThis.fetch = sendRequest;
-  await closeApps();
+  await closePhones();
 });
 
 async function openApp() {
@@ -167,10 +169,18 @@ describe('on another phone', () => {
 
   it('is reported while the app is open, and erases nothing', async () => {
     await services.sync.synchronize();
-    await waitForState(services.friends, ({ connection }) => connection === 'live');
+    await waitForData(services.database, findFriendProfile);
     await deleteElsewhere();
     await waitForReport();
     expect(await listLocalReadings(phone)).toHaveLength(1);
+  });
+
+  it('finishes a deletion that stopped part of the way', async () => {
+    await updateAuthUser(phone.account.id, { customAttributes: '{"deletionStarted":true}' });
+    await deleteDocument(`accounts/${phone.account.id}`);
+    await services.sync.synchronize();
+    await services.deletion.retry();
+    expect(await countServerMembers()).toBe(0);
   });
 
   describe('that Firebase has signed out', () => {

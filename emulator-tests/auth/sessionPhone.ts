@@ -1,22 +1,14 @@
 import { type Session, createSession } from '@/services/auth/session';
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '@dev/emulators';
-import { closePhones } from '@testing/signedInPhone';
+import { closeWithPhones } from '@testing/signedInPhone';
 import type { TestContext } from '@testing/testContext';
 
-const sessions: Session[] = [];
-
-/** Starts the app's session on `phone`. */
+/** Starts the app's session on `phone`. `closePhones` stops it. */
 export function launchApp(phone: TestContext): Session {
   const session = createSession(phone);
-  sessions.push(session);
+  closeWithPhones(session.stop);
   session.start();
   return session;
-}
-
-/** Stops the sessions and closes the phones. Pass it to `afterEach`. */
-export async function closeApps(): Promise<void> {
-  await Promise.all(sessions.splice(0).map((session) => session.stop()));
-  await closePhones();
 }
 
 /** Changes a user of the Auth emulator, as the Admin SDK would. */

@@ -1,11 +1,11 @@
-import { upsertMemberSync } from '@/db/sync/progressQueries';
+import { updateAccountSync, upsertMemberSync } from '@/db/sync/progressQueries';
 import { signOutAccount } from '@/services/account/signOutAccount';
 import { signIn } from '@/services/auth/authentication';
 import { waitForSession } from '@testing/sessionState';
-import { TEST_PASSWORD } from '@testing/signedInPhone';
+import { closePhones, TEST_PASSWORD } from '@testing/signedInPhone';
 import { addManualReading, addScaleReading } from '@testing/testContext';
 
-import { closeApps, launchApp, updateAuthUser } from './sessionPhone';
+import { launchApp, updateAuthUser } from './sessionPhone';
 import { createSyncedHousehold, listLocalReadings, listServerReadings } from '../sync/syncPhone';
 
 let phone, member, reading, session;
@@ -16,7 +16,7 @@ beforeEach(async () => {
   session = launchApp(phone);
   await waitForSession(session, 'open');
 });
-afterEach(closeApps);
+afterEach(closePhones);
 
 async function signOut() {
   await signOutAccount(phone);
@@ -57,6 +57,12 @@ it('keeps the household while a summary is outstanding', async () => {
   await phone.database.write('sync', (db) =>
     upsertMemberSync(db, { memberId: member.id, isSummaryStale: true }),
   );
+  await signOut();
+  expect(await listLocalReadings(phone)).toHaveLength(1);
+});
+
+it('keeps the only copy of an account that was deleted', async () => {
+  await phone.database.write('sync', (db) => updateAccountSync(db, { isAccountDeleted: true }));
   await signOut();
   expect(await listLocalReadings(phone)).toHaveLength(1);
 });

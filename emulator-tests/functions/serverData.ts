@@ -1,6 +1,14 @@
 /** Reads and writes the Firestore data that the emulated functions use, without the rules. */
 import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
-import { collection, doc, type DocumentData, getDoc, getDocs, setDoc } from 'firebase/firestore';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  type DocumentData,
+  getDoc,
+  getDocs,
+  setDoc,
+} from 'firebase/firestore';
 
 import { EMULATOR_PORTS, EMULATOR_PROJECT_ID, LOOPBACK_HOST } from '@dev/emulators';
 
@@ -31,4 +39,8 @@ export function countDocuments(path: string): Promise<number | undefined> {
 
 export async function mergeDocument(path: string, data: DocumentData): Promise<void> {
   await runWithoutRules((firestore) => setDoc(doc(firestore, path), data, { merge: true }));
+}
+
+export async function deleteDocument(path: string): Promise<void> {
+  await runWithoutRules((firestore) => deleteDoc(doc(firestore, path)));
 }

@@ -5,7 +5,7 @@ import {
   updateUnreadableDocuments,
   upsertMemberSync,
 } from '@/db/sync/progressQueries';
-import { applyUploadResult } from '@/db/sync/queueQueries';
+import { markRowsFailed, markRowsUploaded } from '@/db/sync/queueQueries';
 import { renderScreen } from '@testing/renderScreen';
 import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
 
@@ -16,8 +16,10 @@ import { BackupStatusCard } from './BackupStatusCard';
 async function renderAfterUpload(component, outcome) {
   const context = await createTestContext();
   const member = await addMember(context, { sharedWithFriends: true });
-  const result = { accepted: [], refused: [], [outcome]: [member] };
-  await context.database.write('sync', (db) => applyUploadResult(db, 'members', result));
+  await context.database.write('sync', async (db) => {
+    if (outcome === 'accepted') await markRowsUploaded(db, 'members', [member]);
+    if (outcome === 'refused') await markRowsFailed(db, 'members', [member]);
+  });
   const rendered = await renderScreen(context, component);
   // No pass runs, because Firebase has no signed-in user.
   act(() => context.network.setState({ isOnline: true }));

@@ -3,6 +3,7 @@ import { signOut } from 'firebase/auth';
 
 import type { Db } from '@/db/database';
 import { eraseHousehold } from '@/db/sync/householdQueries';
+import { getAccountSync } from '@/db/sync/progressQueries';
 import { countUnsyncedChanges } from '@/db/sync/queueQueries';
 import type { Platform } from '@/platform/platform';
 import { isCorruptionError } from '@/platform/sqliteCorruption';
@@ -40,7 +41,8 @@ export async function eraseAccount(platform: Platform, account: SignedInAccount)
 }
 
 async function eraseSyncedHousehold(db: Db): Promise<boolean> {
-  const isSynced = (await countUnsyncedChanges(db)) === 0;
+  const { isAccountDeleted } = await getAccountSync(db);
+  const isSynced = !isAccountDeleted && (await countUnsyncedChanges(db)) === 0;
   if (isSynced) await eraseHousehold(db);
   return isSynced;
 }

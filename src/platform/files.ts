@@ -32,7 +32,7 @@ export interface Files {
   deleteSharedFiles(): void;
 }
 
-export const SHARED_DIRECTORY_NAME = 'shared-files';
+const SHARED_DIRECTORY_NAME = 'shared-files';
 
 export function createFiles(
   documentPicker: typeof ExpoDocumentPicker,

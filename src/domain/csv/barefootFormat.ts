@@ -24,10 +24,9 @@ const FILE_NAME_SEPARATORS = /[^a-z0-9\u0080-\uffff]+/gi;
 export function formatExportFileName(
   today: EpochDay,
   memberName = '',
-  extension: 'csv' | 'pdf' = 'csv',
 ): string {
   const title = `Barefoot ${memberName} ${formatIsoDate(today)}`;
-  return `${title.replace(FILE_NAME_SEPARATORS, '-')}.${extension}`;
+  return `${title.replace(FILE_NAME_SEPARATORS, '-')}.csv`;
 }
 
 export function formatExportHeader(): string {

@@ -35,25 +35,24 @@ export function createDataReader(
   let headingDate = '';
 
   return ({ cells, lineNumber }) => {
-    const dateText = getDateText({ cells, layout });
+    const row = { cells, layout };
+    const dateText = getDateText(row);
+    if (headingDate !== '' && isTimeOfDay(dateText)) {
+      return { cells, lineNumber, layout, dateText: headingDate, timeText: dateText };
+    }
+    // Unreadable text also replaces the heading, so that the rows below it are reported.
+    if (dateText !== '') headingDate = getCell(row, 'weightKg') === '' ? dateText : '';
+
     if (!DIGIT.test(dateText)) {
-      if (isHeader([dateText, ...cells.slice(0, SEARCHED_CELL_COUNT)])) {
+      if (isHeader(cells, dateText)) {
         const isRepeated = cells.join().trim() === table.rawHeaderCells.join().trim();
-        layout = isRepeated
-          ? firstLayout
-          : createLayout(cells, readHeader(cells, table.declaredUnit));
+        layout = isRepeated ? firstLayout : createLayout(cells, readHeader(cells, table.declaredUnit));
         return null;
       }
       if (!cells.some((cell) => DIGIT.test(cell))) return null;
     }
-    if (isHeading({ cells, layout }, dateText)) {
-      // An unreadable date also replaces the previous one, so that its rows are reported.
-      headingDate = dateText;
-      if (cells.length < layout.meanings.length && isDate(dateText)) return null;
-    }
-    return headingDate !== '' && isTimeOfDay(dateText)
-      ? { cells, lineNumber, layout, dateText: headingDate, timeText: dateText }
-      : { cells, lineNumber, layout, dateText, timeText: getCell({ cells, layout }, 'time') };
+    if (isDateHeading(row, dateText)) return null;
+    return { cells, lineNumber, layout, dateText, timeText: getCell(row, 'time') };
   };
 }
 
@@ -94,17 +93,16 @@ function getDateText(record: Cells): string {
   return `${year} ${getCell(record, 'month')} ${getCell(record, 'day')}`.trim();
 }
 
-function isHeader(cells: string[]): boolean {
-  return cells.some((cell) => {
-    const field = cell === '' ? undefined : getHeaderHint(cell).meaning?.field;
+function isHeader(cells: string[], dateText: string): boolean {
+  const names = cells.filter((cell) => cell !== '');
+  const namesDate = (cell: string): boolean => {
+    const field = getHeaderHint(cell).meaning?.field;
     return field === 'date' || field === 'time';
-  });
+  };
+  return names.length > 1 && [dateText, ...names.slice(0, SEARCHED_CELL_COUNT)].some(namesDate);
 }
 
-function isHeading(record: Cells, dateText: string): boolean {
-  return (
-    getCell(record, 'weightKg') === '' &&
-    record.cells.join('').trim() === dateText &&
-    !isTimeOfDay(dateText)
-  );
+/** A row with all its delimiters is a day without a weight instead. */
+function isDateHeading({ cells, layout }: Cells, dateText: string): boolean {
+  return cells.length < layout.meanings.length && cells.join('').trim() === dateText && isDate(dateText);
 }

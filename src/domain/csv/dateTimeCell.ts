@@ -19,8 +19,7 @@ export interface CellDateTime {
 /** Returns null when `text` is not a date. */
 export type DateTimeParser = (text: string) => CellDateTime | null;
 
-const MAX_TEXT_LENGTH = 100;
-const ISO_DATE_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.Z+-]+$/;
+const ISO_DATE_TIME = /^\d{4}-\d\d-\d\d[T ]\d\d:[\d:.Z+-]{2,24}$/;
 const UNIX_SECONDS = /^\d{9,10}(\.\d+)?$/;
 const UNIX_MILLISECONDS = /^([3-9]|1\d)\d{11}(\.0)?$/;
 /** Spreadsheets count days from 1899-12-30, with the time of day as the fraction. */
@@ -42,7 +41,6 @@ export function createDateTimeParser(dateOrder: DateOrder): DateTimeParser {
   }
 
   return (cell) => {
-    if (cell.length > MAX_TEXT_LENGTH) return null;
     if (UNIX_MILLISECONDS.test(cell)) return createDateTime(Number(cell), 0, true);
     if (UNIX_SECONDS.test(cell)) {
       return createDateTime(Math.round(Number(cell) * millisecondsInSecond), 0, true);

@@ -6,8 +6,9 @@ export interface CsvRecord {
   lineNumber: number;
 }
 
-/** Papa Parse receives this many lines at a time, so that the cells of a large file never coexist. */
+/** Papa Parse receives a batch at a time, so that the cells of a large file never coexist. */
 const BATCH_LINE_COUNT = 200;
+const BATCH_CHARACTER_COUNT = 20_000;
 /** Reading these lines singly bounds the batches that a file full of stray quotation marks needs. */
 const RECOVERY_LINE_COUNT = 20;
 
@@ -27,13 +28,24 @@ export function* readRecords(
 ): Generator<CsvRecord> {
   let lineIndex = firstLineIndex;
   while (lineIndex < lines.length) {
-    const batch = lines.slice(lineIndex, lineIndex + BATCH_LINE_COUNT);
+    const batch = takeBatch(lines, lineIndex);
     const records = parseLeadingRecords(batch, delimiter);
     for (const cells of records) {
       yield { cells: normalizeCells(cells, delimiter), lineNumber: lineIndex + 1 };
       lineIndex += records.length === batch.length ? 1 : cells.join('').split('\n').length;
     }
   }
+}
+
+function takeBatch(lines: string[], firstLineIndex: number): string[] {
+  const batch: string[] = [];
+  let characterCount = 0;
+  for (const line of lines.slice(firstLineIndex, firstLineIndex + BATCH_LINE_COUNT)) {
+    batch.push(line);
+    characterCount += line.length;
+    if (characterCount >= BATCH_CHARACTER_COUNT) break;
+  }
+  return batch;
 }
 
 /**

@@ -49,7 +49,11 @@ const UTC_OFFSET = /^(?:z|utc|gmt)? ?(?:([+-])(0?\d|1[0-4]):?([0-5]\d)?)?$/i;
 /** "CST" names three different zones, so such a time is kept as the wall-clock time that it shows. */
 const ZONE_ABBREVIATION = /^[A-Z]{2,3}T$/;
 
+const MAX_TEXT_LENGTH = 100;
+
+/** Returns an empty string for text that is too long to be a date or a time. */
 export function normalizeTimeNotation(text: string): string {
+  if (text.length > MAX_TEXT_LENGTH) return '';
   return REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     text.normalize('NFKC').replace(/\s+/g, ' '),

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 
 import { type Action, useAction } from '@/hooks/useAction';
-import type { ProgressOptions } from '@/services/csv/progress';
+import type { ProgressOptions } from '@/services/progress';
 
 export interface CancellableAction<Parameters extends unknown[]> extends Action<Parameters> {
   /** Null unless a running action has reported progress. */

@@ -21,10 +21,7 @@ const FORMULA_START = /^[=+\-@＝＋－＠\t\r\n']/;
 const FILE_NAME_SEPARATORS = /[^a-z0-9\u0080-\uffff]+/gi;
 
 /** Returns "Barefoot-Sam-2027-01-08.csv". */
-export function formatExportFileName(
-  today: EpochDay,
-  memberName = '',
-): string {
+export function formatExportFileName(today: EpochDay, memberName = ''): string {
   const title = `Barefoot ${memberName} ${formatIsoDate(today)}`;
   return `${title.replace(FILE_NAME_SEPARATORS, '-')}.csv`;
 }

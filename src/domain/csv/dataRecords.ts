@@ -46,7 +46,9 @@ export function createDataReader(
     if (!DIGIT.test(dateText)) {
       if (isHeader(cells, dateText)) {
         const isRepeated = cells.join().trim() === table.rawHeaderCells.join().trim();
-        layout = isRepeated ? firstLayout : createLayout(cells, readHeader(cells, table.declaredUnit));
+        layout = isRepeated
+          ? firstLayout
+          : createLayout(cells, readHeader(cells, table.declaredUnit));
         return null;
       }
       if (!cells.some((cell) => DIGIT.test(cell))) return null;
@@ -104,5 +106,7 @@ function isHeader(cells: string[], dateText: string): boolean {
 
 /** A row with all its delimiters is a day without a weight instead. */
 function isDateHeading({ cells, layout }: Cells, dateText: string): boolean {
-  return cells.length < layout.meanings.length && cells.join('').trim() === dateText && isDate(dateText);
+  return (
+    cells.length < layout.meanings.length && cells.join('').trim() === dateText && isDate(dateText)
+  );
 }

@@ -144,16 +144,19 @@ it('does not separate a growing child’s rows by height', () => {
   expect(rows.map(({ heightCm }) => heightCm)).toEqual([null, null]);
 });
 
-it.each(['2025-03-32,', 'Yesterday,', '2025-03-18,82,25'])('reports a time below "%s" instead of giving it an earlier date', (line) => {
-  const { skippedRows } = parseWithSuggestion([
-    'Time,Weight,BMI',
-    '2025-03-17,',
-    '7:00,80,25',
-    line,
-    '7:05,81,25',
-  ]);
-  expect(skippedRows.at(-1)).toMatchObject({ reason: 'invalidDate', lineNumber: 5 });
-});
+it.each(['2025-03-32,', 'Yesterday,', '2025-03-18,82,25'])(
+  'reports a time below "%s" instead of giving it an earlier date',
+  (line) => {
+    const { skippedRows } = parseWithSuggestion([
+      'Time,Weight,BMI',
+      '2025-03-17,',
+      '7:00,80,25',
+      line,
+      '7:05,81,25',
+    ]);
+    expect(skippedRows.at(-1)).toMatchObject({ reason: 'invalidDate', lineNumber: 5 });
+  },
+);
 
 it('asks which of two weight columns to read', () => {
   expect(listSuggestedFields('Date,Weight,Weight', '2025-03-17,80,62')).toEqual([

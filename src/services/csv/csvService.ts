@@ -30,7 +30,7 @@ export interface CsvService {
 
 export function createCsvService(
   dependencies: Dependencies<
-    'clock' | 'crypto' | 'database' | 'files' | 'healthStore' | 'logError'
+    'clock' | 'crypto' | 'database' | 'files' | 'healthStore' | 'logError' | 'settings'
   >,
 ): CsvService {
   return {

@@ -17,7 +17,7 @@ import { BATCH_ROW_COUNT, type ProgressOptions, reportProgress } from '../progre
  * included. Returns their number.
  */
 export async function undoImport(
-  dependencies: Dependencies<'clock' | 'database'>,
+  dependencies: Dependencies<'clock' | 'database' | 'settings'>,
   importedAt: number,
   options: ProgressOptions = {},
 ): Promise<number> {

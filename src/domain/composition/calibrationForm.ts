@@ -60,5 +60,5 @@ function getDateError(
   if (isMinor(profile, day))
     return `The formulas start at age ${ADULT_AGE_YEARS}, so use a later scan`;
   if (measurement) return undefined;
-  return `There is no barefoot scale reading within ${MAX_CALIBRATION_DISTANCE_DAYS} days of this date`;
+  return `A scan needs a weigh-in with bare feet within ${MAX_CALIBRATION_DISTANCE_DAYS} days, and this date has none`;
 }

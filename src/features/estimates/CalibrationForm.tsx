@@ -115,8 +115,8 @@ export function CalibrationForm({ member }: { member: Member }): ReactElement {
           }
         </QueryView>
         <Footnote>
-          A scan corrects the level, not the trend. The estimates still can’t tell whether a change
-          in weight was fat or muscle.
+          A scan corrects the level. The estimates still can’t tell if a change in weight was fat or
+          muscle.
         </Footnote>
         {member.calibration && !save.isSaved && (
           <Button

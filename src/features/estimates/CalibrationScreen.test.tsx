@@ -53,7 +53,7 @@ it('asks for the result when an empty form is saved', async () => {
 
 it('says when no scale reading is near the date', async () => {
   await renderCalibration({ hasReading: false });
-  expect(screen.getByText(/no barefoot scale reading within 14 days/)).toBeOnTheScreen();
+  expect(screen.getByText(/within 14 days, and this date has none/)).toBeOnTheScreen();
 });
 
 it('changes a scan whose scale reading was deleted', async () => {

@@ -86,8 +86,8 @@ function FormulaForm({ member, onSelectMember }: FormulaFormProps): ReactElement
               <SectionHeader title="Make it yours" />
               <CorrectionList member={draft} offersRecalculation={!hasChanges} />
               <Footnote>
-                None of the formulas was validated on this scale, and none can tell whether a change
-                in weight was fat or muscle.
+                No formula was validated on this scale, and none can tell if a change in weight was
+                fat or muscle.
               </Footnote>
             </>
           )}

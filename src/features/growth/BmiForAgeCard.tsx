@@ -87,7 +87,7 @@ function getExplanation({ name, sex }: Member, bmiForAge: BmiForAge | null): str
     return 'Children’s BMI changes as they grow. Following the same curve matters more than one reading.';
   }
   const peers = sex === 'male' ? 'boys' : 'girls';
-  return `${GROWTH_LEVEL_LABELS[bmiForAge.level]} for ${peers} of this age. Children grow in spurts, and a doctor can say what it means for ${name}.`;
+  return `${GROWTH_LEVEL_LABELS[bmiForAge.level]} for ${peers} of this age. If the height is up to date, a doctor can say what it means for ${name}.`;
 }
 
 const styles = StyleSheet.create({ card: { paddingTop: 12, paddingBottom: 14 } });

@@ -34,28 +34,19 @@ export function RecalculationDialog({
   const { data: readingCount, isError, refetch } = useOutdatedCount(request, setCountProgress);
   const recalculation = useRecalculation(request, onClose);
 
-  const isNeedless = !member || (readingCount === 0 && !isRestorePending);
-  const closeUnasked = useEffectEvent(() => {
+  const hasNothingToAsk = !member || (readingCount === 0 && !isRestorePending);
+  const closeWithoutAsking = useEffectEvent(() => {
     if (member) onUpToDate?.();
     onClose();
   });
   useEffect(() => {
-    if (isNeedless) closeUnasked();
-  }, [isNeedless]);
+    if (hasNothingToAsk) closeWithoutAsking();
+  }, [hasNothingToAsk]);
 
   const isCountStarting = readingCount === undefined && countProgress === null && !isError;
-  if (isNeedless || isCountStarting) return null;
+  if (hasNothingToAsk || isCountStarting) return null;
 
   const renderContent = (): ReactElement => {
-    if (recalculation.progress !== null) {
-      return (
-        <RecalculationProgress
-          label="Recalculating"
-          progress={recalculation.progress}
-          onStop={recalculation.cancel}
-        />
-      );
-    }
     if (isRestorePending) {
       const message = `Some of ${member.name}’s readings haven’t arrived on this phone yet. They can be recalculated once the restore has finished.`;
       return <UnavailableMessage message={message} actionLabel="OK" onPress={onClose} />;
@@ -78,9 +69,8 @@ export function RecalculationDialog({
         member={member}
         readingCount={readingCount}
         previousHeightCm={request.previousHeightCm}
-        isBusy={recalculation.isRunning}
+        recalculation={recalculation}
         onKeep={onClose}
-        onRecalculate={recalculation.start}
       />
     );
   };

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { QuantityText } from '@/components/metrics/QuantityText';
-import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
+import { TextButton } from '@/components/ui/TextButton';
 import { formatNumber } from '@/domain/units/quantity';
 
 interface RecalculationProgressProps {
@@ -21,33 +21,21 @@ export function RecalculationProgress({
 }: RecalculationProgressProps): ReactElement {
   const percent = Math.floor(100 * progress);
   return (
-    <>
-      <Column
-        accessible
-        role="progressbar"
-        aria-label={label}
-        aria-valuenow={percent}
-        aria-valuemin={0}
-        aria-valuemax={100}
-        gap={8}
-      >
-        <Row justify="space-between" align="baseline" wraps>
-          <Text variant="headline">{label}…</Text>
-          <QuantityText
-            quantity={[{ amount: formatNumber(percent), unit: '%' }]}
-            variant="numberMedium"
-          />
-        </Row>
-        <ProgressBar percent={percent} />
-      </Column>
+    <Column gap={8}>
+      <Row justify="space-between" gap={8}>
+        <Text role="progressbar" variant="headline">
+          {label}… {formatNumber(percent)}%
+        </Text>
+        {onStop && <TextButton label="Stop" onPress={onStop} style={styles.stopButton} />}
+      </Row>
+      <ProgressBar percent={percent} />
       {onStop && (
-        <>
-          <Text variant="callout" color="foregroundSecondary">
-            If you stop or close the app now, every reading stays as it was.
-          </Text>
-          <Button label="Stop" variant="plain" onPress={onStop} />
-        </>
+        <Text variant="callout" color="foregroundSecondary">
+          If you stop or close the app now, every reading stays as it was.
+        </Text>
       )}
-    </>
+    </Column>
   );
 }
+
+const styles = StyleSheet.create({ stopButton: { alignItems: 'flex-end', marginVertical: -8 } });

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
@@ -6,31 +7,32 @@ import { Text } from '@/components/ui/Text';
 import { getCalibrationOffset } from '@/domain/composition/calibration';
 import { FORMULA_LABELS } from '@/domain/composition/formula';
 import { isMinor, type Member } from '@/domain/members/member';
-import { formatCount, formatHeight } from '@/domain/units/quantity';
+import { formatCount, formatHeight, formatNumber } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { CARD_GAP } from '@/theme/layout';
+
+import { RecalculationProgress } from './RecalculationProgress';
+import type { Recalculation } from './useRecalculation';
 
 interface RecalculationQuestionProps {
   member: Member;
   readingCount: number;
   previousHeightCm?: number;
-  isBusy: boolean;
+  recalculation: Recalculation;
   onKeep(): void;
-  onRecalculate(): void;
 }
 
 export function RecalculationQuestion({
   member,
   readingCount,
   previousHeightCm = member.heightCm,
-  isBusy,
+  recalculation,
   onKeep,
-  onRecalculate,
 }: RecalculationQuestionProps): ReactElement {
   const massUnit = useSetting('massUnit');
   const isChild = isMinor(member, useToday());
-  const readingsText = formatCount(readingCount, 'reading');
+  const { isRunning, progress } = recalculation;
 
   function describeCorrection(): string {
     if (!isChild) {
@@ -38,7 +40,7 @@ export function RecalculationQuestion({
       return `Recalculating works out BMI and the scale’s estimates again, with a height of ${formatHeight(member.heightCm, massUnit)} and the ${formula} formula.`;
     }
     return previousHeightCm === member.heightCm
-      ? 'Recalculating leaves weight and BMI, because the scale’s estimates are made for adults.'
+      ? 'Recalculating removes the scale’s estimates, which are made for adults.'
       : `If ${member.name} has grown, they are right as they are. Recalculate their BMI only if ${formatHeight(previousHeightCm, massUnit)} was a mistake.`;
   }
 
@@ -46,21 +48,36 @@ export function RecalculationQuestion({
     <Column gap={16}>
       <Column gap={6}>
         <Text variant="headline">
-          {member.name} has {readingsText} saved with other details.
+          {formatNumber(readingCount)} of {member.name}’s readings can be corrected.
         </Text>
         <Text color="foregroundSecondary">
           {describeCorrection()} Weights, times and anything entered by hand never change.
         </Text>
       </Column>
-      <Column gap={CARD_GAP}>
-        <Button label="Only from now on" disabled={isBusy} onPress={onKeep} />
-        <Button
-          label={`Recalculate ${readingsText}`}
-          variant="tinted"
-          isBusy={isBusy}
-          onPress={onRecalculate}
-        />
+      <Column gap={CARD_GAP} justify="center" style={styles.actions}>
+        {progress === null ? (
+          <>
+            <Button label="Only from now on" disabled={isRunning} onPress={onKeep} />
+            <Button
+              label={`Recalculate ${formatCount(readingCount, 'reading')}`}
+              variant="tinted"
+              isBusy={isRunning}
+              onPress={recalculation.start}
+            />
+          </>
+        ) : (
+          <RecalculationProgress
+            label="Recalculating"
+            progress={progress}
+            onStop={recalculation.cancel}
+          />
+        )}
       </Column>
     </Column>
   );
 }
+
+const styles = StyleSheet.create({
+  /** The height of both buttons, so that a second tap on Recalculate hits neither Stop nor the scrim. */
+  actions: { minHeight: 114 },
+});

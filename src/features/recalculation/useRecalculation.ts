@@ -10,7 +10,7 @@ import {
   type RecalculationRequest,
 } from '@/services/estimates/recalculateReadings';
 
-interface Recalculation {
+export interface Recalculation {
   isRunning: boolean;
   /** From 0 to 1; null until a running recalculation has finished its first batch. */
   progress: number | null;

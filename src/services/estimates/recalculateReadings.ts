@@ -6,10 +6,10 @@ import { listCorrectedReadings } from '@/domain/composition/recalculation';
 import type { Reading } from '@/domain/readings/reading';
 
 import type { Dependencies } from '../accountContext';
-import { type ProgressOptions, reportProgress } from '../csv/progress';
 import { queueExportRewrites } from '../exports/exportChanges';
+import { type ProgressOptions, reportProgress } from '../progress';
 
-export const RECALCULATION_BATCH_SIZE = 250;
+export const RECALCULATION_BATCH_SIZE = 125;
 
 export interface RecalculationRequest {
   memberId: string;

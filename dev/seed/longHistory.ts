@@ -12,7 +12,7 @@ import {
 } from '@/domain/readings/reading';
 import { createLocalRecord, type SyncState } from '@/domain/sync/syncState';
 import { type Clock, getLocalInstant } from '@/platform/clock';
-import type { AccountContext } from '@/services/accountContext';
+import type { Dependencies } from '@/services/accountContext';
 import { createMemberService } from '@/services/members/memberService';
 
 const MEAN_WEIGHTS_KG = { Sam: 76, Maya: 73, Rosa: 70, Jonas: 88, Elin: 65 };
@@ -30,7 +30,7 @@ const PROFILE: Omit<MemberProfile, 'name'> = {
 
 /** Stores five members who weighed in twice a day for `dayCount` days, up to yesterday. */
 export async function storeLongHistory(
-  context: AccountContext,
+  context: Dependencies<'clock' | 'crypto' | 'database'>,
   dayCount: number,
   syncState: SyncState = 'synced',
 ): Promise<void> {
@@ -48,7 +48,7 @@ export async function storeLongHistory(
       syncState,
     }));
     await database.write('user', async (db) => {
-      await updateMemberFields(db, member, { goalSetAt }, now);
+      await updateMemberFields(db, member, { goalSetAt, goalDirection: 'lose' }, now);
       await upsertReadings(db, readings);
     });
   }

@@ -7,6 +7,12 @@ export interface SampleMember {
   /** The chance of a weigh-in on a given morning or evening. */
   morningProbability: number;
   eveningProbability: number;
+  /** The number of days since the target was set; by default 100. */
+  goalAgeDays?: number;
+  /** As [days before today, text]. Each goes on the first reading from that day on. */
+  notes?: [number, string][];
+  /** A child's height until it was last entered. */
+  previousHeight?: { heightCm: number; ageDays: number };
 }
 
 const PRIVATE_WITHOUT_GOAL = { targetWeightKg: null, sharedWithFriends: false };
@@ -23,6 +29,19 @@ export const SAMPLE_HOUSEHOLD: [SampleMember, ...SampleMember[]] = [
       sharedWithFriends: true,
     },
     weightCurve: [
+      [2930, 84.5],
+      [2650, 87.4],
+      [2450, 88.6],
+      [2200, 85.8],
+      [1950, 87.2],
+      [1650, 93.4],
+      [1350, 93.8],
+      [1150, 91.5],
+      [900, 97.2],
+      [780, 99.4],
+      [720, 97.5],
+      [620, 88.6],
+      [520, 82.9],
       [430, 80.2],
       [330, 82.4],
       [220, 81.2],
@@ -32,6 +51,13 @@ export const SAMPLE_HOUSEHOLD: [SampleMember, ...SampleMember[]] = [
     ],
     morningProbability: 0.9,
     eveningProbability: 0.55,
+    notes: [
+      [2250, 'New job'],
+      [800, 'Knee'],
+      [210, 'Stuck at the same weight for weeks'],
+      [100, 'Started running'],
+      [14, 'Family dinner'],
+    ],
   },
   {
     profile: {
@@ -66,6 +92,7 @@ export const SAMPLE_HOUSEHOLD: [SampleMember, ...SampleMember[]] = [
     ],
     morningProbability: 0.05,
     eveningProbability: 0.15,
+    previousHeight: { heightCm: 119, ageDays: 190 },
   },
   {
     profile: {
@@ -94,17 +121,21 @@ export const FRIEND_HOUSEHOLD: SampleMember[] = [
       birthDate: '1983-11-05',
       heightCm: 186,
       colour: 'green',
-      targetWeightKg: 85,
+      targetWeightKg: 79,
       sharedWithFriends: true,
     },
     weightCurve: [
-      [380, 94.5],
-      [200, 91],
-      [90, 90.6],
+      [390, 113],
+      [330, 105.4],
+      [270, 99.8],
+      [200, 95.6],
+      [110, 91.1],
+      [45, 91],
       [0, 88.2],
     ],
     morningProbability: 0.8,
     eveningProbability: 0,
+    goalAgeDays: 391,
   },
   {
     profile: {

@@ -14,6 +14,8 @@ const GAPS = [
   { min: 148, max: 165 },
   { min: 290, max: 299 },
 ];
+/** Older days have no evening weigh-in, which keeps eight years quick to seed. */
+const EVENING_DAY_COUNT = 430;
 const MISSING_IMPEDANCE_PROBABILITY = 0.03;
 
 /** Returns the same believable weigh-ins for the same member and day, oldest first. */
@@ -36,7 +38,8 @@ export function generateMeasurements(
     const fluctuation = 1 + 0.003 * Math.sin(daysAgo * 0.9) + 0.005 * (getRandom() - 0.5);
     const morningWeightKg = interpolateWeight(member, daysAgo) * fluctuation;
 
-    for (const { hour, probability, weightFactor } of weighIns) {
+    const dayWeighIns = daysAgo > EVENING_DAY_COUNT ? weighIns.slice(0, 1) : weighIns;
+    for (const { hour, probability, weightFactor } of dayWeighIns) {
       const secondOfDay = Math.round((hour + getRandom()) * 3600);
       const takenAt = addSeconds(startOfDay(subDays(now, daysAgo)), secondOfDay).getTime();
       if (getRandom() > probability || takenAt > now) continue;

@@ -10,7 +10,7 @@ import { createMemberService } from '@/services/members/memberService';
 import type { SampleMember } from './sampleHouseholds';
 import { generateMeasurements } from './sampleMeasurements';
 
-const GOAL_AGE_DAYS = 100;
+const DEFAULT_GOAL_AGE_DAYS = 100;
 
 /** Writes the members of `household` and their readings to the account's database. */
 export async function storeHousehold(
@@ -20,18 +20,34 @@ export async function storeHousehold(
 ): Promise<void> {
   const { clock, crypto, database } = context;
   const now = clock.getTime();
+  const getPastTime = (daysAgo: number): number => subDays(now, daysAgo).getTime();
 
   for (const sampleMember of household) {
-    const member = await createMemberService(context).addMember(sampleMember.profile);
+    const {
+      profile,
+      goalAgeDays = DEFAULT_GOAL_AGE_DAYS,
+      notes = [],
+      previousHeight,
+    } = sampleMember;
+    const member = await createMemberService(context).addMember(profile);
+    const goalSetAt = member.goalSetAt && getPastTime(goalAgeDays);
+    const heightSetAt = getPastTime(previousHeight?.ageDays ?? 0);
+    const previousMember = { ...member, heightCm: previousHeight?.heightCm ?? member.heightCm };
     const readings = generateMeasurements(sampleMember, clock, maxDayCount).map((measurement) => ({
-      ...calculateScaleValues(member, measurement),
+      ...calculateScaleValues(
+        measurement.takenAt < heightSetAt ? previousMember : member,
+        measurement,
+      ),
       ...createLocalRecord(crypto.createUuid(), measurement.takenAt),
       ...EMPTY_ANNOTATIONS,
       needsConfirmation: false,
     }));
-    const goalSetAt = member.goalSetAt && subDays(now, GOAL_AGE_DAYS).getTime();
+    for (const [daysAgo, note] of notes.filter(([days]) => days <= maxDayCount)) {
+      const reading = readings.find(({ takenAt }) => takenAt >= getPastTime(daysAgo));
+      if (reading) Object.assign(reading, { note, noteUpdatedAt: reading.takenAt });
+    }
     await database.write('user', async (db) => {
-      await updateMemberFields(db, await getMember(db, member.id), { goalSetAt }, now);
+      await updateMemberFields(db, await getMember(db, member.id), { goalSetAt, heightSetAt }, now);
       await upsertReadings(db, readings);
     });
   }

@@ -1,15 +1,16 @@
 import { millisecondsInMinute } from 'date-fns/constants';
-import { and, between, eq, gte, inArray, not, or, type SQL, sql } from 'drizzle-orm';
+import { and, asc, between, desc, eq, gte, not, type SQL, sql } from 'drizzle-orm';
 
-import type { GoalTarget } from '@/domain/goal/goalProgress';
+import type { DirectedTarget, GoalTarget } from '@/domain/goal/goal';
 import { MONTH_MS } from '@/domain/readings/comparison';
-import type { Reading } from '@/domain/readings/reading';
+import type { Reading, WeighIn } from '@/domain/readings/reading';
 
 import type { Db } from './database';
 import {
   findEarliestReading,
-  findLatestReading,
+  hasPlausibleTime,
   isConfirmedReadingOf,
+  NEWEST_FIRST,
   OLDEST_FIRST,
 } from './readingQueries';
 import { goalBanners } from './schema/goalBanners';
@@ -17,33 +18,70 @@ import { readings } from './schema/readings';
 
 /** A manual reading has no seconds, so one in the minute of `goalSetAt` counts as after it. */
 function isSinceGoal({ goalSetAt }: GoalTarget): SQL {
+  const { takenAt, source } = readings;
   const minuteStart = goalSetAt - (goalSetAt % millisecondsInMinute);
-  const isLaterOrManual = or(gte(readings.takenAt, goalSetAt), eq(readings.source, 'manual'));
-  return sql`(${gte(readings.takenAt, minuteStart)} and ${isLaterOrManual})`;
+  return sql`(${takenAt} >= ${minuteStart} and (${takenAt} >= ${goalSetAt} or ${source} = 'manual'))`;
 }
 
-export function findStartReading(db: Db, target: GoalTarget): Promise<Reading | null> {
-  return findEarliestReading(db, target.memberId, isSinceGoal(target));
+async function findFirstWeighIn(
+  db: Db,
+  memberId: string,
+  filters: SQL[],
+  order: SQL[],
+): Promise<WeighIn | null> {
+  const { takenAt, utcOffsetMinutes, weightKg } = readings;
+  const weight = await db
+    .select({ takenAt, utcOffsetMinutes, weightKg })
+    .from(readings)
+    .where(and(isConfirmedReadingOf(memberId), ...filters))
+    .orderBy(...order)
+    .limit(1)
+    .get();
+  return weight ?? null;
 }
 
-/** Looks back 30 days. An older weight, such as an imported one, gives no reliable direction. */
-export function findRecentReadingBeforeGoal(db: Db, target: GoalTarget): Promise<Reading | null> {
-  const isRecent = between(readings.takenAt, target.goalSetAt - MONTH_MS, target.goalSetAt);
-  return findLatestReading(db, target.memberId, and(isRecent, not(isSinceGoal(target))));
+export function findCurrentWeighIn(db: Db, memberId: string, now: number): Promise<WeighIn | null> {
+  return findFirstWeighIn(db, memberId, [hasPlausibleTime(now)], NEWEST_FIRST);
 }
 
-/** Returns the goal's readings whose `takenAt` is one of `instants`, oldest first. */
-export function listGoalReadingsAt(
+export function findStartWeighIn(db: Db, target: GoalTarget, now: number): Promise<WeighIn | null> {
+  const filters = [isSinceGoal(target), hasPlausibleTime(now)];
+  return findFirstWeighIn(db, target.memberId, filters, OLDEST_FIRST);
+}
+
+/** Returns the whole reading of `findStartWeighIn`. */
+export function findStartReading(
   db: Db,
   target: GoalTarget,
-  instants: number[],
-): Promise<Pick<Reading, 'takenAt' | 'weightKg'>[]> {
-  const isAtInstant = inArray(readings.takenAt, instants);
-  return db
-    .select({ takenAt: readings.takenAt, weightKg: readings.weightKg })
-    .from(readings)
-    .where(and(isConfirmedReadingOf(target.memberId), isAtInstant, isSinceGoal(target)))
-    .orderBy(...OLDEST_FIRST);
+  now = Number.MAX_SAFE_INTEGER,
+): Promise<Reading | null> {
+  return findEarliestReading(db, target.memberId, and(isSinceGoal(target), hasPlausibleTime(now)));
+}
+
+/** Returns the last weight of the 30 days before the goal. */
+export function findWeighInBeforeGoal(db: Db, target: GoalTarget): Promise<WeighIn | null> {
+  const isRecent = between(readings.takenAt, target.goalSetAt - MONTH_MS, target.goalSetAt);
+  return findFirstWeighIn(db, target.memberId, [isRecent, not(isSinceGoal(target))], NEWEST_FIRST);
+}
+
+/** Returns the goal's weight that is furthest in its direction, or nearest to the target without one. */
+export function findFurthestWeighIn(
+  db: Db,
+  target: GoalTarget & DirectedTarget,
+  now: number,
+): Promise<WeighIn | null> {
+  const orders = {
+    lose: asc(readings.weightKg),
+    gain: desc(readings.weightKg),
+    pending: sql`abs(${readings.weightKg} - ${target.targetWeightKg})`,
+  };
+  const filters = [isSinceGoal(target), hasPlausibleTime(now)];
+  return findFirstWeighIn(db, target.memberId, filters, [orders[target.direction]]);
+}
+
+/** Counts a reading in the future too. */
+export async function hasReadingSince(db: Db, memberId: string, instant: number): Promise<boolean> {
+  return (await findFirstWeighIn(db, memberId, [gte(readings.takenAt, instant)], [])) !== null;
 }
 
 export async function insertGoalBanner(db: Db, { memberId, goalSetAt }: GoalTarget): Promise<void> {

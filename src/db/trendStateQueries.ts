@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, lt, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/math/interval';
 import type { EpochDay } from '@/domain/time/localTime';
@@ -79,4 +79,25 @@ export async function findSteadyStartDay(
     select min(day) from ${trendStates}
     where ${isOfMember} and day > coalesce((${lastUnsteadyDay}), ${Number.MIN_SAFE_INTEGER})`);
   return startDay;
+}
+
+/** Returns the first day with a reading, or null. */
+export async function findFirstTrendDay(db: Db, memberId: string): Promise<EpochDay | null> {
+  const [day] = await db.get<[EpochDay | null]>(
+    sql`select min(day) from ${trendStates} where ${eq(trendStates.memberId, memberId)}`,
+  );
+  return day;
+}
+
+/** Returns the last day with a reading before `day`, or null. */
+export async function findTrendDayBefore(
+  db: Db,
+  memberId: string,
+  day: EpochDay,
+): Promise<EpochDay | null> {
+  const isEarlier = and(eq(trendStates.memberId, memberId), lt(trendStates.day, day));
+  const [earlierDay] = await db.get<[EpochDay | null]>(
+    sql`select max(day) from ${trendStates} where ${isEarlier}`,
+  );
+  return earlierDay;
 }

@@ -1,88 +1,108 @@
-import { DashPathEffect, Line, vec } from '@shopify/react-native-skia';
-import { memo, type ReactElement } from 'react';
+import { Canvas, DashPathEffect, Group, Path, Rect } from '@shopify/react-native-skia';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { CartesianChart, type PointsArray } from 'victory-native';
 
-import { getAxisPosition } from '@/domain/trend/axis';
 import type { ChartLayout } from '@/domain/trend/chartLayout';
-import type { SeriesId } from '@/domain/trend/trend';
+import { MARKER_HEIGHT } from '@/domain/trend/markerLayout';
 import { useTheme } from '@/theme/theme';
 
-import { PLOT_INSET, useSeriesStyles } from './chartStyle';
-import { DailySeriesLayer, SeriesLayer } from './SeriesLayer';
+import { toSvgPath } from './chartStyle';
+import { RANGE_COLORS } from '../metrics/RangeGauge';
 
-type YKey = SeriesId | `${SeriesId}Smoothed`;
-type ChartRow = { x: number } & Partial<Record<YKey, number>>;
+/** The margin around the plot, which a dot on its edge extends into. */
+const CANVAS_MARGIN = 10;
+const ZIGZAG = { step: 5, amplitude: 2 };
+const THIN_STROKE = { style: 'stroke', strokeWidth: 1 } as const;
 
-/** victory-native rounds any other y domain outwards, which would misalign the labels and cursor. */
-const UNIT_DOMAIN: Record<'x' | 'y', [number, number]> = { x: [0, 1], y: [0, 1] };
-
-/** The grid, goal line and series. It is memoised, so a drag over the chart does not redraw it. */
-export const ChartCanvas = memo(function ChartCanvas({
+/** Draws everything behind the series. `children` are Skia elements, which cannot read a context. */
+export function ChartCanvas({
   layout,
-}: {
-  layout: ChartLayout;
-}): ReactElement {
+  children,
+}: PropsWithChildren<{ layout: ChartLayout }>): ReactElement {
   const { colors } = useTheme();
-  const seriesStyles = useSeriesStyles();
-  const { series, valueAxis, plotStyle, goalY } = layout;
-  const rows = series.flatMap(({ id, points }) =>
-    points.map(({ x, y, smoothedY }): ChartRow => ({ x, [id]: y, [`${id}Smoothed`]: smoothedY })),
-  );
-  const tickValues = valueAxis.ticks.map(({ value }) => getAxisPosition(valueAxis, value));
+  const { plotWidth, gridLines, rangeBands, markers, forecastBand, goalY, axisBreakY } = layout;
+  const getHorizontalPath = (y: number): string => `M0 ${y}H${plotWidth}`;
 
   return (
-    <View style={styles.canvas}>
-      <CartesianChart
-        data={rows}
-        xKey="x"
-        yKeys={series.flatMap(({ id }): YKey[] => [id, `${id}Smoothed`])}
-        domain={UNIT_DOMAIN}
-        viewport={UNIT_DOMAIN}
-        domainPadding={PLOT_INSET}
-        yAxis={[
-          { tickValues, tickCount: tickValues.length, lineColor: colors.separator, lineWidth: 1 },
-        ]}
-      >
-        {({ points, xScale, yScale }) => (
-          <>
-            {goalY !== null && (
-              <Line
-                p1={vec(xScale(0), yScale(goalY))}
-                p2={vec(xScale(1), yScale(goalY))}
-                color={colors.foregroundSecondary}
-                strokeWidth={1.5}
-              >
-                <DashPathEffect intervals={[5, 4]} />
-              </Line>
-            )}
-            {series.map(({ id }) => {
-              const layerProps = {
-                points: omitMissingPoints(points[id]),
-                smoothedPoints: omitMissingPoints(points[`${id}Smoothed`]),
-                plotStyle,
-                shape: seriesStyles[id].shape,
-                color: colors[seriesStyles[id].color],
-                surfaceColor: colors.surface,
-              };
-              return id === 'daily' ? (
-                <DailySeriesLayer key={id} baselineY={yScale(0)} {...layerProps} />
-              ) : (
-                <SeriesLayer key={id} {...layerProps} />
-              );
-            })}
-          </>
-        )}
-      </CartesianChart>
+    <View style={styles.container}>
+      <Canvas style={styles.canvas}>
+        <Group transform={[{ translateX: CANVAS_MARGIN }, { translateY: CANVAS_MARGIN }]}>
+          {rangeBands.map(({ label, level, top, bottom }) => (
+            <Rect
+              key={label}
+              rect={{ x: 0, y: top, width: plotWidth, height: bottom - top }}
+              color={colors[RANGE_COLORS[level]]}
+              opacity={level === 'normal' ? 0.1 : 0.05}
+            />
+          ))}
+          {gridLines.map(({ y }) => (
+            <Path key={y} path={getHorizontalPath(y)} color={colors.separator} {...THIN_STROKE} />
+          ))}
+          {markers.map(({ x, left }) => (
+            <Path
+              key={left}
+              path={`M${x} ${MARKER_HEIGHT}V${getLineY(layout, x)}`}
+              color={colors.fieldBorder}
+              {...THIN_STROKE}
+            />
+          ))}
+          {axisBreakY !== null && (
+            <Path
+              path={getZigzagPath(plotWidth, axisBreakY)}
+              color={colors.fieldBorder}
+              {...THIN_STROKE}
+            />
+          )}
+          {forecastBand.length > 0 && <ForecastLayer band={forecastBand} color={colors.accent} />}
+          {goalY !== null && (
+            <Path
+              path={getHorizontalPath(goalY)}
+              style="stroke"
+              strokeWidth={1.5}
+              color={colors.foregroundSecondary}
+            >
+              <DashPathEffect intervals={[5, 4]} />
+            </Path>
+          )}
+          {children}
+        </Group>
+      </Canvas>
     </View>
   );
-});
+}
 
-/** Each row belongs to one series, and is a point without `y` in the other. */
-function omitMissingPoints(points: PointsArray): PointsArray {
-  return points.filter(({ y }) => y !== undefined);
+interface ForecastLayerProps {
+  band: ChartLayout['forecastBand'];
+  color: string;
+}
+
+function ForecastLayer({ band, color }: ForecastLayerProps): ReactElement {
+  const upperEdge = band.map(({ x, highY }) => ({ x, y: highY }));
+  const lowerEdge = band.map(({ x, lowY }) => ({ x, y: lowY })).reverse();
+  return (
+    <>
+      <Path path={toSvgPath([...upperEdge, ...lowerEdge])} color={color} opacity={0.15} />
+      <Path path={toSvgPath(band)} style="stroke" strokeWidth={2} strokeCap="round" color={color}>
+        <DashPathEffect intervals={[1.5, 5]} />
+      </Path>
+    </>
+  );
+}
+
+/** Returns the height of the first series' line at or after `x`, or the bottom of the plot. */
+function getLineY({ series, plotHeight }: ChartLayout, x: number): number {
+  return series[0]?.linePoints.find((point) => point.x >= x)?.y ?? plotHeight;
+}
+
+function getZigzagPath(width: number, y: number): string {
+  const corners = Array.from({ length: Math.floor(width / ZIGZAG.step) + 1 }, (_, index) => ({
+    x: index * ZIGZAG.step,
+    y: index % 2 === 0 ? y + ZIGZAG.amplitude : y - ZIGZAG.amplitude,
+  }));
+  return toSvgPath(corners);
 }
 
 const styles = StyleSheet.create({
-  canvas: { position: 'absolute', inset: -PLOT_INSET, pointerEvents: 'none' },
+  container: { position: 'absolute', inset: -CANVAS_MARGIN, pointerEvents: 'none' },
+  canvas: { flex: 1 },
 });

@@ -1,62 +1,70 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Animated, { type SharedValue, useAnimatedStyle } from 'react-native-reanimated';
 
 import type { EpochDay } from '@/domain/time/localTime';
-import { getAxisPosition } from '@/domain/trend/axis';
-import type { ChartLayout } from '@/domain/trend/chartLayout';
+import type { PlotSeries } from '@/domain/trend/chartLayout';
 import { withOpacity } from '@/theme/colors';
 import { createStylesHook, useTheme } from '@/theme/theme';
 
-import { toPercentage, useSeriesStyles } from './chartStyle';
+import { useSeriesStyles } from './chartStyle';
 
-const MARKER_SIZE = 14;
+const DOT_SIZE = 14;
 
-interface ChartCursorProps {
-  layout: ChartLayout;
-  day: EpochDay;
+interface CursorProps<Series> {
+  series: Series;
+  cursorDay: SharedValue<EpochDay | null>;
 }
 
-/** A vertical line through `day`, with a marker on each of its points. */
-export function ChartCursor({ layout, day }: ChartCursorProps): ReactElement {
+/** A vertical line through the selected day, with a dot on each of its points. It moves on the UI thread. */
+export function ChartCursor({ series, cursorDay }: CursorProps<PlotSeries[]>): ReactElement {
   const styles = useStyles();
-  const { colors } = useTheme();
-  const seriesStyles = useSeriesStyles();
+  const points = series.flatMap((oneSeries) => oneSeries.points);
+  const position = useAnimatedStyle(() => {
+    const selectedDay = cursorDay.get();
+    const point = points.find(({ day }) => day === selectedDay);
+    return { opacity: point ? 1 : 0, transform: [{ translateX: point?.x ?? 0 }] };
+  });
   return (
-    <View style={[styles.cursor, { left: toPercentage(getAxisPosition(layout.dayAxis, day)) }]}>
-      <View style={styles.line} />
-      {layout.series.map(({ id, points }) => {
-        const point = points.find((candidate) => candidate.day === day);
-        if (!point) return null;
-        const { color, shape } = seriesStyles[id];
-        const appearance = {
-          bottom: toPercentage(point.y),
-          backgroundColor: colors[color],
-          boxShadow: `0 0 0 4px ${withOpacity(colors[color], 0.25)}`,
-        };
-        return <View key={id} style={[styles.marker, styles[shape], appearance]} />;
-      })}
+    <View style={styles.layer}>
+      <Animated.View style={[styles.line, position]} />
+      {series.map((oneSeries) => (
+        <CursorDot key={oneSeries.id} series={oneSeries} cursorDay={cursorDay} />
+      ))}
     </View>
   );
 }
 
+function CursorDot({ series: { id, points }, cursorDay }: CursorProps<PlotSeries>): ReactElement {
+  const styles = useStyles();
+  const { color, shape } = useSeriesStyles()[id];
+  const backgroundColor = useTheme().colors[color];
+  const boxShadow = `0 0 0 4px ${withOpacity(backgroundColor, 0.25)}`;
+  const position = useAnimatedStyle(() => {
+    const selectedDay = cursorDay.get();
+    const point = points.find(({ day }) => day === selectedDay);
+    return {
+      opacity: point ? 1 : 0,
+      transform: [{ translateX: point?.x ?? 0 }, { translateY: point?.y ?? 0 }],
+    };
+  });
+  return (
+    <Animated.View style={[styles.dot, styles[shape], { backgroundColor, boxShadow }, position]} />
+  );
+}
+
 const useStyles = createStylesHook(({ colors }) => ({
-  cursor: {
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  line: { flex: 1, width: 1, marginLeft: -0.5, backgroundColor: colors.foregroundTertiary },
+  dot: {
     position: 'absolute',
-    top: 0,
-    bottom: 0,
-    width: MARKER_SIZE,
-    marginLeft: -MARKER_SIZE / 2,
-    alignItems: 'center',
-  },
-  line: { flex: 1, width: 1, backgroundColor: colors.foregroundTertiary },
-  marker: {
-    position: 'absolute',
-    width: MARKER_SIZE,
-    height: MARKER_SIZE,
-    marginBottom: -MARKER_SIZE / 2,
+    top: -DOT_SIZE / 2,
+    left: -DOT_SIZE / 2,
+    width: DOT_SIZE,
+    height: DOT_SIZE,
     borderWidth: 2,
     borderColor: colors.surface,
   },
-  circle: { borderRadius: MARKER_SIZE / 2 },
+  circle: { borderRadius: DOT_SIZE / 2 },
   square: { borderRadius: 3 },
 }));

@@ -1,98 +1,96 @@
-/** The labels are native text: Skia's has no fallback font for other scripts and does not scale. */
-import { memo, type ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { type Axis, getAxisPosition } from '@/domain/trend/axis';
 import type { ChartLayout } from '@/domain/trend/chartLayout';
 
-import { PLOT_INSET, toPercentage } from './chartStyle';
-import { Column } from '../ui/Flex';
+import { MAX_LABEL_FONT_SCALE } from './chartStyle';
 import { Text } from '../ui/Text';
 
-/** Larger labels would overlap each other. */
-const MAX_FONT_SCALE = 1.2;
+/** The room that the day labels need below the plot. */
+export const DAY_LABELS_HEIGHT = 26;
+
+const LABEL_HEIGHT = 15;
+const LABEL_MARGIN = 3;
 const DAY_LABEL_WIDTH = 72;
-/** As shares of the plot's size. */
-const GOAL_LABEL_SIZE = { width: 0.35, height: 0.12 };
+/** A day label nearer than this to the left edge starts at the edge. */
+const MIN_CENTERED_X = 11;
+const GOAL_LABEL_WIDTH = 90;
 
-function AxisLabel({ label }: { label: string }): ReactElement {
-  return (
-    <Text variant="footnote" color="foregroundTertiary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-      {label}
-    </Text>
-  );
-}
-
-export const ValueLabels = memo(function ValueLabels({ axis }: { axis: Axis }): ReactElement {
-  return (
-    <View aria-hidden style={styles.valueLabels}>
-      {axis.ticks.map(({ value, label }) => (
-        <Column key={value} align="flex-end" justify="center" style={styles.valueLabel}>
-          <AxisLabel label={label} />
-        </Column>
-      ))}
-    </View>
-  );
-});
-
-/** Hangs below the plot, which must be its parent. */
-export const DayLabels = memo(function DayLabels({ axis }: { axis: Axis }): ReactElement {
-  return (
-    <View aria-hidden style={styles.dayLabels}>
-      {axis.ticks.map(({ value, label }) => (
-        <Column
-          key={value}
-          align="center"
-          style={[styles.dayLabel, { left: toPercentage(getAxisPosition(axis, value)) }]}
-        >
-          <AxisLabel label={label} />
-        </Column>
-      ))}
-    </View>
-  );
-});
-
-interface GoalLabelProps {
+interface ChartLabelsProps {
   layout: ChartLayout;
-  label: string;
+  goalLabel?: string;
 }
 
-/** Sits above the start of the goal line, or below it if a point or the plot's top is in the way. */
-export function GoalLabel({ layout, label }: GoalLabelProps): ReactElement | null {
-  const { goalY, series } = layout;
-  if (goalY === null) return null;
-
-  const { width, height } = GOAL_LABEL_SIZE;
-  const hasPointAbove = series.some(({ points }) =>
-    points.some(({ x, y }) => x < width && y >= goalY && y < goalY + height),
+/** The labels are native text: Skia's has no fallback font for other scripts and does not scale. */
+export function ChartLabels({ layout, goalLabel }: ChartLabelsProps): ReactElement {
+  const { plotHeight, gridLines, dayLabels, rangeBands, goalY } = layout;
+  return (
+    <View style={styles.layer}>
+      <View aria-hidden style={styles.layer}>
+        {gridLines.map(({ y, label }) => (
+          <Label key={y} style={{ top: y - LABEL_HEIGHT / 2, right: 0 }}>
+            {label}
+          </Label>
+        ))}
+        {dayLabels.map(({ x, label }) => (
+          <Label
+            key={x}
+            style={[{ top: plotHeight + 9 }, x >= MIN_CENTERED_X && [styles.centered, { left: x }]]}
+          >
+            {label}
+          </Label>
+        ))}
+        {rangeBands
+          .filter(({ top, bottom }) => bottom - top >= LABEL_HEIGHT + 2 * LABEL_MARGIN)
+          .map(({ label, bottom }) => (
+            <Label
+              key={label}
+              isStrong
+              style={{ left: 6, top: bottom - LABEL_HEIGHT - LABEL_MARGIN }}
+            >
+              {label}
+            </Label>
+          ))}
+      </View>
+      {goalY !== null && (
+        <Label isStrong style={{ top: getGoalLabelTop(layout, goalY) }}>
+          {goalLabel}
+        </Label>
+      )}
+    </View>
   );
-  const isBelow = goalY > 1 - height || (hasPointAbove && goalY > height);
-  const position = isBelow ? { top: toPercentage(1 - goalY) } : { bottom: toPercentage(goalY) };
+}
+
+function Label({
+  isStrong = false,
+  style,
+  children,
+}: Pick<ComponentProps<typeof Text>, 'style' | 'children'> & { isStrong?: boolean }): ReactElement {
   return (
     <Text
-      variant="footnoteStrong"
-      color="foregroundSecondary"
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[styles.goalLabel, position]}
+      variant={isStrong ? 'footnoteStrong' : 'footnote'}
+      color={isStrong ? 'foregroundSecondary' : 'foregroundTertiary'}
+      maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+      style={[styles.label, style]}
     >
-      {label}
+      {children}
     </Text>
   );
+}
+
+/** The label sits above the goal line, or below it if the line or the plot's top is in the way. */
+function getGoalLabelTop({ series, plotHeight, axisBreakY }: ChartLayout, goalY: number): number {
+  const clearance = LABEL_HEIGHT + LABEL_MARGIN;
+  const hasPointAbove = series.some(({ linePoints }) =>
+    linePoints.some(({ x, y }) => x < GOAL_LABEL_WIDTH && y <= goalY && y > goalY - clearance),
+  );
+  const isAtTop = goalY < clearance || (axisBreakY !== null && goalY < axisBreakY);
+  const isBelow = isAtTop || (hasPointAbove && goalY + clearance < plotHeight);
+  return isBelow ? goalY + LABEL_MARGIN : goalY - clearance;
 }
 
 const styles = StyleSheet.create({
-  valueLabels: {
-    flexDirection: 'column-reverse',
-    justifyContent: 'space-between',
-    marginVertical: -PLOT_INSET,
-  },
-  valueLabel: { height: 2 * PLOT_INSET },
-  dayLabels: { position: 'absolute', top: '100%', left: 0, right: 0 },
-  dayLabel: {
-    position: 'absolute',
-    top: 9,
-    width: DAY_LABEL_WIDTH,
-    marginLeft: -DAY_LABEL_WIDTH / 2,
-  },
-  goalLabel: { position: 'absolute', left: 0, paddingVertical: 3 },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  label: { position: 'absolute' },
+  centered: { width: DAY_LABEL_WIDTH, marginLeft: -DAY_LABEL_WIDTH / 2, textAlign: 'center' },
 });

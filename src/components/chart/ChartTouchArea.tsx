@@ -1,68 +1,72 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { type ComposedGesture, Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import type { EpochDay } from '@/domain/time/localTime';
-import { findNearestValue } from '@/domain/trend/axis';
-import type { ChartLayout } from '@/domain/trend/chartLayout';
+import type { ChartLayout, PlotPoint } from '@/domain/trend/chartLayout';
+import { describeDay, describeTrend } from '@/domain/trend/chartText';
+import type { Trend } from '@/domain/trend/trend';
+import { useSetting } from '@/hooks/useServices';
+
+import type { ChartSelection } from './useChartSelection';
 
 const DRAG_THRESHOLD = 6;
 const SCROLL_THRESHOLD = 10;
 const LONG_PRESS_MS = 200;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-type SelectDay = (day: EpochDay | null) => void;
-
 interface ChartTouchAreaProps {
+  trend: Trend;
   layout: ChartLayout;
-  /** The whole chart, and the selected day, as text for screen readers. */
-  summary: string;
-  selectionText: string | undefined;
-  selectedDay: EpochDay | null;
-  onSelectDay: SelectDay;
-  onTapDay(day: EpochDay): void;
+  selection: ChartSelection;
 }
 
 /** Covers the plot and selects a day by tap, drag or a screen reader's swipe up and down. */
-export function ChartTouchArea(props: ChartTouchAreaProps): ReactElement {
-  const { layout, summary, selectionText, selectedDay, onSelectDay, onTapDay } = props;
-  const { dayAxis, plottedDays } = layout;
-  const [width, setWidth] = useState(1);
-  const gesture = useMemo(() => {
-    const findDay = (x: number): EpochDay => findNearestValue(dayAxis, plottedDays, x / width);
-    return createSelectionGesture(findDay, onSelectDay, onTapDay);
-  }, [dayAxis, onSelectDay, onTapDay, plottedDays, width]);
+export function ChartTouchArea({ trend, layout, selection }: ChartTouchAreaProps): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const [spokenDay, setSpokenDay] = useState<EpochDay | null>(null);
+  const points = layout.series.flatMap((series) => series.points);
 
   function selectAdjacentDay({ nativeEvent }: AccessibilityActionEvent): void {
+    const days = [...new Set(points.map(({ day }) => day))].sort((a, b) => a - b);
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
-    const index =
-      selectedDay === null ? plottedDays.length - 1 : plottedDays.indexOf(selectedDay) + step;
-    onSelectDay(plottedDays[index] ?? selectedDay);
+    const index = spokenDay === null ? days.length - 1 : days.indexOf(spokenDay) + step;
+    const day = days[index] ?? spokenDay;
+    setSpokenDay(day);
+    selection.selectDay(day);
   }
 
   return (
-    <GestureDetector gesture={gesture} touchAction="pan-y">
+    <GestureDetector gesture={createSelectionGesture(points, selection)} touchAction="pan-y">
       <View
         testID="trend-summary"
         accessible
         accessibilityRole="adjustable"
-        aria-label={summary}
-        aria-valuetext={selectionText}
+        aria-label={describeTrend(trend, massUnit)}
+        aria-valuetext={spokenDay === null ? undefined : describeDay(trend, spokenDay, massUnit)}
         accessibilityActions={ACCESSIBILITY_ACTIONS}
         onAccessibilityAction={selectAdjacentDay}
-        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={StyleSheet.absoluteFill}
       />
     </GestureDetector>
   );
 }
 
-/** A vertical movement fails every gesture here, which leaves it to the scroll view. */
+/** The handlers run on the UI thread. A vertical movement fails them all and scrolls the screen. */
 function createSelectionGesture(
-  findDay: (x: number) => EpochDay,
-  onSelectDay: SelectDay,
-  onTapDay: (day: EpochDay) => void,
+  points: PlotPoint[],
+  { cursorDay, selectDay }: ChartSelection,
 ): ComposedGesture {
+  const selectNearestDay = ({ x }: { x: number }): void => {
+    'worklet';
+    selectDay(findNearestDay(points, x));
+  };
+  const toggleNearestDay = ({ x }: { x: number }): void => {
+    'worklet';
+    const day = findNearestDay(points, x);
+    selectDay(day === cursorDay.get() ? null : day);
+  };
+
   // A pan that waits for a long press fails on early movement, so a direct drag needs its own pan.
   const pans = [
     Gesture.Pan()
@@ -70,16 +74,14 @@ function createSelectionGesture(
       .activeOffsetX([-DRAG_THRESHOLD, DRAG_THRESHOLD])
       .failOffsetY([-SCROLL_THRESHOLD, SCROLL_THRESHOLD]),
     Gesture.Pan().activateAfterLongPress(LONG_PRESS_MS),
-  ].map((pan) =>
-    pan
-      .runOnJS(true)
-      .onStart(({ x }) => onSelectDay(findDay(x)))
-      .onUpdate(({ x }) => onSelectDay(findDay(x)))
-      .onEnd(() => onSelectDay(null)),
-  );
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .maxDistance(DRAG_THRESHOLD)
-    .onStart(({ x }) => onTapDay(findDay(x)));
+  ].map((pan) => pan.onStart(selectNearestDay).onUpdate(selectNearestDay));
+  const tap = Gesture.Tap().maxDistance(DRAG_THRESHOLD).onStart(toggleNearestDay);
   return Gesture.Race(...pans, tap);
+}
+
+function findNearestDay(points: PlotPoint[], x: number): EpochDay {
+  'worklet';
+  return points.reduce((nearest, point) =>
+    Math.abs(point.x - x) < Math.abs(nearest.x - x) ? point : nearest,
+  ).day;
 }

@@ -1,64 +1,115 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
 
-import { formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
-import type { EpochDay } from '@/domain/time/localTime';
-import { findPoint, listPoints, type Trend } from '@/domain/trend/trend';
-import { formatCount, getQuantity } from '@/domain/units/quantity';
+import { getMethodChange, METHOD_CHANGE_LABELS } from '@/domain/readings/comparison';
+import { formatRelativeDay, formatShortDay, formatTime } from '@/domain/time/dateFormat';
+import type { EpochDay, LocalInstant } from '@/domain/time/localTime';
+import { findPlottedReading, findPoint, listPoints, type TrendPoint } from '@/domain/trend/trend';
+import { formatDuration } from '@/domain/trend/trendPeriod';
+import { formatMetric, getQuantity } from '@/domain/units/quantity';
+import type { MassUnit } from '@/domain/units/units';
 import { useSetting } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
+import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
+import type { ReadoutProps } from './readout';
 import { DeltaText } from '../metrics/DeltaText';
 import { QuantityText } from '../metrics/QuantityText';
 import { Column, Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-interface DailyReadoutProps {
-  trend: Trend;
-  targetWeightKg: number | null;
-  selectedDay: EpochDay | null;
-}
-
-/** The selected point, by default the last, and the change up to it from the period's first point. */
-export function DailyReadout({
-  trend,
-  targetWeightKg,
-  selectedDay,
-}: DailyReadoutProps): ReactElement | null {
+/** The last point with the change over the period, or the selected point with a link to its reading. */
+export function DailyReadout({ trend, store, source }: ReadoutProps): ReactElement | null {
   const massUnit = useSetting('massUnit');
-  const today = useToday();
+  const { selectedDay } = useStore(store);
   const points = listPoints(trend);
-  const firstPoint = points[0];
-  const point = findPoint(points, selectedDay) ?? points.at(-1);
+  const selectedPoint = findPoint(points, selectedDay);
+  const [firstPoint] = points;
+  const point = selectedPoint ?? points.at(-1);
   if (!firstPoint || !point) return null;
+  const reading = source && findPlottedReading(source.readings, point);
 
   return (
     <Column>
-      <Text variant="caption" color="foregroundSecondary">
-        {formatRelativeDay(point.day, today)}
-        {point.instant && `, ${formatTime(point.instant)}`}
+      {/* A second line would move the chart under the finger. */}
+      <Text variant="caption" color="foregroundSecondary" numberOfLines={1} adjustsFontSizeToFit>
+        {describePoint(point, reading, trend.today, massUnit)}
       </Text>
       <Row justify="space-between" wraps style={styles.values}>
         <QuantityText
-          quantity={getQuantity(trend.metricKey, point.value, massUnit)}
+          quantity={getQuantity(trend.metricKey, getLeadingValue(point), massUnit)}
           variant="numberLarge"
         />
-        {point !== firstPoint && (
-          <Column align="flex-end">
-            <DeltaText
-              metricKey={trend.metricKey}
-              change={{ from: firstPoint.value, to: point.value }}
-              targetWeightKg={targetWeightKg}
-              variant="numberSmall"
-            />
-            <Text variant="caption" color="foregroundTertiary">
-              in {formatCount(point.day - firstPoint.day + 1, 'day')}
-            </Text>
-          </Column>
+        {selectedPoint && reading ? (
+          <Touchable aria-label="Open reading" onPress={() => source.openReading(reading.id)}>
+            <Row gap={2}>
+              <Text variant="labelStrong" color="accent">
+                Reading
+              </Text>
+              <Icon name="chevron-forward" size={16} />
+            </Row>
+          </Touchable>
+        ) : (
+          <PeriodChange trend={trend} source={source} from={firstPoint} to={point} />
         )}
       </Row>
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ values: { columnGap: 8 } });
+interface PeriodChangeProps extends Omit<ReadoutProps, 'store'> {
+  from: TrendPoint;
+  to: TrendPoint;
+}
+
+function PeriodChange(props: PeriodChangeProps): ReactElement | null {
+  const { trend, source, from, to } = props;
+  if (from === to) return null;
+  const duration = `in ${formatDuration({ min: from.day, max: to.day })}`;
+  const remark = describeMethodChange(props);
+  return (
+    <Column accessible align="flex-end">
+      <DeltaText
+        metricKey={trend.metricKey}
+        change={{ from: getLeadingValue(from), to: getLeadingValue(to) }}
+        targetWeightKg={source?.member.targetWeightKg ?? null}
+        variant="numberSmall"
+      />
+      <Text variant="caption" color="foregroundTertiary">
+        {remark ? `${duration} · ${remark}` : duration}
+      </Text>
+    </Column>
+  );
+}
+
+/** Returns "formula changed" or the like when two readings are compared across methods. */
+function describeMethodChange({ trend, source, from, to }: PeriodChangeProps): string | null {
+  if (!source || to.trendKg !== undefined) return null;
+  const first = findPlottedReading(source.readings, from);
+  const second = findPlottedReading(source.readings, to);
+  const change = first && second && getMethodChange(source.member, trend.metricKey, first, second);
+  return change ? METHOD_CHANGE_LABELS[change].toLowerCase() : null;
+}
+
+function getLeadingValue({ trendKg, value }: TrendPoint): number {
+  return trendKg ?? value;
+}
+
+/** Returns "Trend today · scale 84.0 kg" for weight, and "Today, 7:12 AM" for other metrics. */
+function describePoint(
+  { day, value, trendKg }: TrendPoint,
+  instant: LocalInstant | undefined,
+  today: EpochDay,
+  massUnit: MassUnit,
+): string {
+  if (trendKg === undefined) {
+    const date = formatRelativeDay(day, today);
+    return instant ? `${date}, ${formatTime(instant)}` : date;
+  }
+  const date = day === today ? 'today' : `on ${formatShortDay(day, today)}`;
+  return `Trend ${date} · scale ${formatMetric('weightKg', value, massUnit)}`;
+}
+
+const styles = StyleSheet.create({ values: { minHeight: MIN_TOUCH_SIZE, columnGap: 8 } });

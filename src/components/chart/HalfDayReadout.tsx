@@ -1,72 +1,73 @@
 import type { ReactElement } from 'react';
+import { useStore } from 'zustand';
 
 import { formatDayAndTime } from '@/domain/time/dateFormat';
-import type { EpochDay } from '@/domain/time/localTime';
-import {
-  calculateAverage,
-  findPoint,
-  SERIES_LABELS,
-  type Trend,
-  type TrendSeries,
-} from '@/domain/trend/trend';
+import { findPlottedReading, findPoint, SERIES_LABELS, type Trend } from '@/domain/trend/trend';
 import { getQuantity } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
 
 import { useSeriesStyles } from './chartStyle';
+import type { ReadoutProps } from './readout';
 import { QuantityText } from '../metrics/QuantityText';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
-interface HalfDayReadoutProps {
-  trend: Trend;
-  selectedDay: EpochDay | null;
-}
-
-/** The AM and PM averages, or the two readings of the selected day. */
-export function HalfDayReadout({ trend, selectedDay }: HalfDayReadoutProps): ReactElement {
-  const massUnit = useSetting('massUnit');
-  const today = useToday();
-  const seriesStyles = useSeriesStyles();
-  const variant = useIsCompact() || massUnit === 'st' ? 'numberMedium' : 'numberLarge';
-
-  function getContent({ id, points }: TrendSeries): { caption: string; value: number | null } {
-    const label = SERIES_LABELS[id];
-    if (selectedDay === null)
-      return { caption: `${label} average`, value: calculateAverage(points) };
-    const point = findPoint(points, selectedDay);
-    if (!point?.instant) return { caption: `No ${label} reading`, value: null };
-    return { caption: formatDayAndTime(point.instant, today), value: point.value };
-  }
-
+/** The AM and PM averages, or the two readings of the selected day, each of which opens. */
+export function HalfDayReadout(props: ReadoutProps): ReactElement {
   return (
     <Row gap={8}>
-      {trend.series.map((series) => {
-        const { caption, value } = getContent(series);
-        const icon = series.id === 'am' ? 'sunny' : 'moon';
-        return (
-          <Column key={series.id} fills>
-            <Row gap={5}>
-              <Icon name={icon} color={seriesStyles[series.id].color} size={14} />
-              {/* A second line would move the chart under the finger. */}
-              <Text
-                variant="caption"
-                color="foregroundSecondary"
-                numberOfLines={1}
-                adjustsFontSizeToFit
-              >
-                {caption}
-              </Text>
-            </Row>
-            <QuantityText
-              quantity={getQuantity(trend.metricKey, value, massUnit)}
-              variant={variant}
-            />
-          </Column>
-        );
-      })}
+      {props.trend.series.map((series) => (
+        <Column key={series.id} fills>
+          <SeriesReadout series={series} {...props} />
+        </Column>
+      ))}
     </Row>
+  );
+}
+
+function SeriesReadout({
+  trend,
+  store,
+  source,
+  series: { id, points, average },
+}: ReadoutProps & { series: Trend['series'][number] }): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const { selectedDay } = useStore(store);
+  const { color } = useSeriesStyles()[id];
+  const variant = useIsCompact() || massUnit === 'st' ? 'numberMedium' : 'numberLarge';
+  const point = findPoint(points, selectedDay);
+  const reading = source && findPlottedReading(source.readings, point);
+  const value = selectedDay === null ? average : (point?.value ?? null);
+
+  function getCaption(): string {
+    if (reading) return formatDayAndTime(reading, trend.today);
+    return selectedDay === null
+      ? `${SERIES_LABELS[id]} average`
+      : `No ${SERIES_LABELS[id]} reading`;
+  }
+
+  const content = (
+    <>
+      <Row gap={5}>
+        <Icon name={id === 'am' ? 'sunny' : 'moon'} color={color} size={14} />
+        {/* A second line would move the chart under the finger. */}
+        <Text variant="caption" color="foregroundSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          {getCaption()}
+        </Text>
+      </Row>
+      <Row gap={2}>
+        <QuantityText quantity={getQuantity(trend.metricKey, value, massUnit)} variant={variant} />
+        {reading && <Icon name="chevron-forward" size={16} />}
+      </Row>
+    </>
+  );
+  if (!reading) return content;
+  return (
+    <Touchable accessibilityHint="Opens the reading" onPress={() => source.openReading(reading.id)}>
+      {content}
+    </Touchable>
   );
 }

@@ -2,23 +2,37 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { EpochDay } from '@/domain/time/localTime';
-import { formatPeriod, type TrendPeriod } from '@/domain/trend/trendPeriod';
-import { useToday } from '@/hooks/useToday';
+import type { Trend } from '@/domain/trend/trend';
+import { countDays, formatPeriod } from '@/domain/trend/trendPeriod';
 import { CARD_PADDING } from '@/theme/layout';
 
 import { Row } from '../ui/Flex';
+import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
 import { Text } from '../ui/Text';
+import { Touchable } from '../ui/Touchable';
 
 interface PeriodPagerProps {
-  period: TrendPeriod;
+  trend: Pick<Trend, 'period' | 'today'>;
   hasEarlierData: boolean;
-  onShowDay(day: EpochDay): void;
+  /** `endDay` is null for the period that ends today. */
+  onChangeEndDay(endDay: EpochDay | null): void;
+  onPressTitle?(): void;
 }
 
 /** The first row of a chart's card: the period's dates between previous and next arrows. */
-export function PeriodPager({ period, hasEarlierData, onShowDay }: PeriodPagerProps): ReactElement {
-  const today = useToday();
+export function PeriodPager({
+  trend: { period, today },
+  hasEarlierData,
+  onChangeEndDay,
+  onPressTitle,
+}: PeriodPagerProps): ReactElement {
+  const nextEndDay = period.max + countDays(period);
+  const title = (
+    <Text variant="labelStrong" align="center">
+      {formatPeriod(period, today)}
+    </Text>
+  );
   return (
     <Row aria-live="polite" justify="space-between" style={styles.pager}>
       <IconButton
@@ -26,17 +40,24 @@ export function PeriodPager({ period, hasEarlierData, onShowDay }: PeriodPagerPr
         label="Previous period"
         variant="plain"
         disabled={!hasEarlierData}
-        onPress={() => onShowDay(period.min - 1)}
+        onPress={() => onChangeEndDay(period.min - 1)}
       />
-      <Text variant="labelStrong" align="center">
-        {formatPeriod(period, today)}
-      </Text>
+      {onPressTitle ? (
+        <Touchable accessibilityHint="Goes to a month" onPress={onPressTitle} style={styles.title}>
+          <Row gap={4}>
+            {title}
+            <Icon name="chevron-down" color="foregroundSecondary" size={15} />
+          </Row>
+        </Touchable>
+      ) : (
+        title
+      )}
       <IconButton
         icon="chevron-forward"
         label="Next period"
         variant="plain"
         disabled={period.max >= today}
-        onPress={() => onShowDay(period.max + period.dayCount)}
+        onPress={() => onChangeEndDay(nextEndDay < today ? nextEndDay : null)}
       />
     </Row>
   );
@@ -44,5 +65,6 @@ export function PeriodPager({ period, hasEarlierData, onShowDay }: PeriodPagerPr
 
 const styles = StyleSheet.create({
   /** Extends into the card's padding, so that the arrows align with the content below. */
-  pager: { marginTop: 3 - CARD_PADDING, marginHorizontal: 2 - CARD_PADDING },
+  pager: { marginTop: -CARD_PADDING, marginBottom: -3, marginHorizontal: 2 - CARD_PADDING },
+  title: { flexShrink: 1 },
 });

@@ -1,89 +1,94 @@
-import { LinearGradient, vec } from '@shopify/react-native-skia';
+import { Path } from '@shopify/react-native-skia';
 import type { ReactElement } from 'react';
-import { Area, Line, type PointsArray, Scatter } from 'victory-native';
+import { Line, Scatter } from 'victory-native';
 
-import type { PlotStyle } from '@/domain/trend/chartLayout';
-import { withOpacity } from '@/theme/colors';
+import type { PlotPoint, PlotSeries } from '@/domain/trend/chartLayout';
 
-import { BAND_OPACITY, BAND_WIDTH, SCATTER_OPACITY, type SeriesStyle } from './chartStyle';
+import { type SeriesStyle, toSvgPath, toVictoryPoints } from './chartStyle';
 
 /** A monotone curve never passes above or below the points that it joins. */
-const STROKE = { curveType: 'monotoneX', strokeCap: 'round', strokeJoin: 'round' } as const;
+export const CURVE_TYPE = 'monotoneX';
+
+const STROKE = { curveType: CURVE_TYPE, strokeCap: 'round', strokeJoin: 'round' } as const;
+/** More points than these would overlap on the width of a phone. */
 const MAX_LARGE_MARKER_COUNT = 14;
+const MAX_MARKER_COUNT = 40;
 const MAX_LARGE_DOT_COUNT = 120;
 
-interface SeriesLayerProps extends Pick<SeriesStyle, 'shape'> {
-  points: PointsArray;
-  smoothedPoints: PointsArray;
-  plotStyle: PlotStyle;
+interface LayerColors {
   color: string;
   surfaceColor: string;
 }
 
-/** One of the two AM/PM series, drawn with Skia. */
-export function SeriesLayer(props: SeriesLayerProps): ReactElement {
-  const { points, smoothedPoints, plotStyle, color, surfaceColor, shape } = props;
-  if (plotStyle === 'scatter') {
+interface SeriesLayerProps extends LayerColors, Pick<SeriesStyle, 'shape'> {
+  series: PlotSeries;
+}
+
+/** One series, drawn with Skia: its readings as dots along the trend line, or a few AM or PM markers. */
+export function SeriesLayer({
+  series,
+  shape,
+  color,
+  surfaceColor,
+}: SeriesLayerProps): ReactElement {
+  const points = toVictoryPoints(series.points);
+  const isSparse = points.length <= MAX_MARKER_COUNT;
+  const radius = getRadius(points.length);
+  if (isSparse && series.id !== 'daily') {
     return (
       <>
-        <Line points={smoothedPoints} color={color} strokeWidth={2.5} {...STROKE} />
-        <Scatter
-          points={points}
-          shape={shape}
-          radius={points.length > MAX_LARGE_DOT_COUNT ? 1.2 : 1.8}
-          color={withOpacity(color, SCATTER_OPACITY)}
-        />
+        <Line points={points} color={color} strokeWidth={2} {...STROKE} />
+        <Scatter points={points} shape={shape} radius={radius + 1.5} color={surfaceColor} />
+        <Scatter points={points} shape={shape} radius={radius + 0.3} color={color} />
       </>
     );
   }
-  const radius = getMarkerRadius(points);
   return (
     <>
-      <Line points={points} color={color} strokeWidth={2} {...STROKE} />
-      <Scatter points={points} shape={shape} radius={radius + 1} color={surfaceColor} />
-      <Scatter points={points} shape={shape} radius={radius} color={color} />
+      {isSparse && (
+        <Path
+          path={getStemPath(series)}
+          style="stroke"
+          strokeWidth={1}
+          color={color}
+          opacity={0.3}
+        />
+      )}
+      <Scatter
+        points={points}
+        shape={shape}
+        radius={radius}
+        color={color}
+        opacity={isSparse ? 0.55 : 0.35}
+      />
+      <TrendLine points={series.linePoints} color={color} surfaceColor={surfaceColor} />
     </>
   );
 }
 
-/** The Daily series: a gradient down to `baselineY`, hollow markers and an emphasised last point. */
-export function DailySeriesLayer(props: SeriesLayerProps & { baselineY: number }): ReactElement {
-  const { points, smoothedPoints, plotStyle, color, surfaceColor, baselineY } = props;
-  const outline = plotStyle === 'scatter' ? smoothedPoints : points;
-  const topY = Math.min(...outline.map(({ y }) => y ?? baselineY));
-  const radius = getMarkerRadius(points);
+/** The line with a dot at its end. */
+export function TrendLine({
+  points,
+  color,
+  surfaceColor,
+}: LayerColors & { points: PlotPoint[] }): ReactElement {
+  const linePoints = toVictoryPoints(points);
   return (
     <>
-      <Area points={outline} y0={baselineY} curveType={STROKE.curveType}>
-        <LinearGradient
-          start={vec(0, topY)}
-          end={vec(0, baselineY)}
-          colors={[withOpacity(color, 0.2), withOpacity(color, 0)]}
-        />
-      </Area>
-      {plotStyle === 'lineWithBand' && (
-        <Line
-          points={smoothedPoints}
-          color={withOpacity(color, BAND_OPACITY)}
-          strokeWidth={BAND_WIDTH}
-          {...STROKE}
-        />
-      )}
-      {plotStyle === 'scatter' ? (
-        <SeriesLayer {...props} />
-      ) : (
-        <>
-          <Line points={points} color={color} strokeWidth={2} {...STROKE} />
-          <Scatter points={points} radius={radius + 0.5} color={color} />
-          <Scatter points={points} radius={radius - 1.1} color={surfaceColor} />
-        </>
-      )}
-      <Scatter points={points.slice(-1)} radius={6.5} color={surfaceColor} />
-      <Scatter points={points.slice(-1)} radius={5} color={color} />
+      <Line points={linePoints} color={color} strokeWidth={2.75} {...STROKE} />
+      <Scatter points={linePoints.slice(-1)} radius={7} color={surfaceColor} />
+      <Scatter points={linePoints.slice(-1)} radius={5.25} color={color} />
     </>
   );
 }
 
-function getMarkerRadius(points: PointsArray): number {
-  return points.length > MAX_LARGE_MARKER_COUNT ? 2.6 : 3.8;
+/** Returns a vertical segment from each reading to the line. */
+function getStemPath({ points, linePoints }: PlotSeries): string {
+  return points.map((point, index) => toSvgPath([point, linePoints[index] ?? point])).join('');
+}
+
+function getRadius(pointCount: number): number {
+  if (pointCount <= MAX_LARGE_MARKER_COUNT) return 3.6;
+  if (pointCount <= MAX_MARKER_COUNT) return 2.7;
+  return pointCount <= MAX_LARGE_DOT_COUNT ? 2 : 1.4;
 }

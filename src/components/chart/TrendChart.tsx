@@ -1,76 +1,80 @@
-import { type ReactElement, useMemo } from 'react';
-import { StyleSheet } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { buildChartLayout } from '@/domain/trend/chartLayout';
-import type { Trend } from '@/domain/trend/trend';
-import { describeDay, describeTrend } from '@/domain/trend/trendSummary';
+import { buildChartLayout, type ChartAnnotations } from '@/domain/trend/chartLayout';
+import { isDaily, type Trend } from '@/domain/trend/trend';
 import { formatMetric } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
-import { useToday } from '@/hooks/useToday';
+import { useTheme } from '@/theme/theme';
 
 import { ChartCanvas } from './ChartCanvas';
 import { ChartCursor } from './ChartCursor';
-import { DayLabels, GoalLabel, ValueLabels } from './ChartLabels';
-import { ChartLegend } from './ChartLegend';
-import { PLOT_INSET } from './chartStyle';
+import { ChartLabels, DAY_LABELS_HEIGHT } from './ChartLabels';
+import { ChartMarkers } from './ChartMarkers';
+import { useSeriesStyles } from './chartStyle';
 import { ChartTouchArea } from './ChartTouchArea';
 import { DailyReadout } from './DailyReadout';
 import { HalfDayReadout } from './HalfDayReadout';
-import { useDaySelection } from './useDaySelection';
-import { Column, Row } from '../ui/Flex';
+import type { ChartSource } from './readout';
+import { SeriesLayer } from './SeriesLayer';
+import { useChartSelection } from './useChartSelection';
+import { useChartWidth } from './useChartWidth';
+
+const PLOT_HEIGHT = 292;
 
 interface TrendChartProps {
-  /** Must have enough points, and keep its identity between renders. */
+  /** Must have enough points. */
   trend: Trend;
-  targetWeightKg: number | null;
+  annotations?: ChartAnnotations;
+  /** "9.3 kg to go". It follows the goal's label where an axis break hides the distance. */
+  goalRemainder?: string;
+  source?: ChartSource;
 }
 
-/** The readout, the plot with its axes, and the legend. */
-export function TrendChart({ trend, targetWeightKg }: TrendChartProps): ReactElement {
+/** The readout and the plot with its axes. */
+export function TrendChart({
+  trend,
+  annotations = {},
+  goalRemainder,
+  source,
+}: TrendChartProps): ReactElement {
+  const { colors } = useTheme();
   const massUnit = useSetting('massUnit');
-  const today = useToday();
-  const { selectedDay, selectDay, toggleDay } = useDaySelection(trend);
-  const layout = useMemo(
-    () => buildChartLayout(trend, targetWeightKg, massUnit),
-    [massUnit, targetWeightKg, trend],
-  );
-  const summary = useMemo(() => describeTrend(trend, massUnit, today), [massUnit, today, trend]);
-  const selectionText =
-    selectedDay === null ? undefined : describeDay(trend, selectedDay, massUnit, today);
+  const seriesStyles = useSeriesStyles();
+  const selection = useChartSelection(trend);
+  const { width, measureWidth } = useChartWidth();
+  const layout = buildChartLayout(trend, annotations, { width, height: PLOT_HEIGHT }, massUnit);
+  const Readout = isDaily(trend) ? DailyReadout : HalfDayReadout;
+  const goal = `Goal ${formatMetric('weightKg', annotations.targetWeightKg ?? null, massUnit)}`;
+  const hasRemainder = layout.axisBreakY !== null && goalRemainder !== undefined;
 
   return (
-    <Column>
-      {trend.mode === 'daily' ? (
-        <DailyReadout trend={trend} targetWeightKg={targetWeightKg} selectedDay={selectedDay} />
-      ) : (
-        <HalfDayReadout trend={trend} selectedDay={selectedDay} />
-      )}
-      <Row align="stretch" gap={PLOT_INSET} style={styles.plotRow}>
-        <Column fills>
-          <ChartCanvas layout={layout} />
-          <DayLabels axis={layout.dayAxis} />
-          <GoalLabel
-            layout={layout}
-            label={`Goal ${formatMetric('weightKg', targetWeightKg, massUnit)}`}
-          />
-          {selectedDay !== null && <ChartCursor layout={layout} day={selectedDay} />}
-          <ChartTouchArea
-            layout={layout}
-            summary={summary}
-            selectionText={selectionText}
-            selectedDay={selectedDay}
-            onSelectDay={selectDay}
-            onTapDay={toggleDay}
-          />
-        </Column>
-        <ValueLabels axis={layout.valueAxis} />
-      </Row>
-      <ChartLegend layout={layout} />
-    </Column>
+    <View>
+      <Readout trend={trend} store={selection.store} source={source} />
+      <View style={styles.plot} onLayout={measureWidth}>
+        <ChartCanvas layout={layout}>
+          {layout.series.map((series) => (
+            <SeriesLayer
+              key={series.id}
+              series={series}
+              shape={seriesStyles[series.id].shape}
+              color={colors[seriesStyles[series.id].color]}
+              surfaceColor={colors.surface}
+            />
+          ))}
+        </ChartCanvas>
+        <ChartLabels
+          layout={layout}
+          goalLabel={hasRemainder ? `${goal} · ${goalRemainder}` : goal}
+        />
+        <ChartCursor series={layout.series} cursorDay={selection.cursorDay} />
+        <ChartTouchArea trend={trend} layout={layout} selection={selection} />
+        {source && <ChartMarkers markers={layout.markers} onOpenReading={source.openReading} />}
+      </View>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  /** The bottom margin holds the day labels. */
-  plotRow: { height: 196, marginTop: 16, marginBottom: 36 },
+  plot: { height: PLOT_HEIGHT, marginTop: 10, marginBottom: DAY_LABELS_HEIGHT },
 });

@@ -1,40 +1,63 @@
-import { type ReactElement, useMemo } from 'react';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { isWithin } from '@/domain/math/interval';
+import { METRICS } from '@/domain/metrics/metrics';
 import type { DailyWeight } from '@/domain/trend/dailyWeights';
-import { buildWeightTrend, hasEnoughPoints } from '@/domain/trend/trend';
+import { buildTrend, createWeightSeries, hasEnoughPoints } from '@/domain/trend/trend';
+import { addTrendStates } from '@/domain/trend/trendModel';
+import { DEFAULT_PERIOD_CHOICE, getTrendPeriod } from '@/domain/trend/trendPeriod';
 import { useToday } from '@/hooks/useToday';
-import { CARD_GAP } from '@/theme/layout';
 
 import { NotEnoughData } from './NotEnoughData';
 import { PeriodPager } from './PeriodPager';
 import { RangePicker } from './RangePicker';
 import { TrendChart } from './TrendChart';
-import { useTrendPeriod } from './useTrendPeriod';
 import { Card } from '../ui/Card';
-import { Column } from '../ui/Flex';
 
-/** A read-only chart of `weights`, which are oldest first, with its own range picker. */
+/** The date of a friend in another time zone can be this far ahead of this phone's. */
+const MAX_DAYS_AHEAD = 2;
+
+/** A read-only chart of a friend's `weights`, which are in calendar order. It omits invalid ones. */
 export function WeightTrendCard({ weights }: { weights: DailyWeight[] }): ReactElement {
-  // The date of a friend in another time zone can be ahead of this phone's.
-  const lastDay = Math.max(useToday(), weights.at(-1)?.day ?? 0);
-  const { period, selectRange, showDay } = useTrendPeriod(lastDay);
-  const trend = useMemo(() => buildWeightTrend(weights, period), [period, weights]);
-  const hasEarlierData = weights.some(({ day }) => day < period.min);
+  const [choice, setChoice] = useState(DEFAULT_PERIOD_CHOICE);
+  const phoneDay = useToday();
+  const validDays = { min: 0, max: phoneDay + MAX_DAYS_AHEAD };
+  const days = addTrendStates(
+    weights.filter(
+      ({ day, weightKg }) =>
+        isWithin(day, validDays) && isWithin(weightKg, METRICS.weightKg.validRange),
+    ),
+  );
+  const today = Math.max(phoneDay, days.at(-1)?.day ?? phoneDay);
+  const firstDay = days[0]?.day ?? today;
+  const period = getTrendPeriod(choice, { min: firstDay, max: today });
+  const series = [createWeightSeries(days.filter(({ day }) => isWithin(day, period)))];
+  const trend = buildTrend({ metricKey: 'weightKg', period, today, series });
+  const hasEarlierData = firstDay < period.min;
   const emptyMessage = hasEarlierData
     ? 'Try a longer range or an earlier period.'
     : 'The chart appears after weigh-ins on two different days.';
 
   return (
-    <Column gap={CARD_GAP}>
-      <RangePicker value={period.dayCount} onChange={selectRange} />
-      <Card>
-        <PeriodPager period={period} hasEarlierData={hasEarlierData} onShowDay={showDay} />
-        {hasEnoughPoints(trend) ? (
-          <TrendChart trend={trend} targetWeightKg={null} />
-        ) : (
-          <NotEnoughData message={emptyMessage} />
-        )}
-      </Card>
-    </Column>
+    <Card>
+      <PeriodPager
+        trend={trend}
+        hasEarlierData={hasEarlierData}
+        onChangeEndDay={(endDay) => setChoice({ ...choice, endDay })}
+      />
+      {hasEnoughPoints(trend) ? (
+        <TrendChart trend={trend} />
+      ) : (
+        <NotEnoughData message={emptyMessage} />
+      )}
+      <RangePicker
+        value={choice.range}
+        onChange={(range) => setChoice({ ...choice, range })}
+        style={styles.rangePicker}
+      />
+    </Card>
   );
 }
+
+const styles = StyleSheet.create({ rangePicker: { marginTop: 10 } });

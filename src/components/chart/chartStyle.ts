@@ -1,12 +1,12 @@
+import type { PointsArray } from 'victory-native';
+
+import type { PlotPoint } from '@/domain/trend/chartLayout';
 import type { SeriesId } from '@/domain/trend/trend';
 import { useSetting } from '@/hooks/useServices';
 import type { ColorToken } from '@/theme/theme';
 
-/** The margin around the plot, which a marker or label on its edge extends into. */
-export const PLOT_INSET = 12;
-export const BAND_WIDTH = 9;
-export const BAND_OPACITY = 0.2;
-export const SCATTER_OPACITY = 0.45;
+/** Larger labels would overlap each other. */
+export const MAX_LABEL_FONT_SCALE = 1.2;
 
 export interface SeriesStyle {
   color: ColorToken;
@@ -14,7 +14,7 @@ export interface SeriesStyle {
 }
 
 export function useSeriesStyles(): Record<SeriesId, SeriesStyle> {
-  // The orange accent is too close to the colour of the AM series.
+  // The orange accent is too close to the color of the AM series.
   const pmColor = useSetting('themeColour') === 'orange' ? 'info' : 'accent';
   return {
     daily: { color: 'accent', shape: 'circle' },
@@ -23,7 +23,11 @@ export function useSeriesStyles(): Record<SeriesId, SeriesStyle> {
   };
 }
 
-/** Converts a plot coordinate, from 0 to 1, to a style value. */
-export function toPercentage(position: number): `${number}%` {
-  return `${100 * position}%`;
+export function toVictoryPoints(points: PlotPoint[]): PointsArray {
+  return points.map(({ day, x, y }) => ({ x, y, xValue: day, yValue: y }));
+}
+
+/** Returns an SVG path of straight lines through `points`. */
+export function toSvgPath(points: { x: number; y: number }[]): string {
+  return `M${points.map(({ x, y }) => `${x} ${y}`).join('L')}`;
 }

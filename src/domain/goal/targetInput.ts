@@ -1,19 +1,18 @@
 import { calculateWeightAtBmi } from '../composition/bmi';
 import { type BodyProfile, getReferenceRanges } from '../composition/referenceRanges';
 import type { Interval } from '../math/interval';
-import type { Member } from '../members/member';
 import { type ParsedInput, parseWeightInput, type WeightInput } from '../metrics/metricInput';
 import type { MassUnit } from '../units/units';
 
 const BMI_DISPLAY_STEP = 0.1;
 
-/** Parses a required target. Text that equals the member's target returns that target unrounded. */
+/** Parses a required target. Text that equals `savedTargetKg` returns that value unrounded. */
 export function parseTargetInput(
   input: WeightInput,
-  { targetWeightKg }: Pick<Member, 'targetWeightKg'>,
+  savedTargetKg: number | null,
   massUnit: MassUnit,
 ): ParsedInput {
-  const { value, error } = parseWeightInput(input, { massUnit, initialValue: targetWeightKg });
+  const { value, error } = parseWeightInput(input, { massUnit, initialValue: savedTargetKg });
   return value === null ? { value, error: error ?? 'Enter a target weight' } : { value };
 }
 

@@ -14,11 +14,3 @@ export interface Axis extends Interval {
 export function getAxisPosition({ min, max }: Interval, value: number): number {
   return (value - min) / (max - min);
 }
-
-/** Returns the one of `values`, which must not be empty, that is nearest to `position`. */
-export function findNearestValue(axis: Interval, values: number[], position: number): number {
-  const getDistance = (value: number): number => Math.abs(getAxisPosition(axis, value) - position);
-  return values.reduce((nearest, value) =>
-    getDistance(value) < getDistance(nearest) ? value : nearest,
-  );
-}

@@ -1,78 +1,151 @@
 import { type Axis, getAxisPosition } from './axis';
+import { listForecastValues, listLineValues } from './chartLines';
+import type { ChartMarker } from './chartMarkers';
 import { buildDayAxis } from './dayAxis';
-import { listPlottedDays, listPoints, type SeriesId, type Trend } from './trend';
-import { buildValueAxis } from './valueAxis';
+import type { DatedForecast } from './forecast';
+import {
+  LABEL_CHARACTER_WIDTH,
+  MARKER_HEIGHT,
+  type PlacedMarker,
+  placeMarkers,
+} from './markerLayout';
+import type { DayValue } from './smoothing';
+import { listPoints, type SeriesId, type TrendValues } from './trend';
+import { countDays } from './trendPeriod';
+import { buildValueScale, type ValueScale } from './valueScale';
+import type { ReferenceRange } from '../composition/referenceRanges';
+import { clampTo, type Interval } from '../math/interval';
+import { getExtent } from '../math/statistics';
+import { formatDay } from '../time/dateFormat';
 import type { EpochDay } from '../time/localTime';
-import { type MassUnit, toDisplayValue, toStoredValue } from '../units/units';
+import type { MassUnit } from '../units/units';
 
-const MIN_SMOOTHED_DAY_COUNT = 5;
-/** More markers than this would overlap on the width of a phone. */
-const MAX_MARKER_COUNT = 40;
+/** The forecast band's greatest width, and the least that has room for a date, relative to the period. */
+const MAX_FORECAST_RATIO = 0.38;
+const MIN_DATED_FORECAST_RATIO = 0.3;
+const VALUE_LABEL_MARGIN = 14;
+const MARKER_MARGIN = 6;
 
-/**
- * `line`: markers joined by a line. `lineWithBand`: the same, over a band for the smoothed values.
- * `scatter`: small dots along a line for the smoothed values.
- */
-export type PlotStyle = 'line' | 'lineWithBand' | 'scatter';
+/** What a chart draws besides the readings. Only a weight chart may have a target or a forecast. */
+export interface ChartAnnotations {
+  targetWeightKg?: number | null;
+  forecast?: DatedForecast | null;
+  referenceRanges?: ReferenceRange[];
+  /** In order of priority. */
+  markers?: ChartMarker[];
+}
 
-/** Coordinates run from 0 to 1, starting at the bottom left of the plot. */
+/** In points from the top left of the plot. */
 export interface PlotPoint {
   day: EpochDay;
   x: number;
   y: number;
-  smoothedY: number;
 }
 
-export interface ChartLayout {
-  dayAxis: Axis;
-  valueAxis: Axis;
-  plottedDays: EpochDay[];
-  plotStyle: PlotStyle;
-  series: { id: SeriesId; points: PlotPoint[] }[];
-  /** Null when the chart has no goal line. */
-  goalY: number | null;
+export interface PlotSeries {
+  id: SeriesId;
+  points: PlotPoint[];
+  /** One for each of `points`. */
+  linePoints: PlotPoint[];
 }
 
-/** `trend` must have a point. The weight axis includes `targetWeightKg`; other metrics ignore it. */
+export interface RangeBand extends Pick<ReferenceRange, 'label' | 'level'> {
+  top: number;
+  bottom: number;
+}
+
+export interface ChartLayout extends Omit<ValueScale, 'getY'> {
+  /** The value labels take the rest of the chart's width. */
+  plotWidth: number;
+  plotHeight: number;
+  dayLabels: { x: number; label: string }[];
+  series: PlotSeries[];
+  /** Empty without a forecast. */
+  forecastBand: (PlotPoint & { lowY: number; highY: number })[];
+  rangeBands: RangeBand[];
+  markers: PlacedMarker[];
+}
+
+/** `trend` must have a point. */
 export function buildChartLayout(
-  trend: Trend,
-  targetWeightKg: number | null,
+  trend: TrendValues,
+  { targetWeightKg = null, forecast, referenceRanges = [], markers = [] }: ChartAnnotations,
+  size: { width: number; height: number },
   massUnit: MassUnit,
 ): ChartLayout {
-  const { metricKey } = trend;
-  const convertValue = (value: number): number => toDisplayValue(metricKey, value, massUnit);
-  const hasGoal = metricKey === 'weightKg' && targetWeightKg !== null;
-  const values = listPoints(trend).map(({ value }) => value);
-  const axisValues = hasGoal ? [...values, targetWeightKg] : values;
-  const valueAxis = buildValueAxis(metricKey, axisValues.map(convertValue), massUnit);
-  // Smoothed values are positioned in the storage unit: rounding them would draw steps.
-  const storedRange = {
-    min: toStoredValue(metricKey, valueAxis.min, massUnit),
-    max: toStoredValue(metricKey, valueAxis.max, massUnit),
-  };
-  const dayAxis = buildDayAxis(trend.period);
-  const plottedDays = listPlottedDays(trend);
-
+  const { metricKey, period } = trend;
   const series = trend.series.map(({ id, points }) => ({
     id,
-    points: points.map(({ day, value, smoothedValue }) => ({
-      day,
-      x: getAxisPosition(dayAxis, day),
-      y: getAxisPosition(valueAxis, convertValue(value)),
-      smoothedY: getAxisPosition(storedRange, smoothedValue),
-    })),
+    points,
+    line: listLineValues(points, countDays(period)),
   }));
-  const goalY = hasGoal ? getAxisPosition(valueAxis, convertValue(targetWeightKg)) : null;
-  const plotStyle = choosePlotStyle(trend, plottedDays);
-  return { dayAxis, valueAxis, plottedDays, plotStyle, series, goalY };
+  const lineEnd = series[0]?.line.at(-1);
+  const endDay = forecast ? getForecastEndDay(period, forecast) : period.max;
+  const forecastValues = forecast && lineEnd ? listForecastValues(lineEnd, forecast, endDay) : [];
+
+  const yRange = { min: markers.length > 0 ? MARKER_HEIGHT + MARKER_MARGIN : 0, max: size.height };
+  const readingExtent = getExtent(listPoints(trend).map(({ value }) => value));
+  const otherValues = [
+    ...series.flatMap(({ line }) => line.map(({ value }) => value)),
+    ...forecastValues.flatMap(({ lowKg, highKg }) => [lowKg, highKg]),
+  ];
+  const values = { metricKey, readingExtent, otherValues, targetWeightKg };
+  const { getY, ...scale } = buildValueScale(values, yRange, massUnit);
+
+  const labelLength = Math.max(0, ...scale.gridLines.map(({ label }) => label.length));
+  const plotWidth = size.width - labelLength * LABEL_CHARACTER_WIDTH - VALUE_LABEL_MARGIN;
+  const dayAxis = buildExtendedDayAxis(trend, endDay);
+  const getX = (day: EpochDay): number => plotWidth * getAxisPosition(dayAxis, day);
+  const placeValue = ({ day, value }: DayValue): PlotPoint => ({
+    day,
+    x: getX(day),
+    y: getY(value),
+  });
+
+  return {
+    ...scale,
+    plotWidth,
+    plotHeight: size.height,
+    dayLabels: dayAxis.ticks.map(({ value, label }) => ({ x: getX(value), label })),
+    series: series.map(({ id, points, line }) => ({
+      id,
+      points: points.map(placeValue),
+      linePoints: line.map(placeValue),
+    })),
+    forecastBand: forecastValues.map(({ day, weightKg, lowKg, highKg }) => ({
+      ...placeValue({ day, value: weightKg }),
+      lowY: getY(lowKg),
+      highY: getY(highKg),
+    })),
+    rangeBands: placeRanges(referenceRanges, getY, yRange),
+    markers: placeMarkers(markers, getX, size.width),
+  };
 }
 
-function choosePlotStyle({ mode, period }: Trend, plottedDays: EpochDay[]): PlotStyle {
-  if (plottedDays.length < MIN_SMOOTHED_DAY_COUNT) return 'line';
-  const minSpacingDays = period.dayCount / MAX_MARKER_COUNT;
-  const overlappingDays = plottedDays.filter(
-    (day, index) => day - (plottedDays[index - 1] ?? -Infinity) < minSpacingDays,
-  );
-  if (overlappingDays.length > plottedDays.length / 2) return 'scatter';
-  return mode === 'daily' ? 'lineWithBand' : 'line';
+function getForecastEndDay(period: Interval, forecast: DatedForecast): EpochDay {
+  return Math.min(forecast.day, period.max + Math.floor(MAX_FORECAST_RATIO * countDays(period)));
+}
+
+function buildExtendedDayAxis({ period, today }: TrendValues, endDay: EpochDay): Axis {
+  const { min, max, ticks } = buildDayAxis(period, today);
+  const extraDayCount = endDay - period.max;
+  const endTick = { value: endDay, label: formatDay(endDay, 'monthDay') };
+  const hasEndTick = extraDayCount >= MIN_DATED_FORECAST_RATIO * countDays(period);
+  return { min, max: max + extraDayCount, ticks: hasEndTick ? [...ticks, endTick] : ticks };
+}
+
+/** Returns the visible part of each range. The first and the last have no outer bound. */
+function placeRanges(
+  ranges: ReferenceRange[],
+  getY: ValueScale['getY'],
+  yRange: Interval,
+): RangeBand[] {
+  return ranges
+    .map(({ label, level, min, max }, index) => ({
+      label,
+      level,
+      top: index === ranges.length - 1 ? yRange.min : clampTo(getY(max), yRange),
+      bottom: index === 0 ? yRange.max : clampTo(getY(min), yRange),
+    }))
+    .filter(({ top, bottom }) => top < bottom);
 }

@@ -16,11 +16,16 @@ export function addSmoothedValues<Point extends DayValue>(
   points: Point[],
   deviationDays: number,
 ): (Point & { smoothedValue: number })[] {
-  const radius = Math.ceil(WINDOW_DEVIATION_COUNT * deviationDays);
-  return points.map((point, index) => {
+  const radiusDays = WINDOW_DEVIATION_COUNT * deviationDays;
+  const getDay = (index: number): number => points[index]?.day ?? Infinity;
+  let startIndex = 0;
+  let endIndex = 0;
+  return points.map((point) => {
+    while (getDay(startIndex) < point.day - radiusDays) startIndex += 1;
+    while (getDay(endIndex) <= point.day + radiusDays) endIndex += 1;
     let weightedSum = 0;
     let totalWeight = 0;
-    for (const { day, value } of points.slice(Math.max(index - radius, 0), index + radius + 1)) {
+    for (const { day, value } of points.slice(startIndex, endIndex)) {
       const weight = Math.exp(-0.5 * ((day - point.day) / deviationDays) ** 2);
       weightedSum += weight * value;
       totalWeight += weight;

@@ -1,11 +1,12 @@
-import type { DailyWeight } from './dailyWeights';
+import type { TrendDay } from './dailyWeights';
 import { getLastSamplePerDay, type MetricSample } from './metricSamples';
-import { addSmoothedValues, type DayValue } from './smoothing';
-import type { RangeDayCount, TrendPeriod } from './trendPeriod';
-import { isWithin } from '../math/interval';
-import { calculateMean } from '../math/statistics';
+import type { DayValue } from './smoothing';
+import { countDays, type TrendPeriod } from './trendPeriod';
+import type { Interval } from '../math/interval';
+import { calculateMean, getExtent } from '../math/statistics';
 import type { MetricKey } from '../metrics/metrics';
-import { type EpochDay, isMorning, type LocalInstant } from '../time/localTime';
+import type { ReadingMethod } from '../readings/comparison';
+import { type EpochDay, isMorning } from '../time/localTime';
 
 export type TrendMode = 'daily' | 'halfDay';
 export type SeriesId = 'daily' | 'am' | 'pm';
@@ -13,13 +14,17 @@ export type SeriesId = 'daily' | 'am' | 'pm';
 export const SERIES_LABELS: Record<SeriesId, string> = { daily: 'Daily', am: 'AM', pm: 'PM' };
 
 const MIN_POINT_COUNT = 2;
-const SMOOTHING_DEVIATION_DAYS: Record<RangeDayCount, number> = { 7: 1.5, 30: 3, 90: 4, 365: 7 };
+/** The limit for the whole history, over all series. */
+const MAX_POINT_COUNT = 400;
+/** The first, the lowest and the highest point. */
+const KEY_POINT_COUNT = 3;
 
 /** Values are in the storage unit. */
 export interface TrendPoint extends DayValue {
-  smoothedValue: number;
-  /** Null for a friend's weights, which are shared without their time. */
-  instant: LocalInstant | null;
+  /** Absent for a friend's weights, which are shared without their time. */
+  takenAt?: number;
+  /** Only the Daily series of weight has it. */
+  trendKg?: number;
 }
 
 export interface TrendSeries {
@@ -28,67 +33,121 @@ export interface TrendSeries {
   points: TrendPoint[];
 }
 
-/** One metric's samples in one period, oldest first. */
-export interface TrendSamples {
+/** The reading behind a point. */
+export type PlottedReading = ReadingMethod & { id: string };
+
+/** One metric in one period. */
+export interface TrendValues {
   metricKey: MetricKey;
   period: TrendPeriod;
-  samples: MetricSample[];
-}
-
-export interface Trend extends Omit<TrendSamples, 'samples'> {
-  mode: TrendMode;
+  today: EpochDay;
+  /** Daily, or AM and PM. */
   series: TrendSeries[];
 }
 
-/** Plots the last sample of each day, or of each half-day. */
-export function buildTrend({ metricKey, period, samples }: TrendSamples, mode: TrendMode): Trend {
-  const seriesIds: SeriesId[] = mode === 'daily' ? ['daily'] : ['am', 'pm'];
-  const series = seriesIds.map((id) => {
-    const lastSamples = getLastSamplePerDay(samples.filter((sample) => isInSeries(sample, id)));
-    const points = lastSamples.map(({ day, value, ...instant }) => ({ day, value, instant }));
-    return buildSeries(id, points, period);
-  });
-  return { metricKey, period, mode, series };
+/** The points to draw. The statistics cover every point of the period, also those not drawn. */
+export interface Trend extends TrendValues {
+  series: (TrendSeries & { average: number | null })[];
+  /** Null without a point. */
+  extent: Interval | null;
+  /** The mean of PM minus AM on the days that have both; null without such a day. */
+  halfDayDelta: number | null;
 }
 
-export function buildWeightTrend(weights: DailyWeight[], period: TrendPeriod): Trend {
-  const points = weights
-    .filter(({ day }) => isWithin(day, period))
-    .map(({ day, weightKg }) => ({ day, value: weightKg, instant: null }));
-  const series = [buildSeries('daily', points, period)];
-  return { metricKey: 'weightKg', period, mode: 'daily', series };
+/** Takes the last of `samples`, which are oldest first, on each day or half-day. */
+export function splitIntoSeries(samples: MetricSample[], mode: TrendMode): TrendSeries[] {
+  if (mode === 'daily') return [{ id: 'daily', points: getLastSamplePerDay(samples) }];
+  return [
+    { id: 'am', points: getLastSamplePerDay(samples.filter(isMorning)) },
+    { id: 'pm', points: getLastSamplePerDay(samples.filter((sample) => !isMorning(sample))) },
+  ];
+}
+
+export function createWeightSeries(
+  days: (Omit<TrendDay, 'takenAt'> & Pick<TrendPoint, 'takenAt'>)[],
+): TrendSeries {
+  const points = days.map(({ day, weightKg, trendKg, takenAt }) => ({
+    day,
+    value: weightKg,
+    trendKg,
+    takenAt,
+  }));
+  return { id: 'daily', points };
+}
+
+export function buildTrend(values: TrendValues): Trend {
+  const { period, series } = values;
+  const allValues = listValues(listPoints(values));
+  const maxPointCount = period.range === 'all' ? MAX_POINT_COUNT / series.length : Infinity;
+  return {
+    ...values,
+    series: series.map(({ id, points }) => ({
+      id,
+      points: downsamplePoints(points, period, maxPointCount),
+      average: calculateAverage(listValues(points)),
+    })),
+    extent: allValues.length === 0 ? null : getExtent(allValues),
+    halfDayDelta: calculateHalfDayDelta(series),
+  };
 }
 
 /** Returns the points of all series together. */
-export function listPoints({ series }: Trend): TrendPoint[] {
+export function listPoints({ series }: TrendValues): TrendPoint[] {
   return series.flatMap(({ points }) => points);
 }
 
-export function hasEnoughPoints(trend: Trend): boolean {
+export function hasEnoughPoints(trend: TrendValues): boolean {
   return listPoints(trend).length >= MIN_POINT_COUNT;
 }
 
-/** Returns the days that have a point in any series, in calendar order. */
-export function listPlottedDays(trend: Trend): EpochDay[] {
-  return [...new Set(listPoints(trend).map(({ day }) => day))].sort((a, b) => a - b);
+export function isDaily({ series }: TrendValues): boolean {
+  return series.some(({ id }) => id === 'daily');
 }
 
-export function findPoint(points: TrendPoint[], day: EpochDay | null): TrendPoint | undefined {
+export function findPoint<Point extends { day: EpochDay }>(
+  points: Point[],
+  day: EpochDay | null,
+): Point | undefined {
   return points.find((point) => point.day === day);
 }
 
-export function calculateAverage(points: TrendPoint[]): number | null {
-  return points.length === 0 ? null : calculateMean(points.map(({ value }) => value));
+/** `readings` are oldest first, so the last match is the one that the point shows. */
+export function findPlottedReading(
+  readings: PlottedReading[],
+  point: TrendPoint | undefined,
+): PlottedReading | undefined {
+  return readings.findLast(({ takenAt }) => takenAt === point?.takenAt);
 }
 
-function isInSeries(sample: MetricSample, id: SeriesId): boolean {
-  return id === 'daily' || id === (isMorning(sample) ? 'am' : 'pm');
+/** Keeps the first, lowest and highest points, and the last point of each equal part of `days`. */
+function downsamplePoints(points: TrendPoint[], days: Interval, maxCount: number): TrendPoint[] {
+  if (points.length <= maxCount) return points;
+  const bucketDayCount = Math.ceil(countDays(days) / (maxCount - KEY_POINT_COUNT));
+  const getBucket = ({ day }: TrendPoint): number => Math.floor((days.max - day) / bucketDayCount);
+  const values = listValues(points);
+  const { min, max } = getExtent(values);
+  const keyIndexes = [0, values.indexOf(min), values.indexOf(max)];
+  return points.filter((point, index) => {
+    const next = points[index + 1];
+    return !next || getBucket(next) !== getBucket(point) || keyIndexes.includes(index);
+  });
 }
 
-function buildSeries(
-  id: SeriesId,
-  points: Omit<TrendPoint, 'smoothedValue'>[],
-  { dayCount }: TrendPeriod,
-): TrendSeries {
-  return { id, points: addSmoothedValues(points, SMOOTHING_DEVIATION_DAYS[dayCount]) };
+function calculateHalfDayDelta([am, pm]: TrendSeries[]): number | null {
+  if (!am || !pm) return null;
+  const amValueByDay = new Map(am.points.map(({ day, value }) => [day, value]));
+  const deltas: number[] = [];
+  for (const { day, value } of pm.points) {
+    const amValue = amValueByDay.get(day);
+    if (amValue !== undefined) deltas.push(value - amValue);
+  }
+  return calculateAverage(deltas);
+}
+
+function listValues(points: TrendPoint[]): number[] {
+  return points.map(({ value }) => value);
+}
+
+function calculateAverage(values: number[]): number | null {
+  return values.length === 0 ? null : calculateMean(values);
 }

@@ -1,75 +1,45 @@
 import type { Axis } from './axis';
 import type { Interval } from '../math/interval';
-import { floorTo, roundTo } from '../math/rounding';
+import { roundTo } from '../math/rounding';
 import { getExtent } from '../math/statistics';
 import { type MetricKey, METRICS } from '../metrics/metrics';
 import { formatNumber, splitPounds } from '../units/quantity';
 import type { MassUnit } from '../units/units';
 
-/** Ticks are `step` apart, and the first is a multiple of `alignment`. */
-interface TickSpacing {
-  step: number;
-  alignment: number;
-}
-
-function createSpacings(alignment: number, steps: number[] = [alignment]): TickSpacing[] {
-  return steps.map((step) => ({ step, alignment }));
-}
-
-const INTEGER_SPACINGS = [1, 10, 100].flatMap((power) => [
-  ...createSpacings(power, [power, 2 * power, 3 * power]),
-  ...createSpacings(5 * power),
-]);
-const DECIMAL_SPACINGS = [...createSpacings(0.2), ...createSpacings(0.5), ...INTEGER_SPACINGS];
+const INTEGER_STEPS = [1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000];
+const DECIMAL_STEPS = [0.2, 0.5, ...INTEGER_STEPS];
 /** In pounds. */
-const STONE_SPACINGS = [
-  ...createSpacings(1, [1, 2, 3, 4]),
-  ...createSpacings(7),
-  ...createSpacings(14, [14, 28, 70, 140]),
-];
-/** Covers the widest valid range, that of BMR. */
-const WIDEST_SPACING: TickSpacing = { step: 1000, alignment: 1000 };
+const STONE_STEPS = [1, 2, 4, 7, 14, 28, 70, 140];
 
-const MAX_TICK_COUNT = 6;
+const MAX_TICK_COUNT = 5;
 /** These keep a tiny change from filling the whole height: by precision, and relative to the value. */
 const MIN_SPANS = { 0: 2, 1: 0.8 };
-const MIN_RELATIVE_SPAN = 0.02;
+const MIN_RELATIVE_SPAN = 0.025;
+/** The margin at each end, as a share of the span. */
+const MARGIN_RATIO = 0.06;
 
-/** Returns an axis in the display unit, with round ticks that enclose `displayValues`. */
+/** Returns an axis in the display unit that encloses `displayValues`, with round ticks inside it. */
 export function buildValueAxis(key: MetricKey, displayValues: number[], massUnit: MassUnit): Axis {
-  const { precision } = METRICS[key];
   const isInStones = key === 'weightKg' && massUnit === 'st';
-  const numberSpacings = precision === 0 ? INTEGER_SPACINGS : DECIMAL_SPACINGS;
-  const extent = widenExtent(getExtent(displayValues), MIN_SPANS[precision]);
-  const spacing =
-    (isInStones ? STONE_SPACINGS : numberSpacings).find(
-      (candidate) => countTicks(extent, candidate) <= MAX_TICK_COUNT,
-    ) ?? WIDEST_SPACING;
+  const precision = isInStones ? 0 : METRICS[key].precision;
+  const numberSteps = precision === 0 ? INTEGER_STEPS : DECIMAL_STEPS;
+  const { min, max } = widenExtent(getExtent(displayValues), MIN_SPANS[precision]);
+  const countTicks = (step: number): number => Math.floor(max / step) - Math.ceil(min / step) + 1;
+  const steps = isInStones ? STONE_STEPS : numberSteps;
+  const step = steps.find((candidate) => countTicks(candidate) <= MAX_TICK_COUNT) ?? max - min;
 
-  const values = Array.from({ length: countTicks(extent, spacing) }, (_, index) =>
-    roundTo(getFirstTick(extent, spacing) + index * spacing.step, 1),
-  );
-  const ticks = values.map((value) => ({
-    value,
-    label: isInStones ? formatStones(value) : formatNumber(value, spacing.step < 1 ? 1 : 0),
-  }));
-  return { ...getExtent(values), ticks };
+  const ticks = Array.from({ length: countTicks(step) }, (_, index) => {
+    const value = roundTo((Math.ceil(min / step) + index) * step, 1);
+    const label = isInStones ? formatStones(value) : formatNumber(value, step < 1 ? 1 : 0);
+    return { value, label };
+  });
+  return { min, max, ticks };
 }
 
 function widenExtent({ min, max }: Interval, minSpan: number): Interval {
-  const span = max - min;
-  const margin = (Math.max(span, minSpan, MIN_RELATIVE_SPAN * max) - span) / 2;
-  return { min: Math.max(min - margin, 0), max: max + margin };
-}
-
-function getFirstTick({ min }: Interval, { alignment }: TickSpacing): number {
-  return floorTo(min / alignment, 0) * alignment;
-}
-
-function countTicks(extent: Interval, spacing: TickSpacing): number {
-  const stepCount = (extent.max - getFirstTick(extent, spacing)) / spacing.step;
-  // Rounding first keeps floating-point error from adding a tick.
-  return Math.ceil(roundTo(stepCount, 3)) + 1;
+  const span = Math.max(max - min, minSpan, MIN_RELATIVE_SPAN * max) * (1 + 2 * MARGIN_RATIO);
+  const lowerBound = Math.max((min + max - span) / 2, 0);
+  return { min: lowerBound, max: lowerBound + span };
 }
 
 /** Returns "12 st" or "12 st 7". */

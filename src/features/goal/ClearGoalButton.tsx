@@ -7,13 +7,19 @@ import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
 
-export function ClearGoalButton({ member }: { member: Member }): ReactElement {
+interface ClearGoalButtonProps {
+  member: Member;
+  onCleared(): void;
+}
+
+export function ClearGoalButton({ member, onCleared }: ClearGoalButtonProps): ReactElement {
   const { members } = useServices();
   const showToast = useToast();
   const [isConfirming, setIsConfirming] = useState(false);
   const clearGoal = useAction(async () => {
     await members.editMember(member.id, { targetWeightKg: null });
     showToast('Goal cleared');
+    onCleared();
   }, 'Couldn’t clear the goal. Try again.');
 
   return (

@@ -12,11 +12,11 @@ import { type ColorToken, useTheme } from '@/theme/theme';
 
 const BURST_DURATION_MS = 650;
 const PARTICLE_COLORS: ColorToken[] = ['fat', 'protein', 'water', 'accent'];
-const PARTICLES_PER_COLOR = 9;
+const PARTICLES_PER_COLOR = 4;
 const PARTICLE_COUNT = PARTICLE_COLORS.length * PARTICLES_PER_COLOR;
 /** Multiples of this angle, in radians, spread evenly around a circle without a visible pattern. */
 const GOLDEN_ANGLE = 2.39996;
-const SPREAD = { x: 135, y: 44 };
+const SPREAD = { x: 42, y: 38 };
 
 /** Particles that burst from the centre of the parent and stay where they land. */
 export function Confetti(): ReactElement {
@@ -45,7 +45,7 @@ interface ParticleProps {
 function Particle({ index, color, progress }: ParticleProps): ReactElement {
   const backgroundColor = useTheme().colors[color];
   const angle = index * GOLDEN_ANGLE;
-  const distance = 0.4 + (0.6 * index) / PARTICLE_COUNT;
+  const distance = 0.75 + (0.25 * index) / PARTICLE_COUNT;
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [
@@ -60,6 +60,6 @@ function Particle({ index, color, progress }: ParticleProps): ReactElement {
 
 const styles = StyleSheet.create({
   container: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
-  circle: { position: 'absolute', width: 6, height: 6, borderRadius: 3 },
-  rectangle: { position: 'absolute', width: 10, height: 4, borderRadius: 1.5 },
+  circle: { position: 'absolute', width: 4, height: 4, borderRadius: 2 },
+  rectangle: { position: 'absolute', width: 7, height: 3, borderRadius: 1.5 },
 });

@@ -12,6 +12,7 @@ import { describeRemainder } from '@/domain/goal/goalText';
 import { isMinor, type Member } from '@/domain/members/member';
 import { formatNumber } from '@/domain/units/quantity';
 import { toDisplayValue } from '@/domain/units/units';
+import { useIsRestorePending } from '@/hooks/useIsRestorePending';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
@@ -23,7 +24,9 @@ import { useGoal } from './queries';
 export function GoalProgress({ member }: { member: Member }): ReactElement {
   const navigation = useNavigation();
   const today = useToday();
-  const { data: goal } = useGoal(member);
+  const { data } = useGoal(member);
+  // The start weight may not have arrived yet.
+  const goal = useIsRestorePending() ? null : data;
 
   // A child is not invited to set a goal. An adult can still enter one in Member edit.
   if (member.targetWeightKg === null && isMinor(member, today)) {
@@ -37,7 +40,10 @@ export function GoalProgress({ member }: { member: Member }): ReactElement {
     );
   }
   return (
-    <Touchable accessibilityHint="Opens the goal" onPress={() => navigation.navigate('Goal')}>
+    <Touchable
+      accessibilityHint="Opens the goal"
+      onPress={() => navigation.navigate(member.targetWeightKg === null ? 'GoalEdit' : 'Goal')}
+    >
       {member.targetWeightKg === null ? (
         <Row gap={6}>
           <Icon name="flag-outline" size={16} />

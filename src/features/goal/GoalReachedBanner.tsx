@@ -11,7 +11,7 @@ import { describeAchievement } from '@/domain/goal/goalText';
 import type { Member } from '@/domain/members/member';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useSetting } from '@/hooks/useServices';
-import { withOpacity } from '@/theme/colors';
+import { SCREEN_MARGIN } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
 
 import { Confetti } from './Confetti';
@@ -19,9 +19,11 @@ import { useGoal } from './queries';
 import { useGoalBanner } from './useGoalBanner';
 
 const TITLE = 'Goal reached';
-const BADGE_SIZE = 60;
+const BADGE_SIZE = 44;
+/** The banner does not scroll, so larger text would leave no room for the screen below it. */
+const MAX_FONT_SCALE = 1.3;
 
-/** Shows once per goal. Keep it mounted while the screen changes: it does not open a second time. */
+/** Shows once per goal. It belongs in a screen's header, where scrolling cannot hide it. */
 export function GoalReachedBanner({ member }: { member: Member }): ReactElement | null {
   const styles = useStyles();
   const massUnit = useSetting('massUnit');
@@ -32,21 +34,32 @@ export function GoalReachedBanner({ member }: { member: Member }): ReactElement 
 
   if (!isOpen || !goal) return null;
   return (
-    <FadeInView>
-      <Card isLeading gap={2}>
-        <Column align="center" style={styles.illustration}>
+    <FadeInView style={styles.banner}>
+      <Card isLeading gap={16} style={styles.card}>
+        <Column align="center" justify="center" style={styles.illustration}>
           <Confetti />
           <Column align="center" justify="center" style={styles.badge}>
             <HighlightGradient borderRadius={BADGE_SIZE / 2} />
-            <Icon name="trophy" color="onAccent" size={30} />
+            <Icon name="trophy" color="onAccent" size={22} />
           </Column>
         </Column>
-        <Text role="heading" variant="screenTitle" color="accent" align="center">
-          {TITLE}
-        </Text>
-        <Text color="foregroundSecondary" align="center">
-          {describeAchievement(goal, massUnit)} Well done, {member.name}!
-        </Text>
+        <Column fills>
+          <Text
+            role="heading"
+            variant="title"
+            color="accent"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {TITLE}
+          </Text>
+          <Text
+            variant="callout"
+            color="foregroundSecondary"
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+          >
+            {describeAchievement(goal, massUnit)}
+          </Text>
+        </Column>
         <IconButton
           icon="close"
           label="Dismiss"
@@ -61,13 +74,14 @@ export function GoalReachedBanner({ member }: { member: Member }): ReactElement 
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  illustration: { paddingVertical: 12 },
+  banner: { marginHorizontal: SCREEN_MARGIN, marginTop: 4, marginBottom: 6 },
+  card: { flexDirection: 'row', alignItems: 'center', paddingVertical: 12 },
+  illustration: { width: 68, height: 68 },
   badge: {
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     borderRadius: BADGE_SIZE / 2,
     backgroundColor: colors.accent,
-    boxShadow: `0 0 0 7px ${withOpacity(colors.accent, 0.16)}`,
   },
-  closeButton: { position: 'absolute', top: 4, right: 2 },
+  closeButton: { position: 'absolute', top: 0, right: 0 },
 }));

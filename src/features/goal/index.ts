@@ -1,6 +1,4 @@
-export { GoalLinkCard } from './GoalLinkCard';
+export { ForecastRow } from './ForecastRow';
 export { GoalProgress } from './GoalProgress';
 export { GoalReachedBanner } from './GoalReachedBanner';
 export { GoalScreen } from './GoalScreen';
-export { GoalSummaryCard } from './GoalSummaryCard';
-export { useGoal } from './queries';

@@ -1,13 +1,14 @@
-import { useFocusEffect, useIsFocused } from '@react-navigation/native';
-import { useCallback, useEffect, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
-import { goalBanners } from '@/db/schema/goalBanners';
 import type { Member } from '@/domain/members/member';
-import { useContentVisibility } from '@/hooks/useContentVisibility';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useIsInForeground } from '@/hooks/useIsInForeground';
+import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { usePlatform } from '@/hooks/usePlatform';
 import { useServices } from '@/hooks/useServices';
-import { claimGoalBanner, isGoalBannerDue } from '@/services/goal/goalBanner';
+import { claimGoalBanner } from '@/services/goal/goalBanner';
+
+import { useIsGoalBannerDue } from './queries';
 
 interface GoalBannerState {
   isOpen: boolean;
@@ -16,25 +17,25 @@ interface GoalBannerState {
 
 /** Opens a due banner once the user can see it. It closes when the screen loses focus. */
 export function useGoalBanner(member: Member): GoalBannerState {
+  const navigation = useNavigation();
   const { logError } = usePlatform();
   const { database } = useServices();
-  const isFocused = useIsFocused();
-  const isVisible = useContentVisibility() === 'visible' && isFocused;
-  const goalKey = `${member.id}/${member.goalSetAt}`;
-  const [openGoalKey, setOpenGoalKey] = useState<string | null>(null);
-  const { data: isDue } = useDatabaseQuery(['goalBanner', goalKey], [goalBanners], (db) =>
-    isGoalBannerDue(db, member),
-  );
+  const { areNumbersHidden } = useNumberVisibility();
+  const isVisible = useIsInForeground() && !areNumbersHidden(member);
+  const { data: isDue } = useIsGoalBannerDue(member);
+  const [openMemberId, setOpenMemberId] = useState<string | null>(null);
 
   useEffect(() => {
     if (!isDue || !isVisible) return;
     claimGoalBanner(database, member).then((isClaimed) => {
-      if (isClaimed) setOpenGoalKey(goalKey);
+      if (isClaimed) setOpenMemberId(member.id);
     }, logError);
-  }, [database, goalKey, isDue, isVisible, logError, member]);
+  }, [database, isDue, isVisible, logError, member]);
 
-  const closeBanner = useCallback(() => setOpenGoalKey(null), []);
-  useFocusEffect(useCallback(() => closeBanner, [closeBanner]));
+  useEffect(() => navigation.addListener('blur', () => setOpenMemberId(null)), [navigation]);
 
-  return { isOpen: openGoalKey === goalKey && member.goalReachedAt !== null, closeBanner };
+  return {
+    isOpen: isVisible && openMemberId === member.id && member.goalReachedAt !== null,
+    closeBanner: () => setOpenMemberId(null),
+  };
 }

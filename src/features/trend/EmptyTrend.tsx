@@ -9,6 +9,7 @@ import type { EpochDay } from '@/domain/time/localTime';
 import { listPoints, type Trend } from '@/domain/trend/trend';
 import { formatMetric } from '@/domain/units/quantity';
 import type { MassUnit } from '@/domain/units/units';
+import { useIsRestorePending } from '@/hooks/useIsRestorePending';
 import { useSetting } from '@/hooks/useServices';
 
 interface EmptyTrendProps {
@@ -27,6 +28,9 @@ export function EmptyTrend({
 }: EmptyTrendProps): ReactElement {
   const navigation = useNavigation();
   const massUnit = useSetting('massUnit');
+  if (useIsRestorePending()) {
+    return <NotEnoughData message="The chart appears as your readings are restored." />;
+  }
   return (
     <NotEnoughData message={explainMissingData(member, trend, massUnit)}>
       <Button label="Add a reading" icon="add" onPress={() => navigation.navigate('ManualEntry')} />

@@ -22,7 +22,7 @@ import { useTrendSummary } from './queries';
 
 const ROW_HEIGHT = 40;
 
-const DIRECTION_ICONS: Record<TrendDirection, IconName> = {
+export const DIRECTION_ICONS: Record<TrendDirection, IconName> = {
   down: 'trending-down',
   up: 'trending-up',
   steady: 'arrow-forward',

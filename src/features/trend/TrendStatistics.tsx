@@ -1,37 +1,29 @@
 import type { ReactElement } from 'react';
 
 import { type Statistic, StatisticTiles } from '@/components/metrics/StatisticTiles';
-import { getExtent } from '@/domain/math/statistics';
-import { calculateDelta } from '@/domain/metrics/delta';
-import { calculateAverage, listPoints, type Trend } from '@/domain/trend/trend';
+import { isDaily, type Trend } from '@/domain/trend/trend';
 import { getDeltaQuantity, getQuantity } from '@/domain/units/quantity';
+import { toDisplayValue } from '@/domain/units/units';
 import { useSetting } from '@/hooks/useServices';
 
-/** The lowest and highest plotted values, with their average or the AM to PM delta between them. */
+/** The period's lowest and highest values, with the average or the AM to PM delta between them. */
 export function TrendStatistics({ trend }: { trend: Trend }): ReactElement {
   const massUnit = useSetting('massUnit');
-  const { metricKey } = trend;
-  const points = listPoints(trend);
-  const { min, max } = getExtent(points.map(({ value }) => value));
+  const { metricKey, series, extent, halfDayDelta } = trend;
+  const delta = halfDayDelta === null ? null : toDisplayValue(metricKey, halfDayDelta, massUnit);
 
-  function createStatistic(label: string, value: number | null): Statistic {
+  function createStatistic(label: string, value: number | null = null): Statistic {
     return { label, quantity: getQuantity(metricKey, value, massUnit) };
-  }
-
-  function createHalfDayDelta(): Statistic {
-    const [from = null, to = null] = trend.series.map((series) => calculateAverage(series.points));
-    const delta = calculateDelta(metricKey, { from, to }, massUnit);
-    return { label: 'AM to PM', quantity: getDeltaQuantity(metricKey, delta, massUnit) };
   }
 
   return (
     <StatisticTiles
       statistics={[
-        createStatistic('Lowest', min),
-        trend.mode === 'daily'
-          ? createStatistic('Average', calculateAverage(points))
-          : createHalfDayDelta(),
-        createStatistic('Highest', max),
+        createStatistic('Lowest', extent?.min),
+        isDaily(trend)
+          ? createStatistic('Average', series[0]?.average)
+          : { label: 'AM to PM', quantity: getDeltaQuantity(metricKey, delta, massUnit) },
+        createStatistic('Highest', extent?.max),
       ]}
     />
   );

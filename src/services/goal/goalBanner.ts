@@ -6,7 +6,7 @@ import type { Member } from '@/domain/members/member';
 /** Returns whether the member's goal was reached on this phone and its banner is not shown yet. */
 export async function isGoalBannerDue(db: Db, member: Member): Promise<boolean> {
   const target = getGoalTarget(member);
-  return target !== null && hasGoalBanner(db, target);
+  return target !== null && member.goalReachedAt !== null && hasGoalBanner(db, target);
 }
 
 /** Marks the banner as shown. Returns whether it was due, so that only one caller shows it. */

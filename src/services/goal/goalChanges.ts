@@ -1,34 +1,75 @@
+import { millisecondsInDay, millisecondsInWeek } from 'date-fns/constants';
+
 import type { Db } from '@/db/database';
-import { deleteGoalBanner, insertGoalBanner, listGoalReadingsAt } from '@/db/goalQueries';
+import { hasReadingSince, insertGoalBanner } from '@/db/goalQueries';
 import { getMember, updateMemberFields } from '@/db/memberQueries';
-import { getGoalTarget, isAtTarget } from '@/domain/goal/goalProgress';
-import type { ReadingChange } from '@/domain/readings/reading';
+import type { Goal } from '@/domain/goal/goal';
+import { isAtTarget } from '@/domain/goal/goalProgress';
+import { clampTo, isWithin } from '@/domain/math/interval';
+import type { Member } from '@/domain/members/member';
+import { getMaxPlausibleTime, type Reading, type ReadingChange } from '@/domain/readings/reading';
 
 import type { Dependencies } from '../accountContext';
-import { loadGoalStart } from './loadGoal';
+import { hasReadingAtTarget, loadGoal } from './loadGoal';
+import { storeGoalDirection } from './storeGoalDirection';
 
-/** Sets or clears the member's `goalReachedAt`, and its banner, after `change` was written. */
+type GoalDependencies = Dependencies<'clock' | 'settings'>;
+
+/** Updates the member's goal after `change` was written, and queues the banner if it reached the target. */
 export async function updateGoalReached(
   db: Db,
-  { clock }: Dependencies<'clock'>,
+  dependencies: GoalDependencies,
   change: ReadingChange,
 ): Promise<void> {
-  const reading = change.after ?? change.before;
-  const member = reading && (await getMember(db, reading.memberId));
-  const target = member && getGoalTarget(member);
-  if (!target) return;
-  const isNewReading = change.before === null;
-  if (isNewReading && member.goalReachedAt !== null) return;
+  const reachedGoal = await updateGoal(db, dependencies, change);
+  if (reachedGoal) await insertGoalBanner(db, reachedGoal);
+}
 
-  // Only the reading that reached the target earlier and the changed reading are candidates.
-  const instants = [member.goalReachedAt, change.after?.takenAt].flatMap((value) => value ?? []);
-  const candidates = await listGoalReadingsAt(db, target, instants);
-  const start = await loadGoalStart(db, target);
-  const goalReachedAt =
-    candidates.find(({ weightKg }) => isAtTarget(start, weightKg))?.takenAt ?? null;
-  if (goalReachedAt === member.goalReachedAt) return;
+/** Like `updateGoalReached`, without the banner. Returns the goal if `change` reached its target. */
+export async function updateGoal(
+  db: Db,
+  dependencies: GoalDependencies,
+  { before, after }: ReadingChange,
+): Promise<Goal | null> {
+  const reading = after ?? before;
+  const isSameWeighIn = before?.weightKg === after?.weightKg && before?.takenAt === after?.takenAt;
+  if (!reading || isSameWeighIn) return null;
 
-  await updateMemberFields(db, member, { goalReachedAt }, clock.getTime());
-  if (member.goalReachedAt === null) await insertGoalBanner(db, target);
-  if (goalReachedAt === null) await deleteGoalBanner(db, member.id);
+  const now = dependencies.clock.getTime();
+  const { massUnit } = dependencies.settings.getState();
+  let member = await getMember(db, reading.memberId);
+  if (after) member = await correctFutureStart(db, member, after, now);
+  member = await storeGoalDirection(db, dependencies, member);
+  const goal = await loadGoal(db, member, now, massUnit);
+  if (!goal) return null;
+
+  if (member.goalReachedAt !== null) {
+    if (before && !(await hasReadingAtTarget(db, goal, now, massUnit))) {
+      await updateMemberFields(db, member, { goalReachedAt: null }, now);
+    }
+    return null;
+  }
+
+  if (!after || !goal.startReading) return null;
+  const goalTimes = { min: goal.startReading.takenAt, max: getMaxPlausibleTime(now) };
+  if (!isWithin(after.takenAt, goalTimes) || !isAtTarget(goal, after.weightKg, massUnit))
+    return null;
+  await updateMemberFields(db, member, { goalReachedAt: after.takenAt }, now);
+  return goal;
+}
+
+/** Moves the start of a goal to `reading` if a wrong clock had put it in the future. */
+async function correctFutureStart(
+  db: Db,
+  member: Member,
+  reading: Reading,
+  now: number,
+): Promise<Member> {
+  if (member.goalSetAt === null || member.goalSetAt <= getMaxPlausibleTime(now)) return member;
+  // A goal with a week of readings is under way, so it is the current clock that is behind.
+  if (await hasReadingSince(db, member.id, member.goalSetAt + millisecondsInWeek)) return member;
+
+  const goalSetAt = clampTo(reading.takenAt, { min: now - millisecondsInDay, max: now });
+  await updateMemberFields(db, member, { goalSetAt, goalReachedAt: null }, now);
+  return getMember(db, member.id);
 }

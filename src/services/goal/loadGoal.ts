@@ -1,47 +1,67 @@
 import type { Db } from '@/db/database';
-import { findRecentReadingBeforeGoal, findStartReading } from '@/db/goalQueries';
-import { listDailyWeights } from '@/db/metricSampleQueries';
-import { findLatestReading } from '@/db/readingQueries';
-import type { Goal } from '@/domain/goal/goal';
-import { calculateForecast, type GoalForecast, PACE_DAY_COUNT } from '@/domain/goal/goalForecast';
 import {
-  calculateProgressPercent,
-  getGoalDirection,
-  getGoalTarget,
-  type GoalTarget,
-} from '@/domain/goal/goalProgress';
-import { isMinor, type Member } from '@/domain/members/member';
-import type { EpochDay } from '@/domain/time/localTime';
+  findCurrentWeighIn,
+  findFurthestWeighIn,
+  findStartWeighIn,
+  findWeighInBeforeGoal,
+} from '@/db/goalQueries';
+import type { DirectedTarget, Goal, GoalDirection, GoalTarget } from '@/domain/goal/goal';
+import {
+  getDirectionFrom,
+  getLegacyDirection,
+  suggestDirection,
+} from '@/domain/goal/goalDirection';
+import { calculateProgressPercent, getGoalTarget, isAtTarget } from '@/domain/goal/goalProgress';
+import type { Member } from '@/domain/members/member';
+import type { WeighIn } from '@/domain/readings/reading';
+import type { MassUnit } from '@/domain/units/units';
 
 /** Returns null for a member without a target weight. */
-export async function loadGoal(db: Db, member: Member, today: EpochDay): Promise<Goal | null> {
+export async function loadGoal(
+  db: Db,
+  member: Member,
+  now: number,
+  massUnit: MassUnit = 'kg',
+): Promise<Goal | null> {
   const target = getGoalTarget(member);
   if (!target) return null;
 
-  const start = await loadGoalStart(db, target);
-  const latestReading = await findLatestReading(db, member.id);
+  const startReading = await findStartWeighIn(db, target, now);
+  const latestReading = await findCurrentWeighIn(db, member.id, now);
+  let direction = member.goalDirection ?? (await loadLegacyDirection(db, target, startReading));
+  if (direction === 'pending' && startReading) {
+    direction = getDirectionFrom(startReading.weightKg, target.targetWeightKg, massUnit);
+  }
+  const goal = { ...target, direction, startReading, latestReading };
   const progressPercent =
-    start.startReading && latestReading
-      ? calculateProgressPercent(start, start.startReading.weightKg, latestReading.weightKg)
+    startReading && latestReading
+      ? calculateProgressPercent(goal, startReading.weightKg, latestReading.weightKg, massUnit)
       : 0;
-  const hasForecast = progressPercent < 100 && !isMinor(member, today);
-  const forecast = hasForecast ? await loadForecast(db, target, today) : null;
-  return { ...target, ...start, latestReading, progressPercent, forecast };
+  return { ...goal, progressPercent };
 }
 
-export async function loadGoalStart(
+/** Returns whether any reading since the start of the goal is at its target. */
+export async function hasReadingAtTarget(
+  db: Db,
+  target: GoalTarget & DirectedTarget,
+  now: number,
+  massUnit: MassUnit,
+): Promise<boolean> {
+  const reading = await findFurthestWeighIn(db, target, now);
+  return reading !== null && isAtTarget(target, reading.weightKg, massUnit);
+}
+
+/** Returns the direction of a goal of release 1.0, which showed one only after the goal had started. */
+async function loadLegacyDirection(
   db: Db,
   target: GoalTarget,
-): Promise<Pick<Goal, 'targetWeightKg' | 'direction' | 'startReading'>> {
-  const { targetWeightKg } = target;
-  const previousReading = await findRecentReadingBeforeGoal(db, target);
-  const startReading = await findStartReading(db, target);
-  const weightsKg = [previousReading, startReading].flatMap((reading) => reading?.weightKg ?? []);
-  return { targetWeightKg, direction: getGoalDirection(targetWeightKg, weightsKg), startReading };
-}
-
-async function loadForecast(db: Db, target: GoalTarget, today: EpochDay): Promise<GoalForecast> {
-  const days = { min: today - PACE_DAY_COUNT + 1, max: today };
-  const weights = await listDailyWeights(db, target.memberId, days);
-  return calculateForecast(weights, target.targetWeightKg, today);
+  startReading: WeighIn | null,
+): Promise<GoalDirection> {
+  const { targetWeightKg, goalSetAt } = target;
+  const previousReading = await findWeighInBeforeGoal(db, target);
+  const direction = startReading
+    ? (getLegacyDirection(previousReading, targetWeightKg) ??
+      getLegacyDirection(startReading, targetWeightKg))
+    : suggestDirection(previousReading, targetWeightKg, goalSetAt);
+  return direction ?? 'pending';
 }

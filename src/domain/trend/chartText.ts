@@ -7,7 +7,9 @@ import { formatCount, formatMetric } from '../units/quantity';
 import type { MassUnit } from '../units/units';
 
 /** Returns the chart as text for screen readers: each series' point count and its two ends. */
-export function describeTrend(trend: Trend, massUnit: MassUnit, today: EpochDay): string {
+export function describeTrend(trend: Trend, massUnit: MassUnit): string {
+  const { today } = trend;
+
   function describePoint({ day, value }: TrendPoint): string {
     return `${formatMetric(trend.metricKey, value, massUnit)} on ${formatShortDay(day, today)}`;
   }
@@ -26,16 +28,16 @@ export function describeTrend(trend: Trend, massUnit: MassUnit, today: EpochDay)
 
 /** Returns "Jan 7, AM 76.4 kg, PM 77.0 kg". */
 export function describeDay(
-  { metricKey, series }: Trend,
+  { metricKey, series, today }: Trend,
   day: EpochDay,
   massUnit: MassUnit,
-  today: EpochDay,
 ): string {
-  const values = series.flatMap(({ id, points }) => {
+  const parts = [formatShortDay(day, today)];
+  for (const { id, points } of series) {
     const point = findPoint(points, day);
-    if (!point) return [];
+    if (!point) continue;
     const value = formatMetric(metricKey, point.value, massUnit);
-    return id === 'daily' ? value : `${SERIES_LABELS[id]} ${value}`;
-  });
-  return [formatShortDay(day, today), ...values].join(', ');
+    parts.push(id === 'daily' ? value : `${SERIES_LABELS[id]} ${value}`);
+  }
+  return parts.join(', ');
 }

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListRow } from '@/components/ui/ListRow';
+import { FORECAST_WEEK_COUNT, type WeightForecast } from '@/domain/trend/forecast';
+import { MIN_RATE_DAY_COUNT } from '@/domain/trend/weeklyRate';
+import { formatMetric, formatNumber } from '@/domain/units/quantity';
+import { type MassUnit, toDisplayValue } from '@/domain/units/units';
+import { useSetting } from '@/hooks/useServices';
+
+/** The likely range in four weeks, or what it takes to get one. */
+export function ForecastRow({ forecast }: { forecast: WeightForecast | null }): ReactElement {
+  const massUnit = useSetting('massUnit');
+  const badge = <IconBadge icon="analytics-outline" />;
+  return forecast ? (
+    <ListRow
+      leading={badge}
+      title={`In ${FORECAST_WEEK_COUNT} weeks: ${formatRange(forecast, massUnit)}`}
+      subtitle="Likely, going by your own readings"
+    />
+  ) : (
+    <ListRow
+      leading={badge}
+      title="No forecast yet"
+      subtitle={`It takes ${MIN_RATE_DAY_COUNT} recent weigh-ins, spread over two weeks`}
+    />
+  );
+}
+
+/** Returns "81.8 to 84.4 kg". */
+function formatRange({ lowKg, highKg }: WeightForecast, massUnit: MassUnit): string {
+  const low =
+    massUnit === 'st'
+      ? formatMetric('weightKg', lowKg, massUnit)
+      : formatNumber(toDisplayValue('weightKg', lowKg, massUnit), 1);
+  return `${low} to ${formatMetric('weightKg', highKg, massUnit)}`;
+}

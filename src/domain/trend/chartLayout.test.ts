@@ -1,40 +1,77 @@
 import { buildChartLayout } from './chartLayout';
-import { buildWeightTrend } from './trend';
-import { getTrendPeriod } from './trendPeriod';
+import { createWeightSeries } from './trend';
+import { addTrendStates } from './trendModel';
 
-const TODAY = 20_000;
+const SIZE = { width: 326, height: 300 };
+const PERIOD = { range: 30, min: 1, max: 30 };
 
-function createTrend(dayCount, daysAgo) {
-  const weights = daysAgo.map((offset) => ({ day: TODAY - offset, weightKg: 80 }));
-  return buildWeightTrend(weights, getTrendPeriod(dayCount, TODAY));
+function createLayout(weightByDay, annotations = {}) {
+  const weights = Object.entries(weightByDay).map(([day, weightKg]) => ({ day: Number(day), weightKg }));
+  const series = [createWeightSeries(addTrendStates(weights))];
+  return buildChartLayout({ metricKey: 'weightKg', period: PERIOD, today: 30, series }, annotations, SIZE, 'kg');
 }
 
-it('spaces points by date', () => {
-  const [{ points }] = buildChartLayout(createTrend(7, [6, 5, 0]), null, 'kg').series;
-  expect(points.map(({ x }) => x)).toEqual([0.5 / 7, 1.5 / 7, 6.5 / 7]);
+function getReadingsShare({ series: [{ points }] }) {
+  return Math.abs(points.at(-1).y - points[0].y) / SIZE.height;
+}
+
+it('spaces the points by date', () => {
+  const [first, second, third] = createLayout({ 1: 80, 2: 80, 30: 80 }).series[0].points;
+  expect((third.x - first.x) / (second.x - first.x)).toBeCloseTo(29);
 });
 
-it('extends the weight axis to the goal', () => {
-  const layout = buildChartLayout(createTrend(7, [1, 0]), 70, 'kg');
-  expect(layout).toMatchObject({ valueAxis: { min: 70, max: 80 }, goalY: 0 });
+describe('the goal line', () => {
+  it('shares the axis while the readings fill 40% of it', () => {
+    expect(createLayout({ 1: 80, 30: 77 }, { targetWeightKg: 74 }).axisBreakY).toBeNull();
+  });
+
+  it('does not flatten the readings when it is distant', () => {
+    expect(getReadingsShare(createLayout({ 1: 86, 30: 84 }, { targetWeightKg: 75 }))).toBeGreaterThan(0.7);
+  });
+
+  it.each([
+    ['below', 75, { goalY: 300, axisBreakY: 273 }],
+    ['above', 95, { goalY: 0, axisBreakY: 27 }],
+  ])('sits beyond an axis break far %s the readings', (_, targetWeightKg, expected) => {
+    expect(createLayout({ 1: 86, 30: 84 }, { targetWeightKg })).toMatchObject(expected);
+  });
+
+  it('needs no break beside flat readings', () => {
+    expect(createLayout({ 1: 80, 30: 80 }, { targetWeightKg: 79.5 }).axisBreakY).toBeNull();
+  });
 });
 
-it('converts the goal to the display unit', () => {
-  expect(buildChartLayout(createTrend(7, [1, 0]), 77.111, 'lb').valueAxis.min).toBe(170);
+describe('the forecast band', () => {
+  const forecast = { day: 58, weightKg: 82, lowKg: 80, highKg: 84 };
+
+  it('starts at the end of the trend line', () => {
+    const { forecastBand, series } = createLayout({ 1: 86, 29: 85, 30: 84 }, { forecast });
+    expect(forecastBand[0]).toMatchObject(series[0].linePoints.at(-1));
+  });
+
+  it('stays inside the plot', () => {
+    const { forecastBand } = createLayout({ 1: 86, 30: 84 }, { forecast });
+    expect(forecastBand.at(-1).lowY).toBeLessThan(SIZE.height);
+  });
 });
 
-it('has no goal line for another metric', () => {
-  const trend = { ...createTrend(7, [1, 0]), metricKey: 'muscleMassKg' };
-  expect(buildChartLayout(trend, 70, 'kg').goalY).toBeNull();
+it('draws only the reference ranges that are in view', () => {
+  const referenceRanges = [
+    { label: 'Low', level: 'low', min: 50, max: 60 },
+    { label: 'Normal', level: 'normal', min: 60, max: 85 },
+    { label: 'High', level: 'high', min: 85, max: 85.5 },
+  ];
+  expect(createLayout({ 1: 86, 30: 84 }, { referenceRanges }).rangeBands).toMatchObject([
+    { label: 'Normal', top: expect.closeTo(150), bottom: 300 },
+    { label: 'High', top: 0, bottom: expect.closeTo(150) },
+  ]);
 });
 
-it.each([
-  ['line', 'too few days to smooth', 30, [3, 2, 1, 0]],
-  ['lineWithBand', 'daily points in a month', 30, [4, 3, 2, 1, 0]],
-  ['lineWithBand', 'monthly points in a year', 365, [120, 90, 60, 30, 0]],
-  ['scatter', 'daily points in a year', 365, [4, 3, 2, 1, 0]],
-])('uses the %s style for %s', (expectedStyle, _, dayCount, daysAgo) => {
-  expect(buildChartLayout(createTrend(dayCount, daysAgo), null, 'kg').plotStyle).toBe(
-    expectedStyle,
-  );
+it('reduces a marker to an icon, or leaves it out, rather than overlap another', () => {
+  const markers = [30, 1, 17, 29].map((day) => ({ kind: 'note', day, label: 'After the holidays', readingId: 'a' }));
+  expect(createLayout({ 1: 86, 30: 84 }, { markers }).markers).toMatchObject([
+    { day: 30, hasLabel: true },
+    { day: 1, hasLabel: true },
+    { day: 17, hasLabel: false },
+  ]);
 });

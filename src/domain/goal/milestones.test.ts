@@ -3,12 +3,20 @@ import { getMilestones } from './milestones';
 function getMilestonesOf(weightsKg, targetWeightKg, massUnit = 'kg') {
   const weights = weightsKg.map((weightKg, day) => ({ day, weightKg }));
   const direction = targetWeightKg < weightsKg[0] ? 'lose' : 'gain';
-  const goal = { targetWeightKg, direction, startReading: weights[0], latestReading: weights.at(-1) };
+  const goal = {
+    targetWeightKg,
+    direction,
+    startReading: weights[0],
+    latestReading: weights.at(-1),
+  };
   return getMilestones(goal, weights, massUnit);
 }
 
 it('divides a loss of 33.8 kg into steps of 5 kg', () => {
-  expect(getMilestonesOf([108.8, 84], 75).next).toEqual({ amount: 25, remainder: expect.closeTo(0.2) });
+  expect(getMilestonesOf([108.8, 84], 75).next).toEqual({
+    amount: 25,
+    remainder: expect.closeTo(0.2),
+  });
 });
 
 it('dates each milestone by the first reading past it', () => {

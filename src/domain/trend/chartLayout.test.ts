@@ -6,9 +6,17 @@ const SIZE = { width: 326, height: 300 };
 const PERIOD = { range: 30, min: 1, max: 30 };
 
 function createLayout(weightByDay, annotations = {}) {
-  const weights = Object.entries(weightByDay).map(([day, weightKg]) => ({ day: Number(day), weightKg }));
+  const weights = Object.entries(weightByDay).map(([day, weightKg]) => ({
+    day: Number(day),
+    weightKg,
+  }));
   const series = [createWeightSeries(addTrendStates(weights))];
-  return buildChartLayout({ metricKey: 'weightKg', period: PERIOD, today: 30, series }, annotations, SIZE, 'kg');
+  return buildChartLayout(
+    { metricKey: 'weightKg', period: PERIOD, today: 30, series },
+    annotations,
+    SIZE,
+    'kg',
+  );
 }
 
 function getReadingsShare({ series: [{ points }] }) {
@@ -26,7 +34,9 @@ describe('the goal line', () => {
   });
 
   it('does not flatten the readings when it is distant', () => {
-    expect(getReadingsShare(createLayout({ 1: 86, 30: 84 }, { targetWeightKg: 75 }))).toBeGreaterThan(0.7);
+    expect(
+      getReadingsShare(createLayout({ 1: 86, 30: 84 }, { targetWeightKg: 75 })),
+    ).toBeGreaterThan(0.7);
   });
 
   it.each([
@@ -68,7 +78,12 @@ it('draws only the reference ranges that are in view', () => {
 });
 
 it('reduces a marker to an icon, or leaves it out, rather than overlap another', () => {
-  const markers = [30, 1, 17, 29].map((day) => ({ kind: 'note', day, label: 'After the holidays', readingId: 'a' }));
+  const markers = [30, 1, 17, 29].map((day) => ({
+    kind: 'note',
+    day,
+    label: 'After the holidays',
+    readingId: 'a',
+  }));
   expect(createLayout({ 1: 86, 30: 84 }, { markers }).markers).toMatchObject([
     { day: 30, hasLabel: true },
     { day: 1, hasLabel: true },

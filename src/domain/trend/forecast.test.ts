@@ -1,7 +1,10 @@
 import { forecastWeight } from './forecast';
 
 function forecastFrom(dayCount, getWeightKg) {
-  return forecastWeight(Array.from({ length: dayCount }, (_, day) => ({ day, weightKg: getWeightKg(day) })), 28);
+  return forecastWeight(
+    Array.from({ length: dayCount }, (_, day) => ({ day, weightKg: getWeightKg(day) })),
+    28,
+  );
 }
 
 const getWidthKg = ({ lowKg, highKg }) => highKg - lowKg;

@@ -13,7 +13,12 @@ function createPastSample(daysAgo, hour, value) {
 }
 
 function createTrend(mode, samples, period = PERIOD) {
-  return buildTrend({ metricKey: 'weightKg', period, today: TODAY, series: splitIntoSeries(samples, mode) });
+  return buildTrend({
+    metricKey: 'weightKg',
+    period,
+    today: TODAY,
+    series: splitIntoSeries(samples, mode),
+  });
 }
 
 function getValues({ series }) {
@@ -55,7 +60,11 @@ it('counts the AM and PM points together', () => {
 
 describe('AM to PM', () => {
   it('compares only the days that have both', () => {
-    const samples = [createPastSample(2, 7, 82), createPastSample(1, 7, 79), createPastSample(1, 21, 79.6)];
+    const samples = [
+      createPastSample(2, 7, 82),
+      createPastSample(1, 7, 79),
+      createPastSample(1, 21, 79.6),
+    ];
     expect(createTrend('halfDay', samples).halfDayDelta).toBeCloseTo(0.6);
   });
 
@@ -68,10 +77,12 @@ describe('AM to PM', () => {
 describe('thirty years in All', () => {
   const DAY_COUNT = 30 * 365;
   const period = { range: 'all', min: TODAY - DAY_COUNT + 1, max: TODAY };
-  const samples = Array.from({ length: DAY_COUNT }, (_, index) => DAY_COUNT - 1 - index).flatMap((daysAgo) => [
-    createPastSample(daysAgo, 7, 80),
-    createPastSample(daysAgo, 21, daysAgo === 5000 ? 99 : 81),
-  ]);
+  const samples = Array.from({ length: DAY_COUNT }, (_, index) => DAY_COUNT - 1 - index).flatMap(
+    (daysAgo) => [
+      createPastSample(daysAgo, 7, 80),
+      createPastSample(daysAgo, 21, daysAgo === 5000 ? 99 : 81),
+    ],
+  );
 
   it.each(['daily', 'halfDay'])('draw at most 400 points in the mode %s', (mode) => {
     expect(listPoints(createTrend(mode, samples, period)).length).toBeLessThanOrEqual(400);
@@ -83,6 +94,9 @@ describe('thirty years in All', () => {
   });
 
   it('average every day, not only those drawn', () => {
-    expect(createTrend('daily', samples, period).series[0].average).toBeCloseTo(81 + 18 / DAY_COUNT, 6);
+    expect(createTrend('daily', samples, period).series[0].average).toBeCloseTo(
+      81 + 18 / DAY_COUNT,
+      6,
+    );
   });
 });

@@ -1,7 +1,9 @@
 import { addTrendStates, projectWeight } from './trendModel';
 
 function getLastState(weightsKg, dayStep = 1) {
-  return addTrendStates(weightsKg.map((weightKg, index) => ({ day: index * dayStep, weightKg }))).at(-1);
+  return addTrendStates(
+    weightsKg.map((weightKg, index) => ({ day: index * dayStep, weightKg })),
+  ).at(-1);
 }
 
 const STEADY_MONTH_KG = Array(30).fill(80);

@@ -19,7 +19,9 @@ it.each([
 });
 
 it('shows at least a week of a short history', () => {
-  expect(formatChoice({ range: 'all', endDay: null }, { min: TODAY, max: TODAY })).toBe('Jan 2 – Jan 8');
+  expect(formatChoice({ range: 'all', endDay: null }, { min: TODAY, max: TODAY })).toBe(
+    'Jan 2 – Jan 8',
+  );
 });
 
 it('ends a period on the last day of a chosen month', () => {

@@ -19,7 +19,10 @@ describe('calculateWeeklyChangeKg', () => {
   });
 
   it('is near zero two months into a plateau', () => {
-    expect(getWeeklyChangeKg(262, (day) => getLosingWeightKg(Math.min(day, 200)))).toBeCloseTo(0, 1);
+    expect(getWeeklyChangeKg(262, (day) => getLosingWeightKg(Math.min(day, 200)))).toBeCloseTo(
+      0,
+      1,
+    );
   });
 
   it('hardly changes after one heavy day', () => {

@@ -19,6 +19,7 @@ async function createGoalOf70Kg(weightsKg) {
     member,
     readings,
     service: createReadingService(context),
+    readMember,
     readReachedAt: async () => (await readMember()).goalReachedAt,
     claimBanner: async () => claimGoalBanner(context.database, await readMember()),
   };
@@ -77,14 +78,22 @@ describe('goalReachedAt', () => {
 
   it('ignores a reading from a clock that was a year ahead', async () => {
     const { context, member, readReachedAt } = await createGoalOf70Kg([72]);
-    await addScaleReading(context, member, { takenAt: context.clock.getTime() + YEAR_MS, weightKg: 70 });
+    await addScaleReading(context, member, {
+      takenAt: context.clock.getTime() + YEAR_MS,
+      weightKg: 70,
+    });
     expect(await readReachedAt()).toBeNull();
   });
 
   it('follows the display in pounds', async () => {
-    const { context, member } = await createWeightHistory([], { targetWeightKg: 160 * KG_PER_POUND });
+    const { context, member } = await createWeightHistory([], {
+      targetWeightKg: 160 * KG_PER_POUND,
+    });
     await context.settings.update({ massUnit: 'lb' });
-    const readings = await addDailyReadings(context, member, [160.1 * KG_PER_POUND, 159.8 * KG_PER_POUND]);
+    const readings = await addDailyReadings(context, member, [
+      160.1 * KG_PER_POUND,
+      159.8 * KG_PER_POUND,
+    ]);
     const { goalReachedAt } = await context.database.read((db) => getMember(db, member.id));
     expect(goalReachedAt).toBe(readings[1].takenAt);
   });
@@ -120,7 +129,9 @@ describe('the banner', () => {
   });
 
   it('is not due again after the first of several readings at the target is deleted', async () => {
-    const { context, member, readings, service, claimBanner } = await createGoalOf70Kg([72, 70, 69.8]);
+    const { context, member, readings, service, claimBanner } = await createGoalOf70Kg([
+      72, 70, 69.8,
+    ]);
     await claimBanner();
     await service.deleteReading(readings[1].id);
     await addDailyReadings(context, member, [69.5]);

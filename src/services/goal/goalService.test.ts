@@ -20,12 +20,24 @@ async function createHistory(weightsKg, targetWeightKg = null) {
     member,
     readings,
     service,
-    saveTarget: (target) => createMemberService(context).editMember(member.id, { targetWeightKg: target }),
-    saveGoal: (input) => service.saveGoal(member.id, { targetWeightKg, direction: 'lose', goalSetAt: null, ...input }),
+    saveTarget: (target) =>
+      createMemberService(context).editMember(member.id, { targetWeightKg: target }),
+    saveGoal: (input) =>
+      service.saveGoal(member.id, { targetWeightKg, direction: 'lose', goalSetAt: null, ...input }),
     readMember: () => database.read((db) => getMember(db, member.id)),
-    readGoal: () => database.read(async (db) => loadGoal(db, await getMember(db, member.id), clock.getTime(), 'kg')),
-    backfillWeight: (weightKg) => addManualReading(context, member, { takenAt: member.goalSetAt - millisecondsInDay, weightKg }),
-    removeDirection: () => database.write('sync', (db) => db.update(members).set({ goalDirection: null, fieldUpdatedAt: {} })),
+    readGoal: () =>
+      database.read(async (db) =>
+        loadGoal(db, await getMember(db, member.id), clock.getTime(), 'kg'),
+      ),
+    backfillWeight: (weightKg) =>
+      addManualReading(context, member, {
+        takenAt: member.goalSetAt - millisecondsInDay,
+        weightKg,
+      }),
+    removeDirection: () =>
+      database.write('sync', (db) =>
+        db.update(members).set({ goalDirection: null, fieldUpdatedAt: {} }),
+      ),
   };
 }
 
@@ -95,7 +107,10 @@ describe('saveGoal', () => {
 
 describe('a goal of release 1.0', () => {
   it('keeps its direction after the upgrade when an earlier reading is entered', async () => {
-    const { service, removeDirection, backfillWeight, readGoal } = await createHistory([79, 78], 75);
+    const { service, removeDirection, backfillWeight, readGoal } = await createHistory(
+      [79, 78],
+      75,
+    );
     await removeDirection();
     await service.start();
     await service.stop();
@@ -107,7 +122,10 @@ describe('a goal of release 1.0', () => {
     const { context, member, service, removeDirection } = await createHistory([79, 78], 75);
     await service.start();
     await removeDirection();
-    const direction = await waitForData(context.database, async (db) => (await getMember(db, member.id)).goalDirection);
+    const direction = await waitForData(
+      context.database,
+      async (db) => (await getMember(db, member.id)).goalDirection,
+    );
     await service.stop();
     expect(direction).toBe('lose');
   });

@@ -39,7 +39,9 @@ it('does not start with a scale reading from earlier in the same minute', async 
 it('starts with a manual reading for the same minute', async () => {
   const { context, member } = await createWeightHistory([]);
   const { takenAt } = await addManualReading(context, member);
-  expect(await readGoal(context, withNewGoal(context, member))).toMatchObject({ startReading: { takenAt } });
+  expect(await readGoal(context, withNewGoal(context, member))).toMatchObject({
+    startReading: { takenAt },
+  });
 });
 
 it('does not start with an unconfirmed reading', async () => {

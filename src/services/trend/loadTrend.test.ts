@@ -13,7 +13,9 @@ const WEEK_OF_WEIGHT = { metricKey: 'weightKg', mode: 'daily', range: 7, endDay:
 async function createHistory(weightsKg = []) {
   const { context, member, readings } = await createWeightHistory(weightsKg);
   const readTrend = (choice) =>
-    context.database.read((db) => loadTrend(db, member, { ...WEEK_OF_WEIGHT, ...choice }, getLocalInstant(context.clock)));
+    context.database.read((db) =>
+      loadTrend(db, member, { ...WEEK_OF_WEIGHT, ...choice }, getLocalInstant(context.clock)),
+    );
   return {
     context,
     member,

@@ -9,7 +9,9 @@ import { createWeightHistory, STEADY_LOSS_KG } from '@testing/weightHistory';
 import { loadForecast, loadTrendSummary } from './loadTrendSummary';
 
 function readSummary({ context, member }) {
-  return context.database.read((db) => loadTrendSummary(db, member, getLocalInstant(context.clock)));
+  return context.database.read((db) =>
+    loadTrendSummary(db, member, getLocalInstant(context.clock)),
+  );
 }
 
 it('is null without a reading', async () => {
@@ -27,7 +29,10 @@ it('has a rate for someone who weighs weekly', async () => {
     history.context.clock.advanceTime(7 * millisecondsInDay);
     await addScaleReading(history.context, history.member, { weightKg });
   }
-  expect((await readSummary(history)).rate).toEqual({ direction: 'up', changeKg: expect.closeTo(0.3, 1) });
+  expect((await readSummary(history)).rate).toEqual({
+    direction: 'up',
+    changeKg: expect.closeTo(0.3, 1),
+  });
 });
 
 it('dates a plateau to within a week of its start', async () => {

@@ -6,6 +6,7 @@ import type { TrendDay } from '@/domain/trend/dailyWeights';
 import type { ReadingDays } from '@/domain/trend/weeklyRate';
 
 import type { Db } from './database';
+import { prepareOnce } from './prepareOnce';
 import { trendStates } from './schema/trendStates';
 
 export type StoredTrendState = typeof trendStates.$inferSelect;
@@ -23,20 +24,23 @@ export async function insertTrendStates(db: Db, states: StoredTrendState[]): Pro
   await db.insert(trendStates).select(sql`select ${VALUE_LIST} from json_each(${json})`);
 }
 
+const getLastStateQuery = prepareOnce((db) =>
+  db
+    .select()
+    .from(trendStates)
+    .where(and(eq(trendStates.memberId, sql.placeholder('memberId')), lte(trendStates.takenAt, sql.placeholder('maxTakenAt'))))
+    .orderBy(desc(trendStates.day))
+    .limit(1)
+    .prepare(),
+);
+
 /** Returns the member's last state whose reading is not after `maxTakenAt`. */
 export async function findLastTrendState(
   db: Db,
   memberId: string,
   maxTakenAt = Number.MAX_SAFE_INTEGER,
 ): Promise<StoredTrendState | null> {
-  const state = await db
-    .select()
-    .from(trendStates)
-    .where(and(eq(trendStates.memberId, memberId), lte(trendStates.takenAt, maxTakenAt)))
-    .orderBy(desc(trendStates.day))
-    .limit(1)
-    .get();
-  return state ?? null;
+  return (await getLastStateQuery(db).get({ memberId, maxTakenAt })) ?? null;
 }
 
 /** Returns the `days` that have a reading, in calendar order. */

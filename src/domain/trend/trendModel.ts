@@ -41,7 +41,8 @@ export function addTrendStates<Weight extends DailyWeight>(
   const states: (Weight & TrendState)[] = [];
   for (const weight of weights) {
     const previous = states.at(-1) ?? initialState;
-    states.push({ ...weight, ...(previous ? updateState(previous, weight) : createState(weight)) });
+    const state = previous ? updateState(previous, weight) : createState(weight);
+    states.push(Object.assign({}, weight, state));
   }
   return states;
 }
@@ -72,7 +73,7 @@ function createState({ weightKg }: DailyWeight): FilterState & MovingMeans {
 function updateState(state: TrendState, weight: DailyWeight): FilterState & MovingMeans {
   const dayCount = weight.day - state.day;
   const filter = correctFilter(predictFilter(state, dayCount), weight.weightKg);
-  return { ...filter, ...updateMeans(state, filter.trendKg, dayCount) };
+  return Object.assign(filter, updateMeans(state, filter.trendKg, dayCount));
 }
 
 function predictFilter(state: TrendState, dayCount: number): FilterState {

@@ -18,19 +18,15 @@ export async function listMetricSamples(
   days: Interval,
 ): Promise<MetricSample[]> {
   const column = readings[metricKey];
-  const { takenAt, utcOffsetMinutes } = readings;
-  const rows = db
-    .select({ takenAt, utcOffsetMinutes, value: sql`${column}`.as('value') })
-    .from(readings)
-    .where(and(isConfirmedReadingOf(memberId), isNearLocalDays(days), isNotNull(column)))
-    .orderBy(...OLDEST_FIRST);
-  // One JSON value crosses from SQLite to JavaScript much faster than thousands of rows.
-  const [json] = await db.get<[string]>(
-    sql`select json_group_array(json_array(taken_at, utc_offset_minutes, value)) from ${rows}`,
+  const rows = await db.values<[number, number, number]>(
+    db
+      .select({ takenAt: readings.takenAt, offset: readings.utcOffsetMinutes, value: column })
+      .from(readings)
+      .where(and(isConfirmedReadingOf(memberId), isNearLocalDays(days), isNotNull(column)))
+      .orderBy(...OLDEST_FIRST),
   );
-  const tuples: [number, number, number][] = JSON.parse(json);
-  return tuples
-    .map((tuple) => ({ takenAt: tuple[0], utcOffsetMinutes: tuple[1], value: tuple[2] }))
+  return rows
+    .map(([takenAt, utcOffsetMinutes, value]) => ({ takenAt, utcOffsetMinutes, value }))
     .filter((sample) => isWithin(getLocalDay(sample), days));
 }
 

@@ -28,7 +28,12 @@ const getLastStateQuery = prepareOnce((db) =>
   db
     .select()
     .from(trendStates)
-    .where(and(eq(trendStates.memberId, sql.placeholder('memberId')), lte(trendStates.takenAt, sql.placeholder('maxTakenAt'))))
+    .where(
+      and(
+        eq(trendStates.memberId, sql.placeholder('memberId')),
+        lte(trendStates.takenAt, sql.placeholder('maxTakenAt')),
+      ),
+    )
     .orderBy(desc(trendStates.day))
     .limit(1)
     .prepare(),

@@ -1,3 +1,4 @@
+import { FakePrinter } from './fakes/FakePrinter';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppStatus } from '@/platform/appState';
@@ -23,6 +24,7 @@ export interface StandIns extends Pick<
   healthStore: FakeHealthStore;
   network: StoreApi<{ isOnline: boolean }>;
   notifications: FakeNotifications;
+  printer: FakePrinter;
   systemActions: FakeSystemActions;
 }
 
@@ -36,6 +38,7 @@ export function createStandIns(options: StandInOptions): StandIns {
     healthStore: new FakeHealthStore(options),
     network: createStore<{ isOnline: boolean }>(() => ({ isOnline: true })),
     notifications: new FakeNotifications(options),
+    printer: new FakePrinter(),
     screenCapture: { async setBlocked() {} },
     systemActions: new FakeSystemActions(),
     systemUi: { setAppearance() {}, async setRootBackgroundColor() {} },

@@ -1,3 +1,4 @@
+import { ReportScreen } from '@/features/report';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -60,6 +61,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Passcode" component={PasscodeScreen} />
         <Stack.Screen name="Privacy" component={PrivacyScreen} />
         <Stack.Screen name="ReadingDetail" component={ReadingDetailScreen} />
+        <Stack.Screen name="Report" component={ReportScreen} />
         <Stack.Screen name="ScaleCheck" component={ScaleCheckScreen} />
         <Stack.Screen name="ScalePairing" component={ScalePairingScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />

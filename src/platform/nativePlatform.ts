@@ -1,3 +1,5 @@
+import * as Print from 'expo-print';
+import { createPrinter } from './printer';
 import * as HealthKit from '@kingstinct/react-native-healthkit';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
@@ -74,6 +76,7 @@ export function createNativePlatform(firebase: FirebaseClients): Platform {
     keyValueStore: AsyncStorage,
     network: createNetworkStore(NetInfo),
     notifications: createNotifications(Notifications, Linking, NativePlatform),
+    printer: createPrinter(Print, FileSystem, Sharing),
     screenCapture: createScreenCapture(ScreenCapture, NativePlatform.OS),
     secureStore: createSecureStore(SecureStore),
     sqlite: createSqlite(Sqlite),

@@ -1,3 +1,4 @@
+import type { Printer } from './printer';
 import type { AppStateStore } from './appState';
 import type { Bluetooth } from './bluetooth/bluetooth';
 import type { Clock } from './clock';
@@ -32,6 +33,7 @@ export interface Platform {
   keyValueStore: KeyValueStore;
   network: NetworkStore;
   notifications: Notifications;
+  printer: Printer;
   screenCapture: ScreenCapture;
   secureStore: KeyValueStore;
   sqlite: Sqlite;

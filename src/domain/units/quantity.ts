@@ -32,6 +32,12 @@ export function formatNumber(value: number, precision: 0 | 1 = 0): string {
   return NUMBER_FORMATS[precision].format(value);
 }
 
+/** Formats `value` with a sign, unless it rounds to zero. */
+export function formatSignedNumber(value: number, precision: 0 | 1): string {
+  const roundedValue = roundTo(value, precision);
+  return getSign(roundedValue) + formatNumber(Math.abs(roundedValue), precision);
+}
+
 /** Returns "1 reading" or "1,200 readings". */
 export function formatCount(count: number, noun: string): string {
   return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
@@ -70,11 +76,7 @@ export function getDeltaQuantity(
   massUnit: MassUnit,
 ): Quantity {
   if (delta === null) return MISSING_QUANTITY;
-  const roundedDelta = roundTo(delta, METRICS[key].precision);
-  return getMagnitudeQuantity(key, roundedDelta, massUnit).map(({ amount, unit }) => ({
-    amount: getSign(roundedDelta) + amount,
-    unit,
-  }));
+  return [{ amount: formatSignedNumber(delta, METRICS[key].precision), unit: getDisplayUnit(key, massUnit) }];
 }
 
 /** Returns `quantity` as running text: "76.4 kg", "20.4%" or "12 st 0.4 lb". */

@@ -1,4 +1,3 @@
-import { FakePrinter } from './fakes/FakePrinter';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import type { AppStatus } from '@/platform/appState';
@@ -8,6 +7,7 @@ import { FakeFiles } from './fakes/FakeFiles';
 import { FakeFitnessAuthorization } from './fakes/FakeFitnessAuthorization';
 import { FakeHealthStore } from './fakes/FakeHealthStore';
 import { FakeNotifications } from './fakes/FakeNotifications';
+import { FakePrinter } from './fakes/FakePrinter';
 import { FakeSystemActions } from './fakes/FakeSystemActions';
 import { ScaleSimulator } from './scale/ScaleSimulator';
 import type { StandInOptions } from './standInOptions';

@@ -1,4 +1,3 @@
-import { THEME_COLORS } from '@/domain/settings/settings';
 import { HEALTH_CONNECT } from '@/platform/health/healthConnect';
 import type { FakeHealthState } from '@dev/fakes/FakeHealthStore';
 import type { FitnessFault } from '@dev/fitness/controlClient';
@@ -40,10 +39,10 @@ test('connecting', async ({ phone }) => {
   await captureState(phone, 'choose-member', 'Continue');
   await phone.tapButton('Continue');
   await switchIntegrationOn(phone, 'Google Health');
-  for (const themeColour of THEME_COLORS) {
-    await phone.updateSettings({ themeColour });
-    await captureState(phone, `connected-${themeColour}`, 'Connected');
-  }
+  await captureState(phone, 'connected', 'Connected');
+  await phone.tapButton('Send earlier readings too');
+  await captureState(phone, 'earlier-readings', 'Send');
+  await phone.tapButton('Cancel');
 
   await getSwitch(phone, 'Google Health').click();
   await captureState(phone, 'disconnect', 'Disconnect');

@@ -1,11 +1,16 @@
-import type { EpochDay } from '@/domain/time/localTime';
 import { millisecondsInDay } from 'date-fns/constants';
 import { and, count, isNotNull, type SQL, sql } from 'drizzle-orm';
 
 import type { ReportMonth, ReportNote, ReportSource } from '@/domain/report/report';
+import type { EpochDay } from '@/domain/time/localTime';
 
 import type { Db } from './database';
-import { hasPlausibleTime, isConfirmedReadingOf, OLDEST_FIRST, wallClockMs } from './readingQueries';
+import {
+  hasPlausibleTime,
+  isConfirmedReadingOf,
+  OLDEST_FIRST,
+  wallClockMs,
+} from './readingQueries';
 import { readings } from './schema/readings';
 
 /** Returns the `filter` of the queries below. */
@@ -17,7 +22,10 @@ export function isReportedReading(memberId: string, firstDay: EpochDay, now: num
 }
 
 export function listReportMonths(db: Db, filter: SQL): Promise<ReportMonth[]> {
-  const month = sql<number>`unixepoch(${wallClockMs} / 1000.0, 'unixepoch', 'start of month') / 86400`.as('month');
+  const month =
+    sql<number>`unixepoch(${wallClockMs} / 1000.0, 'unixepoch', 'start of month') / 86400`.as(
+      'month',
+    );
   return db
     .select({
       month,

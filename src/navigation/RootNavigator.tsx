@@ -1,4 +1,3 @@
-import { ReportScreen } from '@/features/report';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -19,6 +18,7 @@ import { PasscodeScreen } from '@/features/lock';
 import { ManualEntryScreen } from '@/features/manualEntry';
 import { MeasurementScreen } from '@/features/measurement';
 import { MemberEditScreen } from '@/features/members';
+import { ReportScreen } from '@/features/report';
 import { ScalePairingScreen, ScaleCheckScreen } from '@/features/scale';
 import { SettingsScreen } from '@/features/settings';
 import { TrendScreen } from '@/features/trend';

@@ -1,4 +1,3 @@
-import type { Printer } from './printer';
 import type { AppStateStore } from './appState';
 import type { Bluetooth } from './bluetooth/bluetooth';
 import type { Clock } from './clock';
@@ -12,6 +11,7 @@ import type { HealthStore } from './health/healthStore';
 import type { KeyValueStore } from './keyValueStore';
 import type { NetworkStore } from './network';
 import type { Notifications } from './notifications';
+import type { Printer } from './printer';
 import type { ScreenCapture } from './screenCapture';
 import type { Sqlite } from './sqlite';
 import type { SystemActions } from './systemActions';

@@ -25,7 +25,10 @@ function createAdapter(contentByUri = new Map()) {
       return { uri: 'cache/Print/1.pdf' };
     },
   };
-  const sharing = { shareAsync: async (uri, { mimeType }) => sharedFiles.push({ uri, mimeType, ...contentByUri.get(uri) }) };
+  const sharing = {
+    shareAsync: async (uri, { mimeType }) =>
+      sharedFiles.push({ uri, mimeType, ...contentByUri.get(uri) }),
+  };
   const fileSystem = { Directory: Entry, File: Entry, Paths: { cache: 'cache' } };
   return { printer: createPrinter(print, fileSystem, sharing), contentByUri, sharedFiles };
 }
@@ -33,7 +36,9 @@ function createAdapter(contentByUri = new Map()) {
 it('shares the PDF under the name of the document', async () => {
   const { printer, sharedFiles } = createAdapter();
   await printer.sharePdf(DOCUMENT);
-  expect(sharedFiles).toMatchObject([{ uri: 'cache/shared-pdfs/report.pdf', mimeType: 'application/pdf', html: DOCUMENT.html }]);
+  expect(sharedFiles).toMatchObject([
+    { uri: 'cache/shared-pdfs/report.pdf', mimeType: 'application/pdf', html: DOCUMENT.html },
+  ]);
 });
 
 it('prints pages that fit both A4 and Letter', async () => {

@@ -16,7 +16,11 @@ export interface Printer {
   deleteSharedPdfs(): void;
 }
 
-export function createPrinter(print: typeof ExpoPrint, { Directory, File, Paths }: typeof ExpoFileSystem, sharing: typeof ExpoSharing): Printer {
+export function createPrinter(
+  print: typeof ExpoPrint,
+  { Directory, File, Paths }: typeof ExpoFileSystem,
+  sharing: typeof ExpoSharing,
+): Printer {
   const directory = new Directory(Paths.cache, 'shared-pdfs');
 
   function deleteSharedPdfs(): void {

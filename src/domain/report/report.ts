@@ -40,8 +40,15 @@ export interface Report {
 }
 
 /** Returns the change of weight from the first reading to the latest, and as a percentage. */
-export function getWeightChange({ first, latest }: Report, massUnit: MassUnit): { quantity: Quantity; percentText: string } {
-  const delta = calculateDelta('weightKg', { from: first.weightKg, to: latest.weightKg }, massUnit) ?? 0;
+export function getWeightChange(
+  { first, latest }: Report,
+  massUnit: MassUnit,
+): { quantity: Quantity; percentText: string } {
+  const delta =
+    calculateDelta('weightKg', { from: first.weightKg, to: latest.weightKg }, massUnit) ?? 0;
   const percent = (100 * delta) / toDisplayValue('weightKg', first.weightKg, massUnit);
-  return { quantity: getDeltaQuantity('weightKg', delta, massUnit), percentText: `${formatSignedNumber(percent, 1)}%` };
+  return {
+    quantity: getDeltaQuantity('weightKg', delta, massUnit),
+    percentText: `${formatSignedNumber(percent, 1)}%`,
+  };
 }

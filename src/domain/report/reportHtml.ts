@@ -18,7 +18,10 @@ export interface ReportOptions {
 
 const SEX_LABELS = { male: 'Male', female: 'Female' };
 
-export function formatReportHtml(report: Report, { massUnit, includesNotes, today }: ReportOptions): string {
+export function formatReportHtml(
+  report: Report,
+  { massUnit, includesNotes, today }: ReportOptions,
+): string {
   return `<!doctype html>
     <html lang="en">
       <meta charset="utf-8">
@@ -32,15 +35,22 @@ export function formatReportHtml(report: Report, { massUnit, includesNotes, toda
       ${includesNotes && report.notes.length > 0 ? formatNotes(report, massUnit) : ''}
       <section>
         <h2>What is measured and what is estimated</h2>
-        ${describeMethods(report).map((text) => `<p>${text}</p>`).join('')}
+        ${describeMethods(report)
+          .map((text) => `<p>${text}</p>`)
+          .join('')}
         <p class="caption">Made with Barefoot on ${formatDate(today)}. Barefoot is not a medical device.</p>
       </section>
     </html>`;
 }
 
 function formatHeader({ member, days }: Report, massUnit: MassUnit): string {
-  const facts = [SEX_LABELS[member.sex], `born ${formatDate(parseIsoDate(member.birthDate))}`, formatHeight(member.heightCm, massUnit)];
-  if (member.targetWeightKg !== null) facts.push(`target ${formatMetric('weightKg', member.targetWeightKg, massUnit)}`);
+  const facts = [
+    SEX_LABELS[member.sex],
+    `born ${formatDate(parseIsoDate(member.birthDate))}`,
+    formatHeight(member.heightCm, massUnit),
+  ];
+  if (member.targetWeightKg !== null)
+    facts.push(`target ${formatMetric('weightKg', member.targetWeightKg, massUnit)}`);
   return `
     <header>
       <p class="label">Weight report · ${formatDate(days.min)} – ${formatDate(days.max)}</p>
@@ -69,7 +79,13 @@ function formatFigure(label: string, value: string, caption: string): string {
 
 function formatMonths({ months }: Report, massUnit: MassUnit): string {
   const hasFat = months.some(({ fatPct }) => fatPct !== null);
-  const headers = ['Month', 'Readings', 'Weight', 'BMI', ...(hasFat ? ['Body fat (estimate)'] : [])];
+  const headers = [
+    'Month',
+    'Readings',
+    'Weight',
+    'BMI',
+    ...(hasFat ? ['Body fat (estimate)'] : []),
+  ];
   const rows = months.map(({ month, readingCount, weightKg, bmi, fatPct }) => [
     formatDay(month, 'monthYear'),
     formatNumber(readingCount),
@@ -81,7 +97,11 @@ function formatMonths({ months }: Report, massUnit: MassUnit): string {
 }
 
 function formatNotes({ notes }: Report, massUnit: MassUnit): string {
-  const rows = notes.map((entry) => [formatDate(getLocalDay(entry)), formatMetric('weightKg', entry.weightKg, massUnit), entry.note]);
+  const rows = notes.map((entry) => [
+    formatDate(getLocalDay(entry)),
+    formatMetric('weightKg', entry.weightKg, massUnit),
+    entry.note,
+  ]);
   return `<h2>Notes</h2><div class="notes">${formatTable(['Date', 'Weight', 'Note'], rows)}</div>`;
 }
 

@@ -7,11 +7,16 @@ import { formatNumber } from '../units/quantity';
 /** Returns the paragraphs that say where the report's values come from. */
 export function describeMethods({ member, days, months, sources }: Report): string[] {
   const origins = [...new Set(sources.map(describeOrigin))].map((origin) => {
-    const counts = sources.filter((source) => describeOrigin(source) === origin).map(({ readingCount }) => readingCount);
+    const counts = sources
+      .filter((source) => describeOrigin(source) === origin)
+      .map(({ readingCount }) => readingCount);
     return `${formatNumber(calculateSum(counts))} ${origin}`;
   });
-  const paragraphs = [`Weights: ${origins.join(', ')}. BMI is calculated from a self-reported height.`];
-  if (isMinor(member, days.min)) paragraphs.push('Under 18, BMI is read against age and sex, not against the adult ranges.');
+  const paragraphs = [
+    `Weights: ${origins.join(', ')}. BMI is calculated from a self-reported height.`,
+  ];
+  if (isMinor(member, days.min))
+    paragraphs.push('Under 18, BMI is read against age and sex, not against the adult ranges.');
   if (months.some(({ fatPct }) => fatPct !== null)) paragraphs.push(describeBodyFat(sources));
   return paragraphs;
 }
@@ -24,7 +29,8 @@ function describeOrigin({ source, importSource }: ReportSource): string {
 function describeBodyFat(sources: ReportSource[]): string {
   const formulaNames = new Set<string>();
   for (const { formula, isCalibrated } of sources) {
-    if (formula) formulaNames.add(FORMULA_LABELS[formula] + (isCalibrated ? ' matched to a scan' : ''));
+    if (formula)
+      formulaNames.add(FORMULA_LABELS[formula] + (isCalibrated ? ' matched to a scan' : ''));
   }
   const origin =
     formulaNames.size === 0

@@ -1,4 +1,5 @@
 /** The one formatter for metric values. Numbers follow the phone's locale. */
+import { splitHeight } from './height';
 import {
   convertMass,
   getDisplayUnit,
@@ -20,8 +21,6 @@ export type Quantity = QuantityPart[];
 
 const MINUS_SIGN = '\u2212';
 const MISSING_QUANTITY: Quantity = [{ amount: '–', unit: '' }];
-const CM_PER_INCH = 2.54;
-const INCHES_PER_FOOT = 12;
 
 const NUMBER_FORMATS = {
   0: new Intl.NumberFormat(undefined, { maximumFractionDigits: 0 }),
@@ -76,7 +75,12 @@ export function getDeltaQuantity(
   massUnit: MassUnit,
 ): Quantity {
   if (delta === null) return MISSING_QUANTITY;
-  return [{ amount: formatSignedNumber(delta, METRICS[key].precision), unit: getDisplayUnit(key, massUnit) }];
+  return [
+    {
+      amount: formatSignedNumber(delta, METRICS[key].precision),
+      unit: getDisplayUnit(key, massUnit),
+    },
+  ];
 }
 
 /** Returns `quantity` as running text: "76.4 kg", "20.4%" or "12 st 0.4 lb". */
@@ -91,15 +95,15 @@ export function formatMetric(key: MetricKey, value: number | null, massUnit: Mas
   return formatQuantity(getQuantity(key, value, massUnit));
 }
 
-/** Returns "178 cm", followed by feet and inches when `massUnit` is lb or st. */
+/** Returns "178 cm", or "5 ft 10 in" when `massUnit` is lb or st. */
 export function formatHeight(heightCm: number, massUnit: MassUnit): string {
-  const centimetres = `${formatNumber(heightCm, Number.isInteger(heightCm) ? 0 : 1)} cm`;
-  return massUnit === 'kg' ? centimetres : `${centimetres} (${formatFeetAndInches(heightCm)})`;
+  if (massUnit !== 'kg') return formatFeetAndInches(heightCm);
+  return `${formatNumber(heightCm, Number.isInteger(heightCm) ? 0 : 1)} cm`;
 }
 
 export function formatFeetAndInches(heightCm: number): string {
-  const inches = Math.round(heightCm / CM_PER_INCH);
-  return `${Math.floor(inches / INCHES_PER_FOOT)} ft ${inches % INCHES_PER_FOOT} in`;
+  const { feet, inches } = splitHeight(heightCm);
+  return `${feet} ft ${inches} in`;
 }
 
 export function splitPounds(totalPounds: number): { stones: number; pounds: number } {

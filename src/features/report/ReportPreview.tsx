@@ -33,12 +33,24 @@ export function ReportPreview({ report }: { report: Report }): ReactElement {
             </Text>
           </Column>
         </Row>
-        <Sparkline weights={trendDays.map(({ day, trendKg }) => ({ day, weightKg: trendKg }))} width={chartWidth} height={76} />
+        <Sparkline
+          weights={trendDays.map(({ day, trendKg }) => ({ day, weightKg: trendKg }))}
+          width={chartWidth}
+          height={76}
+        />
       </Card>
       <StatisticTiles
         statistics={[
-          { label: 'Start', quantity: getQuantity('weightKg', first.weightKg, massUnit), caption: formatDay(days.min, 'monthDayYear') },
-          { label: 'Latest', quantity: getQuantity('weightKg', latest.weightKg, massUnit), caption: formatDay(days.max, 'monthDayYear') },
+          {
+            label: 'Start',
+            quantity: getQuantity('weightKg', first.weightKg, massUnit),
+            caption: formatDay(days.min, 'monthDayYear'),
+          },
+          {
+            label: 'Latest',
+            quantity: getQuantity('weightKg', latest.weightKg, massUnit),
+            caption: formatDay(days.max, 'monthDayYear'),
+          },
           { label: 'Change', quantity, caption: percentText },
         ]}
       />

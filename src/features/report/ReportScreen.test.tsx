@@ -11,7 +11,9 @@ import { ReportScreen } from './ReportScreen';
 async function openReport(memberChange = {}) {
   const context = await createTestContext();
   const member = await addMember(context);
-  const { id } = await addScaleReading(context, member, { takenAt: context.clock.getTime() - 100 * 86_400_000 });
+  const { id } = await addScaleReading(context, member, {
+    takenAt: context.clock.getTime() - 100 * 86_400_000,
+  });
   await createReadingService(context).saveNote(id, 'After the flu');
   await createMemberService(context).editMember(member.id, memberChange);
   await renderScreen(context, ReportScreen, { memberId: member.id });

@@ -61,7 +61,10 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
     <Screen
       header={
         <ScreenHeader title="Report" onBack={navigation.goBack}>
-          <MemberDropdown member={member} onSelect={(memberId) => navigation.setParams({ memberId })} />
+          <MemberDropdown
+            member={member}
+            onSelect={(memberId) => navigation.setParams({ memberId })}
+          />
         </ScreenHeader>
       }
       footer={
@@ -85,7 +88,11 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
               </HiddenNumbersGuard>
             ) : (
               <Card isLeading>
-                <EmptyState illustration="document-text-outline" title="Nothing to report" message={`${member.name} has no readings in this period. Choose another one, or weigh in first.`} />
+                <EmptyState
+                  illustration="document-text-outline"
+                  title="Nothing to report"
+                  message={`${member.name} has no readings in this period. Choose another one, or weigh in first.`}
+                />
               </Card>
             )
           }
@@ -94,15 +101,28 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
       <SectionHeader title="Period" />
       <ListCard>
         {periods.map(({ label }) => (
-          <RadioRow key={label} title={label} isSelected={label === period.label} onPress={() => setPeriodLabel(label)} />
+          <RadioRow
+            key={label}
+            title={label}
+            isSelected={label === period.label}
+            onPress={() => setPeriodLabel(label)}
+          />
         ))}
       </ListCard>
       {noteCount > 0 && (
         <ListCard>
-          <SwitchRow title="Include notes" subtitle={`${formatCount(noteCount, 'note')} in this period`} isOn={includesNotes} onChange={setIncludesNotes} />
+          <SwitchRow
+            title="Include notes"
+            subtitle={`${formatCount(noteCount, 'note')} in this period`}
+            isOn={includesNotes}
+            onChange={setIncludesNotes}
+          />
         </ListCard>
       )}
-      <Footnote>The report also gives {member.name}’s name, sex, birth date and height. It is made on this phone.</Footnote>
+      <Footnote>
+        The report also gives {member.name}’s name, sex, birth date and height. It is made on this
+        phone.
+      </Footnote>
     </Screen>
   );
 }

@@ -11,5 +11,10 @@ import { loadReport } from '@/services/report/loadReport';
 /** The data is null if the member has no reading from `firstDay` on. */
 export function useReport(member: Member, firstDay: EpochDay): UseQueryResult<Report | null> {
   const { clock } = usePlatform();
-  return useDatabaseQuery(['report', member, firstDay], [readings], (db) => loadReport(db, member, firstDay, clock.getTime()), { keepsPreviousData: true });
+  return useDatabaseQuery(
+    ['report', member, firstDay],
+    [readings],
+    (db) => loadReport(db, member, firstDay, clock.getTime()),
+    { keepsPreviousData: true },
+  );
 }

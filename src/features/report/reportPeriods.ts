@@ -8,8 +8,22 @@ export interface ReportPeriod {
 }
 
 /** The first period is the default. */
-export function listReportPeriods({ goalSetAt }: Member, today: EpochDay): [ReportPeriod, ...ReportPeriod[]] {
-  const goalPeriods = goalSetAt === null ? [] : [{ label: 'Since the goal began', firstDay: getLocalDay({ takenAt: goalSetAt, utcOffsetMinutes: getUtcOffsetMinutes(goalSetAt) }) }];
+export function listReportPeriods(
+  { goalSetAt }: Member,
+  today: EpochDay,
+): [ReportPeriod, ...ReportPeriod[]] {
+  const goalPeriods =
+    goalSetAt === null
+      ? []
+      : [
+          {
+            label: 'Since the goal began',
+            firstDay: getLocalDay({
+              takenAt: goalSetAt,
+              utcOffsetMinutes: getUtcOffsetMinutes(goalSetAt),
+            }),
+          },
+        ];
   return [
     { label: 'Last 12 months', firstDay: today - 364 },
     { label: 'Last 3 months', firstDay: today - 89 },

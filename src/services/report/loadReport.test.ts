@@ -1,6 +1,11 @@
 import { formatReportHtml } from '@/domain/report/reportHtml';
 import { parseIsoDate } from '@/domain/time/localTime';
-import { addManualReading, addMember, addScaleReading, createTestContext } from '@testing/testContext';
+import {
+  addManualReading,
+  addMember,
+  addScaleReading,
+  createTestContext,
+} from '@testing/testContext';
 
 import { loadReport } from './loadReport';
 import { createReadingService } from '../readings/readingService';
@@ -15,8 +20,16 @@ async function createHistory(profile = {}) {
   await addScaleReading(context, member, toReading('2026-11-01T07:00', 80));
   await addScaleReading(context, member, toReading('2026-11-30T23:30', 79));
   const latest = await addManualReading(context, member, toReading('2026-12-15T07:00', 76));
-  const loadData = () => context.database.read((db) => loadReport(db, member, parseIsoDate('2026-11-01'), context.clock.getTime()));
-  const formatHtml = async (massUnit = 'kg') => formatReportHtml(await loadData(), { massUnit, includesNotes: true, today: parseIsoDate('2027-01-08') });
+  const loadData = () =>
+    context.database.read((db) =>
+      loadReport(db, member, parseIsoDate('2026-11-01'), context.clock.getTime()),
+    );
+  const formatHtml = async (massUnit = 'kg') =>
+    formatReportHtml(await loadData(), {
+      massUnit,
+      includesNotes: true,
+      today: parseIsoDate('2027-01-08'),
+    });
   return { context, member, latest, loadData, formatHtml };
 }
 
@@ -47,19 +60,27 @@ it.each([
 });
 
 it('counts the readings of each origin', async () => {
-  expect(await (await createHistory()).formatHtml()).toContain('1 entered by hand, 2 measured at home');
+  expect(await (await createHistory()).formatHtml()).toContain(
+    '1 entered by hand, 2 measured at home',
+  );
 });
 
 it('names the formula of the estimates', async () => {
-  expect(await (await createHistory()).formatHtml()).toMatch(/Body fat is an estimate.*formula: Standard/);
+  expect(await (await createHistory()).formatHtml()).toMatch(
+    /Body fat is an estimate.*formula: Standard/,
+  );
 });
 
 it('has no body fat for a child', async () => {
-  expect(await (await createHistory({ birthDate: '2012-01-01' })).formatHtml()).not.toContain('Body fat');
+  expect(await (await createHistory({ birthDate: '2012-01-01' })).formatHtml()).not.toContain(
+    'Body fat',
+  );
 });
 
 it('keeps a name as text', async () => {
-  expect(await (await createHistory({ name: '<b>Sam & Co' })).formatHtml()).toContain('<h1>&lt;b&gt;Sam &amp; Co</h1>');
+  expect(await (await createHistory({ name: '<b>Sam & Co' })).formatHtml()).toContain(
+    '<h1>&lt;b&gt;Sam &amp; Co</h1>',
+  );
 });
 
 it('keeps a note as text', async () => {

@@ -1,6 +1,11 @@
 import type { Db } from '@/db/database';
 import { findEarliestReading, findLatestReading } from '@/db/readingQueries';
-import { isReportedReading, listReportMonths, listReportNotes, listReportSources } from '@/db/reportQueries';
+import {
+  isReportedReading,
+  listReportMonths,
+  listReportNotes,
+  listReportSources,
+} from '@/db/reportQueries';
 import { getExtent } from '@/domain/math/statistics';
 import type { Member } from '@/domain/members/member';
 import type { Report } from '@/domain/report/report';
@@ -9,7 +14,12 @@ import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 import { loadTrendDays } from '../trend/trendStates';
 
 /** Loads the member's confirmed readings from `firstDay` on. Null if there is none. */
-export async function loadReport(db: Db, member: Member, firstDay: EpochDay, now: number): Promise<Report | null> {
+export async function loadReport(
+  db: Db,
+  member: Member,
+  firstDay: EpochDay,
+  now: number,
+): Promise<Report | null> {
   const filter = isReportedReading(member.id, firstDay, now);
   const first = await findEarliestReading(db, member.id, filter);
   const latest = await findLatestReading(db, member.id, filter);

@@ -34,7 +34,7 @@ describe('formatHeight', () => {
     expect(formatHeight(178, 'kg')).toBe('178 cm');
   });
 
-  it('adds feet and inches with lb, carrying 12 inches into a foot', () => {
+  it('uses feet and inches with lb, carrying 12 inches into a foot', () => {
     expect(formatHeight(182, 'lb')).toBe('6 ft 0 in');
   });
 });

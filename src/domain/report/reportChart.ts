@@ -6,7 +6,7 @@ import { convertMass, type MassUnit } from '../units/units';
 
 const WIDTH = 680;
 const HEIGHT = 230;
-const PLOT = { left: 52, top: 10, width: 608, height: 196 };
+const PLOT = { left: 52, top: 10, width: 598, height: 196 };
 /** A longer series gets smaller dots. */
 const MAX_SPARSE_DAY_COUNT = 400;
 

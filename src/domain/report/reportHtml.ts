@@ -31,8 +31,6 @@ export function formatReportHtml(
       ${formatSummary(report, massUnit)}
       ${formatReportChart(report, massUnit)}
       <p class="caption">Weight in ${massUnit}. Dots: the last reading of each day. Line: the trend, which evens out daily changes.</p>
-      ${formatMonths(report, massUnit)}
-      ${includesNotes && report.notes.length > 0 ? formatNotes(report, massUnit) : ''}
       <section>
         <h2>What is measured and what is estimated</h2>
         ${describeMethods(report)
@@ -40,6 +38,8 @@ export function formatReportHtml(
           .join('')}
         <p class="caption">Made with Barefoot on ${formatDate(today)}. Barefoot is not a medical device.</p>
       </section>
+      ${formatMonths(report, massUnit)}
+      ${includesNotes && report.notes.length > 0 ? formatNotes(report, massUnit) : ''}
     </html>`;
 }
 

@@ -17,6 +17,7 @@ export const REPORT_STYLE = `
   section { break-inside: avoid; }
   svg { display: block; width: 100%; font-size: 11px; }
   table { width: 100%; border-collapse: collapse; font-variant-numeric: tabular-nums; }
+  body > table { table-layout: fixed; }
   tr { break-inside: avoid; }
   th { border-bottom: 0.75pt solid #000; }
   td { border-bottom: 0.5pt solid #bbb; vertical-align: top; }

@@ -7,6 +7,7 @@ const PACKAGES_TO_TRANSFORM = [
   '@react-navigation',
   'expo',
   '@expo',
+  '@kingstinct',
   '@shopify',
   'victory-native',
   'd3-',
@@ -17,14 +18,54 @@ const PACKAGES_TO_TRANSFORM = [
   '@firebase',
 ];
 
+const SCRIPT_PATTERN = '\\.m?[jt]sx?$';
+
 const commonOptions = {
   // The `paths` of tsconfig.json.
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@(dev|testing)/(.*)$': '<rootDir>/$1/$2',
   },
-  transform: { '\\.m?[jt]sx?$': 'babel-jest' },
+  transform: { [SCRIPT_PATTERN]: 'babel-jest' },
 };
+
+function createReactNativeOptions(platform) {
+  return {
+    ...commonOptions,
+    transform: {
+      // The app's components run through React Compiler, as they do in a phone bundle.
+      '^(?!.*/node_modules/).*/src/.*(?<!\\.test)\\.tsx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true } },
+      ],
+      ...commonOptions.transform,
+    },
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFilesAfterEnv: [
+      '@shopify/react-native-skia/jestSetup.js',
+      'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/testing/screenSetup.ts',
+    ],
+    transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
+  };
+}
+
+/** Runs phone-tests/ with the files and package builds that Metro would choose for `platform`. */
+function createPhoneProject(platform) {
+  const options = createReactNativeOptions(platform);
+  return {
+    ...options,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    transform: {
+      ...options.transform,
+      [SCRIPT_PATTERN]: ['babel-jest', { caller: { name: 'metro', bundler: 'jest', platform } }],
+    },
+    testMatch: ['<rootDir>/phone-tests/*.test.{ts,tsx}'],
+    testEnvironment: '<rootDir>/phone-tests/support/environment.js',
+    setupFiles: ['<rootDir>/phone-tests/support/setup.ts'],
+  };
+}
 
 module.exports = {
   testTimeout: 60_000,
@@ -32,43 +73,24 @@ module.exports = {
     {
       ...commonOptions,
       displayName: 'unit',
-      testMatch: ['<rootDir>/{src,dev,functions/src}/**/*.test.ts'],
+      testMatch: ['<rootDir>/{src,dev,functions/src,plugins}/**/*.test.ts'],
       testPathIgnorePatterns: ['/node_modules/', '\\.emulator\\.test\\.ts$'],
     },
     {
-      ...commonOptions,
+      ...createReactNativeOptions('ios'),
       displayName: 'screen',
       preset: 'jest-expo',
-      transform: {
-        // The app's components run through React Compiler, as they do in a phone bundle.
-        '^(?!.*/node_modules/).*/src/.*(?<!\\.test)\\.tsx?$': [
-          'babel-jest',
-          {
-            caller: {
-              name: 'metro',
-              bundler: 'metro',
-              platform: 'ios',
-              supportsReactCompiler: true,
-            },
-          },
-        ],
-        ...commonOptions.transform,
-      },
       testMatch: ['<rootDir>/src/**/*.test.tsx'],
       testEnvironment: '@shopify/react-native-skia/jestEnv.js',
-      resolver: 'react-native-worklets/jest/resolver.js',
-      setupFilesAfterEnv: [
-        '@shopify/react-native-skia/jestSetup.js',
-        'react-native-gesture-handler/jestSetup.js',
-        '<rootDir>/testing/screenSetup.ts',
-      ],
-      transformIgnorePatterns: [`/node_modules/(?!(${PACKAGES_TO_TRANSFORM.join('|')}))`],
     },
     {
       ...commonOptions,
       displayName: 'emulator',
       testMatch: ['<rootDir>/**/*.emulator.test.ts'],
+      testEnvironment: '<rootDir>/emulator-tests/setupEnvironment.js',
       setupFilesAfterEnv: ['<rootDir>/emulator-tests/setup.ts'],
     },
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -21,7 +21,7 @@ const STATES: Record<`${BlePlx.State}`, BluetoothState> = {
 export function createBleAdapter(
   library: typeof BlePlx,
   permission: BluetoothPermission,
-  { OS, Version }: Pick<typeof NativePlatform, 'OS' | 'Version'> = { OS: 'android', Version: 0 },
+  { OS, Version }: Pick<typeof NativePlatform, 'OS' | 'Version'>,
 ): Bluetooth {
   let manager: BlePlx.BleManager | undefined;
   // Creating the manager shows the iOS permission prompt, which belongs to pairing, not to launch.

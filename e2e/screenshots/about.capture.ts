@@ -15,3 +15,12 @@ test('about and privacy', async ({ phone }) => {
   await phone.scrollToEnd();
   await phone.saveScreenshot('about-privacy-end');
 });
+
+test('privacy link while signed out', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.page.evaluate(() =>
+    preview.platform.systemActions.lastLink.setState('barefoot://privacy'),
+  );
+  await expect(phone.getText('Your readings are yours')).toBeVisible();
+  await phone.saveScreenshot('about-privacy-link', { isLoading: true });
+});

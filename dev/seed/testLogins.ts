@@ -19,7 +19,7 @@ export const TEST_LOGINS = {
   sam: {
     email: 'sam@barefoot.test',
     password: PASSWORD,
-    description: 'Four members, 14 months of readings',
+    description: 'Four members; Sam has eight years of readings',
     household: SAMPLE_HOUSEHOLD,
   },
   jonas: {

@@ -4,6 +4,7 @@ import { type AlarmService, createAlarmService } from './alarms/alarmService';
 import { createCsvService, type CsvService } from './csv/csvService';
 import { createExportService, type ExportService } from './exports/exportService';
 import { createFriendService, type FriendService } from './friends/friendService';
+import { createGoalService, type GoalService } from './goal/goalService';
 import { createLockService, type LockService } from './lock/lockService';
 import { createMemberService, type MemberService } from './members/memberService';
 import { createReadingService, type ReadingService } from './readings/readingService';
@@ -15,6 +16,7 @@ type BackgroundServices = {
   deletion: DeletionService;
   exports: ExportService;
   friends: FriendService;
+  goals: GoalService;
   lock: LockService;
   scale: ScaleService;
   sync: SyncService;
@@ -42,6 +44,7 @@ function createBackgroundServices(context: AccountContext): BackgroundServices {
     }),
     exports: exportService,
     friends: createFriendService({ ...context, onAccountRemoved: () => void sync.synchronize() }),
+    goals: createGoalService(context),
     lock: createLockService(context),
     scale: createScaleService(context),
     sync,

@@ -5,7 +5,7 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 
-import { getDatabaseFileName } from '@/services/accountContext';
+import { getDatabaseFileName } from '@/services/account/accountDatabase';
 
 import storage from './release-1.0/storage.json';
 import type { TestPlatform } from './testPlatform';

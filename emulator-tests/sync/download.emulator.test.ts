@@ -87,6 +87,21 @@ describe('a member on two phones', () => {
     ]);
   });
 
+  it('takes the whole of the later goal', async () => {
+    const { phone, otherPhone, member } = await createTwoPhoneHousehold();
+    await phone.members.editMember(member.id, { targetWeightKg: 70 });
+    await synchronizeInOrder(phone, otherPhone);
+    phone.clock.advanceTime(60_000);
+    await phone.members.editMember(member.id, { targetWeightKg: 90 });
+    otherPhone.clock.advanceTime(120_000);
+    await otherPhone.members.editMember(member.id, { targetWeightKg: 65 });
+    const [{ targetWeightKg, goalDirection, goalSetAt }] = await listLocalMembers(otherPhone);
+    await synchronizeInOrder(phone, otherPhone, phone);
+    expect(await listLocalMembers(phone)).toMatchObject([
+      { targetWeightKg, goalDirection, goalSetAt },
+    ]);
+  });
+
   describe('that the other phone deletes', () => {
     async function deleteOnOtherPhone(otherPhone, member) {
       const remainingMember = await addMember(otherPhone);

@@ -119,6 +119,18 @@ it('keeps a corrected weight when the SDK repeats the original write', async () 
   expect((await listServerReadings(phone, member))[1]).toMatchObject({ id, weightKg: 83.2 });
 });
 
+it('does not mark a new goal as reached when the SDK resends the old goal’s success', async () => {
+  const { phone, otherPhone, member } = await createTwoPhoneHousehold({ targetWeightKg: 75 });
+  await phone.members.editMember(member.id, { goalReachedAt: phone.clock.getTime() });
+  const sendHeldWrite = await holdWrite(phone, 'writeMember');
+  await otherPhone.members.editMember(member.id, { targetWeightKg: 70 });
+  await synchronizeInOrder(otherPhone);
+  await sendHeldWrite();
+  expect(await listServerDocuments(phone, 'members')).toMatchObject([
+    { targetWeightKg: 70, goalReachedAt: null },
+  ]);
+});
+
 describe('an edit that is superseded while its write is in flight', () => {
   it('never counts as failed', async () => {
     const { phone, otherPhone, reading } = await createTwoPhoneHousehold();

@@ -1,14 +1,17 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { TimeoutError } from 'p-timeout';
 
 import { countUnsyncedChanges } from '@/db/sync/queueQueries';
 import { EMPTY_COMPOSITION } from '@/domain/metrics/metrics';
 import { getLocalDay } from '@/domain/time/localTime';
+import { UPLOAD_BATCH_SIZE } from '@/services/sync/upload';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addMember } from '@testing/testContext';
 
 import {
   createSyncedHousehold,
   holdWrite,
+  importWeights,
   listLocalReadings,
   listServerDocuments,
   synchronizeInOrder,
@@ -106,6 +109,34 @@ it('is removed when sharing is turned off', async () => {
   const { phone, member } = await createSyncedHousehold(SHARED);
   await phone.members.editMember(member.id, { sharedWithFriends: false });
   expect(await listSummariesAfterPass(phone)).toEqual([]);
+});
+
+it('is removed by an unshare while the readings cannot be downloaded', async () => {
+  const { phone, member } = await createSyncedHousehold(SHARED);
+  await phone.members.editMember(member.id, { sharedWithFriends: false });
+  const { fetchAfter } = phone.server;
+  jest
+    .spyOn(phone.server, 'fetchAfter')
+    .mockImplementation((memberId, ...parameters) =>
+      memberId ? Promise.reject(new TimeoutError()) : fetchAfter(memberId, ...parameters),
+    );
+  await phone.sync.synchronize();
+  expect(await listServerDocuments(phone, 'memberSummaries')).toEqual([]);
+});
+
+it('is removed by an unshare before a large upload has finished', async () => {
+  const { phone, member } = await createSyncedHousehold(SHARED);
+  await importWeights(phone, member, Array(UPLOAD_BATCH_SIZE + 1).fill(80));
+  const { writeReadings } = phone.server;
+  jest
+    .spyOn(phone.server, 'writeReadings')
+    .mockRejectedValue(new TimeoutError())
+    .mockImplementationOnce(async (rows) => {
+      await phone.members.editMember(member.id, { sharedWithFriends: false });
+      await writeReadings(rows);
+    });
+  await phone.sync.synchronize();
+  expect(await listServerDocuments(phone, 'memberSummaries')).toEqual([]);
 });
 
 it('is removed when the member is deleted', async () => {

@@ -14,7 +14,7 @@ import {
 import { createTestContext } from '@testing/testContext';
 import { createTestPlatform } from '@testing/testPlatform';
 
-import { getDatabaseFileName } from './accountContext';
+import { getDatabaseFileName } from './account/accountDatabase';
 import { startAccountServices } from './accountServices';
 
 /** A counter of export_jobs that no later release reads. */

@@ -6,7 +6,7 @@ import { connectFirestoreEmulator, getFirestore } from 'firebase/firestore';
 import { randomUUID } from 'node:crypto';
 
 import { updateAccountSync } from '@/db/sync/progressQueries';
-import { getDatabaseFileName } from '@/services/accountContext';
+import { getDatabaseFileName } from '@/services/account/accountDatabase';
 import { EMULATOR_PORTS, LOOPBACK_HOST } from '@dev/emulators';
 import { closeWithPhones } from '@testing/signedInPhone';
 import { createTestContext } from '@testing/testContext';

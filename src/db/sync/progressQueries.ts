@@ -21,6 +21,12 @@ export async function updateAccountSync(db: Db, change: Partial<AccountSync>): P
   await db.update(accountSync).set(change);
 }
 
+/** Returns whether this phone knows that the account was created on the server. */
+export async function hasSeenAccount(db: Db): Promise<boolean> {
+  const { isAccountReady, memberCursor } = await getAccountSync(db);
+  return isAccountReady || memberCursor !== null;
+}
+
 /** Returns whether the phone holds part of a household, or none without the server confirming it. */
 export async function needsRestore(db: Db): Promise<boolean> {
   const { isRestored, memberCursor } = await getAccountSync(db);

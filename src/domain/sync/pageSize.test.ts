@@ -2,8 +2,8 @@ import { getNextPageSize, MAX_PAGE_SIZE, MIN_PAGE_SIZE } from './pageSize';
 
 it.each([
   ['doubles after a fast page', 100, 500, 200],
-  ['stays after a moderate page', 100, 5000, 100],
-  ['halves after a slow page', 100, 10_000, 50],
+  ['grows to the target duration', 100, 5000, 140],
+  ['shrinks to the target duration', 100, 10_000, 70],
   ['does not exceed the maximum', MAX_PAGE_SIZE, 500, MAX_PAGE_SIZE],
   ['does not fall below the minimum', MIN_PAGE_SIZE, 10_000, MIN_PAGE_SIZE],
 ])('%s', (_title, pageSize, durationMs, expected) => {

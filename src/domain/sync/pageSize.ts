@@ -1,13 +1,14 @@
 export const MIN_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 500;
 
-// Both are far enough below the request timeout to leave room for a connection that slows down.
-const FAST_PAGE_MS = 3000;
-const SLOW_PAGE_MS = 8000;
+/** Under half of the request timeout, which leaves a margin for a connection that slows down. */
+const TARGET_PAGE_MS = 7000;
 
-/** Adapts the number of documents in a page to the bandwidth: `pageSize` of them took `durationMs`. */
+/**
+ * Adapts the number of documents in a page to the bandwidth: `pageSize` of them took `durationMs`.
+ * It at most doubles, because a short burst overestimates the bandwidth.
+ */
 export function getNextPageSize(pageSize: number, durationMs: number): number {
-  if (durationMs < FAST_PAGE_MS) return Math.min(pageSize * 2, MAX_PAGE_SIZE);
-  if (durationMs > SLOW_PAGE_MS) return Math.max(Math.ceil(pageSize / 2), MIN_PAGE_SIZE);
-  return pageSize;
+  const targetSize = Math.floor((pageSize * TARGET_PAGE_MS) / durationMs);
+  return Math.max(MIN_PAGE_SIZE, Math.min(targetSize, 2 * pageSize, MAX_PAGE_SIZE));
 }

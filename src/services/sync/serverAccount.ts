@@ -1,5 +1,5 @@
 import { listMembers } from '@/db/memberQueries';
-import { getAccountSync, updateAccountSync } from '@/db/sync/progressQueries';
+import { getAccountSync, hasSeenAccount, updateAccountSync } from '@/db/sync/progressQueries';
 
 import type { PassContext } from './passContext';
 import { AccountDeletedError } from './syncErrors';
@@ -17,9 +17,8 @@ export async function prepareAccount(pass: PassContext): Promise<void> {
 
 /** Records the deletion and throws if an account that this phone has synced with is gone. */
 export async function assertAccountExists(pass: PassContext): Promise<void> {
-  const { isAccountReady, memberCursor } = await pass.read(getAccountSync);
-  const hasExisted = isAccountReady || memberCursor !== null;
-  if (!hasExisted || (await pass.request((server) => server.hasAccount()))) return;
+  if (!(await pass.read(hasSeenAccount))) return;
+  if (await pass.request((server) => server.hasAccount())) return;
   await pass.write((db) => updateAccountSync(db, { isAccountDeleted: true }));
   throw new AccountDeletedError();
 }

@@ -1,5 +1,6 @@
 import {
   getAccountSync,
+  hasSeenAccount,
   listMemberSyncs,
   markMemberRestored,
   rewindCursors,
@@ -13,7 +14,7 @@ import { downloadMembers, downloadReadings } from './download';
 import type { PassContext } from './passContext';
 import { assertAccountExists, prepareAccount } from './serverAccount';
 import { updateSummaries } from './summaries';
-import { uploadQueue } from './upload';
+import { uploadMembers, uploadQueue } from './upload';
 
 /** Receives the number of readings on the server when a restore starts to download them. */
 type OnRestoreStart = (readingCount: number) => void;
@@ -28,6 +29,9 @@ export async function runSyncPass(
   await rewindAfterUpgrade(pass);
 
   await downloadMembers(pass);
+  // An unshare must not wait for a long download of readings.
+  if (await pass.read(hasSeenAccount)) await uploadMembers(pass);
+
   if ((await pass.read(getAccountSync)).isRestored) await downloadReadings(pass);
   else await restoreReadings(pass, onRestoreStart);
 

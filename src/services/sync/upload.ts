@@ -7,6 +7,7 @@ import {
   markRowsUploaded,
   type QueueName,
 } from '@/db/sync/queueQueries';
+import type { Reading } from '@/domain/readings/reading';
 import type { SyncedRecord } from '@/domain/sync/syncState';
 
 import { downloadMembers, downloadReadings } from './download';
@@ -26,23 +27,31 @@ interface Upload<Row> {
 }
 
 /**
- * Uploads until nothing is pending, and returns whether anything was. Each upload is read back,
- * which moves the cursors past it.
+ * Uploads until nothing is pending, and returns whether any reading was. The readings are then read
+ * back, which moves the cursors past them.
  */
 export async function uploadQueue(pass: PassContext): Promise<boolean> {
-  const hadMembers = await uploadMembers(pass);
-  if (hadMembers) await downloadMembers(pass);
-  const memberIds = await uploadReadings(pass);
-  if (!hadMembers && memberIds.length === 0) return false;
-  await downloadReadings(pass, memberIds);
+  const uploadedMemberIds = new Set<string>();
+  while (true) {
+    // Before every batch, so that an unshare does not wait for a large import.
+    await uploadMembers(pass);
+    const readings = await pass.read((db) => listPendingReadings(db, UPLOAD_BATCH_SIZE));
+    if (readings.length === 0) break;
+    await uploadReadings(pass, readings);
+    readings.forEach(({ memberId }) => uploadedMemberIds.add(memberId));
+  }
+  if (uploadedMemberIds.size === 0) return false;
+
+  await downloadReadings(pass, [...uploadedMemberIds]);
   // A download queues a row again if it merges with another phone's edit.
   await uploadQueue(pass);
   return true;
 }
 
-/** Returns whether any member was pending. Each has its own batch: the rules read 20 documents at most. */
-async function uploadMembers(pass: PassContext): Promise<boolean> {
+/** Uploads the pending members and reads them back. Each has its own batch: the rules read 20 documents at most. */
+export async function uploadMembers(pass: PassContext): Promise<void> {
   const members = await pass.read(listPendingMembers);
+  if (members.length === 0) return;
   // Read before the first upload, because a refusal downloads the members again.
   const memberSyncs = await pass.read(listMemberSyncs);
   for (const member of members) {
@@ -53,24 +62,20 @@ async function uploadMembers(pass: PassContext): Promise<boolean> {
       writeRows: (server) => server.writeMember(member, memberSync?.sharingUpdatedAt ?? null),
     });
   }
-  return members.length > 0;
+  await downloadMembers(pass);
+  // A superseded member is still pending with its other fields.
+  await uploadMembers(pass);
 }
 
-/** Uploads until no reading is pending, one member a batch. Returns the ids of those members. */
-async function uploadReadings(pass: PassContext): Promise<string[]> {
-  const uploadedMemberIds = new Set<string>();
-  while (true) {
-    const readings = await pass.read((db) => listPendingReadings(db, UPLOAD_BATCH_SIZE));
-    if (readings.length === 0) return [...uploadedMemberIds];
-    for (const memberId of new Set(readings.map((reading) => reading.memberId))) {
-      const batch = readings.filter((reading) => reading.memberId === memberId);
-      await uploadBatch(pass, batch, {
-        queueName: 'readings',
-        memberId,
-        writeRows: (server, rows) => server.writeReadings(rows),
-      });
-      uploadedMemberIds.add(memberId);
-    }
+/** Uploads `readings` in one batch for each member. */
+async function uploadReadings(pass: PassContext, readings: Reading[]): Promise<void> {
+  for (const memberId of new Set(readings.map((reading) => reading.memberId))) {
+    const batch = readings.filter((reading) => reading.memberId === memberId);
+    await uploadBatch(pass, batch, {
+      queueName: 'readings',
+      memberId,
+      writeRows: (server, rows) => server.writeReadings(rows),
+    });
   }
 }
 

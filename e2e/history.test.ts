@@ -33,14 +33,13 @@ async function scrollUntilInView(phone: Phone, month: string, deltaY: number): P
   }).toPass({ intervals: [0] });
 }
 
-/** Returns the name of the day in the row at the middle of the screen. */
-function getMiddleRowDay(phone: Phone): Promise<string | undefined> {
-  return phone.page.evaluate(() =>
-    document
-      .elementFromPoint(200, 400)
-      ?.closest('[data-testid="history-row"]')
-      ?.firstElementChild.getAttribute('aria-label'),
-  );
+/** Returns the name of the day in the row that is nearest to the middle of the screen. */
+function getMiddleRowDay(phone: Phone): Promise<string> {
+  return phone.page.getByTestId('history-row').evaluateAll((rows) => {
+    const getDistance = (row) => Math.abs(row.getBoundingClientRect().top - innerHeight / 2);
+    const [middleRow] = rows.sort((first, second) => getDistance(first) - getDistance(second));
+    return middleRow.firstElementChild.getAttribute('aria-label');
+  });
 }
 
 test('History reaches a month in three taps and scrolls both ways from it', async ({ phone }) => {
@@ -53,15 +52,32 @@ test('History reaches a month in three taps and scrolls both ways from it', asyn
   await scrollUntilInView(phone, `October ${YEAR - 1}`, 600);
 });
 
-test('History keeps its scroll position while another tab is open', async ({ phone, page }) => {
+test('History keeps its scroll position during ten minutes on another tab', async ({
+  phone,
+  page,
+}) => {
+  await page.clock.install();
   await openHistory(phone);
   await scrollUntilInView(phone, `August ${YEAR}`, 600);
-  const header = phone.getButton(`Go to a month: August ${YEAR}`).first();
-  const { y } = await header.boundingBox();
+  const day = await getMiddleRowDay(phone);
 
-  await phone.openTab('Trend');
-  await expect(page.getByTestId('history-list')).toBeHidden();
+  await phone.openTab('Account');
+  await page.clock.fastForward('10:00');
   await phone.openTab('History');
+  await page.evaluate(() => preview.waitForDatabase());
 
-  await expect.poll(async () => (await header.boundingBox()).y).toBeCloseTo(y, 0);
+  expect(await getMiddleRowDay(phone)).toBe(day);
+});
+
+test('History keeps its scroll position behind Reading detail', async ({ phone, page }) => {
+  await openHistory(phone);
+  await goToMarch(phone);
+  await scrollUntilInView(phone, `August ${YEAR}`, -600);
+  const day = await getMiddleRowDay(phone);
+
+  await page.getByRole('img', { name: day, exact: true }).click();
+  await phone.tapButton('Back');
+  await page.evaluate(() => preview.waitForDatabase());
+
+  await expect.poll(() => getMiddleRowDay(phone)).toBe(day);
 });

@@ -1,10 +1,11 @@
-import { and } from 'drizzle-orm';
+import { and, between, sql } from 'drizzle-orm';
 
 import { getLocalMonth, type HistoryReading } from '@/domain/readings/history';
 import type { EpochDay } from '@/domain/time/localTime';
 
 import type { Db } from './database';
-import { isListedReadingOf, isNearLocalDays, NEWEST_FIRST } from './readingQueries';
+import { prepareOnce } from './prepareOnce';
+import { isListedReadingOf, getTimesNearLocalDays, NEWEST_FIRST } from './readingQueries';
 import { readings } from './schema/readings';
 
 const MAX_DAYS_IN_MONTH = 31;
@@ -22,17 +23,23 @@ const HISTORY_COLUMNS = {
   needsConfirmation: readings.needsConfirmation,
 };
 
+const getPeriodQuery = prepareOnce((db) => {
+  const isInPeriod = between(readings.takenAt, sql.placeholder('min'), sql.placeholder('max'));
+  return db
+    .select(HISTORY_COLUMNS)
+    .from(readings)
+    .where(and(isListedReadingOf(sql.placeholder('memberId')), isInPeriod))
+    .orderBy(...NEWEST_FIRST)
+    .prepare();
+});
+
 /** Returns the readings of the local month that begins on the day `month`, newest first. */
 export async function listReadingsOfMonth(
   db: Db,
   memberId: string,
   month: EpochDay,
 ): Promise<HistoryReading[]> {
-  const days = { min: month, max: month + MAX_DAYS_IN_MONTH - 1 };
-  const rows = await db
-    .select(HISTORY_COLUMNS)
-    .from(readings)
-    .where(and(isListedReadingOf(memberId), isNearLocalDays(days)))
-    .orderBy(...NEWEST_FIRST);
+  const times = getTimesNearLocalDays({ min: month, max: month + MAX_DAYS_IN_MONTH - 1 });
+  const rows = await getPeriodQuery(db).all({ memberId, ...times });
   return rows.filter((row) => getLocalMonth(row) === month);
 }

@@ -34,9 +34,15 @@ export function isConfirmedReadingOf(memberId: string | Placeholder): SQL {
   return sql`${isListedReadingOf(memberId)} and ${isConfirmed}`;
 }
 
-/** Matches the local `days` and a margin of one day for any UTC offset; the index holds UTC times. */
-export function isNearLocalDays({ min, max }: Interval): SQL {
-  return between(readings.takenAt, (min - 1) * millisecondsInDay, (max + 2) * millisecondsInDay);
+/** Returns the times of the local `days` with a margin of one day for any UTC offset. */
+export function getTimesNearLocalDays({ min, max }: Interval): Interval {
+  return { min: (min - 1) * millisecondsInDay, max: (max + 2) * millisecondsInDay };
+}
+
+/** Matches a superset of the local `days`, because the index holds UTC times. */
+export function isNearLocalDays(days: Interval): SQL {
+  const { min, max } = getTimesNearLocalDays(days);
+  return between(readings.takenAt, min, max);
 }
 
 /** Excludes the readings that a wrong clock dated more than a day after `now`. */

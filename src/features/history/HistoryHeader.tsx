@@ -18,12 +18,7 @@ export function HistoryHeader({ onSelect }: { onSelect?(): void }): ReactElement
     <ScreenHeader title="History">
       <SelectedMemberDropdown />
       {onSelect && (
-        <IconButton
-          icon="checkmark-circle-outline"
-          label="Select readings"
-          onPress={onSelect}
-          style={styles.selectButton}
-        />
+        <IconButton icon="checkmark-circle-outline" label="Select readings" onPress={onSelect} />
       )}
       <IconButton
         icon="add"
@@ -58,6 +53,5 @@ export function SelectionHeader({ selection }: { selection: Selection }): ReactE
 }
 
 const styles = StyleSheet.create({
-  selectButton: { marginRight: -2 },
   closeButton: { marginLeft: -10 },
 });

@@ -1,10 +1,11 @@
-import { act, fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { addYears, subMonths } from 'date-fns';
 
 import { countReadings, findReading } from '@/db/readingQueries';
 import { members } from '@/db/schema/members';
 import { TEST_TIME } from '@testing/FakeClock';
 import { renderScreen } from '@testing/renderScreen';
+import { startRestore } from '@testing/startRestore';
 import { addMember, addScaleReading, createTestContext } from '@testing/testContext';
 
 import { HistoryScreen } from './HistoryScreen';
@@ -33,11 +34,8 @@ it('offers an import while there are no readings', async () => {
 });
 
 it('does not look empty during a restore', async () => {
-  const { services } = await renderScreen(context, HistoryScreen);
-  await screen.findByText('Nothing here yet');
-  await act(() =>
-    services.database.write('sync', (db) => db.run('update "account_sync" set is_restored = 0')),
-  );
+  await startRestore(context, sam);
+  await renderScreen(context, HistoryScreen);
   expect(await screen.findByText('Still restoring')).toBeOnTheScreen();
 });
 

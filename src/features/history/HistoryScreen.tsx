@@ -1,16 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import type { Member } from '@/domain/members/member';
-import type { EpochDay } from '@/domain/time/localTime';
+import { type EpochDay, getFirstDayOfMonth } from '@/domain/time/localTime';
 import { RestoreNotice } from '@/features/backup';
 import { HiddenNumbersGuard } from '@/features/members';
 import { MonthPickerDialog } from '@/features/monthPicker';
 import { useSelectedMember } from '@/hooks/useMembers';
 import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { useToday } from '@/hooks/useToday';
+import type { TabScreenProps } from '@/routes';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
 import { EmptyHistory } from './EmptyHistory';
@@ -26,11 +28,21 @@ export function HistoryScreen(): ReactElement {
 }
 
 function MemberHistory({ member }: { member: Member }): ReactElement {
-  const { query, jumpTo, loadNewerPages, loadOlderPages } = useHistory(member.id, useToday());
+  const navigation = useNavigation<TabScreenProps<'History'>['navigation']>();
+  const today = useToday();
+  const { query, jumpTo, loadNewerPages, loadOlderPages } = useHistory(member.id, today);
   const areNumbersHidden = useNumberVisibility().areNumbersHidden(member);
   const showsList = query.isSuccess && query.data.items.length > 0 && !areNumbersHidden;
   const selection = useSelection(showsList);
   const [pickerMonth, setPickerMonth] = useState<EpochDay | null>(null);
+
+  useEffect(
+    () =>
+      navigation.addListener('tabPress', () => {
+        if (navigation.isFocused()) jumpTo(today);
+      }),
+    [jumpTo, navigation, today],
+  );
 
   if (!showsList) {
     return (
@@ -47,6 +59,7 @@ function MemberHistory({ member }: { member: Member }): ReactElement {
       </Screen>
     );
   }
+  const { items, jump } = query.data;
   return (
     <Screen
       header={
@@ -63,9 +76,9 @@ function MemberHistory({ member }: { member: Member }): ReactElement {
         <RestoreNotice />
       </View>
       <HistoryList
-        key={query.data.jump?.id}
-        items={query.data.items}
-        initialMonth={query.data.jump?.day}
+        key={jump?.id}
+        items={items}
+        initialMonth={jump && jump.day < getFirstDayOfMonth(today) ? jump.day : undefined}
         member={member}
         selection={selection}
         onOpenMonthPicker={setPickerMonth}

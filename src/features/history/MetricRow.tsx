@@ -62,7 +62,7 @@ export function MetricRow({ metricKey, detail, onPress }: MetricRowProps): React
           unitWidth={UNIT_WIDTH}
         />
         {isCompact && change.from !== null && (
-          <Text variant="footnote" color="foregroundTertiary" style={styles.stackedBaseline}>
+          <Text variant="footnote" color="foregroundTertiary" style={metricColumns.valueText}>
             vs {formatQuantity(baselineQuantity)}
           </Text>
         )}
@@ -84,7 +84,6 @@ export function MetricRow({ metricKey, detail, onPress }: MetricRowProps): React
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 5 },
+  row: { flexDirection: 'row', alignItems: 'center', paddingVertical: 7 },
   value: { paddingLeft: 8 },
-  stackedBaseline: { paddingRight: UNIT_WIDTH / 2 },
 });

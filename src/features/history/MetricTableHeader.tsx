@@ -16,7 +16,7 @@ import { useIsCompact } from '@/hooks/useIsCompact';
 import { useToday } from '@/hooks/useToday';
 import type { ReadingDetail } from '@/services/readings/loadReadingDetail';
 
-import { metricColumns, UNIT_WIDTH } from './metricColumns';
+import { metricColumns } from './metricColumns';
 
 interface MetricTableHeaderProps {
   detail: ReadingDetail;
@@ -33,7 +33,7 @@ export function MetricTableHeader({ detail, onOpenPicker }: MetricTableHeaderPro
   const methodLabels = new Set(methodChanges.map((change) => METHOD_CHANGE_LABELS[change]));
 
   return (
-    <Column gap={6} style={styles.header}>
+    <Column gap={8} style={styles.header}>
       <Row justify="space-between">
         <Column fills>
           <Text variant="overline" color="foregroundSecondary">
@@ -64,7 +64,7 @@ export function MetricTableHeader({ detail, onOpenPicker }: MetricTableHeaderPro
           <Column style={metricColumns.baseline}>
             <ColumnTitle instant={baseline} />
           </Column>
-          <Column style={[metricColumns.value, styles.valueTitle]}>
+          <Column style={[metricColumns.value, metricColumns.valueText]}>
             <ColumnTitle instant={reading} />
           </Column>
           <Column style={metricColumns.delta}>
@@ -94,5 +94,4 @@ function ColumnTitle({ instant }: { instant: LocalInstant }): ReactElement {
 
 const styles = StyleSheet.create({
   header: { paddingVertical: 7 },
-  valueTitle: { paddingRight: UNIT_WIDTH / 2 },
 });

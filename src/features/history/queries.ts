@@ -3,7 +3,6 @@ import { useState } from 'react';
 
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
-import type { Interval } from '@/domain/math/interval';
 import { type EpochDay, getFirstDayOfMonth } from '@/domain/time/localTime';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { usePlatform } from '@/hooks/usePlatform';
@@ -24,16 +23,14 @@ export interface HistoryPager {
   loadNewerPages(): void;
 }
 
-function getMonthInterval(day: EpochDay): Interval {
-  return { min: getFirstDayOfMonth(day), max: getFirstDayOfMonth(day) };
-}
-
 /** Loads the member's history around `initialDay`, and further months on request. */
 export function useHistory(memberId: string, initialDay: EpochDay): HistoryPager {
   const { clock } = usePlatform();
   const today = useToday();
   const [cache] = useState<PageCache>(() => new Map());
-  const [months, setMonths] = useState(getMonthInterval(initialDay));
+  const [oldestMonth, setOldestMonth] = useState(getFirstDayOfMonth(initialDay));
+  const [newestMonth, setNewestMonth] = useState(oldestMonth);
+  const months = { min: oldestMonth, max: newestMonth };
   const [jump, setJump] = useState<Jump | null>(null);
   // The data includes `jump`, so that the list is replaced only once the new months have loaded.
   const query = useDatabaseQuery(
@@ -50,11 +47,12 @@ export function useHistory(memberId: string, initialDay: EpochDay): HistoryPager
   return {
     query,
     jumpTo(day) {
-      setMonths(getMonthInterval(day));
+      setOldestMonth(getFirstDayOfMonth(day));
+      setNewestMonth(getFirstDayOfMonth(day));
       setJump({ id: (jump?.id ?? 0) + 1, day });
     },
-    loadOlderPages: () => setMonths(({ max }) => ({ min: loadedMonths.min, max })),
-    loadNewerPages: () => setMonths(({ min }) => ({ min, max: loadedMonths.max })),
+    loadOlderPages: () => setOldestMonth(loadedMonths.min),
+    loadNewerPages: () => setNewestMonth(loadedMonths.max),
   };
 }
 

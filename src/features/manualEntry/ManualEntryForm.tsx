@@ -117,6 +117,15 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
             />
           )}
         </form.Field>
+        <form.Field name="note">
+          {(field) => (
+            <NoteField
+              icon="create-outline"
+              placeholder="Add a note"
+              {...getTextFieldProps(field)}
+            />
+          )}
+        </form.Field>
       </Card>
       <SectionHeader title="Body composition" detail="Optional" />
       <Card>
@@ -134,12 +143,6 @@ export function ManualEntryForm({ header, member, reading }: ManualEntryFormProp
             </form.Field>
           ))}
         </Grid>
-      </Card>
-      <SectionHeader title="Note" detail="Optional" />
-      <Card>
-        <form.Field name="note">
-          {(field) => <NoteField {...getTextFieldProps(field)} />}
-        </form.Field>
       </Card>
       {unsavedChangesGuard}
     </Screen>

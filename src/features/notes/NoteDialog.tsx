@@ -49,7 +49,14 @@ export function NoteDialog({ reading, onClose }: NoteDialogProps): ReactElement 
         </>
       }
     >
-      <NoteField autoFocus value={text} onChangeText={setText} />
+      <NoteField
+        autoFocus
+        multiline
+        placeholder="After a run, back from holiday…"
+        hint="Friends never see your notes."
+        value={text}
+        onChangeText={setText}
+      />
       {isConfirmingDiscard && (
         <ConfirmDialog
           title="Discard changes?"

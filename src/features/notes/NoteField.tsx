@@ -8,29 +8,33 @@ import { formatCount } from '@/domain/units/quantity';
 /** The remaining length is shown from this many characters down. */
 const COUNTDOWN_LENGTH = 40;
 
-export function NoteField({ value = '', ...props }: Omit<TextFieldProps, 'label'>): ReactElement {
+export function NoteField({
+  value = '',
+  hint,
+  multiline,
+  ...props
+}: Omit<TextFieldProps, 'label'>): ReactElement {
   const remainingLength = MAX_NOTE_LENGTH - value.length;
   return (
     <TextField
       label="Note"
       isLabelHidden
       value={value}
-      placeholder="After a run, back from holiday…"
       hint={
         remainingLength > COUNTDOWN_LENGTH
-          ? 'Friends never see your notes.'
+          ? hint
           : `${formatCount(remainingLength, 'character')} left`
       }
       maxLength={MAX_NOTE_LENGTH}
-      multiline
+      multiline={multiline}
       enterKeyHint="done"
       submitBehavior="blurAndSubmit"
-      style={styles.input}
+      style={multiline && styles.multiline}
       {...props}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  input: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
+  multiline: { minHeight: 88, paddingVertical: 12, textAlignVertical: 'top' },
 });

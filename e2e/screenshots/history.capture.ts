@@ -25,7 +25,6 @@ test('manual entry', async ({ phone }) => {
 test('history', async ({ phone, page }) => {
   await phone.createSampleHousehold();
   await phone.openTab('History');
-  await page.evaluate(async () => (await preview.getServices()).sync.synchronize());
   await expect(page.getByLabel('Backed up').first()).toBeVisible();
   await phone.setOnline(false);
   await phone.addReading('Sam', { weightKg: 76.4 });

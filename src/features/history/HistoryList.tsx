@@ -17,6 +17,7 @@ import { createStylesHook } from '@/theme/theme';
 import { FutureDateNotice } from './FutureDateNotice';
 import { HistoryRow } from './HistoryRow';
 import { MonthHeader } from './MonthHeader';
+import { useScrollRestoration } from './useScrollRestoration';
 import type { Selection } from './useSelection';
 
 interface HistoryListProps {
@@ -45,6 +46,7 @@ export function HistoryList({
   const today = useToday();
   const { isWeightHidden } = useWeightVisibility();
   const bottomPadding = useBottomPadding();
+  const { listRef, savePosition } = useScrollRestoration();
   const [misdatedReading, setMisdatedReading] = useState<HistoryReading | null>(null);
   const headerIndexes = [...items.keys()].filter((index) => items[index]?.type === 'month');
   const initialIndex = items.findIndex(
@@ -93,12 +95,14 @@ export function HistoryList({
   return (
     <>
       <FlashList
+        ref={listRef}
         data={items}
         keyExtractor={({ key }) => key}
         getItemType={({ type }) => type}
         renderItem={renderItem}
         stickyHeaderIndices={headerIndexes}
         initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+        onScroll={savePosition}
         onStartReached={onStartReached}
         onStartReachedThreshold={1}
         onEndReached={onEndReached}

@@ -43,7 +43,7 @@ export async function loadReadingDetail(
   const chosenBaseline = baselineId === null ? null : await findReading(db, baselineId);
   const first = await findEarliestReading(db, member.id, hasPlausibleTime(now));
   const target = getGoalTarget(member);
-  const goalStart = target && (await findStartReading(db, target));
+  const goalStart = target && (await findStartReading(db, target, now));
   return {
     reading,
     member,

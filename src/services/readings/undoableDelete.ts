@@ -8,7 +8,7 @@ import type { Reading } from '@/domain/readings/reading';
 import { type ReadingDependencies, removeReading } from './readingChanges';
 import { createSuccessorRecord, deriveSuccessorId } from './successorRecord';
 import { queueExportWrites } from '../exports/exportChanges';
-import { updateGoalReached } from '../goal/goalChanges';
+import { updateGoal } from '../goal/goalChanges';
 
 /** All that Undo needs, because sync may purge the row before the user presses it. */
 export interface DeletedReading {
@@ -47,7 +47,7 @@ export async function restoreReading(
   await insertReading(db, restored);
   if (restored.needsConfirmation) return restored;
 
-  await updateGoalReached(db, dependencies, { before: null, after: restored });
+  await updateGoal(db, dependencies, { before: null, after: restored });
   await queueExportWrites(db, restored.id, exportDestinations);
   return restored;
 }

@@ -188,7 +188,9 @@ describe('on another phone', () => {
       await session.stop();
       await deleteElsewhere();
       await expireSignIn();
-      await openApp();
+      session = launchApp(phone);
+      await waitForSession(session, 'signedOut');
+      ({ services } = await waitForSession(session, 'open'));
     });
 
     it('is reported, and erases nothing', async () => {

@@ -1,8 +1,9 @@
 import { describeReadingsOf, getSharing } from './sharing';
 
 const SAM = { id: 'sam', name: 'Sam' };
-const SYNCED = { ...SAM, syncState: 'synced', changedFields: [] };
-const EDITED = { ...SAM, syncState: 'local', changedFields: ['sharedWithFriends'] };
+const SYNCED = { ...SAM, syncState: 'synced', changedFields: [], fieldUpdatedAt: {} };
+const CREATED = { ...SYNCED, syncState: 'local', changedFields: ['sharedWithFriends'] };
+const EDITED = { ...CREATED, fieldUpdatedAt: { sharedWithFriends: 1 } };
 
 describe('getSharing', () => {
   it('counts a member whose unshare is not uploaded as still visible', () => {
@@ -29,8 +30,12 @@ describe('getSharing', () => {
     expect(getSharing([{ ...EDITED, sharedWithFriends: true }], []).visibleNames).toEqual(['Sam']);
   });
 
-  it('omits a member that is private on the phone and on the server', () => {
-    expect(getSharing([{ ...EDITED, sharedWithFriends: false }], []).visibleNames).toEqual([]);
+  it('counts an unshared member whose earlier share was never acknowledged', () => {
+    expect(getSharing([{ ...EDITED, sharedWithFriends: false }], []).visibleNames).toEqual(['Sam']);
+  });
+
+  it('omits a new private member', () => {
+    expect(getSharing([{ ...CREATED, sharedWithFriends: false }], []).visibleNames).toEqual([]);
   });
 });
 

@@ -5,13 +5,13 @@ export type ServerSharedMember = Pick<Member, 'id' | 'name'>;
 
 type LocalMember = Pick<
   Member,
-  'id' | 'name' | 'sharedWithFriends' | 'changedFields' | 'syncState'
+  'id' | 'name' | 'sharedWithFriends' | 'changedFields' | 'fieldUpdatedAt' | 'syncState'
 >;
 
 export interface Sharing {
   /** The members that friends can see now, or will see after the next upload. */
   visibleNames: string[];
-  /** The members that are private on this phone and stay visible until that change is uploaded. */
+  /** The members that are private on this phone and may be visible until that change is uploaded. */
   pendingUnshareNames: string[];
   /** Whether another phone has changed the sharing since this one last downloaded. */
   isPhoneOutdated: boolean;
@@ -22,22 +22,29 @@ export function getSharing(members: LocalMember[], serverMembers: ServerSharedMe
   const isSharedOnServer = ({ id }: LocalMember): boolean =>
     serverMembers.some((other) => other.id === id);
   const visibleMembers = members.filter(
-    (member) => member.sharedWithFriends || isSharedOnServer(member),
+    (member) => member.sharedWithFriends || isSharedOnServer(member) || hasPendingUnshare(member),
   );
   const serverOnlyMembers = serverMembers.filter(
     ({ id }) => !members.some((member) => member.id === id),
   );
-  const pendingUnshares = visibleMembers.filter(
-    (member) => !member.sharedWithFriends && member.changedFields.includes('sharedWithFriends'),
-  );
   return {
     visibleNames: [...visibleMembers, ...serverOnlyMembers].map(({ name }) => name),
-    pendingUnshareNames: pendingUnshares.map(({ name }) => name),
+    pendingUnshareNames: members.filter(hasPendingUnshare).map(({ name }) => name),
     isPhoneOutdated: members.some(
       (member) =>
         member.syncState === 'synced' && member.sharedWithFriends !== isSharedOnServer(member),
     ),
   };
+}
+
+/** The server may share such a member without this phone knowing, after a lost acknowledgement. */
+function hasPendingUnshare({
+  sharedWithFriends,
+  changedFields,
+  fieldUpdatedAt,
+}: LocalMember): boolean {
+  const wasEdited = fieldUpdatedAt.sharedWithFriends !== undefined;
+  return !sharedWithFriends && wasEdited && changedFields.includes('sharedWithFriends');
 }
 
 /** Returns "Sam’s and Maya’s readings" or "none of your readings". */

@@ -70,7 +70,7 @@ function FriendsContent({ profile, friendships, serverMembers }: FriendsOverview
             <Notice
               icon="eye"
               title="Not private yet"
-              message={`Friends see ${describeReadingsOf(pendingUnshareNames)} until your change is backed up.`}
+              message={`Friends may still see ${describeReadingsOf(pendingUnshareNames)} until your change is backed up.`}
             />
           )}
           {requestSection}

@@ -19,14 +19,15 @@ export function watchForDeletion(
   async function checkAccount(signal: AbortSignal): Promise<void> {
     if (!network.getState().isOnline) return;
     const accountStatus = await fetchAccountStatus(firebase.functions, accountId);
-    const isRequested = (await storedDeletion.load()) === 'requested';
+    const deletionStatus = await storedDeletion.load();
     if (signal.aborted) return;
     if (accountStatus === 'deleting') {
       throw new Error(`The deletion of accountId=${accountId} is unfinished`);
     }
     // A request that never arrived must not be sent by the next sign-in.
     if (accountStatus === 'active') return storedDeletion.save(null);
-    await storedDeletion.save(isRequested ? 'confirmed' : 'reported');
+    const hasUserAgreed = deletionStatus === 'requested' || deletionStatus === 'confirmed';
+    await storedDeletion.save(hasUserAgreed ? 'confirmed' : 'reported');
     onDeleted();
   }
 

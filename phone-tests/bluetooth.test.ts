@@ -8,7 +8,7 @@ import { systemClock } from '@/platform/clock';
 import { createScaleService } from '@/services/scale/scaleService';
 import { addMember, createTestContext } from '@testing/testContext';
 
-import { NATIVE_DEVICE_ID, NATIVE_ERRORS } from './support/nativeBleErrors';
+import { createRejection, NATIVE_DEVICE_ID, NATIVE_ERRORS } from './support/nativeBleErrors';
 
 const nativeModule = NativeModules.BlePlx;
 
@@ -80,6 +80,14 @@ describe('scanning', () => {
     await advanceTime(1);
     await startListening();
     discovery.cancel();
+    await weighIn();
+    expect(await listReadings()).toHaveLength(1);
+  });
+
+  it('saves a weigh-in after a rejected start', async () => {
+    const rejection = createRejection(NATIVE_ERRORS.scanStartFailed);
+    jest.spyOn(nativeModule, 'startDeviceScan').mockRejectedValueOnce(rejection);
+    await startListening();
     await weighIn();
     expect(await listReadings()).toHaveLength(1);
   });

@@ -44,7 +44,7 @@ const CREDITS = [
   },
   {
     title: 'CDC NHANES survey',
-    subtitle: 'Body scans behind the likely ranges · Public domain',
+    subtitle: 'DXA body scans · Public domain',
     url: 'https://www.cdc.gov/nchs/nhanes/',
   },
   {

@@ -79,6 +79,6 @@ export const CHOICE_TOPICS: Topic[] = [
   {
     icon: 'trash-outline',
     title: 'Delete them',
-    text: 'Deleting a reading or a member removes their values from your account, your phones and the health apps that Barefoot still has access to. Deleting your account erases it from the server and this phone; what is already in a health app stays until you delete it there.',
+    text: 'Deleting a reading or a member removes their values from your account and your phones, and what Barefoot added to the health apps that it still has access to. Deleting your account erases it from the server and this phone; what is already in a health app stays until you delete it there.',
   },
 ];

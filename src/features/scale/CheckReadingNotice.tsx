@@ -26,7 +26,9 @@ export function CheckReadingNotice({ isPaired }: { isPaired: boolean }): ReactEl
       return <Notice title="Already saved" icon="checkmark-circle" color="accent" />;
     case 'outOfRange':
       return <Notice title="Not saved" message="The weight was too low or too high" />;
-    default:
+    case 'interrupted':
+      return <Notice title="Nothing was saved" message="Step on again" />;
+    case undefined:
       return <Footnote>A weigh-in during the check is saved like any other.</Footnote>;
   }
 }

@@ -20,7 +20,7 @@ async function renderCheck() {
   return renderedScreen;
 }
 
-function sendStableFrame(fields) {
+function sendFrame(fields) {
   return act(async () =>
     context.bluetooth.sendFrame({ weightKg: 70, impedanceOhm: 520, ...fields }),
   );
@@ -49,13 +49,13 @@ it('cannot be restarted while a weigh-in may be under way', async () => {
 
 it('marks all five steps as done after a weigh-in', async () => {
   await renderCheck();
-  await sendStableFrame();
+  await sendFrame();
   expect(screen.getAllByLabelText(/^Done: /)).toHaveLength(5);
 });
 
 it('names the member who got the reading, without the weight', async () => {
   await renderCheck();
-  await sendStableFrame();
+  await sendFrame();
   expect(await screen.findByText('Reading saved for Sam')).toBeOnTheScreen();
   expect(screen.queryByText(/70/)).toBeNull();
 });
@@ -63,7 +63,7 @@ it('names the member who got the reading, without the weight', async () => {
 it('leads to the question about an unconfirmed reading', async () => {
   await addScaleReading(context, member, { takenAt: context.clock.getTime() - 3_600_000 });
   const { openedRoutes } = await renderCheck();
-  await sendStableFrame({ weightKg: 60 });
+  await sendFrame({ weightKg: 60 });
   await pressButton('Answer');
   expect(openedRoutes).toMatchObject([{ name: 'Tabs', params: { screen: 'Measurement' } }]);
 });
@@ -72,15 +72,24 @@ it('saves the reading on retry after a failed write', async () => {
   const error = new Error('disk full');
   await renderCheck();
   jest.spyOn(context.database, 'write').mockRejectedValueOnce(error);
-  await sendStableFrame();
+  await sendFrame();
   await pressButton('Try again');
   expect(await screen.findByText('Reading saved for Sam')).toBeOnTheScreen();
   expect(context.loggedErrors.splice(0)).toEqual([error]);
 });
 
+it('says when a weigh-in after the check was not saved', async () => {
+  await renderCheck();
+  await sendFrame();
+  await screen.findByText('Your scale is working');
+  await sendFrame({ weightKg: 60, stable: false });
+  act(() => context.bluetooth.dropConnection());
+  expect(await screen.findByText('Nothing was saved')).toBeOnTheScreen();
+});
+
 it('clears a failure on Check again', async () => {
   await renderCheck();
-  await sendStableFrame({ impedanceOhm: null });
+  await sendFrame({ impedanceOhm: null });
   await screen.findByText('No impedance arrived');
   await pressButton('Check again');
   expect(await screen.findByText('Waiting for your weight')).toBeOnTheScreen();

@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Flex';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { Text } from '@/components/ui/Text';
 import { CHECK_STEPS } from '@/domain/scale/scaleCheck';
 import { useAction } from '@/hooks/useAction';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -18,6 +21,7 @@ import { CheckFailureButton } from './CheckFailureButton';
 import { CheckReadingNotice } from './CheckReadingNotice';
 import { CheckStepRow } from './CheckStepRow';
 import { describeCheckStep } from './checkStepText';
+import { Dial } from './Dial';
 import { useScaleCheck } from './useScaleCheck';
 
 export function ScaleCheckScreen({ navigation }: StackScreenProps<'ScaleCheck'>): ReactElement {
@@ -30,11 +34,11 @@ export function ScaleCheckScreen({ navigation }: StackScreenProps<'ScaleCheck'>)
     () => systemActions.shareText(scale.createConnectionReport()),
     'Couldn’t share the report. Try again.',
   );
-  useAnnouncement(isComplete ? 'Your scale is working' : undefined);
 
   return (
     <Screen header={<ScreenHeader title="Scale check" onBack={navigation.goBack} />}>
       <ListCard isLeading>
+        {isComplete && <CompletionHeader />}
         {CHECK_STEPS.map((step) => (
           <CheckStepRow key={step} {...describeCheckStep(check, step)}>
             {step === check.step && <CheckFailureButton check={check} />}
@@ -64,3 +68,18 @@ export function ScaleCheckScreen({ navigation }: StackScreenProps<'ScaleCheck'>)
     </Screen>
   );
 }
+
+function CompletionHeader(): ReactElement {
+  const title = 'Your scale is working';
+  useAnnouncement(title);
+  return (
+    <Column align="center" gap={8} style={styles.completionHeader}>
+      <Dial size={120} progress={1} durationMs={500} hasCheckmark />
+      <Text role="heading" variant="title" align="center">
+        {title}
+      </Text>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ completionHeader: { paddingTop: 22, paddingBottom: 16 } });

@@ -32,7 +32,7 @@ const RUNNING_TEXTS: Partial<Record<CheckStep, StepText>> = {
   bluetooth: { title: 'Checking Bluetooth' },
   advertisement: {
     title: 'Looking for your scale',
-    instruction: 'Step on with bare feet, and keep this phone close.',
+    instruction: 'Keep this phone close and step on barefoot.',
   },
   connection: { title: 'Connecting', instruction: 'Stay on the scale.' },
   weight: {
@@ -76,7 +76,7 @@ const FAILURE_TEXTS: Record<CheckFailure, Required<StepText>> = {
   unsupportedModel: {
     title: 'Found a different model',
     instruction:
-      'Barefoot works only with the ESF-551. If the label under your scale says ESF-551, step on again, and share the report if this stays.',
+      'Barefoot works only with the ESF-551. If the label under your scale says ESF-551, step on again, and share the report if nothing changes.',
   },
   connectionRefused: {
     title: 'Couldn’t connect',
@@ -96,16 +96,15 @@ const FAILURE_TEXTS: Record<CheckFailure, Required<StepText>> = {
   invalidFrames: {
     title: 'Couldn’t read the weight',
     instruction:
-      'The scale sent something that Barefoot doesn’t understand. Step on again, and share the report if this stays.',
+      'The scale sent something that Barefoot doesn’t understand. Step on again, and share the report if nothing changes.',
   },
   noStableFrame: {
     title: 'The weight didn’t settle',
-    instruction:
-      'Nothing was saved. Put the scale on a hard, level floor, step on again and stand still.',
+    instruction: 'Put the scale on a hard, level floor, step on again and stand still.',
   },
   connectionLost: {
     title: 'Lost the connection',
-    instruction: 'Nothing was saved. Bring the phone closer to the scale, then step on again.',
+    instruction: 'Bring the phone closer to the scale, then step on again.',
   },
   noImpedance: {
     title: 'No impedance arrived',

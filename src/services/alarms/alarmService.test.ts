@@ -114,6 +114,11 @@ describe('after the permission was revoked', () => {
     expect(await listScheduledIds()).toEqual(['a.daily']);
   });
 
+  it('keeps an alarm paused that the user tries to switch on', async () => {
+    expect(await service.saveAlarm(DAILY_ALARM)).toBe('permissionDenied');
+    expect(await readAlarms()).toMatchObject([{ enabled: true }]);
+  });
+
   it('leaves alarms off that the user disabled meanwhile', async () => {
     await service.disableAllAlarms();
     await context.notifications.setPermission('granted');

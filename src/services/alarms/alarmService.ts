@@ -29,7 +29,7 @@ export interface AlarmInput extends AlarmSchedule {
   enabled: boolean;
 }
 
-/** `permissionDenied` stores the alarm switched off. `duplicate` and `limitExceeded` store nothing. */
+/** `permissionDenied` stores the alarm without enabling it. `duplicate` and `limitExceeded` store nothing. */
 type SaveAlarmResult = 'saved' | 'permissionDenied' | 'duplicate' | 'limitExceeded';
 
 export interface AlarmService extends BackgroundService, ReadonlyStore<{ hasPermission: boolean }> {
@@ -66,15 +66,22 @@ export function createAlarmService({
   }
 
   async function saveAlarm(input: AlarmInput): Promise<SaveAlarmResult> {
-    if (addsOverlap(input, await database.read(listAlarms))) return 'duplicate';
+    const storedAlarms = await database.read(listAlarms);
+    const storedAlarm = storedAlarms.find(({ id }) => id === input.id);
+    const otherAlarms = storedAlarms.filter(({ id }) => id !== input.id);
+    // Stored alarms that already overlap can still be switched on and off.
+    const isNewSchedule = !storedAlarm || !haveEqualSchedules(storedAlarm, input);
+    if (isNewSchedule && otherAlarms.some((other) => haveOverlap(other, input))) return 'duplicate';
+
     if (input.enabled) store.setState({ hasPermission: await notifications.requestPermission() });
-    const enabled = input.enabled && store.getState().hasPermission;
+    const isDenied = input.enabled && !store.getState().hasPermission;
+    const enabled = isDenied ? (storedAlarm?.enabled ?? false) : input.enabled;
     const alarm = createAlarm({ ...input, id: input.id ?? crypto.createUuid(), enabled });
-    const alarms = [...(await listOtherAlarms(alarm.id)), alarm];
+    const alarms = [...otherAlarms, alarm];
     if (exceedsNotificationLimit(alarms)) return 'limitExceeded';
     await scheduleAlarms(alarms);
     await database.write('local', (db) => upsertAlarm(db, alarm));
-    return enabled === input.enabled ? 'saved' : 'permissionDenied';
+    return isDenied ? 'permissionDenied' : 'saved';
   }
 
   async function reconcileSchedule(): Promise<void> {
@@ -118,12 +125,8 @@ export function createAlarmService({
   };
 }
 
-/** An unchanged schedule adds none, so that stored alarms that overlap can still be switched. */
-function addsOverlap(input: AlarmInput, storedAlarms: Alarm[]): boolean {
-  const storedAlarm = storedAlarms.find(({ id }) => id === input.id);
-  if (storedAlarm?.time === input.time && isEqual(storedAlarm.weekdays, input.weekdays))
-    return false;
-  return storedAlarms.some((alarm) => alarm !== storedAlarm && haveOverlap(alarm, input));
+function haveEqualSchedules(first: AlarmSchedule, second: AlarmSchedule): boolean {
+  return first.time === second.time && isEqual(first.weekdays, second.weekdays);
 }
 
 /** Makes the pending notifications exactly those of `alarms`. */

@@ -28,9 +28,8 @@ export class WeighInIndex {
 
   listWeightsInSameMinute(weighIn: WeighIn): SavedWeight[] {
     const byInstant = this.weightsByUtcMinute.get(getMinute(weighIn.takenAt)) ?? [];
-    return byInstant.concat(
-      this.weightsByLocalMinute.get(getMinute(getWallClockMs(weighIn))) ?? [],
-    );
+    const byLocalTime = this.weightsByLocalMinute.get(getMinute(getWallClockMs(weighIn)));
+    return byLocalTime ? byInstant.concat(byLocalTime) : byInstant;
   }
 }
 

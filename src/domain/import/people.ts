@@ -11,7 +11,8 @@ export interface Person extends Pick<ImportRow, 'personName' | 'heightCm'> {
 
 /** Zepp Life and Mi Fit mix a household's readings without names; only the height separates them. */
 export function getPersonKey({ personName, heightCm }: ImportRow): string {
-  return personName === null ? `height ${heightCm}` : `name ${personName}`;
+  // No name starts with a space.
+  return personName ?? ` ${heightCm} cm`;
 }
 
 /** Returns the people in the order of their first row, each with their last height. */

@@ -55,11 +55,13 @@ export class FakeFiles implements Files {
   }
 
   createCsvFile(name: string): OutgoingFile {
-    const parts: string[] = [];
+    // Like a file's content, the bytes are outside the JavaScript heap.
+    const parts: Uint8Array[] = [];
     return {
-      appendText: (text) => void parts.push(text),
+      appendText: (text) => void parts.push(strToU8(text)),
       openShareSheet: async () => {
-        const sharedFile = { name, text: parts.join('') };
+        const decoder = new TextDecoder('utf-8', { ignoreBOM: true });
+        const sharedFile = { name, text: parts.map((part) => decoder.decode(part)).join('') };
         this.store.setState({ sharedFile });
         if (IS_BROWSER) downloadCsvFile(sharedFile);
       },

@@ -1,4 +1,5 @@
 import { strToU8, zipSync } from 'fflate';
+import type { StoreApi } from 'zustand';
 
 import type { SampleFileKind } from '@dev/seed/sampleCsvFiles';
 import { ZEPP_ARCHIVE } from '@testing/zeppArchive';
@@ -76,6 +77,14 @@ test('import', async ({ phone }) => {
     'Date,Weight (lb),Fat\n2025-04-03,176.8,\n2025-04-10,170,\n2025-06-01,174,2',
   );
   await captureState(phone, 'Include 1 possible duplicate', 'import-duplicates');
+
+  await phone.page.evaluate(async () => {
+    const { members, settings } = await preview.getServices();
+    await members.editMember(settings.getState().selectedMemberId ?? '', { hidesNumbers: true });
+  });
+  await captureState(phone, 'Numbers are hidden', 'import-hidden-preview');
+  await phone.tapButton(/Change columns/);
+  await captureState(phone, 'Is this what each column holds?', 'import-hidden-columns');
 });
 
 test('import limits', async ({ phone }) => {
@@ -141,12 +150,23 @@ test('import limits', async ({ phone }) => {
   await captureState(phone, fileName, 'limit-long-name');
   await phone.tapButton('Import 109,500 readings');
   await phone.saveScreenshot('csv-limit-progress', { isLoading: true });
+  await phone.tapButton('Back');
+  await phone.saveScreenshot('csv-limit-stop', { isLoading: true });
+  await phone.tapButton('Keep importing');
+  await expect(phone.getText('109,500 readings imported')).toBeVisible({ timeout: 60_000 });
+  await phone.saveScreenshot('csv-limit-result');
 });
 
 test('export', async ({ phone }) => {
   await phone.createHousehold([{ name: LONG_NAME, colour: 'green' }]);
   await openCsvScreen(phone, 'Export readings');
   await captureState(phone, 'Nothing to export yet', 'export-empty');
+  await phone.setOnline(false);
   await phone.page.evaluate(() => preview.addSampleHousehold(45));
   await captureState(phone, 'Everyone', 'export');
+  await phone.page.evaluate(async () => {
+    const { sync } = await preview.getServices();
+    (sync as unknown as StoreApi<object>).setState({ isRestorePending: true });
+  });
+  await captureState(phone, 'Still restoring your readings', 'export-restoring');
 });

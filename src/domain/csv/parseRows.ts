@@ -18,9 +18,6 @@ export interface ParsedFile extends ImportReport {
   rows: ImportRow[];
 }
 
-/** It exceeds every valid weight, so that a second and a weight combine into one safe integer. */
-const GRAM_LIMIT = 250_001;
-
 export function* parseRows(
   table: Table,
   meanings: ColumnMeanings,
@@ -63,15 +60,25 @@ export function* parseRows(
 
 /** Returns a function that tells whether it has received the same person, second and weight before. */
 function createRepeatDetector(): (row: ImportRow) => boolean {
-  const keysByPerson = new Map<string, Set<number>>();
+  const firstRowBySecond = new Map<number, ImportRow>();
+  const keys = new Set<string>();
   return (row) => {
-    const personKey = getPersonKey(row);
-    const keys = keysByPerson.get(personKey) ?? new Set();
-    const key = Math.floor(row.takenAt / millisecondsInSecond) * GRAM_LIMIT + toGrams(row.weightKg);
-    const isRepeat = keys.has(key);
-    keysByPerson.set(personKey, keys.add(key));
+    const second = Math.floor(row.takenAt / millisecondsInSecond);
+    const firstRow = firstRowBySecond.get(second);
+    // Most rows are alone in their second and need no key.
+    if (!firstRow) {
+      firstRowBySecond.set(second, row);
+      return false;
+    }
+    const key = getRepeatKey(second, row);
+    const isRepeat = keys.add(getRepeatKey(second, firstRow)).has(key);
+    keys.add(key);
     return isRepeat;
   };
+}
+
+function getRepeatKey(second: number, row: ImportRow): string {
+  return `${second} ${toGrams(row.weightKg)} ${getPersonKey(row)}`;
 }
 
 function addUnusedColumnNames(names: Set<string>, { cells, layout }: DataRecord): void {

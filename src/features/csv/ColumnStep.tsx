@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -61,7 +62,7 @@ export function ColumnStep({ fileName, question, onConfirm }: ColumnStepProps): 
           </Text>
         </Row>
         <Column gap={2}>
-          <Text role="heading" variant="title">
+          <Text role="heading" variant="title" style={styles.title}>
             Is this what each column holds?
           </Text>
           <Text variant="callout" color="foregroundSecondary">
@@ -93,3 +94,5 @@ function formatExamples({ cells }: ColumnSample, hidesNumbers: boolean): string 
   const hasCommas = examples.some((cell) => cell.includes(','));
   return examples.join(hasCommas ? ' · ' : ', ') || 'Empty';
 }
+
+const styles = StyleSheet.create({ title: { fontSize: 20, lineHeight: 26 } });

@@ -81,7 +81,7 @@ export function ExportOptions({
       <ListCard>
         <ListRow
           title="Report for a doctor"
-          subtitle={`A PDF of ${reportMember.name}’s trend and averages`}
+          subtitle={`A PDF for ${reportMember.name}`}
           leading={<IconBadge icon="document-text-outline" />}
           onPress={() => navigation.navigate('Report', { memberId: reportMember.id })}
         />

@@ -52,7 +52,7 @@ export function PersonCard({
           </Text>
           <Text variant="caption" color="foregroundTertiary">
             {formatCount(person.rows.length, 'reading')}
-            {counts && ` · ${counts.new === 0 ? 'none' : formatNumber(counts.new)} new`}
+            {counts && ` · ${formatShare(counts.new, person.rows.length)} new`}
           </Text>
         </Column>
         <DropdownButton
@@ -98,6 +98,11 @@ export function PersonCard({
       )}
     </Card>
   );
+}
+
+function formatShare(count: number, totalCount: number): string {
+  if (count === 0) return 'none';
+  return count === totalCount && count > 1 ? 'all' : formatNumber(count);
 }
 
 function SkipBadge({ size }: { size?: number }): ReactElement {

@@ -40,7 +40,7 @@ export function PreviewStep({
   const { csv } = useServices();
   const isRestorePending = useIsRestorePending();
   const mappings = usePersonMappings(source.people);
-  const hiddenMember = useHiddenMember(mappings.flatMap(({ possibleOwners }) => possibleOwners));
+  const hiddenMember = useHiddenMember(...mappings.map(({ possibleOwners }) => possibleOwners));
   const [includesPossibleDuplicates, setIncludesPossibleDuplicates] = useState(false);
 
   const assignments = mappings
@@ -111,7 +111,7 @@ export function PreviewStep({
         <ListCard>
           <SwitchRow
             title={`Include ${formatCount(counts.possibleDuplicate, 'possible duplicate')}`}
-            subtitle="The member has a different weight in that minute, or another member has the same one."
+            subtitle="Saved at that time with another weight, or for another member"
             isOn={includesPossibleDuplicates}
             onChange={setIncludesPossibleDuplicates}
           />

@@ -1,13 +1,11 @@
-import {
-  getLatestImportTime,
-  insertImportedReadings,
-  insertImportRecord,
-} from '@/db/importQueries';
+import { getLatestImportTime, insertImportRecord } from '@/db/importQueries';
+import { insertImportedReadings } from '@/db/insertImportedReadings';
 import { getMember } from '@/db/memberQueries';
 import { createStatusCounts, getRowStatus, type StatusCounts } from '@/domain/import/duplicates';
 import { countRows, createImportedReadings, type ImportRow } from '@/domain/import/importRow';
 import type { ImportSource } from '@/domain/readings/reading';
 
+import { writeInBulk } from './writeInBulk';
 import type { Dependencies } from '../accountContext';
 import { BATCH_ROW_COUNT, type ProgressOptions, reportProgress } from '../progress';
 import { loadSavedWeighIns } from './loadSavedWeighIns';
@@ -40,12 +38,14 @@ const ID_PREFIX_LENGTH = 12;
  * sync, but they reach no goal and no health service.
  */
 export async function importRows(
-  { clock, crypto, database }: Dependencies<'clock' | 'crypto' | 'database'>,
+  dependencies: Dependencies<'clock' | 'crypto' | 'database' | 'logError'>,
   { importSource, sourceName, assignments, includesPossibleDuplicates }: ImportRequest,
   options: ProgressOptions = {},
 ): Promise<ImportResult> {
+  const { clock, crypto } = dependencies;
+  const rowCount = countRows(assignments);
   await reportProgress(options, 0);
-  return database.write('user', async (db) => {
+  return writeInBulk(dependencies, rowCount, async (db) => {
     const savedWeighIns = await loadSavedWeighIns(db, assignments, options);
     const origin = { importSource, now: clock.getTime() };
     const importedAt = Math.max(origin.now, (await getLatestImportTime(db)) + 1);
@@ -72,7 +72,7 @@ export async function importRows(
         addedRows.push(...newRows);
         addedCount += newRows.length;
         visitedCount += batch.length;
-        await reportProgress(options, visitedCount / countRows(assignments));
+        await reportProgress(options, visitedCount / rowCount);
       }
       if (addedRows.length > 0) {
         await insertImportRecord(db, { ...record, memberId, readingCount: addedRows.length });

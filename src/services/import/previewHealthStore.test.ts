@@ -58,3 +58,11 @@ it('keeps a weight whose body fat is out of range', async () => {
     report: { omittedFatCount: 1 },
   });
 });
+
+it('reports a denied read', async () => {
+  context.healthStore.requestReadAccess = async () => [];
+  expect(await previewSamples([createSample(1, 80)])).toEqual({
+    status: 'healthProblem',
+    reason: 'denied',
+  });
+});

@@ -1,4 +1,6 @@
-import { insertExportJob } from '@/db/exportQueries';
+import { eq } from 'drizzle-orm';
+
+import { insertExportJobs } from '@/db/exportQueries';
 import { countRemainingReadings, listPastImports } from '@/db/importQueries';
 import { countReadings, findLatestReading } from '@/db/readingQueries';
 import { exportJobs } from '@/db/schema/exportJobs';
@@ -54,10 +56,26 @@ it('queues the deletes for upload', async () => {
 });
 
 it('removes a reading from the health store that it was sent to', async () => {
-  await context.database.write('local', (db) => insertExportJob(db, latestReading, 'healthStore'));
+  await context.database.write('local', (db) =>
+    insertExportJobs(db, 'healthStore', eq(readings.id, latestReading.id)),
+  );
   await undoImport(context, importedAt);
   expect(await context.database.read((db) => db.select().from(exportJobs))).toMatchObject([
     { action: 'delete' },
+  ]);
+});
+
+it('clears a goal that only an imported reading had reached', async () => {
+  const goal = {
+    targetWeightKg: 80,
+    goalDirection: 'lose',
+    goalSetAt: 0,
+    goalReachedAt: latestReading.takenAt,
+  };
+  await context.database.write('sync', (db) => db.update(members).set(goal));
+  await undoImport(context, importedAt);
+  expect(await context.database.read((db) => db.select().from(members))).toMatchObject([
+    { goalReachedAt: null },
   ]);
 });
 

@@ -1,1 +1,0 @@
-export { type ProgressOptions, reportProgress } from '../progress';

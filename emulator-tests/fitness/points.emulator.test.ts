@@ -1,6 +1,7 @@
 import { countExportJobs, countRefusedRemovals } from '@/db/exportQueueQueries';
 import { createFitnessFunctions } from '@/services/exports/fitnessFunctions';
 import { FUNCTION_TIMEOUT_MS } from '@/services/exports/fitnessPoints';
+import { TEST_TIME } from '@testing/FakeClock';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addScaleReading } from '@testing/testContext';
 import { createTestPlatform } from '@testing/testPlatform';
@@ -14,6 +15,7 @@ describe('a reading', () => {
   it('becomes a weight in grams and a body-fat percentage at its local time', async () => {
     const { context, sam, service, googleUser } = await createLinkedPhone();
     const { fatPct } = await addScaleReading(context, sam, {
+      takenAt: TEST_TIME,
       weightKg: 71.4,
       utcOffsetMinutes: 540,
     });

@@ -22,6 +22,20 @@ test('acceptance 5: AM/PM plots a 07:00 and a 21:00 reading in separate series',
   await expect(phone.getText(/, 9:00\sPM$/)).toBeVisible();
 });
 
+test('an earlier period stays after a visit to another tab', async ({ phone }) => {
+  await phone.createSampleHousehold(45);
+  await phone.tapButton(/^Body fat, /);
+  await phone.tapButton('Previous period');
+  await expect(phone.getButton('Next period')).toBeEnabled();
+
+  await phone.openTab('Measurement');
+  await phone.openTab('Trend');
+  await phone.selectOption('BMI');
+
+  await expect(getChart(phone)).toHaveAccessibleName(/^BMI, /);
+  await expect(phone.getButton('Next period')).toBeEnabled();
+});
+
 test('a tile opens its metric again after another metric was chosen', async ({ phone }) => {
   await phone.createSampleHousehold(10);
   await phone.tapButton(/^Body fat, /);

@@ -1,6 +1,13 @@
+import type { MemberFields } from '@/domain/members/member';
+
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
-import { addPastReadings, dragAcrossChart, getChart } from '../support/trendSteps';
+import {
+  addPastReadings,
+  createOfflineHousehold,
+  dragAcrossChart,
+  getChart,
+} from '../support/trendSteps';
 
 const LONG_NAME = 'Maximiliana Wolfeschlegelstein';
 
@@ -22,14 +29,15 @@ async function captureDrag(phone: Phone, name: string): Promise<void> {
 }
 
 test('ranges and metrics', async ({ phone }) => {
-  await phone.createSampleHousehold(430);
-  await phone.setOnline(false);
+  test.slow();
+  await createOfflineHousehold(phone);
   await phone.openTab('Trend');
   await expect(getChart(phone)).toBeVisible();
   await phone.saveScreenshot('trend-30-days');
   await captureDrag(phone, '30-days-drag');
   await captureOptions(phone, '7-days', ['7 days']);
   await captureOptions(phone, '90-days', ['90 days']);
+  await captureOptions(phone, 'all', ['All']);
   await captureOptions(phone, '1-year', ['1 year']);
   await captureOptions(phone, 'am-pm-1-year', ['AM/PM']);
   await phone.updateSettings({ themeColour: 'violet' });
@@ -71,6 +79,30 @@ test('few readings', async ({ phone }) => {
   await phone.updateSettings({ massUnit: 'lb' });
   await expect(phone.getText('551.2')).toBeVisible();
   await phone.saveScreenshot('trend-few-outlier-in-pounds');
+});
+
+test('a changed formula and hidden numbers', async ({ phone }) => {
+  await phone.createAccount();
+  const { id } = await phone.page.evaluate(() => preview.addMember());
+  const editMember = (change: Partial<MemberFields>): Promise<void> =>
+    phone.page.evaluate(
+      async (edit) => (await preview.getServices()).members.editMember(edit.id, edit.change),
+      { id, change },
+    );
+  const weighIns = Array.from({ length: 20 }, (_, daysAgo) => ({
+    daysAgo,
+    weightKg: 76 + Math.sin(daysAgo) / 2,
+  }));
+  await addPastReadings(phone, 'Sam', weighIns.slice(8));
+  await editMember({ formula: 'jebb' });
+  await addPastReadings(phone, 'Sam', weighIns.slice(1, 8));
+  await phone.tapButton(/^Body fat, /);
+  await expect(phone.getText('Formula changed').last()).toBeVisible();
+  await phone.saveScreenshot('trend-method-change');
+
+  await editMember({ hidesNumbers: true });
+  await expect(getChart(phone)).toBeHidden();
+  await phone.saveScreenshot('trend-state-hidden');
 });
 
 test('loading and error', async ({ phone }) => {

@@ -27,6 +27,14 @@ export async function addPastReadings(
   );
 }
 
+/** Creates the sample household with Sam's eight years, offline so that nothing uploads. */
+export async function createOfflineHousehold(phone: Phone): Promise<void> {
+  await phone.createAccount();
+  await phone.getField('Name').waitFor();
+  await phone.setOnline(false);
+  await phone.page.evaluate(() => preview.addSampleHousehold());
+}
+
 /** The plot. Its accessible name is the chart's text summary. */
 export function getChart(phone: Phone): Locator {
   return phone.page.getByTestId('trend-summary');

@@ -1,14 +1,13 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { CartesianChart } from 'victory-native';
 
 import { parseIsoDate } from '@/domain/time/localTime';
 import { renderWithServices } from '@testing/renderScreen';
 import { createTestContext } from '@testing/testContext';
 
+import { ChartCanvas } from './ChartCanvas';
 import { WeightTrendCard } from './WeightTrendCard';
 
-const PLOT_WIDTH = 300;
 const WEIGHTS = [
   { day: parseIsoDate('2026-12-10'), weightKg: 80 },
   { day: parseIsoDate('2026-12-25'), weightKg: 79 },
@@ -19,15 +18,12 @@ async function renderCard(weights = WEIGHTS) {
   const context = await createTestContext();
   await renderWithServices(context, <WeightTrendCard weights={weights} />);
   const plot = screen.getByTestId('trend-summary');
-  await act(async () =>
-    fireEvent(plot, 'layout', { nativeEvent: { layout: { width: PLOT_WIDTH } } }),
-  );
   return { context, plot };
 }
 
 /** `fireGestureHandler` always ends the gesture, so a drag in progress calls the handler itself. */
 function dragTo(x) {
-  act(() => getByGestureTestId('chart-drag').handlers.onUpdate({ x }));
+  return act(async () => getByGestureTestId('chart-drag').handlers.onUpdate({ x }));
 }
 
 it('summarises the chart as text', async () => {
@@ -53,30 +49,40 @@ it('has not enough data in a range with one point', async () => {
 
 it('shows the date and value of the point nearest to a drag', async () => {
   await renderCard();
-  dragTo(120);
-  expect(screen.getByText('Fri, Dec 25')).toBeOnTheScreen();
-  expect(screen.getByLabelText('79.0 kg')).toBeOnTheScreen();
+  await dragTo(120);
+  expect(screen.getByText('Trend on Dec 25 · scale 79.0 kg')).toBeOnTheScreen();
 });
 
-it('returns to the last point when the drag ends', async () => {
+it('clears the selected point when the range changes', async () => {
   await renderCard();
-  dragTo(120);
-  act(() => getByGestureTestId('chart-drag').handlers.onEnd());
-  expect(screen.getByLabelText('77.5 kg')).toBeOnTheScreen();
+  await dragTo(120);
+  fireEvent.press(screen.getByRole('radio', { name: '90 days' }));
+  expect(screen.getByText('Trend today · scale 77.5 kg')).toBeOnTheScreen();
+});
+
+it('leaves out weights and days that are out of range', async () => {
+  const { plot } = await renderCard([
+    { day: -1e12, weightKg: 80 },
+    { day: WEIGHTS[0].day - 1, weightKg: 1e12 },
+    ...WEIGHTS,
+    { day: 1e12, weightKg: 80 },
+  ]);
+  fireEvent.press(screen.getByRole('radio', { name: 'All' }));
+  expect(plot).toHaveAccessibleName(/Dec 10 – Jan 8\. Daily: 3 points/);
 });
 
 it('plays one haptic for each point that a drag reaches', async () => {
   const { context } = await renderCard();
   const playSelection = jest.spyOn(context.haptics, 'playSelection');
-  [0, 10, 140, 160].forEach(dragTo);
+  for (const x of [0, 10, 140, 160]) await dragTo(x);
   expect(playSelection).toHaveBeenCalledTimes(2);
 });
 
 it('does not render the canvas again during a drag', async () => {
   await renderCard();
-  const propsBefore = screen.UNSAFE_getByType(CartesianChart).props;
-  dragTo(120);
-  expect(screen.UNSAFE_getByType(CartesianChart).props).toBe(propsBefore);
+  const propsBefore = screen.UNSAFE_getByType(ChartCanvas).props;
+  await dragTo(120);
+  expect(screen.UNSAFE_getByType(ChartCanvas).props).toBe(propsBefore);
 });
 
 it('steps through the points with a screen reader', async () => {

@@ -1,6 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 
-import type { GoalDirection, SettledDirection } from './goal';
+import type { Goal, GoalDirection, SettledDirection } from './goal';
 import { calculateDelta } from '../metrics/delta';
 import type { WeighIn } from '../readings/reading';
 import { getDifferenceGrams, type MassUnit } from '../units/units';
@@ -31,6 +31,18 @@ export function suggestDirection(
   const minDistanceGrams = now - takenAt <= millisecondsInWeek ? 0 : MIN_CLEAR_DISTANCE_GRAMS;
   if (getDifferenceGrams(weightKg, targetWeightKg) <= minDistanceGrams) return null;
   return compareWithTarget(weightKg, targetWeightKg);
+}
+
+/** Returns the direction that the Goal form shows for the typed target until the user chooses one. */
+export function preselectDirection(
+  goal: Goal | null,
+  latestReading: WeighIn | null,
+  targetWeightKg: number | null,
+  now: number,
+): SettledDirection | null {
+  const savedDirection = goal && goal.direction !== 'pending' ? goal.direction : null;
+  if (targetWeightKg === null || targetWeightKg === goal?.targetWeightKg) return savedDirection;
+  return suggestDirection(latestReading, targetWeightKg, now) ?? savedDirection;
 }
 
 /** Returns the direction that release 1.0, which stored none, derived from `reading`. */

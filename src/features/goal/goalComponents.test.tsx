@@ -1,14 +1,14 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { getMember } from '@/db/memberQueries';
 import { ProtectionContext } from '@/hooks/useContentVisibility';
 import { useSelectedMember } from '@/hooks/useMembers';
 import { isGoalBannerDue } from '@/services/goal/goalBanner';
 import { renderScreen } from '@testing/renderScreen';
-import { createWeightHistory, STEADY_LOSS_KG } from '@testing/weightHistory';
+import { createWeightHistory } from '@testing/weightHistory';
 
 import { GoalProgress } from './GoalProgress';
 import { GoalReachedBanner } from './GoalReachedBanner';
-import { GoalSummaryCard } from './GoalSummaryCard';
 
 function GoalComponents({ route }) {
   const member = useSelectedMember();
@@ -16,14 +16,19 @@ function GoalComponents({ route }) {
     <ProtectionContext value={route.params}>
       <GoalReachedBanner member={member} />
       <GoalProgress member={member} />
-      <GoalSummaryCard member={member} />
     </ProtectionContext>
   );
 }
 
-async function renderComponents(weightsKg, { targetWeightKg = 73, visibility = 'visible' } = {}) {
-  const { context, member, readings } = await createWeightHistory(weightsKg, { targetWeightKg });
-  const isBannerDue = () => act(() => context.database.read((db) => isGoalBannerDue(db, member)));
+async function renderComponents(weightsKg, { visibility = 'visible', ...profile } = {}) {
+  const { context, member, readings } = await createWeightHistory(weightsKg, {
+    targetWeightKg: 73,
+    ...profile,
+  });
+  const isBannerDue = () =>
+    act(() =>
+      context.database.read(async (db) => isGoalBannerDue(db, await getMember(db, member.id))),
+    );
   return {
     readings,
     isBannerDue,
@@ -38,28 +43,15 @@ describe('GoalProgress', () => {
     expect(screen.getByText('3.4 kg to 73.0')).toBeOnTheScreen();
   });
 
-  it('does not display a remainder of 0.0', async () => {
+  it('is complete when the weight is displayed like the target', async () => {
     await renderComponents([75, 73.04], { targetWeightKg: 72.96 });
-    expect(await screen.findByText('Almost there')).toBeOnTheScreen();
+    expect(await screen.findByText('At your target')).toBeOnTheScreen();
   });
 
-  it('opens Goal for a member without a target', async () => {
+  it('opens the Goal form for a member without a target', async () => {
     const { openedRoutes } = await renderComponents([76], { targetWeightKg: null });
     fireEvent.press(await screen.findByRole('button', { name: 'Set a goal' }));
-    expect(openedRoutes).toMatchObject([{ name: 'Goal' }]);
-  });
-});
-
-describe('GoalSummaryCard', () => {
-  it('shows the arrival', async () => {
-    await renderComponents(STEADY_LOSS_KG);
-    expect(await screen.findByText('73.0 kg around early March')).toBeOnTheScreen();
-  });
-
-  it('is absent without a forecast', async () => {
-    await renderComponents([81.1, 76.4]);
-    await screen.findByText('58% of goal');
-    expect(screen.queryByText(/around/)).toBeNull();
+    expect(openedRoutes).toMatchObject([{ name: 'GoalEdit' }]);
   });
 });
 
@@ -79,6 +71,12 @@ describe('GoalReachedBanner', () => {
 
   it('stays due behind the lock', async () => {
     const { isBannerDue } = await renderComponents([75, 73], { visibility: 'locked' });
+    await screen.findByText('100% of goal');
+    expect(await isBannerDue()).toBe(true);
+  });
+
+  it('stays due while the numbers are hidden', async () => {
+    const { isBannerDue } = await renderComponents([75, 73], { hidesNumbers: true });
     await screen.findByText('100% of goal');
     expect(await isBannerDue()).toBe(true);
   });

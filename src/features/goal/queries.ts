@@ -35,6 +35,8 @@ export function useGoalOverview(member: Member): UseQueryResult<GoalOverview | n
 export interface GoalFormData {
   goal: Goal | null;
   latestReading: WeighIn | null;
+  /** The time of loading. */
+  now: number;
 }
 
 /** Keeps its data while a sync changes the goal, so that the form stays mounted. */
@@ -47,6 +49,7 @@ export function useGoalFormData(member: Member): UseQueryResult<GoalFormData> {
     async (db) => ({
       goal: await loadGoal(db, member, clock.getTime(), massUnit),
       latestReading: await findCurrentWeighIn(db, member.id, clock.getTime()),
+      now: clock.getTime(),
     }),
     { keepsPreviousData: true },
   );

@@ -24,18 +24,58 @@ it('shows the lowest, average and highest values', async () => {
   expect(highest).toHaveTextContent('Highest78.0kg');
 });
 
-it('shows the change over the period', async () => {
+it('leads with the trend weight and names the reading', async () => {
   await renderTrend([78, 77.5, 76.4]);
-  expect(await screen.findByLabelText('−1.6 kg')).toBeOnTheScreen();
+  expect(await screen.findByText('Trend today · scale 76.4 kg')).toBeOnTheScreen();
+  expect(screen.getByLabelText('77.1 kg')).toBeOnTheScreen();
 });
 
-it('shows the difference of the AM and PM averages', async () => {
-  const { context, member } = await createWeightHistory([77, 76]);
+it('shows the change of the trend weight over the period', async () => {
+  await renderTrend([78, 77.5, 76.4]);
+  expect(await screen.findByLabelText('−0.9 kg')).toBeOnTheScreen();
+});
+
+it('compares AM and PM on the days that have both', async () => {
+  const { context, member } = await createWeightHistory([80, 77, 76]);
   const takenAt = context.clock.getTime() - millisecondsInDay / 2;
-  await addScaleReading(context, member, { takenAt, weightKg: 77.3 });
+  await addScaleReading(context, member, { takenAt, weightKg: 77.6 });
   await renderScreen(context, TrendScreen);
   await pressControl('radio', 'AM/PM');
-  expect(await screen.findByLabelText('+0.8 kg')).toBeOnTheScreen();
+  expect(await screen.findByLabelText('+0.6 kg')).toBeOnTheScreen();
+});
+
+it('opens the reading of a selected point', async () => {
+  const { context, readings } = await createWeightHistory([78, 77]);
+  const { openedRoutes } = await renderScreen(context, TrendScreen);
+  const swipeDown = { nativeEvent: { actionName: 'decrement' } };
+  fireEvent(await screen.findByTestId('trend-summary'), 'accessibilityAction', swipeDown);
+  await pressControl('button', 'Open reading');
+  expect(openedRoutes).toMatchObject([
+    { name: 'ReadingDetail', params: { readingId: readings[1].id } },
+  ]);
+});
+
+it('goes to a month from the period’s title', async () => {
+  await renderTrend(Array(12).fill(77));
+  await pressControl('button', /Dec 10 – Jan 8/);
+  await pressControl('radio', '2026');
+  fireEvent.press(await screen.findByLabelText(/^December 2026/));
+  expect(await screen.findByText('Dec 2 – Dec 31')).toBeOnTheScreen();
+});
+
+it('keeps the date when the range and the metric change', async () => {
+  await renderTrend(Array(33).fill(77));
+  await pressControl('button', 'Previous period');
+  await screen.findByText('Nov 10 – Dec 9');
+  await pressControl('radio', '7 days');
+  await pressControl('radio', 'BMI');
+  expect(await screen.findByLabelText(/^BMI, Dec 3 – Dec 9\./)).toBeOnTheScreen();
+});
+
+it('shows no weight of a member who hides the numbers', async () => {
+  await renderTrend([78, 77], { hidesNumbers: true });
+  await screen.findByRole('button', { name: 'Show my numbers' });
+  expect(screen.queryByText(/kg/)).toBeNull();
 });
 
 it('opens on the metric of the route', async () => {
@@ -54,9 +94,9 @@ it('labels the goal line', async () => {
   expect(await screen.findByText('Goal 73.0 kg')).toBeOnTheScreen();
 });
 
-it('opens Goal from a goal without a forecast', async () => {
+it('opens Goal', async () => {
   const { openedRoutes } = await renderTrend([78, 77], { targetWeightKg: 73 });
-  await pressControl('button', /20% of goal/);
+  await pressControl('button', /Your goal/);
   expect(openedRoutes).toMatchObject([{ name: 'Goal' }]);
 });
 
@@ -94,6 +134,7 @@ it('skips empty periods to reach earlier readings', async () => {
 it('loads again after a failure', async () => {
   const { context } = await createWeightHistory([78, 77]);
   await renderScreen(context, TrendScreen);
+  await screen.findByTestId('trend-summary');
   context.sqlite.onStatement = () => {
     throw new Error('disk I/O error');
   };
@@ -102,4 +143,5 @@ it('loads again after a failure', async () => {
   context.sqlite.onStatement = undefined;
   fireEvent.press(retryButton);
   expect(await screen.findByLabelText(/^BMI, /)).toBeOnTheScreen();
+  expect(context.loggedErrors.splice(0)).toHaveLength(1);
 });

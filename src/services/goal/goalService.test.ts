@@ -23,7 +23,7 @@ async function createHistory(weightsKg, targetWeightKg = null) {
     saveTarget: (target) =>
       createMemberService(context).editMember(member.id, { targetWeightKg: target }),
     saveGoal: (input) =>
-      service.saveGoal(member.id, { targetWeightKg, direction: 'lose', goalSetAt: null, ...input }),
+      service.saveGoal(member.id, { targetWeightKg, direction: 'lose', start: null, ...input }),
     readMember: () => database.read((db) => getMember(db, member.id)),
     readGoal: () =>
       database.read(async (db) =>
@@ -82,7 +82,7 @@ describe('saveGoal', () => {
 
   it('counts the readings since an earlier start', async () => {
     const { readings, saveGoal, readGoal } = await createHistory([110, 100, 85]);
-    await saveGoal({ targetWeightKg: 80, goalSetAt: readings[1].takenAt });
+    await saveGoal({ targetWeightKg: 80, start: readings[1].takenAt });
     expect(await readGoal()).toMatchObject({ progressPercent: 75 });
   });
 
@@ -94,13 +94,13 @@ describe('saveGoal', () => {
 
   it('keeps goalReachedAt when only the start moves back', async () => {
     const { readings, saveGoal, readMember } = await createHistory([77, 74], 75);
-    await saveGoal({ goalSetAt: 0 });
+    await saveGoal({ start: 0 });
     expect(await readMember()).toMatchObject({ goalReachedAt: readings[1].takenAt });
   });
 
   it('clears goalReachedAt when the goal starts again', async () => {
-    const { context, saveGoal, readMember } = await createHistory([77, 74], 75);
-    await saveGoal({ goalSetAt: context.clock.getTime() });
+    const { saveGoal, readMember } = await createHistory([77, 74], 75);
+    await saveGoal({ start: 'now' });
     expect(await readMember()).toMatchObject({ goalReachedAt: null });
   });
 });

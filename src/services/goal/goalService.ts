@@ -6,11 +6,14 @@ import { createRetryingTask } from '../retryingTask';
 import { hasReadingAtTarget, loadGoal } from './loadGoal';
 import { findUnstoredDirection, storeGoalDirection } from './storeGoalDirection';
 
+/** An instant, or the time of saving. */
+export type GoalStart = number | 'now';
+
 export interface GoalInput {
   targetWeightKg: number;
   direction: SettledDirection;
   /** Null keeps the start of a goal in the same direction, and starts any other goal now. */
-  goalSetAt: number | null;
+  start: GoalStart | null;
 }
 
 /** In the background, it stores the direction of a goal after an upgrade, a restore or an import. */
@@ -47,13 +50,13 @@ export function createGoalService(
       directionTask.stop();
     },
 
-    saveGoal: (memberId, { targetWeightKg, direction, goalSetAt: chosenStart }) =>
+    saveGoal: (memberId, { targetWeightKg, direction, start }) =>
       database.write('user', async (db) => {
         const now = clock.getTime();
         const { massUnit } = settings.getState();
         const member = await getMember(db, memberId);
         const goal = await loadGoal(db, member, now, massUnit);
-        const goalSetAt = chosenStart ?? getKeptStart(goal, direction) ?? now;
+        const goalSetAt = start === 'now' ? now : (start ?? getKeptStart(goal, direction) ?? now);
         const target = { memberId, targetWeightKg, direction, goalSetAt };
         const isStillReached =
           goal?.targetWeightKg === targetWeightKg &&

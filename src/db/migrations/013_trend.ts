@@ -26,7 +26,12 @@ export const trendMigration = `
     PRIMARY KEY (member_id, day)
   ) WITHOUT ROWID;
 
-  CREATE TRIGGER invalidate_trend_on_insert AFTER INSERT ON readings BEGIN
+  CREATE INDEX readings_with_note ON readings (member_id, taken_at, created_at, id)
+    WHERE note IS NOT NULL;
+
+  -- The condition is much cheaper than the DELETE, which matters for each row of an import.
+  CREATE TRIGGER invalidate_trend_on_insert AFTER INSERT ON readings
+  WHEN EXISTS (SELECT 1 FROM trend_states WHERE member_id = new.member_id) BEGIN
     ${buildInvalidation('new')}
   END;
 

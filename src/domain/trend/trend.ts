@@ -77,16 +77,17 @@ export function createWeightSeries(
 
 export function buildTrend(values: TrendValues): Trend {
   const { period, series } = values;
-  const allValues = listValues(listPoints(values));
   const maxPointCount = period.range === 'all' ? MAX_POINT_COUNT / series.length : Infinity;
+  const drawnSeries = series.map(({ id, points }) => ({
+    id,
+    points: downsamplePoints(points, period, maxPointCount),
+    average: calculateAverage(listValues(points)),
+  }));
+  const drawnValues = drawnSeries.flatMap(({ points }) => listValues(points));
   return {
     ...values,
-    series: series.map(({ id, points }) => ({
-      id,
-      points: downsamplePoints(points, period, maxPointCount),
-      average: calculateAverage(listValues(points)),
-    })),
-    extent: allValues.length === 0 ? null : getExtent(allValues),
+    series: drawnSeries,
+    extent: drawnValues.length === 0 ? null : getExtent(drawnValues),
     halfDayDelta: calculateHalfDayDelta(series),
   };
 }

@@ -11,7 +11,7 @@ import { BackupScreen } from '@/features/backup';
 import { CsvExportScreen, CsvImportScreen } from '@/features/csv';
 import { EstimatesScreen, CalibrationScreen } from '@/features/estimates';
 import { FriendDetailScreen, FriendsScreen } from '@/features/friends';
-import { GoalScreen } from '@/features/goal';
+import { GoalScreen, GoalEditScreen } from '@/features/goal';
 import { HistoryScreen, ReadingDetailScreen } from '@/features/history';
 import { IntegrationsScreen } from '@/features/integrations';
 import { PasscodeScreen } from '@/features/lock';
@@ -55,6 +55,7 @@ export function RootNavigator(): ReactElement {
         <Stack.Screen name="Estimates" component={EstimatesScreen} />
         <Stack.Screen name="FriendDetail" component={FriendDetailScreen} />
         <Stack.Screen name="Goal" component={GoalScreen} />
+        <Stack.Screen name="GoalEdit" component={GoalEditScreen} />
         <Stack.Screen name="Integrations" component={IntegrationsScreen} />
         <Stack.Screen name="ManualEntry" component={ManualEntryScreen} />
         <Stack.Screen name="MemberEdit" component={MemberEditScreen} />

@@ -18,7 +18,7 @@ test('acceptance 1: a scale reading fills 11 tiles within 10 s and is in History
   const tilesWithValues = page.getByTestId('metric-tile').and(page.getByLabel(/, \d/));
   await expect(tilesWithValues).toHaveCount(11, { timeout: READING_TIMEOUT_MS });
   await phone.openTab('History');
-  await expect(page.getByTestId('history-row')).toHaveAccessibleName(/^Scale Today .* 76\.4 kg/);
+  await expect(page.getByTestId('history-row')).toHaveAccessibleName(/^Today Scale .* 76\.4 kg/);
 });
 
 test('acceptance 2: a reading without impedance shows only weight and BMI', async ({

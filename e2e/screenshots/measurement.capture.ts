@@ -1,5 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
+import { openCompletedBackup } from '../support/backupSteps';
 import { expect, test } from '../support/fixtures';
 import { sendStableFrame } from '../support/scaleSteps';
 import { getSwitch } from '../support/settingsSteps';
@@ -128,6 +129,26 @@ test('household', async ({ phone }) => {
 
   await sendStableFrame(phone, { weightKg: 78.6, impedanceOhm: 520 });
   await phone.saveScreenshot('measurement-hidden-confirmation');
+});
+
+test('unfinished restore', async ({ phone, otherPhone }) => {
+  await phone.createSampleHousehold(5);
+  await openCompletedBackup(phone);
+
+  await otherPhone.launchApp();
+  await otherPhone.page.route(/google\.firestore.*Listen/, async (route) => {
+    if (!route.request().postData()?.includes('readings')) await route.fallback();
+  });
+  await otherPhone.signIn(phone.credentials);
+  await otherPhone.tapButton('Finish in the background');
+  await otherPhone.pairScale();
+  await otherPhone.saveScreenshot('measurement-restoring');
+
+  await sendStableFrame(otherPhone, { weightKg: 76.4, impedanceOhm: 520 });
+  await otherPhone.saveScreenshot('measurement-restoring-confirmation');
+
+  await otherPhone.tapButton('Save for Sam');
+  await otherPhone.saveScreenshot('measurement-restoring-saved');
 });
 
 test('missing composition', async ({ phone }) => {

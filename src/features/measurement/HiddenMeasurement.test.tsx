@@ -53,6 +53,13 @@ describe('after "Show my numbers"', () => {
     expect(await screen.findByText('Show my numbers')).toBeOnTheScreen();
   });
 
+  it("hides them while the next member's tiles load", async () => {
+    jest.spyOn(context.database, 'read').mockReturnValue(new Promise(() => {}));
+    await pressEnabledButton('Switch to Sam');
+    await screen.findByLabelText('Member: Sam');
+    expect(screen.queryByLabelText('Weight, 62.0 kg')).toBeNull();
+  });
+
   it('hides them after a change of member', async () => {
     await pressEnabledButton('Switch to Sam');
     await pressEnabledButton('Switch to Maya');

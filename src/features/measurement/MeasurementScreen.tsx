@@ -1,13 +1,13 @@
 import { type ReactElement, useEffect } from 'react';
 import { useStore } from 'zustand';
 
-import { QueryView } from '@/components/ui/QueryView';
+import { QueryView, Skeleton } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { PausedAlarmsNotice } from '@/features/alarms';
 import { RestoreNotice } from '@/features/backup';
 import { GoalReachedBanner } from '@/features/goal';
 import { useIsInForeground } from '@/hooks/useIsInForeground';
-import { useSelectedMember } from '@/hooks/useMembers';
+import { useMember, useSelectedMember } from '@/hooks/useMembers';
 import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { useServices } from '@/hooks/useServices';
 
@@ -20,6 +20,8 @@ import { useMeasurement } from './queries';
 import { ScaleStatusBar } from './ScaleStatusBar';
 import { SupersededReadingPrompt } from './SupersededReadingPrompt';
 import { WeighInOverlay } from './WeighInOverlay';
+
+const SKELETON_HEIGHTS = [138, 258, 134];
 
 export function MeasurementScreen(): ReactElement {
   const member = useSelectedMember();
@@ -51,8 +53,12 @@ export function MeasurementScreen(): ReactElement {
 
 function VisibleMeasurement({ memberId }: { memberId: string }): ReactElement {
   const query = useMeasurement(memberId);
+  const { areNumbersHidden } = useNumberVisibility();
+  // Until the query has loaded, its data is the previous member's.
+  const shownMember = useMember(query.data?.latest.memberId);
+  if (shownMember && areNumbersHidden(shownMember)) return <Skeleton heights={SKELETON_HEIGHTS} />;
   return (
-    <QueryView query={query} skeletonHeights={[138, 258, 134]}>
+    <QueryView query={query} skeletonHeights={SKELETON_HEIGHTS}>
       {(measurement) =>
         measurement ? (
           <>

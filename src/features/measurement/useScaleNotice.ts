@@ -6,7 +6,7 @@ import { formatRange } from '@/domain/metrics/metricInput';
 import { METRICS } from '@/domain/metrics/metrics';
 import type { Reading } from '@/domain/readings/reading';
 import { useBluetoothWarning } from '@/features/scale';
-import { useScaledWidth } from '@/hooks/useIsCompact';
+import { useIsCompact, useScaledWidth } from '@/hooks/useIsCompact';
 import { useSelectedMember } from '@/hooks/useMembers';
 import { useServices, useSetting } from '@/hooks/useServices';
 
@@ -24,6 +24,7 @@ export function useScaleNotice(
   const navigation = useNavigation();
   const { scale } = useServices();
   const member = useSelectedMember();
+  const isCompact = useIsCompact();
   const scaledWidth = useScaledWidth();
   const massUnit = useSetting('massUnit');
   const device = useStore(scale, (state) => state.device);
@@ -59,7 +60,8 @@ export function useScaleNotice(
     const hasRoom = scaledWidth >= minScaledWidth && member.name.length <= maxNameLength;
     const message = hasRoom ? `Saved for ${member.name}` : 'Saved';
     const action = { label: `Not ${member.name}?`, onPress: onMoveReading };
-    return { ...notice, icon: 'checkmark-circle', message, action };
+    const text = isCompact ? { title: 'Saved' } : { message };
+    return { ...notice, icon: 'checkmark-circle', ...text, action };
   }
   if (result?.type === 'duplicate' && result.memberId === member.id) {
     return { ...notice, icon: 'checkmark-circle', message: 'Already saved' };

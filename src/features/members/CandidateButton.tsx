@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { Touchable, type TouchableProps } from '@/components/ui/Touchable';
 import { getLastWeight, type MemberCandidate } from '@/domain/recognition/candidates';
@@ -19,12 +20,15 @@ const MIN_WIDTH = 116;
 interface CandidateButtonProps extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   candidate: MemberCandidate;
   isSuggested: boolean;
+  /** Puts the text beside the avatar, for a button that has a row to itself. */
+  isWide: boolean;
   onPress(): void;
 }
 
 export function CandidateButton({
   candidate,
   isSuggested,
+  isWide,
   ...props
 }: CandidateButtonProps): ReactElement {
   const styles = useStyles();
@@ -40,6 +44,7 @@ export function CandidateButton({
     return `Last ${formatMetric('weightKg', lastWeightKg, massUnit)}`;
   }
 
+  const align = isWide ? undefined : 'center';
   const description = describeLastWeight();
   return (
     <Touchable
@@ -47,18 +52,21 @@ export function CandidateButton({
       accessibilityHint={isSuggested ? `Suggested. ${description}` : description}
       style={[
         styles.button,
+        isWide && styles.wide,
         isSuggested && styles.suggested,
         { flexBasis: MIN_WIDTH * Math.max(fontScale, 1) },
       ]}
       {...props}
     >
       <Avatar member={candidate} size={60} />
-      <Text variant="button" align="center" numberOfLines={2} style={styles.name}>
-        {candidate.name}
-      </Text>
-      <Text variant="caption" color="foregroundSecondary" align="center">
-        {description}
-      </Text>
+      <Column gap={2} style={styles.text}>
+        <Text variant="button" align={align} numberOfLines={2} style={styles.name}>
+          {candidate.name}
+        </Text>
+        <Text variant="caption" color="foregroundSecondary" align={align}>
+          {description}
+        </Text>
+      </Column>
     </Touchable>
   );
 }
@@ -66,6 +74,7 @@ export function CandidateButton({
 const useStyles = createStylesHook(({ colors, getTint }) => ({
   button: {
     flexGrow: 1,
+    gap: 8,
     alignItems: 'center',
     justifyContent: 'flex-start',
     paddingHorizontal: 2,
@@ -77,5 +86,13 @@ const useStyles = createStylesHook(({ colors, getTint }) => ({
     backgroundColor: colors.surfaceInset,
   },
   suggested: { ...getTint('accent'), borderColor: colors.accent },
-  name: { marginTop: 8, marginBottom: 2, fontSize: 18, lineHeight: 24 },
+  wide: {
+    flexDirection: 'row',
+    justifyContent: 'center',
+    gap: 14,
+    paddingHorizontal: 12,
+    paddingTop: 12,
+  },
+  text: { flexShrink: 1, maxWidth: '100%' },
+  name: { fontSize: 18, lineHeight: 24 },
 }));

@@ -52,12 +52,13 @@ export function OwnerChoices({
   return (
     <Column gap={6}>
       <Row align="stretch" gap={CARD_GAP} wraps>
-        {options.map((candidate) => (
+        {options.map((candidate, index) => (
           <CandidateButton
             key={candidate.id}
             candidate={candidate}
             aria-label={`${reading.needsConfirmation ? 'Save for' : 'Move to'} ${candidate.name}`}
             isSuggested={candidate === suggestion}
+            isWide={index === options.length - 1 && index % 2 === 0}
             disabled={isDisabled}
             onPress={() => onAssign(candidate)}
           />

@@ -49,7 +49,6 @@ export function ScaleCheckScreen({ navigation }: StackScreenProps<'ScaleCheck'>)
       <Button
         label={isRunning ? 'Checking…' : 'Check again'}
         icon={isRunning ? undefined : 'refresh'}
-        variant={check.failure ? 'filled' : 'tinted'}
         disabled={isRunning}
         onPress={restartCheck}
       />

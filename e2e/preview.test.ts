@@ -25,3 +25,9 @@ test('the preview uses the write-ahead log that the app requests', async ({ phon
 
   expect(rows).toEqual([['wal']]);
 });
+
+test('the control panel opens in a narrow window', async ({ phone }) => {
+  await phone.launchApp();
+  await phone.page.getByTestId('control-panel-handle').click();
+  await expect(phone.getButton('Step on')).toBeVisible();
+});

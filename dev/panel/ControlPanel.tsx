@@ -3,6 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 
 import { Dialog } from '@/components/ui/Dialog';
 import { Column } from '@/components/ui/Flex';
+import { ModalQueueProvider } from '@/components/ui/QueuedModal';
 import { ToastProvider } from '@/components/ui/Toast';
 import { PlatformContext } from '@/hooks/usePlatform';
 import type { Platform } from '@/platform/platform';
@@ -19,22 +20,24 @@ export function ControlPanel({ platform, isCollapsed, children }: ControlPanelPr
   return (
     <PlatformContext value={platform}>
       <ToastProvider isSuspended={false}>
-        {isCollapsed ? (
-          <Pressable
-            testID="control-panel-handle"
-            role="button"
-            aria-label="Open the control panel"
-            onPress={() => setIsOpen(true)}
-            style={styles.handle}
-          />
-        ) : (
-          <Column gap={CARD_GAP}>{children}</Column>
-        )}
-        {isOpen && (
-          <Dialog title="Control panel" onClose={() => setIsOpen(false)}>
-            {children}
-          </Dialog>
-        )}
+        <ModalQueueProvider>
+          {isCollapsed ? (
+            <Pressable
+              testID="control-panel-handle"
+              role="button"
+              aria-label="Open the control panel"
+              onPress={() => setIsOpen(true)}
+              style={styles.handle}
+            />
+          ) : (
+            <Column gap={CARD_GAP}>{children}</Column>
+          )}
+          {isOpen && (
+            <Dialog title="Control panel" onClose={() => setIsOpen(false)}>
+              {children}
+            </Dialog>
+          )}
+        </ModalQueueProvider>
       </ToastProvider>
     </PlatformContext>
   );

@@ -50,11 +50,7 @@ export function findStartWeighIn(db: Db, target: GoalTarget, now: number): Promi
 }
 
 /** Returns the whole reading of `findStartWeighIn`. */
-export function findStartReading(
-  db: Db,
-  target: GoalTarget,
-  now = Number.MAX_SAFE_INTEGER,
-): Promise<Reading | null> {
+export function findStartReading(db: Db, target: GoalTarget, now: number): Promise<Reading | null> {
   return findEarliestReading(db, target.memberId, and(isSinceGoal(target), hasPlausibleTime(now)));
 }
 

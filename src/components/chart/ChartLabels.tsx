@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, type TextStyle, View } from 'react-native';
 
 import type { ChartLayout } from '@/domain/trend/chartLayout';
 
@@ -11,10 +11,11 @@ export const DAY_LABELS_HEIGHT = 26;
 
 const LABEL_HEIGHT = 15;
 const LABEL_MARGIN = 3;
+const LABEL_CLEARANCE = LABEL_HEIGHT + LABEL_MARGIN;
 const DAY_LABEL_WIDTH = 72;
 /** A day label nearer than this to the left edge starts at the edge. */
 const MIN_CENTERED_X = 11;
-const GOAL_LABEL_WIDTH = 90;
+const PLOT_LABEL_WIDTH = 90;
 
 interface ChartLabelsProps {
   layout: ChartLayout;
@@ -43,11 +44,7 @@ export function ChartLabels({ layout, goalLabel }: ChartLabelsProps): ReactEleme
         {rangeBands
           .filter(({ top, bottom }) => bottom - top >= LABEL_HEIGHT + 2 * LABEL_MARGIN)
           .map(({ label, bottom }) => (
-            <Label
-              key={label}
-              isStrong
-              style={{ left: 6, top: bottom - LABEL_HEIGHT - LABEL_MARGIN }}
-            >
+            <Label key={label} isStrong style={getRangeLabelPosition(layout, bottom)}>
               {label}
             </Label>
           ))}
@@ -78,15 +75,31 @@ function Label({
   );
 }
 
-/** The label sits above the goal line, or below it if the line or the plot's top is in the way. */
-function getGoalLabelTop({ series, plotHeight, axisBreakY }: ChartLayout, goalY: number): number {
-  const clearance = LABEL_HEIGHT + LABEL_MARGIN;
-  const hasPointAbove = series.some(({ linePoints }) =>
-    linePoints.some(({ x, y }) => x < GOAL_LABEL_WIDTH && y <= goalY && y > goalY - clearance),
+/** The label sits at the bottom left of its band, or at the right if a line is in the way. */
+function getRangeLabelPosition(layout: ChartLayout, bottom: number): TextStyle {
+  return {
+    top: bottom - LABEL_CLEARANCE,
+    width: layout.plotWidth,
+    paddingHorizontal: 6,
+    textAlign: hasLineAboveLeftEnd(layout, bottom) ? 'right' : 'left',
+  };
+}
+
+/** The label sits above the goal line, or below it if a line or the plot's top is in the way. */
+function getGoalLabelTop(layout: ChartLayout, goalY: number): number {
+  const { plotHeight, axisBreakY } = layout;
+  const isAtTop = goalY < LABEL_CLEARANCE || (axisBreakY !== null && goalY < axisBreakY);
+  const hasRoomBelow = goalY + LABEL_CLEARANCE < plotHeight;
+  const isBelow = isAtTop || (hasRoomBelow && hasLineAboveLeftEnd(layout, goalY));
+  return isBelow ? goalY + LABEL_MARGIN : goalY - LABEL_CLEARANCE;
+}
+
+function hasLineAboveLeftEnd({ series }: ChartLayout, baseY: number): boolean {
+  return series.some(({ linePoints }) =>
+    linePoints.some(
+      ({ x, y }) => x < PLOT_LABEL_WIDTH && y <= baseY && y > baseY - LABEL_CLEARANCE,
+    ),
   );
-  const isAtTop = goalY < clearance || (axisBreakY !== null && goalY < axisBreakY);
-  const isBelow = isAtTop || (hasPointAbove && goalY + clearance < plotHeight);
-  return isBelow ? goalY + LABEL_MARGIN : goalY - clearance;
 }
 
 const styles = StyleSheet.create({

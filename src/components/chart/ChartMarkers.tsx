@@ -22,39 +22,38 @@ interface ChartMarkersProps {
 export function ChartMarkers({ markers, onOpenReading }: ChartMarkersProps): ReactElement[] {
   const styles = useStyles();
   return markers.map(({ kind, day, label, readingId, left, width, hasLabel }) => (
-    <View key={left} style={[styles.target, { left: left - TOUCH_PADDING }]}>
-      <Touchable
-        aria-label={`${label}, ${formatDay(day, 'monthDayYear')}`}
-        onPress={() => onOpenReading(readingId)}
-      >
-        <View style={[styles.pill, hasLabel && styles.labelPadding, { width }]}>
-          {hasLabel ? (
-            <Text
-              variant="footnoteStrong"
-              color="foregroundSecondary"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
-            >
-              {label}
-            </Text>
-          ) : (
-            <Icon
-              name={kind === 'note' ? 'document-text' : 'options'}
-              color="foregroundSecondary"
-              size={12}
-            />
-          )}
-        </View>
-      </Touchable>
-    </View>
+    <Touchable
+      key={left}
+      style={[styles.target, { left: hasLabel ? left : left - TOUCH_PADDING }]}
+      aria-label={`${label}, ${formatDay(day, 'monthDayYear')}`}
+      onPress={() => onOpenReading(readingId)}
+    >
+      <View style={[styles.pill, hasLabel && styles.labelPadding, { width }]}>
+        {hasLabel ? (
+          <Text
+            variant="footnoteStrong"
+            color="foregroundSecondary"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}
+          >
+            {label}
+          </Text>
+        ) : (
+          <Icon
+            name={kind === 'note' ? 'document-text' : 'options'}
+            color="foregroundSecondary"
+            size={12}
+          />
+        )}
+      </View>
+    </Touchable>
   ));
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  target: { position: 'absolute', top: -TOUCH_PADDING },
+  target: { position: 'absolute', top: -TOUCH_PADDING, alignItems: 'center' },
   pill: {
     height: MARKER_HEIGHT,
-    marginHorizontal: TOUCH_PADDING,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,7 +5,7 @@ import type { TrendPoint } from './trend';
 
 /** The standard deviation of the smoothing in days, divided by the root of the period's length. */
 const READING_SMOOTHING = 0.5;
-const TREND_WEIGHT_SMOOTHING = 0.2;
+const TREND_WEIGHT_SMOOTHING = 0.25;
 const FORECAST_SEGMENT_COUNT = 12;
 
 /**

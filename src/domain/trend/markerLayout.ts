@@ -10,52 +10,51 @@ const LABEL_PADDING = 18;
 const MAX_LABEL_WIDTH = 150;
 const MARKER_GAP = 3;
 
-export interface PlacedMarker extends ChartMarker {
-  x: number;
+interface Span {
   left: number;
   width: number;
+}
+
+export interface PlacedMarker extends ChartMarker, Span {
+  x: number;
   /** False where there is room only for an icon. */
   hasLabel: boolean;
 }
 
-/** Places `markers`, which are in order of priority. One that has no room is left out. */
+/** Gives each of `markers`, in order of priority, an icon and then a label, as far as there is room. */
 export function placeMarkers(
   markers: ChartMarker[],
   getX: (day: EpochDay) => number,
   chartWidth: number,
 ): PlacedMarker[] {
+  const radius = MARKER_HEIGHT / 2;
   const placedMarkers: PlacedMarker[] = [];
+  const createSpan = (left: number, width: number): Span => ({
+    left: clampTo(left, { min: 0, max: chartWidth - width }),
+    width,
+  });
+
   for (const marker of markers) {
-    const placement = listPlacements(marker, getX(marker.day), chartWidth).find((candidate) =>
-      placedMarkers.every((other) => !hasOverlap(candidate, other)),
-    );
-    if (placement) placedMarkers.push(placement);
+    const x = getX(marker.day);
+    const span = createSpan(x - radius, MARKER_HEIGHT);
+    if (isFree(span, placedMarkers)) placedMarkers.push({ ...marker, ...span, x, hasLabel: false });
   }
+
+  placedMarkers.forEach((marker, index) => {
+    const textWidth = marker.label.length * LABEL_CHARACTER_WIDTH;
+    const width = Math.min(textWidth + LABEL_PADDING, MAX_LABEL_WIDTH);
+    const others = placedMarkers.filter((other) => other !== marker);
+    const span = [marker.x - radius, marker.x + radius - width]
+      .map((left) => createSpan(left, width))
+      .find((candidate) => isFree(candidate, others));
+    if (span) placedMarkers[index] = { ...marker, ...span, hasLabel: true };
+  });
   return placedMarkers;
 }
 
-/** Returns a label that extends to the right of `x`, one that extends to the left, and an icon. */
-function listPlacements(marker: ChartMarker, x: number, chartWidth: number): PlacedMarker[] {
-  const textWidth = marker.label.length * LABEL_CHARACTER_WIDTH;
-  const labelWidth = Math.min(textWidth + LABEL_PADDING, MAX_LABEL_WIDTH);
-  const radius = MARKER_HEIGHT / 2;
-
-  function createPlacement(left: number, hasLabel: boolean): PlacedMarker {
-    const width = hasLabel ? labelWidth : MARKER_HEIGHT;
-    const leftRange = { min: 0, max: chartWidth - width };
-    return { ...marker, x, left: clampTo(left, leftRange), width, hasLabel };
-  }
-
-  return [
-    createPlacement(x - radius, true),
-    createPlacement(x + radius - labelWidth, true),
-    createPlacement(x - radius, false),
-  ];
-}
-
-function hasOverlap(first: PlacedMarker, second: PlacedMarker): boolean {
-  return (
-    first.left < second.left + second.width + MARKER_GAP &&
-    second.left < first.left + first.width + MARKER_GAP
+function isFree({ left, width }: Span, others: Span[]): boolean {
+  return others.every(
+    (other) =>
+      left >= other.left + other.width + MARKER_GAP || other.left >= left + width + MARKER_GAP,
   );
 }

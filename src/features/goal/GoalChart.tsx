@@ -16,7 +16,7 @@ import { useSetting } from '@/hooks/useServices';
 import type { StartedGoalOverview } from '@/services/goal/loadGoalOverview';
 import { createStylesHook, useTheme } from '@/theme/theme';
 
-const PLOT_HEIGHT = 144;
+const PLOT_HEIGHT = 140;
 const CHECK_SIZE = 20;
 
 /** The trend weight since the start, with a check at each milestone and the forecast. */
@@ -69,7 +69,7 @@ function findPointsFrom(points: PlotPoint[], days: EpochDay[]): PlotPoint[] {
 }
 
 const useStyles = createStylesHook(({ colors }) => ({
-  plot: { height: PLOT_HEIGHT, marginTop: 12, marginBottom: DAY_LABELS_HEIGHT },
+  plot: { height: PLOT_HEIGHT, marginTop: 16, marginBottom: DAY_LABELS_HEIGHT },
   check: {
     position: 'absolute',
     width: CHECK_SIZE,

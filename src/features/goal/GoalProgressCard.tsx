@@ -5,7 +5,8 @@ import { StyleSheet } from 'react-native';
 import { QuantityText } from '@/components/metrics/QuantityText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconBadge } from '@/components/ui/IconBadge';
+import { ListRow } from '@/components/ui/ListRow';
 import { Column, Row } from '@/components/ui/Flex';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -70,17 +71,18 @@ export function UnstartedGoalCard({ goal }: { goal: Goal }): ReactElement {
       percent={goal.progressPercent}
     >
       {!isRestorePending && (
-        <EmptyState
-          illustration="flag"
-          title={describeRemainder(goal, 'go', massUnit)}
-          message="Already on your way? Choose an earlier start date to count the readings you have."
-        >
+        <Column gap={4} style={styles.nextStep}>
+          <ListRow
+            leading={<IconBadge icon="flag" />}
+            title={describeRemainder(goal, 'go', massUnit)}
+            subtitle="Already on your way? An earlier start date counts the readings you have."
+          />
           <Button
             label="Change the start date"
             variant="tinted"
             onPress={() => navigation.navigate('GoalEdit')}
           />
-        </EmptyState>
+        </Column>
       )}
     </ProgressCard>
   );
@@ -119,5 +121,6 @@ function ProgressCard({ title, quantity, percent, children }: ProgressCardProps)
 
 const styles = StyleSheet.create({
   values: { marginTop: 2, marginBottom: 8, columnGap: 8 },
+  nextStep: { marginTop: 10 },
   weights: { marginTop: 5, columnGap: 8 },
 });

@@ -29,7 +29,7 @@ export function GoalStartCard({ member, value, onChange }: GoalStartCardProps): 
         hint={
           startDate
             ? 'Progress counts from your first weigh-in since then.'
-            : 'Or choose an earlier date to count the readings you have.'
+            : 'An earlier date counts the readings you have.'
         }
         value={startDate ?? endOfToday}
         minimumDate={parseISO(member.birthDate)}

@@ -5,7 +5,7 @@ import { MetricGuide } from '@/components/metrics/MetricGuide';
 import { Card } from '@/components/ui/Card';
 import { QueryView } from '@/components/ui/QueryView';
 import { SectionHeader } from '@/components/ui/SectionHeader';
-import type { BodyProfile } from '@/domain/composition/referenceRanges';
+import { type BodyProfile, getBodyProfile } from '@/domain/composition/referenceRanges';
 import { getAgeYears, type Member } from '@/domain/members/member';
 import { METRICS } from '@/domain/metrics/metrics';
 import { hasEnoughPoints, listPoints } from '@/domain/trend/trend';
@@ -61,9 +61,7 @@ function LoadedContent(props: TrendContentProps & { data: TrendData }): ReactEle
 /** Returns the profile whose reference ranges apply to the last reading of the period. */
 function getPeriodProfile(member: Member, { trend, readings }: TrendData): BodyProfile {
   const reading = readings.at(-1);
-  const isCalibrated = reading
-    ? reading.calibrationOffsetPct !== null
-    : member.calibration !== null;
-  const formula = isCalibrated ? null : (reading ?? member).formula;
+  if (reading) return getBodyProfile(member, reading);
+  const formula = member.calibration ? null : member.formula;
   return { ...member, formula, ageYears: getAgeYears(member.birthDate, trend.period.max) };
 }

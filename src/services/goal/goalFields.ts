@@ -17,7 +17,8 @@ export async function getGoalFields(
 ): Promise<GoalFields> {
   if (targetWeightKg === null) return { goalSetAt: null, goalReachedAt: null, goalDirection: null };
 
-  const goal = member && (await loadGoal(db, member, now));
+  // The unit decides only whether a start weight counts as equal to the target.
+  const goal = member && (await loadGoal(db, member, now, 'kg'));
   const latestReading = member && (await findCurrentWeighIn(db, member.id, now));
   const startDirection = goal?.startReading
     ? getDirectionFrom(goal.startReading.weightKg, targetWeightKg, 'kg')

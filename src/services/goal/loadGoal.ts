@@ -21,7 +21,7 @@ export async function loadGoal(
   db: Db,
   member: Member,
   now: number,
-  massUnit: MassUnit = 'kg',
+  massUnit: MassUnit,
 ): Promise<Goal | null> {
   const target = getGoalTarget(member);
   if (!target) return null;

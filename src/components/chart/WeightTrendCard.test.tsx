@@ -88,7 +88,7 @@ it('does not render the canvas again during a drag', async () => {
 it('steps through the points with a screen reader', async () => {
   const { plot } = await renderCard();
   const swipeDown = { nativeEvent: { actionName: 'decrement' } };
-  fireEvent(plot, 'accessibilityAction', swipeDown);
-  fireEvent(plot, 'accessibilityAction', swipeDown);
+  await act(async () => fireEvent(plot, 'accessibilityAction', swipeDown));
+  await act(async () => fireEvent(plot, 'accessibilityAction', swipeDown));
   expect(plot).toHaveAccessibilityValue({ text: 'Dec 25, 79.0 kg' });
 });

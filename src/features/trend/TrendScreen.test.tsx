@@ -89,9 +89,9 @@ it('shows the reference ranges of a chosen metric', async () => {
   expect(await screen.findByText('18.5 to 24.9')).toBeOnTheScreen();
 });
 
-it('labels the goal line', async () => {
+it('gives the distance to a goal beyond the axis break', async () => {
   await renderTrend([78, 77], { targetWeightKg: 73 });
-  expect(await screen.findByText('Goal 73.0 kg')).toBeOnTheScreen();
+  expect(await screen.findByText('Goal 73.0 kg · 4.4 kg to go')).toBeOnTheScreen();
 });
 
 it('opens Goal', async () => {

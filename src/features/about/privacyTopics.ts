@@ -55,7 +55,7 @@ export function getSharingTopics(healthStoreName: string, itemLabels: string[]):
     {
       icon: 'document-text-outline',
       title: 'PDF report',
-      text: 'A report holds one member’s name, details and results. It is made on this phone, and goes only where you send it.',
+      text: 'A report holds one member’s name, sex, birth date, height, goal and results, and their notes if you include them. It is made on this phone, and goes only where you send it.',
     },
     {
       icon: 'construct-outline',

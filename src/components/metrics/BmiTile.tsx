@@ -2,26 +2,21 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { matchReferenceRange } from '@/domain/composition/referenceRanges';
-import { GROWTH_LEVEL_LABELS, type GrowthLevel } from '@/domain/growth/bmiForAge';
 import { getQuantity } from '@/domain/units/quantity';
 
 import { type TileProps, TileTarget } from './MetricTile';
 import { QuantityText } from './QuantityText';
-import { RangeGauge, RangeLabel } from './RangeGauge';
+import { GrowthLabel, RangeGauge, RangeLabel } from './RangeGauge';
 import { Card } from '../ui/Card';
 import { Column } from '../ui/Flex';
 import { Text } from '../ui/Text';
 
-/** The tall BMI tile beside the weight. `growthLevel` replaces the adult range for a child. */
-export function BmiTile({
-  growthLevel,
-  ...props
-}: TileProps & { growthLevel?: GrowthLevel }): ReactElement {
-  const { values, profile } = props;
+/** The tall BMI tile beside the weight. */
+export function BmiTile(props: TileProps): ReactElement {
+  const { values, profile, growthLevel } = props;
   const match = matchReferenceRange('bmi', values.bmi, profile);
-  const growthLabel = growthLevel && GROWTH_LEVEL_LABELS[growthLevel];
   return (
-    <TileTarget metricKey="bmi" rangeLabel={growthLabel} {...props}>
+    <TileTarget metricKey="bmi" {...props}>
       <Card isLeading style={styles.tile}>
         <Text variant="overline" color="foregroundSecondary">
           BMI
@@ -33,15 +28,8 @@ export function BmiTile({
             <RangeLabel range={match.range} />
           </Column>
         )}
-        {growthLabel && (
-          <Text
-            variant="footnoteStrong"
-            color={growthLevel === 'usual' ? 'success' : 'foregroundSecondary'}
-          >
-            {growthLabel}
-          </Text>
-        )}
-        {!match && !growthLabel && (
+        {growthLevel && <GrowthLabel level={growthLevel} />}
+        {!match && !growthLevel && (
           <Text variant="footnote" color="foregroundTertiary">
             Weight for height
           </Text>

@@ -2,13 +2,14 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { type BodyProfile, matchReferenceRange } from '@/domain/composition/referenceRanges';
+import { GROWTH_LEVEL_LABELS, type GrowthLevel } from '@/domain/growth/bmiForAge';
 import { getMetricContext } from '@/domain/metrics/metricContext';
 import { type MetricKey, METRICS, type MetricValues } from '@/domain/metrics/metrics';
 import { formatMetric, getQuantity } from '@/domain/units/quantity';
 import { useSetting } from '@/hooks/useServices';
 
 import { QuantityText } from './QuantityText';
-import { RangeGauge, RangeLabel } from './RangeGauge';
+import { GrowthLabel, RangeGauge, RangeLabel } from './RangeGauge';
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
 import { Text } from '../ui/Text';
@@ -18,16 +19,13 @@ export interface TileProps {
   values: MetricValues;
   /** Null for a friend, whose sex and age are private; the tile then shows no reference range. */
   profile: BodyProfile | null;
+  /** Where a child's BMI lies for their age. */
+  growthLevel?: GrowthLevel;
   /** Without it the tile is read-only. */
   onPressMetric?(metricKey: MetricKey): void;
 }
 
 type MetricTileProps = TileProps & { metricKey: MetricKey };
-
-interface TileTargetProps extends PropsWithChildren<MetricTileProps> {
-  /** Defaults to the label of the value's adult reference range. */
-  rangeLabel?: string;
-}
 
 /** Gives a tile its spoken label, such as "Body fat, 20.4%, High", and makes it pressable. */
 export function TileTarget({
@@ -35,13 +33,16 @@ export function TileTarget({
   values,
   profile,
   onPressMetric,
-  rangeLabel,
+  growthLevel,
   children,
-}: TileTargetProps): ReactElement {
+}: PropsWithChildren<MetricTileProps>): ReactElement {
   const massUnit = useSetting('massUnit');
   const value = values[metricKey];
   const valueText = value === null ? 'no value' : formatMetric(metricKey, value, massUnit);
-  const rangeText = rangeLabel ?? matchReferenceRange(metricKey, value, profile)?.range.label;
+  const rangeText =
+    metricKey === 'bmi' && growthLevel
+      ? GROWTH_LEVEL_LABELS[growthLevel]
+      : matchReferenceRange(metricKey, value, profile)?.range.label;
   const props = {
     testID: 'metric-tile',
     'aria-label': [METRICS[metricKey].label, valueText, rangeText].filter(Boolean).join(', '),
@@ -63,7 +64,7 @@ export function MetricTile({
   missingValueText,
   ...props
 }: MetricTileProps & { missingValueText: string }): ReactElement {
-  const { metricKey, values, profile } = props;
+  const { metricKey, values, profile, growthLevel } = props;
   const massUnit = useSetting('massUnit');
   const value = values[metricKey];
   const match = matchReferenceRange(metricKey, value, profile);
@@ -91,6 +92,7 @@ export function MetricTile({
             </Column>
           </Row>
         )}
+        {metricKey === 'bmi' && growthLevel && <GrowthLabel level={growthLevel} />}
         {context !== null && (
           <Text variant="footnote" color="foregroundTertiary" style={styles.wideText}>
             {context}

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { RangeLevel, RangeMatch, ReferenceRange } from '@/domain/composition/referenceRanges';
+import { GROWTH_LEVEL_LABELS, type GrowthLevel } from '@/domain/growth/bmiForAge';
 import { withOpacity } from '@/theme/colors';
 import { RADIUS } from '@/theme/layout';
 import { type ColorToken, createStylesHook, useTheme } from '@/theme/theme';
@@ -42,6 +43,15 @@ export function RangeLabel({ range }: { range: ReferenceRange }): ReactElement {
   return (
     <Text variant="footnoteStrong" color={RANGE_COLORS[range.level]}>
       {range.label}
+    </Text>
+  );
+}
+
+/** A child's BMI outside the usual range has no warning color. */
+export function GrowthLabel({ level }: { level: GrowthLevel }): ReactElement {
+  return (
+    <Text variant="footnoteStrong" color={level === 'usual' ? 'success' : 'foregroundSecondary'}>
+      {GROWTH_LEVEL_LABELS[level]}
     </Text>
   );
 }

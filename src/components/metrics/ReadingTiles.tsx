@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { GrowthLevel } from '@/domain/growth/bmiForAge';
 import { ADULT_AGE_YEARS } from '@/domain/members/member';
 import { COMPOSITION_KEYS, hasComposition, type MetricKey } from '@/domain/metrics/metrics';
 import { useIsCompact, useScaledWidth } from '@/hooks/useIsCompact';
@@ -18,8 +17,6 @@ import { Grid } from '../ui/Grid';
 const MIN_TWO_COLUMN_WIDTH = 240;
 
 interface ReadingTilesProps extends PropsWithChildren<WeightTileProps> {
-  /** Where a child's BMI lies for their age. */
-  growthLevel?: GrowthLevel;
   /** Why a single metric has no value. */
   missingValueText: string;
 }
@@ -32,7 +29,6 @@ export function ReadingTiles({
   missingValueText,
   recentWeights,
   weightFooter,
-  growthLevel,
   children,
   ...tileProps
 }: ReadingTilesProps): ReactElement {
@@ -40,8 +36,7 @@ export function ReadingTiles({
   const { values } = tileProps;
   const compactColumnCount = useScaledWidth() < MIN_TWO_COLUMN_WIDTH ? 1 : 2;
   const compositionKeys = listCompositionKeys(tileProps);
-  const gridKeys: readonly MetricKey[] =
-    isCompact && !growthLevel ? ['bmi', ...compositionKeys] : compositionKeys;
+  const gridKeys: readonly MetricKey[] = isCompact ? ['bmi', ...compositionKeys] : compositionKeys;
   const columnCount = Math.min(isCompact ? compactColumnCount : 3, gridKeys.length);
 
   return (
@@ -52,11 +47,10 @@ export function ReadingTiles({
         </FadeInView>
         {!isCompact && (
           <FadeInView style={styles.bmiCell}>
-            <BmiTile growthLevel={growthLevel} {...tileProps} />
+            <BmiTile {...tileProps} />
           </FadeInView>
         )}
       </Row>
-      {isCompact && growthLevel && <BmiTile growthLevel={growthLevel} {...tileProps} />}
       {children}
       {gridKeys.length > 0 && (
         <Grid columnCount={columnCount} gap={TILE_GAP}>

@@ -83,7 +83,7 @@ function describeAccuracy(member: Member): string {
   if (difference) return describeDxaDifference(difference, member.sex);
   const offsetPct = getCalibrationOffset(member);
   return offsetPct === null
-    ? 'This formula came closer than Standard for elite athletes, but was further off for men who train in a gym. For most people it reads far too low.'
+    ? 'Closer than Standard for elite athletes, but further off for gym-trained men. For most people it reads far too low.'
     : `Moved by ${formatOffset(offsetPct)} to match your scan. That corrects the level. Later changes still mostly follow your weight.`;
 }
 

@@ -94,7 +94,7 @@ export function ComparisonCard({ latest, comparisons, member }: ComparisonCardPr
         </TableRow>
       ))}
       {methodChanges.length > 0 && (
-        <Row align="flex-start" gap={6} style={styles.note}>
+        <Row gap={6} style={styles.note}>
           <MethodChangeIcon />
           <Text variant="footnote" color="foregroundTertiary">
             {methodChanges.map((change) => METHOD_CHANGE_LABELS[change]).join('. ')}. That can be
@@ -122,7 +122,7 @@ function DeltaCell({ member, metricKey, period, earlier, latest }: DeltaCellProp
       testID={`delta-${metricKey}-${period}`}
       fills
       justify="flex-end"
-      gap={3}
+      gap={2}
       accessible
       accessibilityHint={hints.filter(Boolean).join('. ')}
     >
@@ -139,7 +139,7 @@ function DeltaCell({ member, metricKey, period, earlier, latest }: DeltaCellProp
 }
 
 function MethodChangeIcon(): ReactElement {
-  return <Icon name="swap-horizontal" size={13} color="foregroundTertiary" />;
+  return <Icon name="ellipse" size={7} color="info" />;
 }
 
 interface TableRowProps extends PropsWithChildren {

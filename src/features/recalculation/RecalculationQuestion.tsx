@@ -37,7 +37,7 @@ export function RecalculationQuestion({
   function describeCorrection(): string {
     if (!isChild) {
       const formula = `${getCalibrationOffset(member) === null ? '' : 'calibrated '}${FORMULA_LABELS[member.formula]}`;
-      return `Recalculating works out BMI and the scale’s estimates again, with a height of ${formatHeight(member.heightCm, massUnit)} and the ${formula} formula.`;
+      return `BMI and the scale’s estimates are worked out again, with ${formatHeight(member.heightCm, massUnit)} and the ${formula} formula.`;
     }
     return previousHeightCm === member.heightCm
       ? 'Recalculating removes the scale’s estimates, which are made for adults.'
@@ -51,7 +51,7 @@ export function RecalculationQuestion({
           {formatNumber(readingCount)} of {member.name}’s readings can be corrected.
         </Text>
         <Text color="foregroundSecondary">
-          {describeCorrection()} Weights, times and anything entered by hand never change.
+          {describeCorrection()} Weights, times and entered items stay.
         </Text>
       </Column>
       <Column gap={CARD_GAP} justify="center" style={styles.actions}>

@@ -99,6 +99,32 @@ describe('a household of more than one page', () => {
     expect(await Promise.all(restoredFlags)).toEqual([true, false]);
   });
 
+  describe('when a page arrives without its first document', () => {
+    async function restoreIncompletePage() {
+      const phone = await createEmptyPhone(oldPhone);
+      const { fetchAfter } = phone.server;
+      jest
+        .spyOn(phone.server, 'fetchAfter')
+        .mockImplementationOnce(fetchAfter)
+        .mockImplementationOnce(async (...parameters) =>
+          (await fetchAfter(...parameters)).slice(1),
+        );
+      await phone.sync.synchronize();
+      return phone;
+    }
+
+    it('does not count as restored', async () => {
+      const phone = await restoreIncompletePage();
+      expect(await phone.database.read(needsRestore)).toBe(true);
+    });
+
+    it('is completed by the next pass', async () => {
+      const phone = await restoreIncompletePage();
+      await synchronizeInOrder(phone);
+      expect(await listLocalReadings(phone)).toHaveLength(readingCount);
+    });
+  });
+
   it('resumes after the last stored page', async () => {
     const phone = await restoreFirstPage();
     // Fetching the first page again would take the phone offline again.

@@ -53,6 +53,12 @@ it('fails a pass whose request has no answer after 15 s', async () => {
   expect(phone.sync.getState().hasLastPassFailed).toBe(true);
 });
 
+it('leaves no timer running when it stops during a request', async () => {
+  await startFirstPass();
+  await phone.sync.stop();
+  expect(jest.getTimerCount()).toBe(0);
+});
+
 it('does not log a timeout', async () => {
   await startFirstPass();
   await jest.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS);
@@ -98,7 +104,7 @@ describe('after a failed pass', () => {
     expect(sendFirstRequest).toHaveBeenCalledTimes(1);
   });
 
-  it('lets the screen go first after a save', async () => {
+  it('delays the pass after a save', async () => {
     await addMember(phone);
     await jest.advanceTimersByTimeAsync(PASS_DELAY_MS - 1);
     expect(sendFirstRequest).not.toHaveBeenCalled();

@@ -6,6 +6,7 @@ import { START_CURSOR } from '@/domain/sync/cursor';
 
 import type { Db } from '../database';
 import { members } from '../schema/members';
+import { readings } from '../schema/readings';
 import { accountSync, memberSync, unreadableDocuments } from '../schema/sync';
 
 type AccountSync = typeof accountSync.$inferSelect;
@@ -74,8 +75,24 @@ export async function upsertMemberSync(db: Db, row: typeof memberSync.$inferInse
     .onConflictDoUpdate({ target: memberSync.memberId, set: row });
 }
 
-export async function markMemberRestored(db: Db, memberId: string): Promise<void> {
-  await db.update(memberSync).set({ isRestored: true }).where(eq(memberSync.memberId, memberId));
+export async function updateMemberSync(
+  db: Db,
+  memberId: string,
+  change: Partial<MemberSync>,
+): Promise<void> {
+  await db.update(memberSync).set(change).where(eq(memberSync.memberId, memberId));
+}
+
+/** Counts the member's readings that the server has too, including unreadable ones and pending deletes. */
+export async function countDownloadedReadings(db: Db, memberId: string): Promise<number> {
+  const rowCount = await db.$count(
+    readings,
+    and(eq(readings.memberId, memberId), eq(readings.isUploaded, true)),
+  );
+  return (
+    rowCount +
+    (await db.$count(unreadableDocuments, eq(unreadableDocuments.parentMemberId, memberId)))
+  );
 }
 
 /** Records `unreadableIds`, and removes those of `readableIds` that were unreadable before. */

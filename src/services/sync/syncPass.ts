@@ -1,23 +1,18 @@
 import {
   getAccountSync,
   hasSeenAccount,
-  listMemberSyncs,
-  markMemberRestored,
   rewindCursors,
   updateAccountSync,
 } from '@/db/sync/progressQueries';
-import { getBackupCounts, requeueFailedRows } from '@/db/sync/queueQueries';
-import { calculateSum } from '@/domain/math/statistics';
+import { requeueFailedRows } from '@/db/sync/queueQueries';
 import { DOCUMENT_FIELDS } from '@/domain/sync/documents';
 
 import { downloadMembers, downloadReadings } from './download';
 import type { PassContext } from './passContext';
+import { type OnRestoreStart, restoreReadings } from './restore';
 import { assertAccountExists, prepareAccount } from './serverAccount';
 import { updateSummaries } from './summaries';
 import { uploadMembers, uploadQueue } from './upload';
-
-/** Receives the number of readings on the server when a restore starts to download them. */
-type OnRestoreStart = (readingCount: number) => void;
 
 /** Downloads, uploads, then updates the summaries. A pass can be interrupted at any point. */
 export async function runSyncPass(
@@ -50,21 +45,4 @@ async function rewindAfterUpgrade(pass: PassContext): Promise<void> {
     await requeueFailedRows(db);
     await updateAccountSync(db, { downloadedFields: DOCUMENT_FIELDS });
   });
-}
-
-async function restoreReadings(pass: PassContext, onRestoreStart: OnRestoreStart): Promise<void> {
-  const members = await pass.read(listMemberSyncs);
-  const { unreadableCount } = await pass.read(getBackupCounts);
-  if (members.length === 0 && unreadableCount > 0) {
-    throw new Error(`No member is readable, with unreadableCount=${unreadableCount}`);
-  }
-  const readingCounts = await Promise.all(
-    members.map(({ memberId }) => pass.request((server) => server.countReadings(memberId))),
-  );
-  onRestoreStart(calculateSum(readingCounts));
-  for (const { memberId } of members) {
-    await downloadReadings(pass, [memberId]);
-    await pass.write((db) => markMemberRestored(db, memberId));
-  }
-  await pass.write((db) => updateAccountSync(db, { isRestored: true }));
 }

@@ -41,7 +41,7 @@ export function ReadingSummary({ reading, candidates }: ReadingSummaryProps): Re
       {reading.needsConfirmation && (
         <Text variant="callout" color="foregroundSecondary">
           {isRestorePending
-            ? 'Earlier readings are still being restored. Tap who it was.'
+            ? 'Your readings are still restoring. Tap who it was.'
             : explainQuestion(candidates, reading, isHidden ? null : massUnit)}
         </Text>
       )}

@@ -146,6 +146,17 @@ describe('the duplicate rule', () => {
     expect(await recordFrame({ member: maya })).toMatchObject({ reading: { memberId: maya.id } });
   });
 
+  it('saves a new weigh-in that is recognized as another member', async () => {
+    await context.settings.update({ recognizesMembers: true });
+    const yesterday = { weightKg: 70, takenAt: TEST_TIME - millisecondsInDay };
+    await addScaleReading(context, sam, { ...yesterday, impedanceOhm: 450 });
+    await addScaleReading(context, maya, { ...yesterday, impedanceOhm: 600 });
+    await recordFrame({ impedanceOhm: 450 });
+    expect(await recordFrame({ impedanceOhm: 600 })).toMatchObject({
+      reading: { memberId: maya.id },
+    });
+  });
+
   describe('after the profile was edited', () => {
     beforeEach(async () => {
       const members = createMemberService(context);

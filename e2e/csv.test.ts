@@ -31,7 +31,7 @@ test('an export restores its readings in another account', async ({ phone, other
   await otherPhone.tapButton('Import 1 reading');
   await otherPhone.tapButton('View history');
 
-  await expect(otherPhone.getButton(/scale.*76\.4|76\.4.*scale/i)).toBeVisible();
+  await expect(otherPhone.getButton(/imported.*76\.4|76\.4.*imported/i)).toBeVisible();
 });
 
 test('a log with German headers is imported and undone', async ({ phone }) => {

@@ -1,9 +1,9 @@
 import { strToU8, zipSync } from 'fflate';
-import type { StoreApi } from 'zustand';
 
 import type { SampleFileKind } from '@dev/seed/sampleCsvFiles';
 import { ZEPP_ARCHIVE } from '@testing/zeppArchive';
 
+import { openCompletedBackup } from '../support/backupSteps';
 import { chooseCsvFile, openCsvScreen } from '../support/csvScreens';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -79,9 +79,12 @@ test('import', async ({ phone }) => {
   await captureState(phone, 'Include 1 possible duplicate', 'import-duplicates');
 
   await phone.page.evaluate(async () => {
-    const { members, settings } = await preview.getServices();
-    await members.editMember(settings.getState().selectedMemberId ?? '', { hidesNumbers: true });
+    const { members } = await preview.getServices();
+    const { id } = await preview.addMember({ name: 'Noor' });
+    await members.editMember(id, { hidesNumbers: true });
   });
+  await phone.tapButton('Member for All readings: Sam');
+  await phone.selectOption(/Noor/);
   await captureState(phone, 'Numbers are hidden', 'import-hidden-preview');
   await phone.tapButton(/Change columns/);
   await captureState(phone, 'Is this what each column holds?', 'import-hidden-columns');
@@ -164,9 +167,21 @@ test('export', async ({ phone }) => {
   await phone.setOnline(false);
   await phone.page.evaluate(() => preview.addSampleHousehold(45));
   await captureState(phone, 'Everyone', 'export');
-  await phone.page.evaluate(async () => {
-    const { sync } = await preview.getServices();
-    (sync as unknown as StoreApi<object>).setState({ isRestorePending: true });
+});
+
+test('unfinished restore', async ({ phone, otherPhone }) => {
+  await phone.createSampleHousehold(5);
+  await openCompletedBackup(phone);
+  await otherPhone.launchApp();
+  await otherPhone.page.route(/google\.firestore.*Listen/, async (route) => {
+    if (!route.request().postData()?.includes('readings')) await route.fallback();
   });
-  await captureState(phone, 'Still restoring your readings', 'export-restoring');
+  await otherPhone.signIn(phone.credentials);
+  await otherPhone.tapButton('Finish in the background');
+
+  await openCsvScreen(otherPhone, 'Import from another app');
+  await captureState(otherPhone, 'Still restoring your readings', 'import-restoring');
+  await otherPhone.tapButton('Back');
+  await otherPhone.tapButton('Export readings');
+  await captureState(otherPhone, 'Still restoring your readings', 'export-restoring');
 });

@@ -73,3 +73,10 @@ it('keeps a reading whose synced deletion is undone', async () => {
   await phone.readings.restoreReadings([deletedReading]);
   await expectReadingsAfterSync([{ memberId: sam.id, weightKg: reading.weightKg }]);
 });
+
+it('keeps a reading whose deletion is undone after an unacknowledged upload', async () => {
+  const deletedReading = await phone.readings.deleteReading(reading.id);
+  await phone.server.writeReadings(await listLocalReadings(phone));
+  await phone.readings.restoreReadings([deletedReading]);
+  await expectReadingsAfterSync([{ memberId: sam.id, weightKg: reading.weightKg }]);
+});

@@ -75,6 +75,12 @@ test('backup failures', async ({ phone }) => {
   await phone.page.evaluate(() => preview.addMember({ name: 'Leo', heightCm: 89 }));
   await expect(phone.getText('1 change not backed up')).toBeVisible();
   await captureStatus(phone, 'failed');
+
+  await phone.tapButton('Sign out');
+  await expect(phone.getText('Sign out?')).toBeVisible();
+  await phone.tapButton('Sign out');
+  await expect(phone.getText('Backup not finished')).toBeVisible();
+  await phone.saveScreenshot('backup-signed-out-unsynced');
 });
 
 test('restore', async ({ phone, otherPhone }) => {
@@ -90,6 +96,14 @@ test('restore', async ({ phone, otherPhone }) => {
   await otherPhone.saveScreenshot('backup-restore-progress');
   await expect(otherPhone.getButton('Retry')).toBeVisible({ timeout: FAILURE_TIMEOUT_MS });
   await otherPhone.saveScreenshot('backup-restore-failed');
+
+  await otherPhone.tapButton('Finish in the background');
+  await otherPhone.openTab('Account');
+  await otherPhone.tapButton(new RegExp(phone.credentials.email));
+  await expect(otherPhone.getText('Restore not finished')).toBeVisible();
+  await otherPhone.saveScreenshot('backup-restore-unfinished');
+  await otherPhone.tapButton('Sign out');
+  await otherPhone.saveScreenshot('backup-dialog-sign-out-restoring');
 });
 
 test('restore before the server answers', async ({ phone }) => {

@@ -1,4 +1,4 @@
-import { collection, disableNetwork, enableNetwork, getDocs } from 'firebase/firestore';
+import { collection, disableNetwork, getDocs } from 'firebase/firestore';
 
 import {
   findFriend,
@@ -185,6 +185,8 @@ describe('between friends', () => {
 
   it('keeps the cached copy when Firestore answers from its empty cache', async () => {
     const expected = await readCachedJonas();
+    // The sync service would enable Firestore's network on reconnect.
+    await sam.sync.stop();
     sam.network.setState({ isOnline: false });
     await disableNetwork(sam.firebase.firestore);
 
@@ -197,11 +199,10 @@ describe('between friends', () => {
   });
 
   it('catches up when the connection returns', async () => {
-    await disableNetwork(sam.firebase.firestore);
-    await waitForConnection(sam, 'connecting');
+    sam.network.setState({ isOnline: false });
     await uploadReading(88.2);
 
-    await enableNetwork(sam.firebase.firestore);
+    sam.network.setState({ isOnline: true });
     await waitForConnection(sam, 'live');
 
     expect(await waitForCachedWeight()).toBe(88.2);

@@ -25,7 +25,7 @@ export function DeletionProgressCard({ children }: PropsWithChildren): ReactElem
           illustration="trash-outline"
           color="danger"
           title="Deleting your account"
-          message="A long history can take a few minutes. When it’s done, this phone’s readings are erased too."
+          message="A long history can take a few minutes. This phone’s readings are erased last."
         >
           <ActivityIndicator aria-label="Deleting" color={colors.accent} />
           {children}

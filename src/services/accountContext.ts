@@ -31,8 +31,6 @@ export interface BackgroundService {
   clear?(): Promise<void>;
 }
 
-export { getDatabaseFileName } from './account/accountDatabase';
-
 /** Opens the local data of `account`. Nothing here waits for the network. */
 export async function openAccountContext(
   platform: Platform,

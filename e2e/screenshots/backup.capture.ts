@@ -1,3 +1,5 @@
+import { MIN_PAGE_SIZE } from '@/domain/sync/pageSize';
+
 import { mergeDocument } from '../../emulator-tests/functions/serverData';
 import { MEMBER_DOCUMENT } from '../../emulator-tests/rules/fixtures';
 import { getAccountId } from '../support/accountSteps';
@@ -89,8 +91,8 @@ test('restore', async ({ phone, otherPhone }) => {
   await openCompletedBackup(phone);
 
   await otherPhone.launchApp();
-  // Only the query for a second page names a document in its cursor.
-  await blockRequests(otherPhone, 'referenceValue');
+  // This is the size of a member's second page.
+  await blockRequests(otherPhone, encodeURIComponent(`"limit":${2 * MIN_PAGE_SIZE}`));
   await otherPhone.signIn(phone.credentials);
   await expect(otherPhone.getText(/^[1-9][\d,]* of .* readings$/)).toBeVisible();
   await otherPhone.saveScreenshot('backup-restore-progress');

@@ -2,7 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
-import { getMethodChange, METHOD_CHANGE_LABELS } from '@/domain/readings/comparison';
+import {
+  getMethodChange,
+  METHOD_CHANGE_LABELS,
+  type MethodChange,
+} from '@/domain/readings/comparison';
 import { formatRelativeDay, formatShortDay, formatTime } from '@/domain/time/dateFormat';
 import type { EpochDay, LocalInstant } from '@/domain/time/localTime';
 import { findPlottedReading, findPoint, listPoints, type TrendPoint } from '@/domain/trend/trend';
@@ -30,13 +34,27 @@ export function DailyReadout({ trend, store, source }: ReadoutProps): ReactEleme
   const point = selectedPoint ?? points.at(-1);
   if (!firstPoint || !point) return null;
   const reading = source && findPlottedReading(source.readings, point);
+  const change = { trend, source, from: firstPoint, to: point };
+  const methodChange = selectedPoint ? null : findMethodChange(change);
 
   return (
     <Column>
       {/* A second line would move the chart under the finger. */}
-      <Text variant="caption" color="foregroundSecondary" numberOfLines={1} adjustsFontSizeToFit>
-        {describePoint(point, reading, trend.today, massUnit)}
-      </Text>
+      <Row justify="space-between" gap={8}>
+        <Text variant="caption" color="foregroundSecondary" numberOfLines={1} adjustsFontSizeToFit>
+          {describePoint(point, reading, trend.today, massUnit)}
+        </Text>
+        {methodChange && (
+          <Text
+            variant="caption"
+            color="foregroundSecondary"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+          >
+            {METHOD_CHANGE_LABELS[methodChange]}
+          </Text>
+        )}
+      </Row>
       <Row justify="space-between" wraps style={styles.values}>
         <QuantityText
           quantity={getQuantity(trend.metricKey, getLeadingValue(point), massUnit)}
@@ -52,7 +70,7 @@ export function DailyReadout({ trend, store, source }: ReadoutProps): ReactEleme
             </Row>
           </Touchable>
         ) : (
-          <PeriodChange trend={trend} source={source} from={firstPoint} to={point} />
+          <PeriodChange {...change} />
         )}
       </Row>
     </Column>
@@ -64,11 +82,8 @@ interface PeriodChangeProps extends Omit<ReadoutProps, 'store'> {
   to: TrendPoint;
 }
 
-function PeriodChange(props: PeriodChangeProps): ReactElement | null {
-  const { trend, source, from, to } = props;
+function PeriodChange({ trend, source, from, to }: PeriodChangeProps): ReactElement | null {
   if (from === to) return null;
-  const duration = `in ${formatDuration({ min: from.day, max: to.day })}`;
-  const remark = describeMethodChange(props);
   return (
     <Column accessible align="flex-end">
       <DeltaText
@@ -78,19 +93,18 @@ function PeriodChange(props: PeriodChangeProps): ReactElement | null {
         variant="numberSmall"
       />
       <Text variant="caption" color="foregroundTertiary">
-        {remark ? `${duration} · ${remark}` : duration}
+        in {formatDuration({ min: from.day, max: to.day })}
       </Text>
     </Column>
   );
 }
 
-/** Returns "formula changed" or the like when two readings are compared across methods. */
-function describeMethodChange({ trend, source, from, to }: PeriodChangeProps): string | null {
+/** Returns why the two readings are not comparable. Trend weights belong to no single reading. */
+function findMethodChange({ trend, source, from, to }: PeriodChangeProps): MethodChange | null {
   if (!source || to.trendKg !== undefined) return null;
   const first = findPlottedReading(source.readings, from);
   const second = findPlottedReading(source.readings, to);
-  const change = first && second && getMethodChange(source.member, trend.metricKey, first, second);
-  return change ? METHOD_CHANGE_LABELS[change].toLowerCase() : null;
+  return first && second ? getMethodChange(source.member, trend.metricKey, first, second) : null;
 }
 
 function getLeadingValue({ trendKg, value }: TrendPoint): number {

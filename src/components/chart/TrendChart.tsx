@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { clampTo } from '@/domain/math/interval';
 import { buildChartLayout, type ChartAnnotations } from '@/domain/trend/chartLayout';
 import { isDaily, type Trend } from '@/domain/trend/trend';
 import { formatMetric } from '@/domain/units/quantity';
@@ -20,7 +22,9 @@ import { SeriesLayer } from './SeriesLayer';
 import { useChartSelection } from './useChartSelection';
 import { useChartWidth } from './useChartWidth';
 
-const PLOT_HEIGHT = 292;
+const PLOT_HEIGHT_RANGE = { min: 180, max: 292 };
+/** The height of the rest of the screen, so that a short phone still shows the range picker. */
+const RESERVED_HEIGHT = 500;
 
 interface TrendChartProps {
   /** Must have enough points. */
@@ -43,7 +47,8 @@ export function TrendChart({
   const seriesStyles = useSeriesStyles();
   const selection = useChartSelection(trend);
   const { width, measureWidth } = useChartWidth();
-  const layout = buildChartLayout(trend, annotations, { width, height: PLOT_HEIGHT }, massUnit);
+  const height = clampTo(useSafeAreaFrame().height - RESERVED_HEIGHT, PLOT_HEIGHT_RANGE);
+  const layout = buildChartLayout(trend, annotations, { width, height }, massUnit);
   const Readout = isDaily(trend) ? DailyReadout : HalfDayReadout;
   const goal = `Goal ${formatMetric('weightKg', annotations.targetWeightKg ?? null, massUnit)}`;
   const hasRemainder = layout.axisBreakY !== null && goalRemainder !== undefined;
@@ -51,7 +56,7 @@ export function TrendChart({
   return (
     <View>
       <Readout trend={trend} store={selection.store} source={source} />
-      <View style={styles.plot} onLayout={measureWidth}>
+      <View style={[styles.plot, { height }]} onLayout={measureWidth}>
         <ChartCanvas layout={layout}>
           {layout.series.map((series) => (
             <SeriesLayer
@@ -76,5 +81,5 @@ export function TrendChart({
 }
 
 const styles = StyleSheet.create({
-  plot: { height: PLOT_HEIGHT, marginTop: 10, marginBottom: DAY_LABELS_HEIGHT },
+  plot: { marginTop: 10, marginBottom: DAY_LABELS_HEIGHT },
 });

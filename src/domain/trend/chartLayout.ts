@@ -24,6 +24,7 @@ import type { MassUnit } from '../units/units';
 const MAX_FORECAST_RATIO = 0.38;
 const MIN_DATED_FORECAST_RATIO = 0.3;
 const VALUE_LABEL_MARGIN = 14;
+const MIN_DAY_LABEL_SPACING = 29;
 const MARKER_MARGIN = 6;
 
 /** What a chart draws besides the readings. Only a weight chart may have a target or a forecast. */
@@ -106,7 +107,7 @@ export function buildChartLayout(
     ...scale,
     plotWidth,
     plotHeight: size.height,
-    dayLabels: dayAxis.ticks.map(({ value, label }) => ({ x: getX(value), label })),
+    dayLabels: placeDayLabels(dayAxis, getX),
     series: series.map(({ id, points, line }) => ({
       id,
       points: points.map(placeValue),
@@ -132,6 +133,17 @@ function buildExtendedDayAxis({ period, today }: TrendValues, endDay: EpochDay):
   const endTick = { value: endDay, label: formatDay(endDay, 'monthDay') };
   const hasEndTick = extraDayCount >= MIN_DATED_FORECAST_RATIO * countDays(period);
   return { min, max: max + extraDayCount, ticks: hasEndTick ? [...ticks, endTick] : ticks };
+}
+
+/** Leaves out every other label where they would touch. */
+function placeDayLabels(
+  { ticks }: Axis,
+  getX: (day: EpochDay) => number,
+): ChartLayout['dayLabels'] {
+  const labels = ticks.map(({ value, label }) => ({ x: getX(value), label }));
+  const [first, second] = labels;
+  const isCrowded = first && second && second.x - first.x < MIN_DAY_LABEL_SPACING;
+  return isCrowded ? labels.filter((_, index) => index % 2 === 0) : labels;
 }
 
 /** Returns the visible part of each range. The first and the last have no outer bound. */

@@ -22,6 +22,12 @@ it('narrows the range for a member whose past forecasts were right', () => {
   expect(getWidthKg(forecastFrom(365, () => 80))).toBeLessThan(0.5);
 });
 
+it('does not widen the range for a typing error', () => {
+  const correctWidthKg = getWidthKg(forecastFrom(60, () => 80));
+  const widthKg = getWidthKg(forecastFrom(60, (day) => (day === 35 ? 180 : 80)));
+  expect(widthKg / correctWidthKg).toBeLessThan(1.1);
+});
+
 it('widens the range for a member whose weight swings', () => {
   expect(getWidthKg(forecastFrom(365, (day) => 80 + 3 * Math.sin(day / 10)))).toBeGreaterThan(6);
 });

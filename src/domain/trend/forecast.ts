@@ -13,7 +13,7 @@ const INTERVAL_FACTOR = 1.65;
 /** The error of a typical person counts as this many of the member's own errors. */
 const PRIOR_OBSERVATION_COUNT = 8;
 const PRIOR_ERROR_KG_PER_ROOT_DAY = 0.167;
-/** A past forecast is compared with the mean weight this close to its target day. */
+/** A past forecast is compared with the mean trend weight this close to its target day. */
 const OUTCOME_RADIUS_DAYS = 3;
 
 /** An expected weight with its 80% interval. */
@@ -55,7 +55,7 @@ function listPastErrors(states: TrendState[], horizonDays: number, lastDay: Epoc
 
     const outcomes = states.filter(({ day }) => Math.abs(day - targetDay) <= OUTCOME_RADIUS_DAYS);
     if (outcomes.length === 0) continue;
-    const actualKg = calculateMean(outcomes.map(({ weightKg }) => weightKg));
+    const actualKg = calculateMean(outcomes.map(({ trendKg }) => trendKg));
     errorsKg.push(Math.abs(projectWeight(origin, horizonDays) - actualKg));
   }
   return errorsKg;

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { Column } from '@/components/ui/Flex';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { Text } from '@/components/ui/Text';
@@ -15,8 +16,18 @@ import type { Selection } from './useSelection';
 export function HistoryHeader({ onSelect }: { onSelect?(): void }): ReactElement {
   const navigation = useNavigation();
   return (
-    <ScreenHeader title="History">
-      <SelectedMemberDropdown />
+    <ScreenHeader
+      title={
+        <>
+          <Title>History</Title>
+          <Column fills align="flex-end">
+            <Column style={styles.dropdown}>
+              <SelectedMemberDropdown />
+            </Column>
+          </Column>
+        </>
+      }
+    >
       {onSelect && (
         <IconButton icon="checkmark-circle-outline" label="Select readings" onPress={onSelect} />
       )}
@@ -30,7 +41,6 @@ export function HistoryHeader({ onSelect }: { onSelect?(): void }): ReactElement
 }
 
 export function SelectionHeader({ selection }: { selection: Selection }): ReactElement {
-  const variant = useIsCompact() ? 'title' : 'screenTitle';
   const selectedCount = selection.readingIds.length;
   return (
     <ScreenHeader
@@ -43,15 +53,27 @@ export function SelectionHeader({ selection }: { selection: Selection }): ReactE
             onPress={selection.stop}
             style={styles.closeButton}
           />
-          <Text role="heading" aria-live="polite" variant={variant} color="accent">
+          <Title>
             {selectedCount === 0 ? 'Select readings' : `${formatNumber(selectedCount)} selected`}
-          </Text>
+          </Title>
         </>
       }
     />
   );
 }
 
+/** Unlike the standard title it never wraps: a long name is truncated instead. */
+function Title({ children }: { children: string }): ReactElement {
+  const variant = useIsCompact() ? 'title' : 'screenTitle';
+  return (
+    <Text role="heading" aria-live="polite" variant={variant} color="accent" style={styles.title}>
+      {children}
+    </Text>
+  );
+}
+
 const styles = StyleSheet.create({
+  title: { flexShrink: 0, marginRight: 6 },
+  dropdown: { maxWidth: '100%' },
   closeButton: { marginLeft: -10 },
 });

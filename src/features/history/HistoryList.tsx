@@ -3,6 +3,7 @@ import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { Column } from '@/components/ui/Flex';
 import { Separator } from '@/components/ui/ListCard';
 import { useBottomPadding } from '@/components/ui/Screen';
 import type { Member } from '@/domain/members/member';
@@ -46,12 +47,13 @@ export function HistoryList({
   const today = useToday();
   const { isWeightHidden } = useWeightVisibility();
   const bottomPadding = useBottomPadding();
-  const { listRef, savePosition } = useScrollRestoration();
+  const { listRef, isCollapsed, restoredIndex, handleContainerLayout, handleScroll } =
+    useScrollRestoration();
   const [misdatedReading, setMisdatedReading] = useState<HistoryReading | null>(null);
   const headerIndexes = [...items.keys()].filter((index) => items[index]?.type === 'month');
-  const initialIndex = items.findIndex(
-    (item) => item.type === 'month' && item.month === initialMonth,
-  );
+  const initialIndex =
+    restoredIndex ??
+    items.findIndex((item) => item.type === 'month' && item.month === initialMonth);
 
   function pressReading(readingId: string): void {
     if (selection.isActive) selection.toggleReading(readingId);
@@ -93,26 +95,28 @@ export function HistoryList({
   }
 
   return (
-    <>
-      <FlashList
-        ref={listRef}
-        data={items}
-        keyExtractor={({ key }) => key}
-        getItemType={({ type }) => type}
-        renderItem={renderItem}
-        stickyHeaderIndices={headerIndexes}
-        initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
-        onScroll={savePosition}
-        onStartReached={onStartReached}
-        onStartReachedThreshold={1}
-        onEndReached={onEndReached}
-        onEndReachedThreshold={1}
-        // At the newest reading, a new one must appear at the top and not above the visible area.
-        maintainVisibleContentPosition={{ disabled: initialMonth === undefined }}
-        contentContainerStyle={{
-          paddingBottom: selection.isActive ? SCREEN_MARGIN : bottomPadding,
-        }}
-      />
+    <Column fills onLayout={handleContainerLayout}>
+      {!isCollapsed && (
+        <FlashList
+          ref={listRef}
+          data={items}
+          keyExtractor={({ key }) => key}
+          getItemType={({ type }) => type}
+          renderItem={renderItem}
+          stickyHeaderIndices={headerIndexes}
+          initialScrollIndex={initialIndex > 0 ? initialIndex : undefined}
+          onScroll={handleScroll}
+          onStartReached={onStartReached}
+          onStartReachedThreshold={1}
+          onEndReached={onEndReached}
+          onEndReachedThreshold={1}
+          // At the newest reading, a new one must appear at the top and not above the visible area.
+          maintainVisibleContentPosition={{ disabled: initialMonth === undefined }}
+          contentContainerStyle={{
+            paddingBottom: selection.isActive ? SCREEN_MARGIN : bottomPadding,
+          }}
+        />
+      )}
       {misdatedReading && (
         <CorrectDateDialog
           reading={misdatedReading}
@@ -120,7 +124,7 @@ export function HistoryList({
           onClose={() => setMisdatedReading(null)}
         />
       )}
-    </>
+    </Column>
   );
 }
 

@@ -1,33 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import type { FlashListRef } from '@shopify/flash-list';
-import { type RefObject, useEffect, useRef } from 'react';
+import { type RefObject, useRef, useState } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import type { HistoryItem } from '@/domain/readings/history';
-import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 
 interface ScrollRestoration {
   listRef: RefObject<FlashListRef<HistoryItem> | null>;
-  savePosition(): void;
+  /** True while the list's container has no height. The list must then be unmounted. */
+  isCollapsed: boolean;
+  /** The index at which to mount the list again; null if it was never scrolled and collapsed. */
+  restoredIndex: number | null;
+  handleContainerLayout(event: LayoutChangeEvent): void;
+  handleScroll(): void;
 }
 
-/** A list on a hidden screen loses its layout, so it returns to its first visible row on focus. */
+/** FlashList loses its position when a navigator hides the screen, because every row measures 0. */
 export function useScrollRestoration(): ScrollRestoration {
   const navigation = useNavigation();
-  const isFocused = useIsScreenFocused();
   const listRef = useRef<FlashListRef<HistoryItem>>(null);
-  const positionRef = useRef<{ index: number; viewOffset: number }>(null);
+  const firstVisibleIndexRef = useRef<number>(null);
+  const [isCollapsed, setIsCollapsed] = useState(false);
+  const [restoredIndex, setRestoredIndex] = useState<number | null>(null);
 
-  useEffect(() => {
-    if (isFocused && positionRef.current) void listRef.current?.scrollToIndex(positionRef.current);
-  }, [isFocused]);
-
-  function savePosition(): void {
-    const list = listRef.current;
-    if (!list || !navigation.isFocused()) return;
-    const index = list.getFirstVisibleIndex();
-    const viewOffset = list.getAbsoluteLastScrollOffset() - (list.getLayout(index)?.y ?? 0);
-    positionRef.current = { index, viewOffset };
-  }
-
-  return { listRef, savePosition };
+  return {
+    listRef,
+    isCollapsed,
+    restoredIndex,
+    handleContainerLayout({ nativeEvent: { layout } }) {
+      setIsCollapsed(layout.height === 0);
+      if (layout.height === 0) setRestoredIndex(firstVisibleIndexRef.current);
+    },
+    handleScroll() {
+      if (!listRef.current || !navigation.isFocused()) return;
+      firstVisibleIndexRef.current = listRef.current.getFirstVisibleIndex();
+    },
+  };
 }

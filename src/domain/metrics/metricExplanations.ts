@@ -7,7 +7,7 @@ export interface MetricExplanation {
   reliability: string;
 }
 
-export const METRIC_EXPLANATIONS: Record<MetricKey, MetricExplanation> = {
+const METRIC_EXPLANATIONS: Record<MetricKey, MetricExplanation> = {
   weightKg: {
     definition: 'Everything you are made of, plus whatever you ate, drank and wore.',
     influences:

@@ -20,8 +20,8 @@ import { WeekCard } from './WeekCard';
 /** Shows a member who hides their numbers whether they weighed in, and the trend in words. */
 export function HiddenMeasurement({ member }: { member: Member }): ReactElement {
   const today = useToday();
-  const week = { min: today - 6, max: today };
-  const query = useDaysWithReading(member.id, week);
+  const lastSevenDays = { min: today - 6, max: today };
+  const query = useDaysWithReading(member.id, lastSevenDays);
   const { showNumbers } = useNumberVisibility();
   return (
     <QueryView query={query} skeletonHeights={[330, 112]}>
@@ -29,7 +29,7 @@ export function HiddenMeasurement({ member }: { member: Member }): ReactElement 
         <>
           <RestoreNotice />
           <TodayCard member={member} hasReading={daysWithReading.includes(today)} />
-          <WeekCard firstDay={week.min} daysWithReading={daysWithReading} />
+          <WeekCard firstDay={lastSevenDays.min} daysWithReading={daysWithReading} />
           <Button
             label="Show my numbers"
             icon="eye-outline"

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { getNewMemberDefaults } from '@/domain/members/memberForm';
+import { getNewMemberDefaults, type MemberFormFields } from '@/domain/members/memberForm';
 import { SignOutButton } from '@/features/backup';
 import { useServices } from '@/hooks/useServices';
 
@@ -9,6 +9,15 @@ import { MemberForm } from './MemberForm';
 
 export function FirstMemberScreen(): ReactElement {
   const { members } = useServices();
+  const [isSaved, setIsSaved] = useState(false);
+
+  /** The form stays mounted until the member query has reloaded, so a second tap can reach it. */
+  async function saveMember(fields: MemberFormFields): Promise<void> {
+    if (isSaved) return;
+    await members.addMember(fields);
+    setIsSaved(true);
+  }
+
   return (
     <MemberForm
       header={<ScreenHeader title="About you" />}
@@ -16,7 +25,7 @@ export function FirstMemberScreen(): ReactElement {
       otherNames={[]}
       isFirstMember
       submitLabel="Continue"
-      onSave={members.addMember}
+      onSave={saveMember}
     >
       {() => <SignOutButton />}
     </MemberForm>

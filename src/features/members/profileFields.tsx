@@ -12,8 +12,8 @@ import { TextField } from '@/components/ui/TextField';
 import { MEMBER_COLORS, type MemberColor, type Sex } from '@/domain/members/member';
 import { EARLIEST_BIRTH_DATE, isSameName } from '@/domain/members/memberForm';
 import { formatDay } from '@/domain/time/dateFormat';
-import { parseIsoDate } from '@/domain/time/localTime';
-import { usePlatform } from '@/hooks/usePlatform';
+import { formatIsoDate, parseIsoDate } from '@/domain/time/localTime';
+import { useToday } from '@/hooks/useToday';
 import { MEMBER_COLOR_VALUES } from '@/theme/colors';
 
 /** The birth-date picker opens at this age, which is a short scroll for most adults. */
@@ -64,16 +64,16 @@ export function BirthDateField({
   error,
   onChange,
 }: ValueFieldProps<string | null>): ReactElement {
-  const now = new Date(usePlatform().clock.getTime());
+  const today = parseISO(formatIsoDate(useToday()));
   return (
     <DateTimeField
       label="Birth date"
       mode="date"
       error={error}
       text={value === null ? null : formatDay(parseIsoDate(value), 'monthDayYear')}
-      value={value === null ? subYears(now, INITIAL_AGE_YEARS) : parseISO(value)}
+      value={value === null ? subYears(today, INITIAL_AGE_YEARS) : parseISO(value)}
       minimumDate={parseISO(EARLIEST_BIRTH_DATE)}
-      maximumDate={now}
+      maximumDate={today}
       onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
     />
   );

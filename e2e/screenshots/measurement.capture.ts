@@ -98,6 +98,7 @@ test('household', async ({ phone }) => {
   await phone.saveScreenshot('measurement-discarded');
 
   await sendStableFrame(phone, { weightKg: 80, impedanceOhm: 520 });
+  await phone.tapButton('Save for Christopher');
   await phone.saveScreenshot('measurement-saved-long-name');
 
   await phone.tapButton('Not Christopher?');

@@ -7,6 +7,7 @@ const maya = createCandidate('Maya', 73.4);
 const rosa = createCandidate('Rosa', 60);
 const newAdult = createCandidate('Jonas', null);
 const newChild = createCandidate('Leo', null, CHILD_PROFILE);
+const newToddler = createCandidate('Mia', null, { birthDate: '2024-09-01', heightCm: 90 });
 
 /** Returns the name of the member who gets the reading, or "ask". The first candidate is selected. */
 function assignWeight(weightKg, candidates, options = {}) {
@@ -51,6 +52,40 @@ describe('by default', () => {
 
   it('asks when another member is near and no one is recognized', () => {
     expect(assignWeight(74.9, [sam, maya])).toBe('ask');
+  });
+});
+
+describe('with an unselected member who has no readings', () => {
+  it('asks about a weight within 5 kg that is not recognized', () => {
+    expect(assignWeight(72.5, [sam, newAdult])).toBe('ask');
+  });
+
+  it('asks when the selected member has no readings either', () => {
+    expect(assignWeight(72.5, [createCandidate('Sam', null), newAdult])).toBe('ask');
+  });
+
+  it('trusts the selection that recognition confirms', () => {
+    expect(assignWeight(76.5, [sam, newAdult])).toBe('Sam');
+  });
+
+  it('trusts a manual selection', () => {
+    expect(assignWeight(72.5, [sam, newAdult], { isSelectedManually: true })).toBe('Sam');
+  });
+
+  it("trusts the selection when that member's BMI would be implausible", () => {
+    expect(assignWeight(72.5, [sam, newChild])).toBe('Sam');
+  });
+});
+
+describe.each([false, true])('a held toddler with recognizesMembers=%s', (recognizesMembers) => {
+  const options = { recognizesMembers, isSelectedManually: true };
+
+  it('is questioned at a BMI of 106', () => {
+    expect(assignWeight(85.9, [newToddler, sam], options)).toBe('ask');
+  });
+
+  it('is questioned when the combined weight is recognized as another member', () => {
+    expect(assignWeight(76.3, [newToddler, rosa, sam], options)).toBe('ask');
   });
 });
 

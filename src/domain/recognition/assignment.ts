@@ -6,7 +6,7 @@ import {
   type MemberCandidate,
 } from './candidates';
 import { type BodyMeasurement, recognizeMember } from './recognizeMember';
-import type { ScaleMeasurement } from '../readings/reading';
+import type { Reading, ScaleMeasurement } from '../readings/reading';
 
 export interface Household {
   /** Every member, `selected` included. */
@@ -38,14 +38,17 @@ export function assignMeasurement(household: Household, measurement: ScaleMeasur
     : { owner: selected, needsConfirmation: !isSelectionTrusted(household, measurement) };
 }
 
+/** Returns whether `reading` belongs to another member than the one that recognition returns. */
+export function isRecognitionOverridden(candidates: MemberCandidate[], reading: Reading): boolean {
+  const recognizedId = recognizeMember(candidates, reading);
+  return recognizedId !== null && recognizedId !== reading.memberId;
+}
+
 function assignToRecognized(household: Household, measurement: ScaleMeasurement): Assignment {
   const { candidates, selected, isSelectedManually } = household;
   const recognized = findRecognized(candidates, measurement);
   // Recognition cannot rule out a member who has no readings.
-  const isExpectedFirstReading =
-    isSelectedManually &&
-    getLastWeight(selected) === null &&
-    isPossibleOwner(selected, measurement);
+  const isExpectedFirstReading = isSelectedManually && getLastWeight(selected) === null;
   return recognized && !isExpectedFirstReading
     ? { owner: recognized, needsConfirmation: false }
     : { owner: selected, needsConfirmation: true };
@@ -59,7 +62,7 @@ function isSelectionTrusted(household: Household, measurement: ScaleMeasurement)
   if (recognized && getLastWeight(selected) === null) return false;
 
   const isAmbiguous = candidates.some(
-    (candidate) => candidate !== selected && isNearLastWeight(candidate, measurement.weightKg),
+    (candidate) => candidate !== selected && isPossibleOwner(candidate, measurement),
   );
   return !isAmbiguous || (isSelectedManually && !recognized);
 }

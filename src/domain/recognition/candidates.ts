@@ -32,16 +32,14 @@ export function isPossibleOwner(
   return isPossibleWeight(candidate, measurement.weightKg, getLocalDay(measurement));
 }
 
-/** A weight that fits no member could be that of any of them. */
+/** A weight that is not near any member's last weight could be that of any of them. */
 export function listPossibleOwners(
   candidates: MemberCandidate[],
   weightKg: number,
   day: EpochDay,
 ): MemberCandidate[] {
-  const possibleOwners = candidates.filter((candidate) =>
-    isPossibleWeight(candidate, weightKg, day),
-  );
-  return possibleOwners.length > 0 ? possibleOwners : candidates;
+  if (!candidates.some((candidate) => isNearLastWeight(candidate, weightKg))) return candidates;
+  return candidates.filter((candidate) => isPossibleWeight(candidate, weightKg, day));
 }
 
 /** Sorts the possible owners before the others, and each group by descending likelihood. */

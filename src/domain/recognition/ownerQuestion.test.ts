@@ -21,6 +21,11 @@ describe('getOwnerOptions', () => {
     expect(getOwnerOptions([sam, leo, newAdult], createReading(61)).suggestion).toBe(newAdult);
   });
 
+  it('suggests the member in question when no one has readings', () => {
+    const newSam = createCandidate('Sam', null);
+    expect(getOwnerOptions([newAdult, newSam], createReading(61)).suggestion).toBe(newSam);
+  });
+
   it('suggests no one when the weight fits no one', () => {
     const newChild = createCandidate('Mia', null, CHILD_PROFILE);
     expect(getOwnerOptions([sam, leo, newChild], createReading(61)).suggestion).toBeUndefined();

@@ -19,7 +19,12 @@ export interface OwnerOptions {
 /** The member who has `reading` is an option only while it is unconfirmed. */
 export function getOwnerOptions(candidates: MemberCandidate[], reading: Reading): OwnerOptions {
   const isOwner = ({ id }: MemberCandidate): boolean => id === reading.memberId;
-  const all = rankCandidates(candidates, reading).filter(
+  // Members without readings rank equally, and the ranking keeps the order of equal candidates.
+  const ownerFirst = [
+    ...candidates.filter(isOwner),
+    ...candidates.filter((other) => !isOwner(other)),
+  ];
+  const all = rankCandidates(ownerFirst, reading).filter(
     (candidate) => reading.needsConfirmation || !isOwner(candidate),
   );
   const possibleOwners = all.filter((candidate) => isPossibleOwner(candidate, reading));

@@ -12,10 +12,11 @@ let context, services, openedRoutes;
 
 beforeEach(async () => {
   context = await createTestContext();
-  await addMember(context);
+  const sam = await addMember(context);
   await addMember(context, { name: 'Maya' });
   jest.useFakeTimers();
   ({ services, openedRoutes } = await renderWithScale(context, MeasurementScreen));
+  await act(() => services.scale.recorder.selectMember(sam.id));
 });
 
 afterEach(() => jest.useRealTimers());
@@ -96,6 +97,15 @@ it('says that a duplicate is already saved', async () => {
   await sendFrame(context);
   await sendFrame(context, { weightKg: 70.1 });
   expect(await screen.findByText('Already saved')).toBeOnTheScreen();
+});
+
+it('does not call a duplicate saved once its reading is deleted', async () => {
+  await sendFrame(context);
+  await sendFrame(context, { weightKg: 70.1 });
+  await screen.findByText('Already saved');
+  const { reading } = services.scale.recorder.getState().lastResult;
+  await act(() => services.readings.deleteReadings([reading.id]));
+  expect(await screen.findByText('Step on the scale')).toBeOnTheScreen();
 });
 
 it('does not tell another member that a reading is already saved', async () => {

@@ -7,6 +7,7 @@ import { Notice } from '@/components/ui/Notice';
 import type { Reading } from '@/domain/readings/reading';
 import { NoteDialog } from '@/features/notes';
 import { useSelectedMember } from '@/hooks/useMembers';
+import { getResultReading } from '@/services/scale/frameRecorder';
 import { SCREEN_MARGIN } from '@/theme/layout';
 
 import { useStoredReading } from './queries';
@@ -17,10 +18,11 @@ import { useScaleNotice } from './useScaleNotice';
 
 /** The state of the scale, or the result of the latest weigh-in with what can be done about it. */
 export function ScaleStatusBar(): ReactElement {
-  const savedReading = useSavedReading();
+  const resultReading = useResultReading();
+  const savedReading = resultReading?.needsConfirmation ? null : resultReading;
   const [readingToMove, setReadingToMove] = useState<Reading | null>(null);
   const [readingToAnnotate, setReadingToAnnotate] = useState<Reading | null>(null);
-  const notice = useScaleNotice(savedReading, () => setReadingToMove(savedReading));
+  const notice = useScaleNotice(resultReading, () => setReadingToMove(savedReading));
   useResultAnnouncement();
 
   return (
@@ -50,13 +52,11 @@ export function ScaleStatusBar(): ReactElement {
   );
 }
 
-/** Returns the reading of the latest weigh-in while it is confirmed and the selected member's. */
-function useSavedReading(): Reading | null {
+/** Returns the reading of the latest weigh-in while it exists and is the selected member's. */
+function useResultReading(): Reading | null {
   const member = useSelectedMember();
-  const reading = useStoredReading(
-    useRecorder(({ lastResult }) => (lastResult?.type === 'saved' ? lastResult.reading : null)),
-  );
-  return reading?.memberId === member.id && !reading.needsConfirmation ? reading : null;
+  const reading = useStoredReading(useRecorder(getResultReading));
+  return reading?.memberId === member.id ? reading : null;
 }
 
 const styles = StyleSheet.create({

@@ -5,7 +5,7 @@ import { formatMetric } from '@/domain/units/quantity';
 import { useMembers } from '@/hooks/useMembers';
 import { useNumberVisibility } from '@/hooks/useNumberVisibility';
 import { useSetting } from '@/hooks/useServices';
-import type { WeighInResult } from '@/services/scale/frameRecorder';
+import type { WeighInResult } from '@/services/scale/recordStableFrame';
 
 import { useRecorder } from './useRecorder';
 

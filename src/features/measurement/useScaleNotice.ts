@@ -18,7 +18,7 @@ const REPEATED_NAME_LIMITS = { minScaledWidth: 390, maxNameLength: 4 };
 
 /** Returns the most important thing to say about the scale and the latest weigh-in. */
 export function useScaleNotice(
-  savedReading: Reading | null,
+  resultReading: Reading | null,
   onMoveReading: () => void,
 ): NoticeProps {
   const navigation = useNavigation();
@@ -55,16 +55,16 @@ export function useScaleNotice(
   const notice = { title, icon: 'bluetooth', color: 'accent' } as const;
   if (phase === 'weighing' || phase === 'measuring') return { ...notice, message: 'Hold still' };
   if (hasConnectionFailures) return { ...notice, message: 'Not connecting?', action: checkAction };
-  if (savedReading) {
+  if (resultReading && result?.type === 'duplicate') {
+    return { ...notice, icon: 'checkmark-circle', message: 'Already saved' };
+  }
+  if (resultReading && !resultReading.needsConfirmation) {
     const { minScaledWidth, maxNameLength } = REPEATED_NAME_LIMITS;
     const hasRoom = scaledWidth >= minScaledWidth && member.name.length <= maxNameLength;
     const message = hasRoom ? `Saved for ${member.name}` : 'Saved';
     const action = { label: `Not ${member.name}?`, onPress: onMoveReading };
     const text = isCompact ? { title: 'Saved' } : { message };
     return { ...notice, icon: 'checkmark-circle', ...text, action };
-  }
-  if (result?.type === 'duplicate' && result.memberId === member.id) {
-    return { ...notice, icon: 'checkmark-circle', message: 'Already saved' };
   }
   if (result?.type === 'outOfRange') {
     const range = formatRange('weightKg', METRICS.weightKg.validRange, massUnit);

@@ -9,7 +9,7 @@ import type { ReadonlyStore } from '@/platform/readonlyStore';
 import type { Dependencies } from '../accountContext';
 import {
   type RecordingDependencies,
-  type RecordingResult,
+  type WeighInResult,
   recordStableFrame,
 } from './recordStableFrame';
 import { createWeighInTracker, type WeighIn } from './weighInTracker';
@@ -24,8 +24,6 @@ interface ReceivedFrame {
   selectedMemberId: string | null;
   isSelectedManually: boolean;
 }
-
-export type WeighInResult = RecordingResult | { type: 'interrupted' };
 
 export interface RecordingState {
   weighIn: WeighIn | null;
@@ -47,6 +45,11 @@ export interface FrameRecorder extends ReadonlyStore<RecordingState> {
   selectMember(memberId: string): Promise<void>;
   /** Selects the member to whom the user assigned `reading`. It says nothing about who is next. */
   selectOwner(reading: Reading): Promise<void>;
+}
+
+/** Returns the reading that the latest weigh-in saved or repeated. */
+export function getResultReading({ lastResult }: RecordingState): Reading | null {
+  return lastResult && 'reading' in lastResult ? lastResult.reading : null;
 }
 
 const NO_RESULT = { lastResult: null, supersededReading: null };
@@ -101,7 +104,7 @@ export function createFrameRecorder(
     }
   }
 
-  function publishResult(lastResult: RecordingResult): void {
+  function publishResult(lastResult: WeighInResult): void {
     if (lastResult.type !== 'saved') {
       store.setState({ weighIn: null, lastResult });
       return;
@@ -136,8 +139,7 @@ export function createFrameRecorder(
     },
     async selectOwner(reading) {
       manuallySelectedAt = null;
-      const { lastResult } = store.getState();
-      if (lastResult?.type === 'saved' && lastResult.reading.takenAt === reading.takenAt) {
+      if (getResultReading(store.getState())?.takenAt === reading.takenAt) {
         store.setState({ lastResult: { type: 'saved', reading } });
       }
       await settings.update({ selectedMemberId: reading.memberId });

@@ -14,7 +14,7 @@ import { createReadingService } from '../readings/readingService';
 let context, sam, maya;
 
 /** Records a frame `afterMs` after the previous one; by default a new weigh-in of 70 kg for Sam. */
-function recordFrame({ afterMs = 1000, member = sam, ...fields } = {}) {
+function recordFrame({ afterMs = 1000, member = sam, isSelectedManually = true, ...fields } = {}) {
   context.clock.advanceTime(afterMs);
   const frame = {
     weightKg: 70,
@@ -23,7 +23,7 @@ function recordFrame({ afterMs = 1000, member = sam, ...fields } = {}) {
     receivedAt: context.clock.getTime(),
     ...fields,
   };
-  return recordStableFrame(context, frame, member.id);
+  return recordStableFrame(context, frame, member.id, { isSelectedManually });
 }
 
 function listReadings() {
@@ -157,6 +157,15 @@ describe('the duplicate rule', () => {
     });
   });
 
+  it('does not let recognition save a weigh-in again that the user moved', async () => {
+    await context.settings.update({ recognizesMembers: true });
+    await addScaleReading(context, sam, { weightKg: 70, takenAt: TEST_TIME - millisecondsInDay });
+    await createReadingService(context).moveReading((await recordFrame()).reading.id, maya.id);
+    expect(await recordFrame({ member: maya, isSelectedManually: false })).toMatchObject({
+      type: 'duplicate',
+    });
+  });
+
   describe('after the profile was edited', () => {
     beforeEach(async () => {
       const members = createMemberService(context);
@@ -192,6 +201,11 @@ describe('the duplicate rule', () => {
     await createReadingService(context).deleteReading((await recordFrame()).reading.id);
     await recordFrame({ isNewWeighIn: false });
     expect(await listReadings()).toEqual([]);
+  });
+
+  it('does not report a repeated frame of a deleted reading as a duplicate', async () => {
+    await createReadingService(context).deleteReadings([(await recordFrame()).reading.id]);
+    expect(await recordFrame({ isNewWeighIn: false })).toEqual({ type: 'interrupted' });
   });
 });
 

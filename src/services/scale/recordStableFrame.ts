@@ -10,7 +10,11 @@ import {
   type Reading,
   type ScaleMeasurement,
 } from '@/domain/readings/reading';
-import { assignMeasurement, type Household } from '@/domain/recognition/assignment';
+import {
+  assignMeasurement,
+  type Household,
+  isRecognitionOverridden,
+} from '@/domain/recognition/assignment';
 import {
   addsMissingImpedance,
   isDuplicateFrame,
@@ -25,15 +29,18 @@ import { createReading, type ReadingDependencies, updateReading } from '../readi
 
 export type RecordingDependencies = ReadingDependencies & Dependencies<'database'>;
 
-export type RecordingResult =
+export type WeighInResult =
   | {
       type: 'saved';
       reading: Reading;
       /** The previous weigh-in, if it probably was the same person under another selected member. */
       supersededReading?: Reading;
     }
-  | { type: 'duplicate'; memberId: string | undefined }
-  | { type: 'outOfRange' };
+  /** `reading` is the earlier reading that the frame repeats. */
+  | { type: 'duplicate'; reading: Reading }
+  | { type: 'outOfRange' }
+  /** No stable frame arrived, or only one that repeats a deleted reading. */
+  | { type: 'interrupted' };
 
 /** Applies the saving rules to `frame` in one transaction. */
 export async function recordStableFrame(
@@ -41,7 +48,7 @@ export async function recordStableFrame(
   frame: StableFrame,
   selectedMemberId: string | null,
   { isSelectedManually = false } = {},
-): Promise<RecordingResult> {
+): Promise<WeighInResult> {
   if (!isValidMetricValue('weightKg', frame.weightKg)) return { type: 'outOfRange' };
   const { clock, database, settings } = dependencies;
   const { weightKg, receivedAt } = frame;
@@ -57,9 +64,12 @@ export async function recordStableFrame(
     const candidates = await listMemberCandidates(db, receivedAt, earlierReading?.id);
     const selected = findSelectedMember(candidates, selectedMemberId);
     if (!selected) throw new Error('The household has no member to record the frame for');
-    // Selecting another member and stepping on again is a correction, which recognition must not undo.
+    // Recognition must not undo the user's choice of member for a repeated weight.
     const isCorrection = earlierReading !== null && earlierReading.memberId !== selected.id;
-    const recognizesMembers = settings.getState().recognizesMembers && !isCorrection;
+    const isOverridden =
+      earlierReading !== null && isRecognitionOverridden(candidates, earlierReading);
+    const recognizesMembers =
+      settings.getState().recognizesMembers && !isCorrection && !isOverridden;
     const household: Household = {
       candidates,
       selected,
@@ -92,9 +102,10 @@ async function mergeDuplicate(
   dependencies: ReadingDependencies,
   frame: StableFrame,
   earlierReading: Reading | null,
-): Promise<RecordingResult> {
-  if (!earlierReading || !addsMissingImpedance(frame, earlierReading)) {
-    return { type: 'duplicate', memberId: earlierReading?.memberId };
+): Promise<WeighInResult> {
+  if (!earlierReading) return { type: 'interrupted' };
+  if (!addsMissingImpedance(frame, earlierReading)) {
+    return { type: 'duplicate', reading: earlierReading };
   }
   const { weightKg, impedanceOhm } = frame;
   const member = await getMember(db, earlierReading.memberId);

@@ -1,3 +1,5 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 
@@ -42,4 +44,18 @@ it('presents a nested dialog at once', async () => {
     </ClosableDialog>,
   );
   expect(screen.getByText('Inner')).toBeOnTheScreen();
+});
+
+it('presents the dialog of the focused screen, not that of a covered one', async () => {
+  const Stack = createNativeStackNavigator();
+  await renderWithServices(
+    await createTestContext(),
+    <NavigationContainer initialState={{ routes: [{ name: 'Covered' }, { name: 'Focused' }] }}>
+      <Stack.Navigator>
+        <Stack.Screen name="Covered">{() => <ClosableDialog title="Below" />}</Stack.Screen>
+        <Stack.Screen name="Focused">{() => <ClosableDialog title="Above" />}</Stack.Screen>
+      </Stack.Navigator>
+    </NavigationContainer>,
+  );
+  expect(await screen.findByText('Above')).toBeOnTheScreen();
 });

@@ -10,6 +10,7 @@ import { BackHandler, Modal, Platform } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
 import { useContentVisibility } from '@/hooks/useContentVisibility';
+import { useIsScreenFocused } from '@/hooks/useIsScreenFocused';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 import { ProtectedView } from './ProtectedView';
@@ -40,8 +41,11 @@ export function QueuedModal({
   const queue = useRequiredContext(ModalQueueContext, 'ModalQueueContext');
   const isFirstInQueue = useStore(queue, ({ modalIds }) => modalIds[0] === id);
   const isLocked = useContentVisibility() === 'locked';
+  const isFocused = useIsScreenFocused();
 
   useLayoutEffect(() => {
+    // iOS presents no modal from a covered screen, so that one would block the queue.
+    if (!isFocused) return undefined;
     queue.setState(({ modalIds }) => ({ modalIds: [...modalIds, id] }));
     function leaveQueue(): void {
       queue.setState(({ modalIds }) => ({ modalIds: modalIds.filter((other) => other !== id) }));
@@ -51,7 +55,7 @@ export function QueuedModal({
       if (wasPresented && Platform.OS === 'ios') setTimeout(leaveQueue, IOS_DISMISSAL_MS);
       else leaveQueue();
     };
-  }, [id, queue]);
+  }, [id, isFocused, queue]);
 
   return (
     <Modal

@@ -24,7 +24,7 @@ function describeOutcome({ type, email }: SignOutOutcome): NoticeProps {
       return {
         icon: 'cloud-upload-outline',
         title: 'Backup not finished',
-        message: `Some changes are only on this phone. Sign in as ${email} to back them up.`,
+        message: `Your readings are still on this phone. Sign in as ${email} to finish.`,
       };
     case 'deleted':
       return {

@@ -11,7 +11,10 @@ export function describeSignOut(counts: BackupCounts | undefined): string {
     return `${formatCount(changeCount, 'change')} ${verb} backed up yet, so your readings stay on this phone. Sign in here again to finish the backup.`;
   }
   if (counts.staleSummaryCount > 0) {
-    return 'What your friends see may not be up to date yet, so your readings stay on this phone. Sign in here again to finish.';
+    const reason = counts.isRestorePending
+      ? 'The restore isn’t finished'
+      : 'What your friends see may not be up to date yet';
+    return `${reason}, so your readings stay on this phone. Sign in here again to finish.`;
   }
   if (counts.isRestorePending) {
     return 'The restore isn’t finished. Your readings are safe in your backup, and it starts again when you sign in.';

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { FirebaseError } from 'firebase/app';
 import { useState } from 'react';
 
@@ -110,11 +110,8 @@ describe('after another phone deleted the account', () => {
   });
 
   it('exports the readings', async () => {
-    const sharedFile = new Promise((resolve) =>
-      jest.spyOn(context.files, 'shareCsvFile').mockImplementation(async (file) => resolve(file)),
-    );
     await pressButton('Export readings');
-    expect(await act(() => sharedFile)).toMatchObject({ text: expect.stringContaining('76.4') });
+    await waitFor(() => expect(context.files.store.getState().sharedFile?.text).toContain('76.4'));
   });
 
   it('erases only after a confirmation', async () => {

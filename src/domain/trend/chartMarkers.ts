@@ -23,11 +23,11 @@ export function listMethodMarkers(
 ): ChartMarker[] {
   if (metricKey === 'weightKg') return [];
 
-  function listChanges(sequence: PlottedReading[]): ChartMarker[] {
+  function listChanges(key: MetricKey, sequence: PlottedReading[]): ChartMarker[] {
     const markers: ChartMarker[] = [];
     sequence.forEach((reading, index) => {
       const previous = sequence[index - 1];
-      const kind = previous && getMethodChange(member, metricKey, previous, reading);
+      const kind = previous && getMethodChange(member, key, previous, reading);
       if (!kind) return;
       const label = METHOD_CHANGE_LABELS[kind];
       markers.push({ kind, day: getLocalDay(reading), label, readingId: reading.id });
@@ -36,8 +36,12 @@ export function listMethodMarkers(
   }
 
   // A reading entered by hand between two estimates must not hide a change of formula.
-  const estimateChanges = listChanges(readings.filter(({ source }) => source === 'scale'));
-  const sourceChanges = listChanges(readings).filter(({ kind }) => kind === 'source');
+  const estimateChanges = listChanges(
+    metricKey,
+    readings.filter(({ source }) => source === 'scale'),
+  );
+  // The source is the only part of the method that a weight has.
+  const sourceChanges = listChanges('weightKg', readings);
   return sourceChanges.length > MAX_SOURCE_CHANGE_COUNT
     ? estimateChanges
     : [...estimateChanges, ...sourceChanges];

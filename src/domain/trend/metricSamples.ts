@@ -9,9 +9,10 @@ export interface MetricSample extends LocalInstant {
 export function getLastSamplePerDay<Sample extends LocalInstant>(
   samples: Sample[],
 ): (Sample & { day: EpochDay })[] {
-  const sampleByDay = new Map(samples.map((sample) => [getLocalDay(sample), sample]));
+  const sampleByDay = new Map<EpochDay, Sample>();
+  samples.forEach((sample) => sampleByDay.set(getLocalDay(sample), sample));
+  const lastSamples: (Sample & { day: EpochDay })[] = [];
+  sampleByDay.forEach((sample, day) => lastSamples.push({ day, ...sample }));
   // After westward travel, a later sample can belong to an earlier day.
-  return Array.from(sampleByDay, ([day, sample]) => ({ ...sample, day })).sort(
-    (a, b) => a.day - b.day,
-  );
+  return lastSamples.sort((a, b) => a.day - b.day);
 }

@@ -19,11 +19,19 @@ beforeEach(async () => {
   await context.notifications.setPermission('denied');
 });
 
-it('leads to the system settings', async () => {
+it('opens the system settings for a denied permission', async () => {
   await renderScreen(context, PausedAlarmsNotice);
   await pressButton('Review');
-  await pressButton('Open Settings');
+  await pressButton('Allow notifications');
   expect(context.systemActions.store.getState().lastAction).toBe('Opened Settings');
+});
+
+it('asks for a permission that was never requested on this phone', async () => {
+  await context.notifications.setPermission('undetermined');
+  await renderScreen(context, PausedAlarmsNotice);
+  await pressButton('Review');
+  await pressButton('Allow notifications');
+  await waitFor(() => expect(queryNotice()).toBeNull());
 });
 
 it('disappears once the permission is granted', async () => {

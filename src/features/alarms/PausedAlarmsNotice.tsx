@@ -22,7 +22,10 @@ function MissingPermissionNotice(): ReactElement | null {
   const { alarms } = useServices();
   const hasEnabledAlarm = useAlarms().data?.some(({ enabled }) => enabled);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
-  const openSettings = useAction(systemActions.openSettings, 'Couldn’t open Settings.');
+  // iOS's Settings has no notification switch until the app has asked, as on a restored phone.
+  const allowNotifications = useAction(async () => {
+    if (!(await alarms.resumeAlarms())) await systemActions.openSettings();
+  }, 'Couldn’t allow notifications. Try again.');
   const disableAlarms = useAction(alarms.disableAllAlarms, 'Couldn’t turn them off. Try again.');
 
   if (!hasEnabledAlarm) return null;
@@ -39,14 +42,14 @@ function MissingPermissionNotice(): ReactElement | null {
           onClose={() => setIsDialogOpen(false)}
           actions={
             <>
-              <Button label="Open Settings" onPress={openSettings.run} />
+              <Button label="Allow notifications" onPress={allowNotifications.run} />
               <Button label="Turn alarms off" variant="plain" onPress={disableAlarms.run} />
             </>
           }
         >
           <Text color="foregroundSecondary">
-            Barefoot can’t remind you to weigh in. Allow its notifications in Settings, and your
-            alarms start again by themselves.
+            Barefoot can’t remind you to weigh in. Allow its notifications, and your alarms start
+            again by themselves.
           </Text>
         </Dialog>
       )}

@@ -65,6 +65,24 @@ describe('saving', () => {
   });
 });
 
+describe('when the database write fails', () => {
+  beforeEach(async () => {
+    await service.saveAlarm(DAILY_ALARM);
+    jest.spyOn(context.database, 'write').mockRejectedValueOnce(new Error('disk full'));
+  });
+
+  it.each([
+    ['a new alarm', () => service.saveAlarm({ ...DAILY_ALARM, id: 'b', time: '08:00' })],
+    ['an edit', () => service.saveAlarm({ ...DAILY_ALARM, weekdays: [1] })],
+    ['a delete', () => service.deleteAlarm('a')],
+    ['disabling all alarms', () => service.disableAllAlarms()],
+  ])('restores the notifications after %s', async (_name, changeAlarms) => {
+    await expect(changeAlarms()).rejects.toThrow('disk full');
+    await service.stop();
+    expect(await listScheduledIds()).toEqual(['a.daily']);
+  });
+});
+
 describe('with a weekend alarm at 07:00', () => {
   const weekendAlarm: AlarmInput = { time: '07:00', weekdays: [6, 0], enabled: true };
 

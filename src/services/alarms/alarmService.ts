@@ -37,14 +37,16 @@ export interface AlarmService extends BackgroundService, ReadonlyStore<{ hasPerm
   saveAlarm(input: AlarmInput): Promise<SaveAlarmResult>;
   deleteAlarm(alarmId: string): Promise<void>;
   disableAllAlarms(): Promise<void>;
+  /** Asks for the notification permission, and resolves to whether the paused alarms resumed. */
+  resumeAlarms(): Promise<boolean>;
   /** Removes what sign-out must not leave on the phone. */
   clear(): Promise<void>;
 }
 
 /**
  * Each change is scheduled before it is stored, so an alarm that could not be scheduled never shows
- * as on. Launch and resume reconcile the schedule with the table. A revoked permission only pauses
- * the alarms: they stay enabled in the table, and are scheduled again once it is granted.
+ * as on. Launch, resume and a failed change reconcile the schedule with the table. A revoked
+ * permission only pauses the alarms: they stay enabled, and are scheduled again once it is granted.
  */
 export function createAlarmService({
   appState,
@@ -93,6 +95,15 @@ export function createAlarmService({
     runExclusively(reconcileSchedule).catch(logError);
   }
 
+  async function runChange<Result>(applyChange: () => Promise<Result>): Promise<Result> {
+    try {
+      return await runExclusively(applyChange);
+    } catch (error) {
+      queueReconciliation();
+      throw error;
+    }
+  }
+
   return {
     ...store,
     async start() {
@@ -106,16 +117,22 @@ export function createAlarmService({
       // Resolves after the queued changes, which use the database.
       await runExclusively(() => undefined);
     },
-    saveAlarm: (input) => runExclusively(saveAlarm, input),
+    saveAlarm: (input) => runChange(() => saveAlarm(input)),
     deleteAlarm: (alarmId) =>
-      runExclusively(async () => {
+      runChange(async () => {
         await scheduleAlarms(await listOtherAlarms(alarmId));
         await database.write('local', (db) => deleteAlarm(db, alarmId));
       }),
     disableAllAlarms: () =>
-      runExclusively(async () => {
+      runChange(async () => {
         await scheduleAlarms([]);
         await database.write('local', disableAllAlarms);
+      }),
+    resumeAlarms: () =>
+      runExclusively(async () => {
+        await notifications.requestPermission();
+        await reconcileSchedule();
+        return store.getState().hasPermission;
       }),
     clear: () =>
       runExclusively(async () => {

@@ -22,7 +22,7 @@ const TOPICS: Topic[] = [
   {
     icon: 'analytics-outline',
     title: 'The values are estimates',
-    text: 'The scale measures weight and impedance. Body fat, muscle and the rest follow your weight, height, age and sex far more than your impedance.',
+    text: 'The scale measures weight and impedance. With the Standard and Athlete formulas, body fat, muscle and the rest follow your weight, height, age and sex far more than your impedance. The Research formula (Jebb and others, 2000) relies on it more.',
   },
   {
     icon: 'medkit-outline',
@@ -34,7 +34,7 @@ const TOPICS: Topic[] = [
 const CREDITS = [
   {
     title: 'etekcity_esf551_ble',
-    subtitle: 'Body-composition formulas · MIT licence',
+    subtitle: 'Scale protocol and formulas · MIT licence',
     url: 'https://github.com/ronnnnnnnnnnnnn/etekcity_esf551_ble',
   },
   {

@@ -10,12 +10,12 @@ export const STORAGE_TOPICS: Topic[] = [
   {
     icon: 'phone-portrait-outline',
     title: 'On this phone',
-    text: 'Each member’s name, sex, birth date, height, goal, readings and notes, and a copy of what friends share with you. Your paired scale, alarms, this phone’s settings and your passcode are never sent to your account.',
+    text: 'Each member’s name, sex, birth date, height, goal, DXA result, readings and notes, and a copy of what friends share with you. Your paired scale, alarms, this phone’s settings and your passcode are never sent to your account.',
   },
   {
     icon: 'cloud-outline',
     title: 'In your account',
-    text: 'Your e-mail address, name, friends, members, readings and notes are stored with Google’s Firebase service, so that your other phones can restore them.',
+    text: 'Your e-mail address, name, friends, friend requests, members, readings and notes are stored with Google’s Firebase service, so that your other phones can restore them.',
   },
   {
     icon: 'archive-outline',
@@ -35,7 +35,7 @@ export function getSharingTopics(healthStoreName: string, itemLabels: string[]):
     {
       icon: 'people-outline',
       title: 'Friends',
-      text: 'Anyone with your friend code can see your name. Friends also see the name, colour, latest reading and a year of weights of each member you share. They never see notes, birth dates or your e-mail address.',
+      text: 'Anyone with your friend code can see your name. Friends also see the name, colour, latest reading and a year of weights of each member you share, even one who hides their numbers. They never see notes, birth dates or your e-mail address.',
     },
     {
       icon: 'heart-outline',
@@ -50,7 +50,7 @@ export function getSharingTopics(healthStoreName: string, itemLabels: string[]):
     {
       icon: 'pulse-outline',
       title: 'Google Health',
-      text: 'If you switch it on, that member’s weight and body fat go to Google Health through Barefoot’s server, for the same purpose. Google’s permission is kept on this phone; the server uses it and doesn’t store it. Barefoot can see only what it added.',
+      text: 'If you switch it on, one member’s weight and body fat go to Google Health through Barefoot’s server, to keep their health record up to date. Google’s permission is kept on this phone; the server uses it and doesn’t store it. Barefoot can see only what it added and your Google Health user ID.',
     },
     {
       icon: 'document-text-outline',
@@ -79,6 +79,6 @@ export const CHOICE_TOPICS: Topic[] = [
   {
     icon: 'trash-outline',
     title: 'Delete them',
-    text: 'Deleting a reading or a member removes their values from your account and your phones, and what Barefoot added to the health apps that it still has access to. Deleting your account erases it from the server and this phone; what is already in a health app stays until you delete it there.',
+    text: 'Deleting a reading or a member removes their values from your account and your phones, and what Barefoot added to the health apps that it still has access to. Deleting your account erases it from the server and this phone. Your other phones keep their copy until you erase it there, and so do health apps.',
   },
 ];

@@ -87,6 +87,7 @@ function watchUploadedReadings({ account, firebase }, member) {
 
 afterEach(async () => {
   cleanup();
+  simulator.switchOffScale();
   stopWatching?.();
   await closePhones();
   await Promise.all(getApps().map(deleteApp));

@@ -127,22 +127,29 @@ export class ScaleSimulator implements Bluetooth {
     clearTimeout(this.sleepTimer);
     this.sleepTimer = setTimeout(() => {
       this.sendBytes(encodeSleepFrame(this.sequenceNumber++));
-      this.isAwake = false;
-      this.dropConnection();
+      this.switchOffScale();
     }, SLEEP_DELAY_MS);
+  }
+
+  /** Ends the advertising and the connection, and clears the scale's timers. */
+  switchOffScale(): void {
+    this.isAwake = false;
+    clearTimeout(this.sleepTimer);
+    this.cancelFrames();
+    this.dropConnection();
   }
 
   /** Plays a whole weigh-in. A frame that is due while no phone is connected is lost. */
   stepOn(options: WeighInOptions): void {
     this.wakeScale();
-    this.frameTimers.forEach((timer) => clearTimeout(timer));
+    this.cancelFrames();
     this.frameTimers = createWeighInTimeline(options).map((frame) =>
       setTimeout(() => this.sendFrame(frame), frame.delayMs),
     );
   }
 
   stepOff(): void {
-    this.frameTimers.forEach((timer) => clearTimeout(timer));
+    this.cancelFrames();
     this.sendFrame({ weightKg: 0.2, stable: false });
   }
 
@@ -160,6 +167,10 @@ export class ScaleSimulator implements Bluetooth {
     const { connection } = this;
     this.connection = null;
     connection?.onDisconnect(null);
+  }
+
+  private cancelFrames(): void {
+    this.frameTimers.forEach((timer) => clearTimeout(timer));
   }
 
   private hasFault(fault: ScaleFault): boolean {

@@ -26,10 +26,8 @@ export function appendReportEntry(
 ): ReportEntry[] {
   const description = describeEvent(event);
   const isTraffic = event.type === 'notification' || event.type === 'frame';
-  const runStartIndex = isTraffic ? entries.findLastIndex((entry) => !entry.isTraffic) + 1 : -1;
-  const equalEntry = entries
-    .slice(runStartIndex)
-    .find((entry) => entry.description === description);
+  const mergeableEntries = isTraffic ? getTrailingTraffic(entries) : entries.slice(-1);
+  const equalEntry = mergeableEntries.find((entry) => entry.description === description);
   if (equalEntry) {
     return entries.map((entry) =>
       entry === equalEntry ? { ...entry, occurrenceCount: entry.occurrenceCount + 1 } : entry,
@@ -50,6 +48,10 @@ export function formatConnectionReport(
     '',
     ...entries.map(formatEntry),
   ].join('\n');
+}
+
+function getTrailingTraffic(entries: ReportEntry[]): ReportEntry[] {
+  return entries.slice(entries.findLastIndex((entry) => !entry.isTraffic) + 1);
 }
 
 function formatEntry({ time, description, occurrenceCount }: ReportEntry): string {

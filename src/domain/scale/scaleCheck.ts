@@ -109,7 +109,11 @@ function advanceToStep(check: ScaleCheck, step: CheckStep): ScaleCheck {
 
 function applyStatus(check: ScaleCheck, status: BluetoothStatus): ScaleCheck {
   if (status === 'off') return check;
-  if (status === 'scanning') return advanceToStep(check, 'advertisement');
+  if (status === 'scanning') {
+    // Scans fail while Location is off, which says nothing about the scans after it.
+    const failedOperations = check.failure === 'locationOff' ? {} : check.failedOperations;
+    return advanceToStep({ ...check, failedOperations }, 'advertisement');
+  }
   if (status === 'connected') return advanceToStep({ ...check, failedOperations: {} }, 'weight');
   return { ...createScaleCheck(check.pairedDeviceId), failure: status };
 }

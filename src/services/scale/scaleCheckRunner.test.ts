@@ -131,6 +131,16 @@ it('continues when Bluetooth is turned on', async () => {
   expect(check).toMatchObject({ step: 'advertisement', failure: null });
 });
 
+it('reports an absent scale, not a failed scan, after Location is turned on', async () => {
+  simulator.fault.setState('noAdvertisement');
+  simulator.radio.setState({ isLocationOn: false });
+  startCheck();
+  await advanceTime(10_000);
+  simulator.radio.setState({ isLocationOn: true });
+  await advanceTime(2 * CHECK_STEP_TIMEOUT_MS);
+  expect(check.failure).toBe('notFound');
+});
+
 describe.each([null, 'another-id'])('with pairedDeviceId=%s', (deviceId) => {
   beforeEach(async () => {
     startCheck(deviceId);

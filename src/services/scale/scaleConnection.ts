@@ -16,6 +16,8 @@ import type { Scanner } from './scanner';
 const ATTEMPTS_PER_ROUND = 3;
 const ATTEMPT_DELAY_MS = 500;
 const MAX_ROUND_DELAY_MS = 6000;
+/** After it disconnects, the scale advertises for some seconds but refuses connections. */
+const SHUTDOWN_DURATION_MS = 10_000;
 
 interface ConnectionDependencies extends Dependencies<'bluetooth' | 'clock'> {
   log: ConnectionLog;
@@ -37,8 +39,9 @@ export function maintainConnection(
 ): Cancel {
   /** Cancels the current step: a scan, a connection or a delay. */
   let cancelStep: Cancel;
-  /** Only a notification resets it, because a subscription can fail at any time before one. */
+  /** `onConnect` does not reset it, because a subscription can fail until its first notification. */
   let failedAttemptCount = 0;
+  let shutdownEndUptimeMs = -Infinity;
 
   function scheduleStep(runStep: () => void, delayMs: number): void {
     const timer = setTimeout(runStep, delayMs);
@@ -60,6 +63,8 @@ export function maintainConnection(
       (advertisement) => {
         if (advertisement.deviceId !== deviceId) return;
         cancelStep();
+        // A round that starts during the shutdown is expected to fail, so it is never a second one.
+        if (clock.getUptimeMs() < shutdownEndUptimeMs) failedAttemptCount = 0;
         connectToScale({ isDirect: false });
       },
       (status) => {
@@ -96,9 +101,14 @@ export function maintainConnection(
           listener.onStatus('scanning');
         }
         const isScaleAsleep = isDirect && error?.operation === 'connect';
-        if (hasNotifications) waitForScale();
-        else if (isScaleAsleep) scheduleStep(waitForScale, ATTEMPT_DELAY_MS);
-        else retryConnection();
+        if (hasNotifications) {
+          shutdownEndUptimeMs = clock.getUptimeMs() + SHUTDOWN_DURATION_MS;
+          waitForScale();
+        } else if (isScaleAsleep) {
+          scheduleStep(waitForScale, ATTEMPT_DELAY_MS);
+        } else {
+          retryConnection();
+        }
       },
     });
   }
@@ -117,7 +127,6 @@ export function maintainConnection(
     }
     log.recordEvent({ type: 'attemptsExhausted' });
     const failedRoundCount = failedAttemptCount / ATTEMPTS_PER_ROUND;
-    // One failed round is normal: after a weigh-in the scale advertises but refuses connections.
     if (failedRoundCount > 1) listener.onRepeatedFailure();
     scheduleStep(waitForScale, Math.min(getBackoffDelayMs(failedRoundCount), MAX_ROUND_DELAY_MS));
   }

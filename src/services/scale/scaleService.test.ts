@@ -7,7 +7,11 @@ import { createScaleService } from './scaleService';
 
 const WEIGH_IN_DURATION_MS = 8000;
 
-let context, simulator, scale, stopListening;
+let context, simulator, scale, stopListening, isWakeLockHeld;
+const wakeLock = {
+  acquire: async () => (isWakeLockHeld = true),
+  release: async () => (isWakeLockHeld = false),
+};
 const advanceTime = (durationMs) => jest.advanceTimersByTimeAsync(durationMs);
 const listReadings = () => context.database.read((db) => db.select().from(readings));
 
@@ -18,7 +22,7 @@ async function weighIn(options, durationMs = WEIGH_IN_DURATION_MS) {
 
 beforeEach(async () => {
   jest.useRealTimers();
-  context = { ...(await createTestContext()), clock: systemClock };
+  context = { ...(await createTestContext()), clock: systemClock, wakeLock };
   await addMember(context);
   jest.useFakeTimers();
   simulator = context.bluetooth;
@@ -82,6 +86,26 @@ describe('the connection', () => {
     await advanceTime(1000);
     await weighIn();
     expect(await listReadings()).toHaveLength(1);
+  });
+});
+
+describe('after a weigh-in and 5 s of refused connections', () => {
+  beforeEach(async () => {
+    await weighIn();
+    simulator.fault.setState('connectionRefused');
+    simulator.dropConnection();
+    await advanceTime(5000);
+    simulator.switchOffScale();
+    await advanceTime(60_000);
+  });
+
+  it('reports no failure', () => {
+    expect(scale.getState().hasConnectionFailures).toBe(false);
+  });
+
+  it('reports a failure when the next weigh-in is refused too', async () => {
+    await weighIn();
+    expect(scale.getState().hasConnectionFailures).toBe(true);
   });
 });
 
@@ -176,22 +200,17 @@ describe('pairing', () => {
 });
 
 describe('the wake lock', () => {
-  it('is acquired when listening starts', () => {
-    stopListening();
-    const acquire = jest.spyOn(context.wakeLock, 'acquire');
-    scale.listenForReadings(SIMULATED_SCALE.id);
-    expect(acquire).toHaveBeenCalledTimes(1);
+  it('is held while listening', () => {
+    expect(isWakeLockHeld).toBe(true);
   });
 
   it('is released when listening stops', () => {
-    const release = jest.spyOn(context.wakeLock, 'release');
     stopListening();
-    expect(release).toHaveBeenCalledTimes(1);
+    expect(isWakeLockHeld).toBe(false);
   });
 
   it('is released after three minutes', async () => {
-    const release = jest.spyOn(context.wakeLock, 'release');
     await advanceTime(180_000);
-    expect(release).toHaveBeenCalledTimes(1);
+    expect(isWakeLockHeld).toBe(false);
   });
 });

@@ -1,3 +1,5 @@
+import { createReadingService } from '@/services/readings/readingService';
+import { importCsvText } from '@testing/csvTransfer';
 import {
   addManualReading,
   addMember,
@@ -7,7 +9,7 @@ import {
 
 import { findMemberRow } from './householdQueries';
 import { applyMemberTombstone, reassignOrphanedReadings } from './orphanedReadings';
-import { countReadings, listUnconfirmedReadings } from '../readingQueries';
+import { countReadings, findLatestReading, listUnconfirmedReadings } from '../readingQueries';
 
 let context, sam;
 
@@ -37,6 +39,27 @@ it('counts a kept reading for the remaining member', async () => {
   await addManualReading(context, sam);
   await downloadTombstone(sam);
   expect(await context.database.read((db) => countReadings(db, maya.id))).toBe(1);
+});
+
+describe('an imported reading that was not uploaded', () => {
+  beforeEach(async () => {
+    await addMember(context);
+    await importCsvText(context, sam, 'Date,Weight (kg)\n2025-03-17 06:45,80');
+  });
+
+  it('is deleted with its member', async () => {
+    await downloadTombstone(sam);
+    expect(await context.database.read(listUnconfirmedReadings)).toEqual([]);
+  });
+
+  it('is kept if it was edited since', async () => {
+    const { id } = await context.database.read((db) => findLatestReading(db, sam.id));
+    await createReadingService(context).saveNote(id, 'Holiday');
+    await downloadTombstone(sam);
+    expect(await context.database.read(listUnconfirmedReadings)).toMatchObject([
+      { note: 'Holiday' },
+    ]);
+  });
 });
 
 it('purges the deleted member', async () => {

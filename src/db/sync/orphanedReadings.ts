@@ -1,5 +1,5 @@
 /** The readings that outlive their member. They stay on this phone until the user says whose they are. */
-import { and, asc, eq, inArray, notExists } from 'drizzle-orm';
+import { and, asc, eq, inArray, not, notExists, sql } from 'drizzle-orm';
 
 import type { Member } from '@/domain/members/member';
 import { recalculateValues } from '@/domain/readings/reading';
@@ -11,6 +11,9 @@ import { readings } from '../schema/readings';
 import { upsertReadings } from '../upsertReadings';
 
 const isDeletedMember = eq(members.deleted, true);
+
+/** Its source still has it, and an import can hold too many readings to confirm one by one. */
+const isUnchangedImport = sql`(${readings.importSource} is not null and ${readings.revision} = 1)`;
 
 /**
  * Gives the unconfirmed readings of deleted members to the first remaining member, still
@@ -54,7 +57,14 @@ export async function applyMemberTombstone(db: Db, memberId: string): Promise<vo
   const localReadings = await db
     .select()
     .from(readings)
-    .where(and(isConfirmed, eq(readings.isUploaded, false), eq(readings.deleted, false)));
+    .where(
+      and(
+        isConfirmed,
+        eq(readings.isUploaded, false),
+        eq(readings.deleted, false),
+        not(isUnchangedImport),
+      ),
+    );
   await db.delete(readings).where(isConfirmed);
   // The old id belongs to the export job that removes the reading from the member's health record.
   await upsertReadings(

@@ -11,8 +11,10 @@ import { findCalibrationReading } from './estimateQueries';
 let context, sam;
 const addReadingAt = (localTime, fields) =>
   addScaleReading(context, sam, { takenAt: Date.parse(localTime), ...fields });
-const findForScan = () =>
-  context.database.read((db) => findCalibrationReading(db, sam.id, parseIsoDate('2026-12-15')));
+const findForScan = (now = context.clock.getTime()) =>
+  context.database.read((db) =>
+    findCalibrationReading(db, sam.id, parseIsoDate('2026-12-15'), now),
+  );
 
 beforeEach(async () => {
   context = await createTestContext();
@@ -46,4 +48,9 @@ it('ignores readings that are manual, unconfirmed or without an impedance', asyn
   await addReadingAt('2026-12-15T08:00', { needsConfirmation: true });
   await addReadingAt('2026-12-15T09:00', { impedanceOhm: null });
   expect(await findForScan()).toBeNull();
+});
+
+it('ignores a reading that is dated more than a day in the future', async () => {
+  await addReadingAt('2026-12-17T07:00');
+  expect(await findForScan(Date.parse('2026-12-15T12:00'))).toBeNull();
 });

@@ -3,7 +3,7 @@ import { and, isNotNull, type SQL, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 
 import { MAX_CALIBRATION_DISTANCE_DAYS } from '@/domain/composition/calibration';
-import { CALCULATED_FIELDS } from '@/domain/composition/recalculation';
+import { CALCULATED_FIELDS, getRecalculationUpdateTime } from '@/domain/composition/recalculation';
 import type { Reading } from '@/domain/readings/reading';
 import { getQueuedFields } from '@/domain/sync/syncState';
 import type { EpochDay } from '@/domain/time/localTime';
@@ -45,6 +45,7 @@ export async function findCalibrationReading(
   db: Db,
   memberId: string,
   day: EpochDay,
+  now: number,
 ): Promise<Reading | null> {
   const days = {
     min: day - MAX_CALIBRATION_DISTANCE_DAYS,
@@ -55,7 +56,7 @@ export async function findCalibrationReading(
   const reading = await db
     .select()
     .from(readings)
-    .where(and(isConfirmedReadingOf(memberId), hasScaleImpedance, isNear))
+    .where(and(isConfirmedReadingOf(memberId), hasScaleImpedance, hasPlausibleTime(now), isNear))
     .orderBy(distanceDays, ...OLDEST_FIRST)
     .limit(1)
     .get();
@@ -80,7 +81,8 @@ export function listReadingBatch(
 /** Stores the calculated fields of `rows` and queues them for upload, in one statement. */
 export async function queueCalculatedValues(db: Db, rows: Reading[], now: number): Promise<void> {
   const values = rows.map((row) => {
-    const queuedRow = { ...row, ...getQueuedFields(row, now) };
+    const updateTime = getRecalculationUpdateTime(row.updatedAt, now);
+    const queuedRow = { ...row, ...getQueuedFields(row, updateTime) };
     return [row.id, ...UPDATED_FIELDS.map((name) => queuedRow[name])];
   });
   await db.run(

@@ -1,3 +1,5 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
 import { calculateBmi } from './bmi';
 import { isMinor, type Member } from '../members/member';
 import { COMPOSITION_KEYS } from '../metrics/metrics';
@@ -37,6 +39,16 @@ export function listCorrectedReadings(
     }
   }
   return correctedReadings;
+}
+
+/**
+ * Returns a reading's `updatedAt` after a recalculation at `now`. In a sync conflict the later
+ * `updatedAt` wins, so `now` itself would overwrite another phone's edit that is not downloaded yet.
+ * Adding 1 ms for each elapsed minute loses to that edit, and wins over an earlier recalculation.
+ */
+export function getRecalculationUpdateTime(updatedAt: number, now: number): number {
+  const elapsedMinutes = Math.ceil((now - updatedAt) / millisecondsInMinute);
+  return updatedAt + Math.max(elapsedMinutes, 1);
 }
 
 /** Only estimates that have a stored impedance are replaced; entered and imported items stay. */

@@ -19,7 +19,8 @@ export function useCalibrationReading(
   memberId: string,
   scanDate: string,
 ): UseQueryResult<Reading | null> {
+  const { clock } = usePlatform();
   return useDatabaseQuery(['calibrationReading', memberId, scanDate], [readings], (db) =>
-    findCalibrationReading(db, memberId, parseIsoDate(scanDate)),
+    findCalibrationReading(db, memberId, parseIsoDate(scanDate), clock.getTime()),
   );
 }

@@ -50,15 +50,22 @@ function getExplanation(
     return {
       icon: 'pencil',
       title: 'Weight only',
-      message: 'This reading was entered without body fat or the other items.',
+      message: `This reading was ${reading.importSource ? 'imported' : 'entered'} without body fat or the other items.`,
     };
   }
-  // With an impedance, only the member's age at the time can have prevented the estimates.
-  if (reading.impedanceOhm !== null || isMinor(member, getLocalDay(reading))) {
+  if (isMinor(member, getLocalDay(reading))) {
     return {
       icon: 'happy-outline',
       title: 'Weight and BMI',
       message: 'The estimates are made for adults, so members under 18 get weight and BMI only.',
+    };
+  }
+  // An adult's reading with an impedance lacks estimates only if `birthDate` was corrected later.
+  if (reading.impedanceOhm !== null) {
+    return {
+      icon: 'refresh-outline',
+      title: 'Weight and BMI',
+      message: `This reading was saved with a birth date that made ${member.name} under 18. To add body fat and the rest, choose “Check earlier readings” in their Estimates.`,
     };
   }
   return {

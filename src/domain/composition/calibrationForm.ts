@@ -48,7 +48,7 @@ export function parseCalibrationForm(
   const calibration = { date: values.date, fatPct, weightKg, impedanceOhm };
   const offsetPct = calculateScanDifference(profile, calibration);
   if (isValidCalibrationOffset(offsetPct)) return { calibration, errors };
-  const reason = `That is ${formatNumber(Math.abs(offsetPct), 1)} points from the scale’s estimate, and more than ${MAX_CALIBRATION_OFFSET_PCT} is too far to correct. Check the number, or choose another formula first.`;
+  const reason = `That is ${formatNumber(Math.abs(offsetPct), 1)} points from the scale’s estimate, and more than ${MAX_CALIBRATION_OFFSET_PCT} is too far to correct. Check the number, or save another formula first.`;
   return { calibration: null, errors: { fatPct: reason } };
 }
 

@@ -22,7 +22,8 @@ const METRIC_EXPLANATIONS: Record<MetricKey, MetricExplanation> = {
   },
   fatPct: {
     definition: 'The share of your weight that is fat. Everyone needs some.',
-    influences: 'From the scale, mostly your weight: the estimate goes up and down with it.',
+    influences:
+      'From the scale, mostly your weight: the estimate goes up and down with it. The Research formula also moves with the impedance, which varies from day to day.',
     reliability:
       'An estimate that follows weight, height, age and sex far more than the scale’s impedance. It can be several points off, and it can’t tell whether a change in weight was fat or muscle.',
   },

@@ -84,7 +84,7 @@ function describeAccuracy(member: Member): string {
   const offsetPct = getCalibrationOffset(member);
   return offsetPct === null
     ? 'Closer than Standard for elite athletes, but further off for gym-trained men. For most people it reads far too low.'
-    : `Moved by ${formatOffset(offsetPct)} to match your scan. That corrects the level. Later changes still mostly follow your weight.`;
+    : `Moved by ${formatOffset(offsetPct)} to match your scan. That corrects the level, not the trend.`;
 }
 
 const styles = StyleSheet.create({

@@ -38,6 +38,13 @@ describe('an adult', () => {
     await renderTiles();
     expect(screen.getByTestId('comparison-card')).toHaveTextContent(/Formula changed/);
   });
+
+  it('is told how to get the estimates that a wrong birth date prevented', async () => {
+    member = await addMember(context);
+    await addScaleReading(context, { ...member, birthDate: '2017-05-14' });
+    await renderTiles();
+    expect(screen.getByText(/Check earlier readings/)).toBeOnTheScreen();
+  });
 });
 
 describe('a child', () => {

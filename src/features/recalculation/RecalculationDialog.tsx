@@ -48,8 +48,10 @@ export function RecalculationDialog({
 
   const renderContent = (): ReactElement => {
     if (isRestorePending) {
-      const message = `Some of ${member.name}’s readings haven’t arrived on this phone yet. They can be recalculated once the restore has finished.`;
-      return <UnavailableMessage message={message} actionLabel="OK" onPress={onClose} />;
+      const message = `Some of ${member.name}’s readings haven’t arrived on this phone yet. Keep this open to recalculate them once the restore has finished.`;
+      return (
+        <UnavailableMessage message={message} actionLabel="Only from now on" onPress={onClose} />
+      );
     }
     if (isError) {
       const message = 'Couldn’t check the earlier readings. They keep their values.';

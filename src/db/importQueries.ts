@@ -38,11 +38,6 @@ export function listSavedWeighIns(
     .limit(maxRowCount);
 }
 
-/** SQLite refuses it inside a transaction. */
-export async function setJournalMode(db: Db, mode: 'delete' | 'wal'): Promise<void> {
-  await db.run(sql.raw(`pragma journal_mode = ${mode}`));
-}
-
 export async function insertImportRecord(db: Db, record: ImportRecord): Promise<void> {
   await db.insert(imports).values(record);
 }

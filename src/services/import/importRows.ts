@@ -5,7 +5,6 @@ import { createStatusCounts, getRowStatus, type StatusCounts } from '@/domain/im
 import { countRows, createImportedReadings, type ImportRow } from '@/domain/import/importRow';
 import type { ImportSource } from '@/domain/readings/reading';
 
-import { writeInBulk } from './writeInBulk';
 import type { Dependencies } from '../accountContext';
 import { BATCH_ROW_COUNT, type ProgressOptions, reportProgress } from '../progress';
 import { loadSavedWeighIns } from './loadSavedWeighIns';
@@ -38,14 +37,13 @@ const ID_PREFIX_LENGTH = 12;
  * sync, but they reach no goal and no health service.
  */
 export async function importRows(
-  dependencies: Dependencies<'clock' | 'crypto' | 'database' | 'logError'>,
+  { clock, crypto, database }: Dependencies<'clock' | 'crypto' | 'database'>,
   { importSource, sourceName, assignments, includesPossibleDuplicates }: ImportRequest,
   options: ProgressOptions = {},
 ): Promise<ImportResult> {
-  const { clock, crypto } = dependencies;
   const rowCount = countRows(assignments);
   await reportProgress(options, 0);
-  return writeInBulk(dependencies, rowCount, async (db) => {
+  return database.write('user', async (db) => {
     const savedWeighIns = await loadSavedWeighIns(db, assignments, options);
     const origin = { importSource, now: clock.getTime() };
     const importedAt = Math.max(origin.now, (await getLatestImportTime(db)) + 1);

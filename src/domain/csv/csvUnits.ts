@@ -2,14 +2,15 @@ import { normalizeName, parseNameList } from './words';
 import type { Metric } from '../metrics/metrics';
 import type { MassUnit } from '../units/units';
 
-/** A jin is the Chinese half kilogram. */
-export type CsvUnit = Metric['unit'] | MassUnit | 'g' | 'jin' | 'cm' | 'ohm';
+/** A jin is the Chinese half kilogram. `st:lb` is stones and pounds in one cell. */
+export type CsvUnit = Metric['unit'] | MassUnit | 'st:lb' | 'g' | 'jin' | 'cm' | 'ohm';
 
 const UNIT_NAMES: [CsvUnit, string][] = [
   ['kg', 'kg, kgs, kilo, kilos, kilogram, kilograms, kilogramm, кг, 公斤, 千克, キロ'],
   ['g', 'g, gr, gram, grams, gramm, grammes, gramos, г'],
   ['lb', 'lb, lbs, pound, pounds, libras, livres, 磅'],
-  ['st', 'st, stone, stones, st lb'],
+  ['st', 'st, stone, stones'],
+  ['st:lb', 'st lb, st lbs'],
   ['jin', 'jin, 斤'],
   ['%', '%, pct, percent, percentage, percentage %, prozent'],
   ['kcal', 'kcal'],
@@ -25,4 +26,8 @@ export const UNIT_BY_NAME = new Map(
 
 export function findUnit(text: string): CsvUnit | undefined {
   return UNIT_BY_NAME.get(text) ?? UNIT_BY_NAME.get(normalizeName(text));
+}
+
+export function isStonesUnit(unit: CsvUnit | null): boolean {
+  return unit === 'st' || unit === 'st:lb';
 }

@@ -2,7 +2,7 @@ import type { ColumnMeanings, CsvField } from './columns';
 import { isDate } from './dateTimeCell';
 import { getHeaderHint } from './headerHints';
 import { createLayout, type Layout, readHeader } from './layout';
-import { type CsvRecord, readRecords } from './records';
+import { type CsvRecord, listFirstLines, readRecordBatches } from './records';
 import type { Table } from './table';
 import { isTimeOfDay } from './timeOfDay';
 import { POUNDS_PER_STONE } from '../units/units';
@@ -19,7 +19,6 @@ type Cells = Pick<DataRecord, 'cells' | 'layout'>;
 const DIGIT = /[\d\uff10-\uff19]/;
 /** The header of a later section has its date among this many cells. */
 const SEARCHED_CELL_COUNT = 3;
-const FIRST_LINE_COUNT = 100;
 
 /**
  * Returns a function that takes the table's records in order, and returns null for one that holds
@@ -59,8 +58,10 @@ export function createDataReader(
 }
 
 export function listFirstRecords(table: Table, meanings: ColumnMeanings): DataRecord[] {
-  const firstLines = table.lines.slice(0, table.firstRowIndex + FIRST_LINE_COUNT);
-  return [...readRecords(firstLines, table.delimiter, table.firstRowIndex)]
+  const { lines, delimiter, firstRowIndex } = table;
+  const endIndex = firstRowIndex + listFirstLines(lines, firstRowIndex).length;
+  return [...readRecordBatches(lines.slice(0, endIndex), delimiter, firstRowIndex)]
+    .flat()
     .map(createDataReader(table, meanings))
     .filter((record) => record !== null);
 }

@@ -28,7 +28,7 @@ it.each([
   ['an hour that does not exist', '2025-09-17 25:00'],
   ['a 24-hour time with PM', '2025-09-17 18:45 PM'],
   ['minutes and seconds without an hour', '2025-09-17 12:41.4'],
-  ['an unknown word that could mean PM', '2025-09-17 06:45 μ.μ.'],
+  ['an unknown word that could mean PM', '2025-09-17 06:45 CH'],
   ['an abbreviation of two months', '17 jui 2025'],
   ['a date without a year', '17 September'],
   ['a timestamp that a spreadsheet rounded', '1.75809E+12'],

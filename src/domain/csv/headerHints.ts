@@ -40,11 +40,13 @@ const VALUE_NAMES = parseNameList(
 );
 /** Parts of the names of values that are calculated from a weight, or set beside it. */
 const DERIVED_WORDS = parseNameList(
-  'goal, target, ideal, optimal, trend, change, diff, delta, loss, lost, gain, lean, free, bmi, imc, index, ziel, objectif, objetivo, цель, 目標, 目标, 목표',
+  'goal, target, ideal, optimal, trend, change, diff, delta, loss, lost, gain, lean, free, planned, predicted, projected, expected, start weight, starting, initial, moving, rolling, day avg, day average, bmi, imc, index, ziel, soll, wunsch, startgewicht, objectif, objetivo, obiettivo, streef, doel, målvikt, målvekt, målvægt, tavoite, docelowa, hedef, цель, 目標, 目标, 목표',
 );
 /** They join a name to its unit, as in "Weight in lbs". */
 const PREPOSITIONS = ['in', 'en', 'em'];
 const HEALTHKIT_PREFIX = 'hkquantitytypeidentifier';
+/** The unit or the source in "Weight (kg)" and "Weight (Withings)". */
+const BRACKETED_SUFFIX = /[([].*/;
 
 export interface HeaderHint {
   /** What the whole name means in a known language. */
@@ -59,7 +61,7 @@ export interface HeaderHint {
 
 export function getHeaderHint(headerCell: string): HeaderHint {
   const words = splitWords(headerCell.replace(/([a-z\u3040-\ud7ff])([A-Z]|kg)/g, '$1 $2'));
-  const unit = words.map((word) => UNIT_BY_NAME.get(word)).find(Boolean) ?? null;
+  const unit = findHeaderUnit(words);
   const name = words
     .filter((word) => !UNIT_BY_NAME.has(word) && !PREPOSITIONS.includes(word))
     .join('');
@@ -75,5 +77,16 @@ export function getHeaderHint(headerCell: string): HeaderHint {
 
 /** Returns whether a cell of a `recordType` column marks its row as a weight. */
 export function isWeightRecordType(cell: string): boolean {
-  return WEIGHT_WORDS.includes(normalizeName(cell).replace(HEALTHKIT_PREFIX, ''));
+  const name = normalizeName(cell.replace(BRACKETED_SUFFIX, '')).replace(HEALTHKIT_PREFIX, '');
+  return WEIGHT_WORDS.includes(name) && !getHeaderHint(cell).isDerived;
+}
+
+/** Returns whether the column after a column of stones can hold the remaining pounds. */
+export function isPoundsHeader(headerCell: string): boolean {
+  return headerCell.trim() === '' || getHeaderHint(headerCell).unit === 'lb';
+}
+
+function findHeaderUnit(words: string[]): CsvUnit | null {
+  const [unit = null, nextUnit] = words.map((word) => UNIT_BY_NAME.get(word)).filter(Boolean);
+  return unit === 'st' && nextUnit === 'lb' ? 'st:lb' : unit;
 }

@@ -250,3 +250,9 @@ it('accepts today’s date without a time before noon, but not tomorrow’s', ()
     skippedRows: [{ reason: 'futureDate' }],
   });
 });
+
+it('pauses every few lines when the lines are long', () => {
+  const line = `2025-03-17,80,${'"a'.repeat(4000)}\n`;
+  const steps = parseReadingsCsvInSteps(`Date,Weight (kg),Note\n${line.repeat(30)}`, {});
+  expect([...steps].filter((progress) => progress > 0).length).toBeGreaterThanOrEqual(10);
+});

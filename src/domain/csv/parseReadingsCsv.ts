@@ -1,8 +1,10 @@
 import type { DateOrder } from './calendarDate';
 import { type ColumnMeanings, findColumnMeaning, findMissingColumn } from './columns';
 import { sampleColumns, type TableSample } from './columnSamples';
+import { isStonesUnit } from './csvUnits';
 import { type DataRecord, listFirstRecords } from './dataRecords';
 import { createDateTimeParser, isDate } from './dateTimeCell';
+import { isPoundsHeader } from './headerHints';
 import { readHeader } from './layout';
 import { MAX_COLUMN_COUNT, MAX_LINE_LENGTH, MAX_ROW_COUNT } from './limits';
 import {
@@ -95,11 +97,18 @@ function* openTable(text: string): Steps<Table | UnsupportedFile> {
   if (lines.some((line) => line.length > MAX_LINE_LENGTH)) return refuseFile('tooManyColumns');
   yield 0;
   const table = yield* findTable(lines);
-  const isTooWide = (line: string): boolean =>
-    line.length >= MAX_COLUMN_COUNT &&
-    hasMoreParts(line, table.delimiter, MAX_COLUMN_COUNT) &&
-    splitCells(line, table.delimiter).length > MAX_COLUMN_COUNT;
-  return lines.some(isTooWide) ? refuseFile('tooManyColumns') : table;
+  return (yield* hasTooManyColumns(table)) ? refuseFile('tooManyColumns') : table;
+}
+
+function* hasTooManyColumns({ lines, delimiter }: Table): Steps<boolean> {
+  for (const line of lines) {
+    if (line.length < MAX_COLUMN_COUNT) continue;
+    // Counting delimiters is faster than parsing, but includes those inside quoted cells.
+    const isCandidate = hasMoreParts(line, delimiter, MAX_COLUMN_COUNT);
+    if (isCandidate && splitCells(line, delimiter).length > MAX_COLUMN_COUNT) return true;
+    yield 0;
+  }
+  return false;
 }
 
 function* decideColumns(
@@ -130,10 +139,19 @@ function isSettled(table: Table, meanings: ColumnMeanings): boolean {
     .map(findColumnMeaning)
     .filter((meaning) => meaning?.field === 'weightKg');
   if (new Set(weights.map((meaning) => meaning?.unit)).size < weights.length) return false;
+  if (hasUnnamedPounds(table, meanings)) return false;
 
   return listFirstRecords(table, meanings).some(
     ({ dateText, timeText }) => isDate(dateText) || isDate(timeText),
   );
+}
+
+/** In "Weight (st),lb" and "Weight (st),", the column after the stones can hold the pounds. */
+function hasUnnamedPounds({ headerCells }: Table, meanings: ColumnMeanings): boolean {
+  const weightIndex = meanings.findIndex((meaning) => meaning?.field === 'weightKg');
+  const nextHeader = headerCells[weightIndex + 1];
+  const isInStones = isStonesUnit(meanings[weightIndex]?.unit ?? null);
+  return isInStones && nextHeader !== undefined && isPoundsHeader(nextHeader);
 }
 
 function hasMoreParts(text: string, separator: string, maxPartCount: number): boolean {

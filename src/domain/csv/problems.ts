@@ -11,7 +11,7 @@ export interface MetricProblem {
 export type RowProblem =
   | MetricProblem
   | { reason: 'missingWeight' | 'otherRecordType' | 'extraCells' | 'duplicate' }
-  | { reason: 'invalidDate' | 'futureDate'; cellText: string };
+  | { reason: 'invalidDate' | 'futureDate' | 'ambiguousStones'; cellText: string };
 
 /** Why a reading lacks an optional value of its row, or the end of its note. */
 export type ValueProblem =

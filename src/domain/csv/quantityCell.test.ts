@@ -8,6 +8,12 @@ it.each([
   ['８１．５', 'kg', { amount: 81.5, unit: 'kg' }],
   ['179 LBS', 'kg', { amount: 179, unit: 'lb' }],
   ['12st 7.0lb', null, { amount: 12.5, unit: 'st' }],
+  ['12 stone 7 pounds', null, { amount: 12.5, unit: 'st' }],
+  ['12 st. 3½ lb.', null, { amount: 12.25, unit: 'st' }],
+  ['12:07', 'st:lb', { amount: 12.5, unit: 'st' }],
+  ['12-7', 'st', { amount: 12.5, unit: 'st' }],
+  ['12-7', 'kg', { amount: NaN, unit: 'kg' }],
+  ['179 1/2', 'lb', { amount: 179.5, unit: 'lb' }],
   ['81 oz', 'kg', { amount: NaN, unit: 'kg' }],
 ])('parses "%s" in a column of %s', (text, columnUnit, expected) => {
   expect(parseQuantityCell(text, columnUnit)).toEqual(expected);

@@ -1,4 +1,4 @@
-import { type CsvUnit, findUnit } from './csvUnits';
+import { type CsvUnit, findUnit, isStonesUnit } from './csvUnits';
 import { KG_PER_POUND, POUNDS_PER_STONE } from '../units/units';
 
 export interface CellQuantity {
@@ -14,6 +14,7 @@ const KG_PER_UNIT = new Map<CsvUnit | null, number>([
   ['jin', 0.5],
   ['lb', KG_PER_POUND],
   ['st', POUNDS_PER_STONE * KG_PER_POUND],
+  ['st:lb', POUNDS_PER_STONE * KG_PER_POUND],
 ]);
 
 /** Only values in these units reach 1,000. In any other unit, "1,619" has a decimal comma. */
@@ -22,7 +23,10 @@ const UNITS_WITH_THOUSANDS = new Set<CsvUnit | null>(['g', 'kcal', 'ohm']);
 const THOUSANDS_SEPARATOR = /^(\d{1,3})[.,\s'’](?=\d{3}(\D|$))/;
 const FULL_WIDTH_DIGIT = /[\uff10-\uff19]/;
 const NUMBER_AND_UNIT = /^(.*\d)\s*([a-z%\u0400-\uffff]+)\.?$/i;
-const STONES_AND_POUNDS = /^(\d+)\s*st(?:ones?)?[\s:,]*(\d[\d.,]*)\s*(lbs?)?$/i;
+const STONES_AND_POUNDS = /^(\d+)\s*st(?:ones?)?[\s:,.]*(\d[\d.,]*)\s*(?:lbs?|pounds?)?\.?$/i;
+/** "12:9", "12-9" or "12 9", in a column of stones. */
+const NUMBER_PAIR = /^(\d+)[\s:-]+(\d[\d.,]*)$/;
+const HALF = /(\d)(?: ?½| 1\/2)/;
 /** Text without a digit, such as "--" or "null", or a spreadsheet error such as "#DIV/0!". */
 const MISSING_VALUE = /^(\D*$|#)/;
 
@@ -32,7 +36,7 @@ export function parseQuantityCell(text: string, columnUnit: CsvUnit | null): Cel
   const mayHaveThousands = UNITS_WITH_THOUSANDS.has(columnUnit) && text.includes('.');
   const amount = mayHaveThousands ? NaN : Number(text);
   const quantity = Number.isNaN(amount)
-    ? parseFormattedQuantity(text, columnUnit)
+    ? parseFormattedQuantity(text.replace(HALF, '$1.5'), columnUnit)
     : { amount, unit: columnUnit };
   return quantity?.amount === 0 ? null : quantity;
 }
@@ -40,7 +44,8 @@ export function parseQuantityCell(text: string, columnUnit: CsvUnit | null): Cel
 function parseFormattedQuantity(text: string, columnUnit: CsvUnit | null): CellQuantity | null {
   if (FULL_WIDTH_DIGIT.test(text)) return parseQuantityCell(text.normalize('NFKC'), columnUnit);
   if (MISSING_VALUE.test(text)) return null;
-  const [, stones, pounds] = STONES_AND_POUNDS.exec(text) ?? [];
+  const numberPair = isStonesUnit(columnUnit) ? NUMBER_PAIR.exec(text) : null;
+  const [, stones, pounds] = numberPair ?? STONES_AND_POUNDS.exec(text) ?? [];
   if (pounds) {
     return { amount: Number(stones) + parseAmount(pounds, 'lb') / POUNDS_PER_STONE, unit: 'st' };
   }

@@ -6,9 +6,15 @@ export interface CsvRecord {
   lineNumber: number;
 }
 
+interface LineLimit {
+  maxLineCount: number;
+  maxCharacterCount: number;
+}
+
 /** Papa Parse receives a batch at a time, so that the cells of a large file never coexist. */
-const BATCH_LINE_COUNT = 200;
-const BATCH_CHARACTER_COUNT = 20_000;
+const BATCH_LIMIT: LineLimit = { maxLineCount: 200, maxCharacterCount: 20_000 };
+/** The first lines are parsed several times without a pause. */
+const FIRST_LINES_LIMIT: LineLimit = { maxLineCount: 100, maxCharacterCount: 50_000 };
 /** Reading these lines singly bounds the batches that a file full of stray quotation marks needs. */
 const RECOVERY_LINE_COUNT = 20;
 
@@ -20,32 +26,39 @@ export function splitCells(line: string, delimiter: string): string[] {
   return normalizeCells(parseLine(line, delimiter), delimiter);
 }
 
-/** Yields the records of `lines` from `firstLineIndex` on. */
-export function* readRecords(
+/** Returns the lines from `firstLineIndex` on that are inspected to detect a file's layout. */
+export function listFirstLines(lines: string[], firstLineIndex: number): string[] {
+  return takeLines(lines, firstLineIndex, FIRST_LINES_LIMIT);
+}
+
+/** Yields the records of `lines` from `firstLineIndex` on, in batches that are never empty. */
+export function* readRecordBatches(
   lines: string[],
   delimiter: string,
   firstLineIndex: number,
-): Generator<CsvRecord> {
+): Generator<CsvRecord[]> {
   let lineIndex = firstLineIndex;
   while (lineIndex < lines.length) {
-    const batch = takeBatch(lines, lineIndex);
-    const records = parseLeadingRecords(batch, delimiter);
-    for (const cells of records) {
-      yield { cells: normalizeCells(cells, delimiter), lineNumber: lineIndex + 1 };
-      lineIndex += records.length === batch.length ? 1 : cells.join('').split('\n').length;
+    const batchLines = takeLines(lines, lineIndex, BATCH_LIMIT);
+    const rows = parseLeadingRecords(batchLines, delimiter);
+    const records: CsvRecord[] = [];
+    for (const cells of rows) {
+      records.push({ cells: normalizeCells(cells, delimiter), lineNumber: lineIndex + 1 });
+      lineIndex += rows.length === batchLines.length ? 1 : cells.join('').split('\n').length;
     }
+    yield records;
   }
 }
 
-function takeBatch(lines: string[], firstLineIndex: number): string[] {
-  const batch: string[] = [];
+function takeLines(lines: string[], firstLineIndex: number, limit: LineLimit): string[] {
+  const takenLines: string[] = [];
   let characterCount = 0;
-  for (const line of lines.slice(firstLineIndex, firstLineIndex + BATCH_LINE_COUNT)) {
-    batch.push(line);
+  for (const line of lines.slice(firstLineIndex, firstLineIndex + limit.maxLineCount)) {
+    takenLines.push(line);
     characterCount += line.length;
-    if (characterCount >= BATCH_CHARACTER_COUNT) break;
+    if (characterCount >= limit.maxCharacterCount) break;
   }
-  return batch;
+  return takenLines;
 }
 
 /**

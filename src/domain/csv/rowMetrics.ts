@@ -20,6 +20,9 @@ export function parseWeight(record: DataRecord, massUnit: MassUnit | null): RowW
   const columnUnit = record.layout.columns.get('weightKg')?.unit ?? massUnit;
   const quantity = parseQuantityCell(cellText, columnUnit);
   if (!quantity) return { reason: 'missingWeight' };
+  if (quantity.unit === 'st:lb' && quantity.amount % 1 > 0) {
+    return { reason: 'ambiguousStones', cellText };
+  }
   const weightKg = toMetricValue(record, 'weightKg', quantity);
   return isValidMetricValue('weightKg', weightKg)
     ? { weightKg, unit: quantity.unit }

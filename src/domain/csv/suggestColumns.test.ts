@@ -25,8 +25,18 @@ it.each([
   ['a row of units', ['Datum;Gewicht', ';g', '17.03.2025;80500', '18.03.2025;79800']],
   ['lines quoted twice', ['"Date,""Weight (kg)"""', '"2025-03-17,80.5"', '"2025-03-18,79.8"']],
   [
-    'a goal before the weight',
-    ['Day,Goal weight,Actual', '2025-03-17,75.5,80.5', '2025-03-18,75.4,79.8'],
+    'a dated summary above the header',
+    ['Stand;20.03.2025;Größe;180', 'Datum;Gewicht', '17.03.2025;80,5', '18.03.2025;79,8'],
+  ],
+  ['Greek times', ['17/3/2025 12:00 μ.μ.;80,5', '18/3/2025 12:00 μμ;79,8']],
+  ['direction marks', ['\u200e17/\u200e03/\u200e2025,80.5', '\u200e18/\u200e03/\u200e2025,79.8']],
+  [
+    'record types with a suffix',
+    [
+      '2025-03-17,Weight (kg),80.5',
+      '2025-03-17,Waist (cm),91',
+      '2025-03-18,Weight (Withings),79.8',
+    ],
   ],
   [
     'a birth date first',
@@ -112,11 +122,28 @@ it('reads the composition and the comment of a translated Withings export', () =
   ]);
 });
 
-it('reads stones and pounds from two columns', () => {
-  expect(parseWithSuggestion(['date,st,lbs', '2025-03-17,12,13']).rows).toMatchObject([
-    { weightKg: 82.1 },
-  ]);
+it.each([
+  'date,st,lbs\n2025-03-17,12,13',
+  'Date,Weight (st),lb\n2025-03-17,12,13',
+  'Date,Weight (st lb),\n2025-03-17,12,13',
+  'Date,Weight,\n,st,lb\n2025-03-17,12,13',
+  'Day,Morning (st:lb)\n2025-03-17,12:13',
+])('reads the stones and pounds of %j', (text) => {
+  expect(parseWithSuggestion([text]).rows).toMatchObject([{ weightKg: 82.1 }]);
 });
+
+it('skips a decimal number in a column of stones and pounds', () => {
+  const { skippedRows } = parseWithSuggestion(['Date,Weight (st.lb)', '2025-03-17,12.11']);
+  expect(skippedRows).toMatchObject([{ reason: 'ambiguousStones' }]);
+});
+
+it.each(['Goal weight', 'Planned weight', 'Start weight', '7-day avg weight', 'Målvikt (kg)'])(
+  'does not suggest "%s" as the weight',
+  (name) => {
+    const fields = listSuggestedFields(`Day,${name},Actual`, '2025-03-17,75.5,80.5');
+    expect(fields).toEqual(['date', null, 'weightKg']);
+  },
+);
 
 it.each([
   ['in grams', 'Protein (g),Fat (g),Steps'],

@@ -1,9 +1,9 @@
 /** Suggests what each column holds, from its cells and with the header as a hint. */
 import { assignColumn, type ColumnMeaning, type ColumnMeanings, type CsvField } from './columns';
 import type { ColumnSample } from './columnSamples';
-import { type CsvUnit, findUnit } from './csvUnits';
+import { type CsvUnit, findUnit, isStonesUnit } from './csvUnits';
 import { isDate } from './dateTimeCell';
-import { getHeaderHint, type HeaderHint, isWeightRecordType } from './headerHints';
+import { getHeaderHint, type HeaderHint, isPoundsHeader, isWeightRecordType } from './headerHints';
 import { resolveMeanings } from './layout';
 import { isTimeOfDay } from './timeOfDay';
 import { getWeightUnit, scoreWeightColumn } from './weightColumn';
@@ -46,25 +46,34 @@ export function suggestColumns(
     const unit = field === 'weightKg' ? getWeightUnit(column) : '';
     meanings = assignColumn(meanings, index, { field, unit });
   }
+  const stonesAndPounds = findStonesAndPounds(columns);
   const candidates = columns.map(
-    (column, index) => meanings[index] ?? getNamedMeaning(column, columns),
+    (column, index) => stonesAndPounds[index] ?? meanings[index] ?? getNamedMeaning(column),
   );
   const headerCells = samples.map(({ header }) => header);
   return resolveMeanings(headerCells, candidates, declaredUnit);
 }
 
 /** Returns what the header alone says about a column that the cells did not decide. */
-function getNamedMeaning(column: Column, columns: Column[]): ColumnMeaning | null {
-  const stonesIndex = columns.findIndex(({ unit }) => unit === 'st');
-  const pair = [columns[stonesIndex], columns[stonesIndex + 1]];
-  if (pair[0] && pair[1]?.unit === 'lb' && pair.includes(column)) {
-    return { field: 'weightKg', unit: column.unit };
-  }
+function getNamedMeaning(column: Column): ColumnMeaning | null {
   const field = column.meaning?.field;
   const isDecidedByCells =
     SCORERS.some(([scoredField]) => scoredField === field) ||
     DATE_PARTS.some((part) => part.field === field);
   return isDecidedByCells ? null : column.meaning;
+}
+
+/** Finds a weight that is spread over a column of stones and the column after it. */
+function findStonesAndPounds(columns: Column[]): ColumnMeanings {
+  const stonesIndex = columns.findIndex(({ unit }) => isStonesUnit(unit));
+  const [stones, pounds] = [columns[stonesIndex], columns[stonesIndex + 1]];
+  if (!stones || !pounds || !isPoundsHeader(pounds.header)) return [];
+  const hasWholeStones = isMostly(stones, (cell) => /^\d+(\.0+)?\D*$/.test(cell));
+  if (!hasWholeStones || !isMostly(pounds, (cell) => /^\d/.test(cell))) return [];
+  return columns.map((column) => {
+    if (column === stones) return { field: 'weightKg', unit: 'st' };
+    return column === pounds ? { field: 'weightKg', unit: 'lb' } : null;
+  });
 }
 
 /** Finds a date that is spread over three columns: by their names, or by their numbers in order. */
@@ -101,6 +110,8 @@ function scoreDateColumn(column: Column): number {
 }
 
 function scoreTimeColumn(column: Column): number {
+  // "12:09" can also be 12 st 9 lb.
+  if (isStonesUnit(column.unit)) return 0;
   const isNamed = column.meaning?.field === 'time';
   if (isMostly(column, isTimeOfDay)) return isNamed ? 3 : 1;
   return isNamed && column.cells.length > 0 ? 2 : 0;

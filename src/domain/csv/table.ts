@@ -6,8 +6,8 @@ import { getHeaderHint } from './headerHints';
 import { readHeader } from './layout';
 import { MAX_COLUMN_COUNT } from './limits';
 import { parseQuantityCell } from './quantityCell';
-import { type CsvRecord, readRecords, splitCells } from './records';
-import { type Steps, visitInSteps } from './steps';
+import { type CsvRecord, listFirstLines, readRecordBatches, splitCells } from './records';
+import type { Steps } from './steps';
 import { isTimeOfDay } from './timeOfDay';
 
 export interface Table {
@@ -30,7 +30,6 @@ interface TableStart {
 
 /** On a tie the first wins, because commas also occur inside dates and numbers. */
 const DELIMITERS = ['\t', ';', '|', ',', '，'];
-const SEARCHED_LINE_COUNT = 100;
 /** A date and a number are expected among the first cells of a row. */
 const SEARCHED_CELL_COUNT = 40;
 /** Libra writes "#Units:kg" above its header. */
@@ -38,7 +37,7 @@ const UNIT_DECLARATION = /^\W{0,3}units?\W{1,3}(\w+)/im;
 const YEAR = /^(19|20)\d\d$/;
 
 export function* findTable(lines: string[]): Steps<Table> {
-  const firstLines = lines.slice(0, SEARCHED_LINE_COUNT);
+  const firstLines = listFirstLines(lines, 0);
   const { delimiter, headerIndex } =
     findKnownHeader(firstLines) ?? (yield* findStartByContent(firstLines));
   const rawHeaderCells = splitCells(lines[headerIndex] ?? '', delimiter);
@@ -56,12 +55,14 @@ export function* findTable(lines: string[]): Steps<Table> {
 }
 
 /** Visits every record below the header. */
-export function visitRecords(
+export function* visitRecords(
   { lines, delimiter, firstRowIndex }: Table,
   visitRecord: (record: CsvRecord) => void,
 ): Steps<void> {
-  const records = readRecords(lines, delimiter, firstRowIndex);
-  return visitInSteps(records, { itemCount: lines.length, range: { min: 0, max: 1 } }, visitRecord);
+  for (const records of readRecordBatches(lines, delimiter, firstRowIndex)) {
+    records.forEach(visitRecord);
+    yield (records.at(-1)?.lineNumber ?? 0) / lines.length;
+  }
 }
 
 /** Returns the first line that names a date and a weight as a supported app does. */
@@ -85,11 +86,11 @@ function* findStartByContent(lines: string[]): Steps<TableStart> {
     // Spaces also separate a date from its time and the words of a note, so they are a last resort.
     if (delimiter === ' ' && best.dataRowCount > 0) break;
     const rows = lines.map((line) => splitCells(line, delimiter).slice(0, SEARCHED_CELL_COUNT));
-    const areDataRows = rows.map(isDataRow);
-    const dataRowCount = areDataRows.filter(Boolean).length;
-    if (dataRowCount > best.dataRowCount) {
-      const headerIndex = findHeaderIndex(rows.slice(0, areDataRows.indexOf(true)));
-      best = { delimiter, headerIndex, dataRowCount };
+    const dataRows = rows.filter(isDataRow);
+    const firstDataRow = dataRows.find((row) => !isSummaryRow(row)) ?? dataRows[0];
+    if (firstDataRow && dataRows.length > best.dataRowCount) {
+      const headerIndex = findHeaderIndex(rows.slice(0, rows.indexOf(firstDataRow)));
+      best = { delimiter, headerIndex, dataRowCount: dataRows.length };
     }
     yield 0;
   }
@@ -103,6 +104,12 @@ function isDataRow(row: string[]): boolean {
   if (dateIndex !== -1) return numberCount > 0;
   // A date in three columns has at least its year and its day beside the weight.
   return numberCount >= 3 && cells.some((cell) => YEAR.test(cell));
+}
+
+/** Returns whether labels and values alternate, as in "Start date,2026-01-01,Height,180". */
+function isSummaryRow(row: string[]): boolean {
+  const labels = row.filter((cell) => cell.trim() !== '').filter((_, index) => index % 2 === 0);
+  return countNames(labels) === labels.length && !labels.some((cell) => isDate(cell.trim()));
 }
 
 function isNumber(cell: string): boolean {

@@ -32,6 +32,10 @@ const REWRITES: [pattern: RegExp, replacement: string][] = [
   [/(?:\bAM|上午|早上|凌晨|午前|오전|ÖÖ) ?(\d+:[\d:]+)/, ' $1 am'],
   // 午後7:05
   [/(?:\bpm|下午|晚上|午後|오후|ÖS) ?(\d+:[\d:]+)/i, ' $1 pm'],
+  // 7:05 π.μ.
+  [/π\.?μ\.?$/, 'am'],
+  // 7:05 μ.μ.
+  [/μ\.?μ\.?$/, 'pm'],
   // 7:05 Uhr
   [/(:\d\d) ?(?:uhr|uur|hrs?|hs?)\.?$/i, '$1'],
   // 7:05 GMT+1 (CET)
@@ -49,6 +53,9 @@ const UTC_OFFSET = /^(?:z|utc|gmt)? ?(?:([+-])(0?\d|1[0-4]):?([0-5]\d)?)?$/i;
 /** "CST" names three different zones, so such a time is kept as the wall-clock time that it shows. */
 const ZONE_ABBREVIATION = /^[A-Z]{2,3}T$/;
 
+/** Windows puts these invisible characters around the parts of a formatted date. */
+const DIRECTION_MARKS = /[\u200e\u200f]/g;
+
 const MAX_TEXT_LENGTH = 100;
 
 /** Returns an empty string for text that is too long to be a date or a time. */
@@ -56,7 +63,7 @@ export function normalizeTimeNotation(text: string): string {
   if (text.length > MAX_TEXT_LENGTH) return '';
   return REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
-    text.normalize('NFKC').replace(/\s+/g, ' '),
+    text.normalize('NFKC').replace(DIRECTION_MARKS, '').replace(/\s+/g, ' '),
   );
 }
 

@@ -46,7 +46,8 @@ export const FILE_PROBLEMS: Record<
   },
   noDate: {
     title: 'No dates found',
-    message: 'Every reading needs a full date, with its year, in the same row as its weight.',
+    message:
+      'Every reading needs its own row, with its weight in one column and a full date, including the year, in another.',
   },
   noWeight: {
     title: 'No weights found',
@@ -92,6 +93,8 @@ export function explainProblem(
       return 'More values than columns';
     case 'missingWeight':
       return 'No weight';
+    case 'ambiguousStones':
+      return `Weight${quote} could be decimal stones, or stones and pounds. Write “st” after the stones.`;
     case 'otherRecordType':
       return 'Measures something other than weight';
     case 'invalidDate':

@@ -4,6 +4,7 @@ import type { Interval } from '@/domain/math/interval';
 import type { Reading, WeighIn } from '@/domain/readings/reading';
 
 import type { Db } from './database';
+import { exportJobs } from './schema/exportJobs';
 import { imports } from './schema/imports';
 import { readings } from './schema/readings';
 
@@ -88,6 +89,17 @@ export async function countRemainingReadings(
     .where(isReadingOfImport(importedAt))
     .get();
   return counts ?? { readingCount: 0, changedCount: 0 };
+}
+
+/** Returns the id of one of the import's readings for each health service that holds any. */
+export async function listExportedReadingIds(db: Db, importedAt: number): Promise<string[]> {
+  const rows = await db
+    .select({ id: exportJobs.readingId })
+    .from(exportJobs)
+    .innerJoin(readings, eq(readings.id, exportJobs.readingId))
+    .where(and(eq(exportJobs.action, 'write'), isReadingOfImport(importedAt)))
+    .groupBy(exportJobs.destination);
+  return rows.map(({ id }) => id);
 }
 
 /** Queues the deletes of the import's next readings for upload, and returns those readings. */

@@ -1,6 +1,7 @@
 import { screen, userEvent } from '@testing-library/react-native';
 
-import { countReadings, findLatestReading } from '@/db/readingQueries';
+import { insertExportJobs } from '@/db/exportQueries';
+import { countReadings, findLatestReading, isConfirmedReadingOf } from '@/db/readingQueries';
 import { members } from '@/db/schema/members';
 import { importCsvText } from '@testing/csvTransfer';
 import { renderScreen } from '@testing/renderScreen';
@@ -185,6 +186,16 @@ it('undoes an earlier import', async () => {
   await pressButton('Remove readings');
   await screen.findByText('2 readings removed');
   expect(await countReadingsByMember()).toEqual({ sam: 0, maya: 0 });
+});
+
+it('says before an undo that the health store holds readings of the import', async () => {
+  await importCsvText(context, sam, ONE_PERSON);
+  await context.database.write('local', (db) =>
+    insertExportJobs(db, 'healthStore', isConfirmedReadingOf(sam.id)),
+  );
+  await renderScreen(context, CsvImportScreen);
+  await pressButton(/Undo/);
+  expect(await screen.findByText(/What this phone sent to/)).toBeOnTheScreen();
 });
 
 it('asks before Back stops an import', async () => {

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
+import { useExportRemovalText } from '@/hooks/useExportRemovalText';
 
-import { useRemainingReadings } from './queries';
+import { useExportedReadingIds, useRemainingReadings } from './queries';
 import { describeUndo } from './resultMessages';
 
 interface UndoImportDialogProps {
@@ -17,7 +18,9 @@ export function UndoImportDialog({
   onClose,
 }: UndoImportDialogProps): ReactElement | null {
   const { data, isPending } = useRemainingReadings(importedAt);
-  if (isPending) return null;
+  const exportedIds = useExportedReadingIds(importedAt);
+  const removalText = useExportRemovalText({ readingIds: exportedIds.data ?? [] });
+  if (isPending || exportedIds.isPending || removalText === undefined) return null;
 
   function confirmUndo(): void {
     onClose();
@@ -27,7 +30,7 @@ export function UndoImportDialog({
   return (
     <ConfirmDialog
       title="Undo this import?"
-      message={describeUndo(data)}
+      message={`${describeUndo(data)} ${removalText}`.trim()}
       confirmLabel={data?.readingCount === 0 ? 'Remove from list' : 'Remove readings'}
       isDestructive
       onConfirm={confirmUndo}

@@ -3,10 +3,12 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { listFirstReadingDays } from '@/db/csvQueries';
 import {
   countRemainingReadings,
+  listExportedReadingIds,
   listPastImports,
   type PastImport,
   type RemainingReadings,
 } from '@/db/importQueries';
+import { exportJobs } from '@/db/schema/exportJobs';
 import { imports } from '@/db/schema/imports';
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
@@ -22,7 +24,13 @@ export function usePastImports(): UseQueryResult<PastImport[]> {
 }
 
 export function useRemainingReadings(importedAt: number): UseQueryResult<RemainingReadings> {
-  return useDatabaseQuery(['remainingImportedReadings', importedAt], [readings], (db) =>
+  return useDatabaseQuery(['remainingImportedReadings', importedAt], [imports, readings], (db) =>
     countRemainingReadings(db, importedAt),
+  );
+}
+
+export function useExportedReadingIds(importedAt: number): UseQueryResult<string[]> {
+  return useDatabaseQuery(['exportedImportedReadings', importedAt], [exportJobs, readings], (db) =>
+    listExportedReadingIds(db, importedAt),
   );
 }

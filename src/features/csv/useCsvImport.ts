@@ -65,7 +65,7 @@ export function useCsvImport(): CsvImport {
   const undoImport = useCancellableAction(async (options, importedAt: number) => {
     const removedCount = await csv.undoImport(importedAt, options);
     setState({ status: 'idle' });
-    showToast(`${formatCount(removedCount, 'reading')} removed`);
+    if (removedCount > 0) showToast(`${formatCount(removedCount, 'reading')} removed`);
   }, 'Couldn’t undo the import. Nothing was removed.');
 
   async function previewFile(source: FileSource, options: ProgressOptions): Promise<ImportState> {

@@ -3,6 +3,7 @@ import { addYears, subMonths } from 'date-fns';
 
 import { countReadings, findReading } from '@/db/readingQueries';
 import { members } from '@/db/schema/members';
+import { runAnimationFramesInAct } from '@testing/animationFrames';
 import { TEST_TIME } from '@testing/FakeClock';
 import { renderScreen } from '@testing/renderScreen';
 import { startRestore } from '@testing/startRestore';
@@ -20,6 +21,8 @@ const addPastReading = (monthCount, weightKg) =>
 async function pressButton(name) {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
 }
+
+beforeAll(runAnimationFramesInAct);
 
 beforeEach(async () => {
   context = await createTestContext();

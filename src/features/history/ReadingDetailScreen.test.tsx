@@ -4,6 +4,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { findReading } from '@/db/readingQueries';
 import { members } from '@/db/schema/members';
 import { readings } from '@/db/schema/readings';
+import { runAnimationFramesInAct } from '@testing/animationFrames';
 import { TEST_TIME } from '@testing/FakeClock';
 import { renderScreen } from '@testing/renderScreen';
 import {
@@ -27,6 +28,8 @@ async function renderDetail({ id }) {
   await screen.findByText('Compared with');
   return detail;
 }
+
+beforeAll(runAnimationFramesInAct);
 
 beforeEach(async () => {
   context = await createTestContext();

@@ -62,7 +62,11 @@ function formatHeader({ member, days }: Report, massUnit: MassUnit): string {
 function formatSummary(report: Report, massUnit: MassUnit): string {
   const { quantity, percentText } = getWeightChange(report, massUnit);
   function formatReading(label: string, reading: Reading): string {
-    const caption = `${formatDate(getLocalDay(reading))} · BMI ${formatNumber(reading.bmi, 1)}`;
+    const height =
+      reading.heightCm === report.member.heightCm
+        ? ''
+        : ` at ${formatHeight(reading.heightCm, massUnit)}`;
+    const caption = `${formatDate(getLocalDay(reading))} · BMI ${formatNumber(reading.bmi, 1)}${height}`;
     return formatFigure(label, formatMetric('weightKg', reading.weightKg, massUnit), caption);
   }
   return `

@@ -36,5 +36,9 @@ function describeBodyFat(sources: ReportSource[]): string {
     formulaNames.size === 0
       ? 'It was entered by hand or imported.'
       : `For scale readings it is calculated from weight, height, age, sex and foot-to-foot impedance (formula: ${[...formulaNames].join(', ')}), and has not been validated on this scale.`;
-  return `Body fat is an estimate. ${origin} It cannot show whether a change of weight was fat or muscle.`;
+  const caveat =
+    formulaNames.size > 1
+      ? ' The formula changed in this period, so not all months are comparable.'
+      : '';
+  return `Body fat is an estimate. ${origin}${caveat} It cannot show whether a change of weight was fat or muscle.`;
 }

@@ -120,8 +120,8 @@ export function ReportScreen({ navigation, route }: StackScreenProps<'Report'>):
         </ListCard>
       )}
       <Footnote>
-        The report also gives {member.name}’s name, sex, birth date and height. It is made on this
-        phone.
+        The report also gives {member.name}’s name, sex, birth date, height and any goal. It is made
+        on this phone.
       </Footnote>
     </Screen>
   );

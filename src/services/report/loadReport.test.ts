@@ -71,6 +71,18 @@ it('names the formula of the estimates', async () => {
   );
 });
 
+it('says when the formula changed', async () => {
+  const { context, member, formatHtml } = await createHistory();
+  await addScaleReading(context, { ...member, formula: 'jebb' });
+  expect(await formatHtml()).toContain('The formula changed in this period');
+});
+
+it('gives the height of a BMI that used another one', async () => {
+  const { context, member, formatHtml } = await createHistory();
+  await addScaleReading(context, { ...member, heightCm: 170 }, { weightKg: 65 });
+  expect(await formatHtml()).toContain('BMI 22.5 at 170 cm');
+});
+
 it('has no body fat for a child', async () => {
   expect(await (await createHistory({ birthDate: '2012-01-01' })).formatHtml()).not.toContain(
     'Body fat',

@@ -1,14 +1,17 @@
 import { defineConfig } from '@playwright/test';
 
 import { BROWSER_OPTIONS, PHONE_OPTIONS, PREVIEW_URL } from './e2e/support/browser';
+import type { PhoneOptions } from './e2e/support/screenshots';
 
-const SCREENSHOT_SIZES = [
-  { width: 320, height: 694 },
-  { width: 390, height: 844 },
-  { width: 430, height: 932 },
-];
+const SCREENSHOT_VARIANTS = {
+  '320': { viewport: { width: 320, height: 694 } },
+  '360': { viewport: { width: 360, height: 780 } },
+  '390': { deviceScaleFactor: 2, checksContrast: true },
+  '430': { viewport: { width: 430, height: 932 } },
+  'large-text': { fontScale: 2 },
+};
 
-export default defineConfig({
+export default defineConfig<PhoneOptions>({
   testDir: 'e2e',
   reporter: 'list',
   forbidOnly: true,
@@ -36,18 +39,11 @@ export default defineConfig({
       timeout: 1_800_000,
       use: { contextOptions: { reducedMotion: 'reduce' } },
     },
-    ...SCREENSHOT_SIZES.flatMap((viewport) =>
-      (['light', 'dark'] as const).map((colorScheme) => ({
-        name: `screenshots-${viewport.width}-${colorScheme}`,
-        testMatch: '*.capture.ts',
-        timeout: 300_000,
-        use: {
-          viewport,
-          colorScheme,
-          deviceScaleFactor: 2,
-          contextOptions: { reducedMotion: 'reduce' as const },
-        },
-      })),
-    ),
+    ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
+      name: `screenshots-${name}`,
+      testMatch: '*.capture.ts',
+      timeout: 600_000,
+      use: { ...options, contextOptions: { reducedMotion: 'reduce' as const } },
+    })),
   ],
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { createPortal } from 'react-dom';
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 import { SafeAreaFrameContext, SafeAreaInsetsContext } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
@@ -18,6 +18,14 @@ import { ScaleControls } from '../panel/ScaleControls';
 
 /** The insets of a 390 by 844 pt iPhone. */
 const PHONE_INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+
+declare global {
+  /** Set by the screenshots, to simulate the system text size. */
+  var simulatedFontScale: number | undefined;
+}
+
+// react-native-web always reports a scale of 1, and has no setter in a browser.
+Dimensions.get('window').fontScale = globalThis.simulatedFontScale ?? 1;
 
 const platform = createBrowserPlatform();
 const session = createSession(platform);

@@ -54,9 +54,7 @@ test('a long history', async ({ phone }) => {
   await phone.tapButton('Save');
   await phone.tapButton(/^Recalculate [\d,]+/);
   await expect(phone.getText(/^Recalculating…/)).toBeVisible();
-  await phone.page.screenshot({
-    path: `${test.info().project.name.replace('-', '/')}/recalculation-progress.png`,
-  });
+  await phone.saveScreenshot('recalculation-progress', { isLoading: true });
 
   await phone.tapButton(ESTIMATES_LINK);
   await phone.tapButton(/^Member: /);

@@ -1,4 +1,4 @@
-import { expect, type Locator, type Page, test } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 
 import type { MemberProfile } from '@/domain/members/member';
@@ -9,8 +9,7 @@ import type { PreviewApi } from '@dev/browser/previewApi';
 import { SIMULATED_SCALE } from '@dev/scale/ScaleSimulator';
 import type { WeighInOptions } from '@dev/scale/weighInTimeline';
 
-/** Long enough for the screen to render the results of its queries. */
-const SCREENSHOT_DELAY_MS = 700;
+import { saveScreenshots } from './screenshots';
 
 /** One simulated phone: a browser context with the development entry. */
 export class Phone {
@@ -132,15 +131,10 @@ export class Phone {
     await this.tapButton('Done');
   }
 
-  /** Saves `screenshots/<width>-<scheme>/<name>.png`. */
+  /** Saves the screen in light and dark. */
   async saveScreenshot(name: string, { isLoading = false } = {}): Promise<void> {
-    const directory = test.info().project.name.replace('-', '/');
     if (!isLoading) await this.page.evaluate(() => preview.waitForDatabase());
-    await this.page.waitForTimeout(SCREENSHOT_DELAY_MS);
-    await this.page.screenshot({
-      path: `${directory}/${name}.png`,
-      style: '[data-testid="control-panel-handle"] { display: none } * { outline: none }',
-    });
+    await saveScreenshots(this.page, name);
   }
 
   async scrollToEnd(): Promise<void> {

@@ -1,6 +1,8 @@
 import { test as baseTest, expect, type Page } from '@playwright/test';
 
+import { simulateFontScale } from './largeText';
 import { Phone } from './Phone';
+import type { PhoneOptions } from './screenshots';
 
 interface PhoneFixtures {
   phone: Phone;
@@ -18,8 +20,13 @@ async function providePhone(page: Page, runTest: (phone: Phone) => Promise<void>
   expect(uncaughtErrors).toEqual([]);
 }
 
-export const test = baseTest.extend<PhoneFixtures>({
-  phone: ({ page }, runTest) => providePhone(page, runTest),
+export const test = baseTest.extend<PhoneFixtures & PhoneOptions>({
+  checksContrast: [false, { option: true }],
+  fontScale: [1, { option: true }],
+  async phone({ fontScale, page }, runTest) {
+    if (fontScale !== 1) await page.addInitScript(simulateFontScale, fontScale);
+    await providePhone(page, runTest);
+  },
   async otherPhone({ browser }, runTest) {
     const context = await browser.newContext();
     await providePhone(await context.newPage(), runTest);

@@ -6,7 +6,12 @@ import { UPLOAD_BATCH_SIZE } from '@/services/sync/upload';
 import { importCsvText } from '@testing/csvTransfer';
 import { closePhones } from '@testing/signedInPhone';
 
-import { createTwoPhoneHousehold, listLocalReadings, synchronizeInOrder } from './syncPhone';
+import {
+  createTwoPhoneHousehold,
+  listLocalReadings,
+  listServerDocuments,
+  synchronizeInOrder,
+} from './syncPhone';
 
 const ROW_COUNT = UPLOAD_BATCH_SIZE + 1;
 const ROWS = Array.from({ length: ROW_COUNT }, (_, index) => `${1_700_000_000 + 3600 * index},80`);
@@ -40,6 +45,16 @@ describe('a recalculation', () => {
     );
   });
 
+  it('reaches a shared member’s summary', async () => {
+    await phone.members.editMember(member.id, { sharedWithFriends: true, heightCm: 170 });
+    await synchronizeInOrder(phone);
+    await recalculateReadings(phone, { memberId: member.id });
+    await synchronizeInOrder(phone);
+    expect(await listServerDocuments(phone, 'memberSummaries')).toMatchObject([
+      { latestReading: { bmi: 26.4 } },
+    ]);
+  });
+
   it('keeps a note that the other phone wrote in the meantime', async () => {
     await otherPhone.readings.saveNote(reading.id, 'After the run');
     await synchronizeInOrder(otherPhone, phone, otherPhone);
@@ -47,4 +62,16 @@ describe('a recalculation', () => {
       expect.objectContaining({ heightCm: 187, note: 'After the run' }),
     );
   });
+});
+
+it('keeps the other phone’s earlier edit of a reading that is then recalculated', async () => {
+  otherPhone.clock.advanceTime(60_000);
+  await otherPhone.readings.editManualReading(reading.id, { weightKg: 70 });
+  phone.clock.advanceTime(120_000);
+  await phone.members.editMember(member.id, { heightCm: 187 });
+  await recalculateReadings(phone, { memberId: member.id });
+  await synchronizeInOrder(phone, otherPhone, phone);
+  expect(await listLocalReadings(phone)).toContainEqual(
+    expect.objectContaining({ id: reading.id, weightKg: 70 }),
+  );
 });

@@ -96,34 +96,24 @@ export function listReadingsBetween(db: Db, memberId: string, times: Interval): 
     .orderBy(...OLDEST_FIRST);
 }
 
-/** Returns the member's newest confirmed reading that matches `filter`. */
-export function findLatestReading(db: Db, memberId: string, filter?: SQL): Promise<Reading | null> {
-  return findFirst(db, [isConfirmedReadingOf(memberId), filter], NEWEST_FIRST);
+/** Returns the member's newest confirmed reading that matches `filter` and is plausible at `now`. */
+export function findLatestReading(
+  db: Db,
+  memberId: string,
+  now?: number | SQL,
+  filter?: SQL,
+): Promise<Reading | null> {
+  const timeFilter = typeof now === 'number' ? hasPlausibleTime(now) : now;
+  return findFirst(db, [isConfirmedReadingOf(memberId), timeFilter, filter], NEWEST_FIRST);
 }
 
-/** Returns the confirmed reading before `reading` that is not in the future. */
+/** Returns the confirmed reading before `reading` that is plausible at `now`. */
 export function findPreviousReading(
   db: Db,
   reading: Reading,
   now: number,
 ): Promise<Reading | null> {
-  return findLatestReading(db, reading.memberId, and(isOlderThan(reading), hasPlausibleTime(now)));
-}
-
-/** Returns only the weight of `findLatestReading`. */
-export async function findLatestWeight(
-  db: Db,
-  memberId: string,
-  filter?: SQL,
-): Promise<number | null> {
-  const row = await db
-    .select({ weightKg: readings.weightKg })
-    .from(readings)
-    .where(and(isConfirmedReadingOf(memberId), filter))
-    .orderBy(...NEWEST_FIRST)
-    .limit(1)
-    .get();
-  return row?.weightKg ?? null;
+  return findLatestReading(db, reading.memberId, now, isOlderThan(reading));
 }
 
 /** Returns the member's oldest confirmed reading that matches `filter`. */

@@ -15,7 +15,7 @@ import { useSetting } from '@/hooks/useServices';
 
 import { LargeWeightInput } from './LargeWeightInput';
 import { LiveBmi } from './LiveBmi';
-import { useLatestWeight } from './queries';
+import { useLatestReading } from './queries';
 
 interface WeightEntryProps extends ValueFieldProps<WeightInput> {
   member: Member;
@@ -32,7 +32,7 @@ export function WeightEntry({
   ...inputProps
 }: WeightEntryProps): ReactElement {
   const massUnit = useSetting('massUnit');
-  const { data: lastWeightKg } = useLatestWeight(member.id);
+  const { data: latestReading } = useLatestReading(member.id);
   const areNumbersHidden = useNumberVisibility().areNumbersHidden(member);
   const isRestorePending = useIsRestorePending();
   const weight = parseWeightInput(inputProps.value, { massUnit, initialValue: original?.weightKg });
@@ -42,8 +42,8 @@ export function WeightEntry({
     heightCm: (original ?? member).heightCm,
   };
   const hint =
-    lastWeightKg && !original && !areNumbersHidden && !isRestorePending
-      ? `Last: ${formatMetric('weightKg', lastWeightKg, massUnit)}`
+    latestReading && !original && !areNumbersHidden && !isRestorePending
+      ? `Last: ${formatMetric('weightKg', latestReading.weightKg, massUnit)}`
       : 'Required';
 
   return (

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 
-import { findLatestWeight, findReading, hasPlausibleTime } from '@/db/readingQueries';
+import { findLatestReading, findReading } from '@/db/readingQueries';
 import { readings } from '@/db/schema/readings';
 import type { Reading } from '@/domain/readings/reading';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
@@ -11,9 +11,9 @@ export function useReading(readingId: string): UseQueryResult<Reading | null> {
   return useDatabaseQuery(['reading', readingId], [readings], (db) => findReading(db, readingId));
 }
 
-export function useLatestWeight(memberId: string): UseQueryResult<number | null> {
+export function useLatestReading(memberId: string): UseQueryResult<Reading | null> {
   const { clock } = usePlatform();
-  return useDatabaseQuery(['latestWeight', memberId], [readings], (db) =>
-    findLatestWeight(db, memberId, hasPlausibleTime(clock.getTime())),
+  return useDatabaseQuery(['latestReading', memberId], [readings], (db) =>
+    findLatestReading(db, memberId, clock.getTime()),
   );
 }

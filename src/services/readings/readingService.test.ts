@@ -45,7 +45,9 @@ describe('addManualReading', () => {
     const latest = await addManualReading(context, sam);
     context.clock.advanceTime(1000);
     await addManualReading(context, sam, { takenAt: latest.takenAt - 1 });
-    expect(await context.database.read((db) => findLatestReading(db, sam.id))).toEqual(latest);
+    expect(await context.database.read((db) => findLatestReading(db, sam.id, TEST_TIME))).toEqual(
+      latest,
+    );
   });
 });
 
@@ -136,7 +138,8 @@ describe('confirmReading', () => {
   it('makes the reading count as the latest', async () => {
     const { context, sam, service } = await createHousehold();
     const { id } = await addScaleReading(context, sam, { needsConfirmation: true });
-    const findLatest = () => context.database.read((db) => findLatestReading(db, sam.id));
+    const findLatest = () =>
+      context.database.read((db) => findLatestReading(db, sam.id, TEST_TIME));
     expect(await findLatest()).toBeNull();
     await service.confirmReading(id);
     expect(await findLatest()).toMatchObject({ id });

@@ -116,7 +116,9 @@ async function expectServerToMatchModel(phone, model) {
   expect(await fetchLiveDocuments(phone, null)).toMatchObject(expectedMembers);
   for (const { id, name, sharedWithFriends } of expectedMembers) {
     expect(await fetchLiveDocuments(phone, id)).toMatchObject(model.listExpectedReadings(id));
-    const reading = await phone.database.read((db) => findLatestReading(db, id));
+    const reading = await phone.database.read((db) =>
+      findLatestReading(db, id, phone.clock.getTime()),
+    );
     const latestReading = reading && expect.objectContaining({ weightKg: reading.weightKg });
     expect(await phone.server.fetchSummary(id)).toEqual(
       sharedWithFriends ? expect.objectContaining({ name, latestReading }) : undefined,

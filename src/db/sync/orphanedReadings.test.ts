@@ -53,7 +53,9 @@ describe('an imported reading that was not uploaded', () => {
   });
 
   it('is kept if it was edited since', async () => {
-    const { id } = await context.database.read((db) => findLatestReading(db, sam.id));
+    const { id } = await context.database.read((db) =>
+      findLatestReading(db, sam.id, context.clock.getTime()),
+    );
     await createReadingService(context).saveNote(id, 'Holiday');
     await downloadTombstone(sam);
     expect(await context.database.read(listUnconfirmedReadings)).toMatchObject([

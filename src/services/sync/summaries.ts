@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 
 import type { Db } from '@/db/database';
 import { listDailyWeights } from '@/db/metricSampleQueries';
-import { findLatestReading, hasPlausibleTime } from '@/db/readingQueries';
+import { findLatestReading } from '@/db/readingQueries';
 import {
   findMemberSync,
   listMembersWithStaleSummary,
@@ -59,7 +59,7 @@ async function buildSummary(db: Db, { id, name, colour }: Member): Promise<Summa
   const cursor = (await findMemberSync(db, id))?.readingCursor ?? START_CURSOR;
   const readingsUpdatedAt = getServerTime(cursor);
   // The server's time decides what is in the future, because this phone's clock may be the wrong one.
-  const reading = await findLatestReading(db, id, hasPlausibleTime(readingsUpdatedAt));
+  const reading = await findLatestReading(db, id, readingsUpdatedAt);
   if (!reading) return { name, colour, readingsUpdatedAt, latestReading: null, dailyWeights: [] };
 
   const { takenAt, utcOffsetMinutes, weightKg, bmi } = reading;

@@ -33,20 +33,65 @@ export interface AccountServices
 }
 
 function createBackgroundServices(context: AccountContext): BackgroundServices {
-  const exportService = createExportService(context);
-  const sync = createSyncService(context);
+  const { account, appState, bluetooth, clock, crypto, database, firebase } = context;
+  const { fitnessAuthorization, haptics, healthStore, keyValueStore, logError } = context;
+  const { network, notifications, secureStore, settings, wakeLock } = context;
+
+  const sync = createSyncService({
+    account,
+    appState,
+    clock,
+    database,
+    firebase,
+    logError,
+    network,
+  });
+  const exportService = createExportService({
+    account,
+    appState,
+    clock,
+    database,
+    firebase,
+    fitnessAuthorization,
+    healthStore,
+    logError,
+    network,
+    secureStore,
+    settings,
+  });
   return {
-    alarms: createAlarmService(context),
+    alarms: createAlarmService({ appState, crypto, database, logError, notifications }),
     deletion: createDeletionService({
-      ...context,
+      account,
+      firebase,
+      keyValueStore,
+      logError,
+      network,
       sync,
       unlinkFitness: exportService.unlinkFitness,
     }),
     exports: exportService,
-    friends: createFriendService({ ...context, onAccountRemoved: () => void sync.synchronize() }),
-    goals: createGoalService(context),
-    lock: createLockService(context),
-    scale: createScaleService(context),
+    friends: createFriendService({
+      account,
+      database,
+      firebase,
+      logError,
+      network,
+      onAccountRemoved: () => void sync.synchronize(),
+    }),
+    goals: createGoalService({ clock, database, logError, settings }),
+    lock: createLockService({ account, appState, clock, crypto, logError, secureStore, settings }),
+    scale: createScaleService({
+      bluetooth,
+      clock,
+      crypto,
+      database,
+      haptics,
+      keyValueStore,
+      logError,
+      settings,
+      wakeLock,
+    }),
     sync,
   };
 }
@@ -58,13 +103,14 @@ export async function clearSessionData(context: AccountContext): Promise<void> {
 }
 
 export async function startAccountServices(context: AccountContext): Promise<AccountServices> {
+  const { account, clock, crypto, database, files, healthStore, logError, settings } = context;
   const backgroundServices = createBackgroundServices(context);
   const serviceList: BackgroundService[] = Object.values(backgroundServices);
   let closing: Promise<void> | undefined;
 
   async function closeServices(): Promise<void> {
     await Promise.all(serviceList.map((service) => service.stop()));
-    await context.database.close();
+    await database.close();
   }
 
   const startups = serviceList.map((service) => service.start());
@@ -77,13 +123,13 @@ export async function startAccountServices(context: AccountContext): Promise<Acc
     throw error;
   }
   return {
-    account: context.account,
-    database: context.database,
-    settings: context.settings,
+    account,
+    database,
+    settings,
     ...backgroundServices,
-    csv: createCsvService(context),
-    members: createMemberService(context),
-    readings: createReadingService(context),
+    csv: createCsvService({ clock, crypto, database, files, healthStore, logError, settings }),
+    members: createMemberService({ clock, crypto, database }),
+    readings: createReadingService({ clock, crypto, database, settings }),
     close: () => (closing ??= closeServices()),
   };
 }

@@ -8,12 +8,13 @@ import { findAuthUser, hasDeletionStarted } from './authUser';
 const inputSchema = z.strictObject({ accountId: accountIdSchema });
 
 /**
- * Returns `active`, `deleting` or `deleted`. It requires no sign-in: Firebase signs out the phones
- * of a deleted user with the same error as after a password change. It reveals only whether a uid,
- * which is 28 random characters, is in use.
+ * Returns `deleted` if no user has `accountId`, and otherwise `active`. It requires no sign-in:
+ * Firebase signs out the phones of a deleted user with the same error as after a password change.
+ * Only the signed-in owner gets `deleting` for an unfinished deletion.
  */
-export const getAccountStatus = onCall(async ({ data }) => {
-  const user = await findAuthUser(parseInput(inputSchema, data).accountId);
+export const getAccountStatus = onCall(async ({ auth, data }) => {
+  const { accountId } = parseInput(inputSchema, data);
+  const user = await findAuthUser(accountId);
   if (!user) return 'deleted';
-  return hasDeletionStarted(user) ? 'deleting' : 'active';
+  return auth?.uid === accountId && hasDeletionStarted(user) ? 'deleting' : 'active';
 });

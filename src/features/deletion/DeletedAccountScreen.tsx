@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
@@ -16,11 +17,15 @@ import { CARD_GAP } from '@/theme/layout';
 
 import { EraseCopyDialog } from './EraseCopyDialog';
 
+const ERASE_MESSAGE = 'Its backup is gone. Erase what is left on this phone to start again.';
+
 /** Offers to export and then erase this phone's copy of an account that the server has deleted. */
 export function DeletedAccountScreen(): ReactElement {
   const { files } = usePlatform();
-  const { account, csv } = useServices();
+  const { account, csv, deletion } = useServices();
+  const { canExportCopy } = useStore(deletion);
   const query = useHouseholdSize();
+  const offersExport = canExportCopy && (query.data?.readingCount ?? 0) > 0;
   const [isConfirming, setIsConfirming] = useState(false);
   const exportReadings = useAction(() => csv.shareExport(null, {}), 'Couldn’t export. Try again.');
   useEffect(() => () => files.deleteSharedFiles(), [files]);
@@ -35,9 +40,9 @@ export function DeletedAccountScreen(): ReactElement {
                 illustration="person-remove-outline"
                 color="warning"
                 title="This account was deleted"
-                message={describeCopy(memberCount, readingCount)}
+                message={offersExport ? describeCopy(memberCount, readingCount) : ERASE_MESSAGE}
               >
-                {readingCount > 0 && (
+                {offersExport && (
                   <Button
                     label="Export readings"
                     icon="share-outline"
@@ -68,8 +73,6 @@ export function DeletedAccountScreen(): ReactElement {
 }
 
 function describeCopy(memberCount: number, readingCount: number): string {
-  if (readingCount === 0)
-    return 'Its backup is gone. Erase what is left on this phone to start again.';
   const household = `${formatCount(memberCount, 'member')} and ${formatCount(readingCount, 'reading')}`;
   return `Its backup is gone, but this phone still has ${household}. Export them first if you want to keep them.`;
 }

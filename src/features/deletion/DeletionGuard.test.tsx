@@ -4,7 +4,7 @@ import { useState } from 'react';
 
 import { Text } from '@/components/ui/Text';
 import * as authentication from '@/services/auth/authentication';
-import { getStoredDeletion } from '@/services/auth/sessionStorage';
+import { getStoredDeletion, getStoredSignOut } from '@/services/auth/sessionStorage';
 import { renderWithServices } from '@testing/renderScreen';
 import {
   addManualReading,
@@ -95,6 +95,33 @@ it('shows an unfinished deletion again after a restart', async () => {
   await getStoredStatus().save('requested');
   await renderGuard();
   expect(screen.getByText('Deletion not finished')).toBeOnTheScreen();
+});
+
+describe('a request that expired before a restart', () => {
+  beforeEach(async () => {
+    await getStoredStatus().save('expired');
+    await renderWithServices(context, <DeletionGuard />);
+  });
+
+  it('is reported', () => {
+    expect(screen.getByText('Account not deleted')).toBeOnTheScreen();
+  });
+
+  it('is removed when the user dismisses the message', async () => {
+    await pressButton('OK');
+    expect(await getStoredStatus().load()).toBeNull();
+  });
+});
+
+it('offers no export of a deleted account on a phone where the user had signed out', async () => {
+  await addManualReading(context, await addMember(context));
+  await getStoredSignOut(context.keyValueStore).save('unsynced');
+  await getStoredStatus().save('reported');
+
+  await renderGuard();
+
+  await screen.findByText('This account was deleted');
+  expect(screen.queryByLabelText('Export readings')).toBeNull();
 });
 
 describe('after another phone deleted the account', () => {

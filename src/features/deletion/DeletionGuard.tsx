@@ -15,7 +15,7 @@ import { DeletionProgressCard } from './DeletionProgressCard';
 /** Replaces `children` while this phone deletes the account, and after another phone has. */
 export function DeletionGuard({ children }: PropsWithChildren): ReactElement {
   const { deletion } = useServices();
-  const { status, isRefused } = useStore(deletion);
+  const { status } = useStore(deletion);
   const [isInBackground, setIsInBackground] = useState(false);
 
   if (status === 'confirmed') return <ScreenBackground />;
@@ -39,15 +39,16 @@ export function DeletionGuard({ children }: PropsWithChildren): ReactElement {
   return (
     <>
       {children}
-      {isRefused && (
+      {status === 'expired' && (
         <Dialog
           title="Account not deleted"
-          onClose={deletion.dismissRefusal}
-          actions={<Button label="OK" onPress={deletion.dismissRefusal} />}
+          onClose={deletion.dismissExpiredRequest}
+          actions={<Button label="OK" onPress={deletion.dismissExpiredRequest} />}
         >
           <Text color="foregroundSecondary">
-            Your request took too long to arrive, so your readings are all still here. To delete
-            your account, start again from Backup on the Account tab.
+            Your request took too long to arrive, so your readings are all still here. Any link to
+            Google Health was switched off. To delete your account, start again from Backup on the
+            Account tab.
           </Text>
         </Dialog>
       )}

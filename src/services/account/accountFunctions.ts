@@ -9,7 +9,7 @@ const staleSignInSchema = z.object({
   details: z.object({ reason: z.literal('recentSignInRequired') }),
 });
 
-/** Also works while signed out. */
+/** Also works while signed out, but then reports a `deleting` account as `active`. */
 export async function fetchAccountStatus(
   functions: Functions,
   accountId: string,

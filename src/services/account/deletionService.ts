@@ -4,7 +4,7 @@ import { createStore } from 'zustand/vanilla';
 import type { ReadonlyStore } from '@/platform/readonlyStore';
 
 import type { BackgroundService, Dependencies } from '../accountContext';
-import { type DeletionStatus, getStoredDeletion } from '../auth/sessionStorage';
+import { type DeletionStatus, getStoredDeletion, getStoredSignOut } from '../auth/sessionStorage';
 import { createRetryingTask } from '../retryingTask';
 import { deleteAccountOnServer, fetchAccountStatus } from './accountFunctions';
 import { isSignedIn } from '../sync/passContext';
@@ -13,8 +13,8 @@ import { isConnectionError } from '../sync/syncErrors';
 interface DeletionState {
   status: DeletionStatus | null;
   hasLastAttemptFailed: boolean;
-  /** True after a request reached the server too long after the password. Nothing was deleted. */
-  isRefused: boolean;
+  /** False if the user had signed out, after which neither password nor passcode guards the copy. */
+  canExportCopy: boolean;
 }
 
 interface DeletionDependencies extends Dependencies<
@@ -35,7 +35,7 @@ export interface DeletionService extends BackgroundService, ReadonlyStore<Deleti
   retry(): Promise<void>;
   /** Agrees to erase this phone's copy of an account whose deletion was `reported`. */
   confirmErasure(): Promise<void>;
-  dismissRefusal(): void;
+  dismissExpiredRequest(): Promise<void>;
 }
 
 export function createDeletionService(dependencies: DeletionDependencies): DeletionService {
@@ -44,7 +44,7 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
   const store = createStore<DeletionState>(() => ({
     status: null,
     hasLastAttemptFailed: false,
-    isRefused: false,
+    canExportCopy: false,
   }));
   const task = createRetryingTask(advanceDeletion, handleFailure);
   let unsubscribers: (() => void)[] = [];
@@ -63,14 +63,14 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
   async function sendRequest(signal: AbortSignal): Promise<void> {
     const result = await deleteAccountOnServer(firebase.functions);
     if (signal.aborted) return;
-    await saveStatus(result === 'deleted' ? 'confirmed' : null);
-    if (result === 'refused') store.setState({ isRefused: true });
+    await saveStatus(result === 'deleted' ? 'confirmed' : 'expired');
   }
 
   async function verifyDeletion(signal: AbortSignal): Promise<void> {
     const accountStatus = await fetchAccountStatus(firebase.functions, account.id);
     if (signal.aborted || accountStatus === 'active') return;
-    if (store.getState().status === null) await saveStatus('reported');
+    const { status } = store.getState();
+    if (status === null || status === 'expired') await saveStatus('reported');
     // The phone that started the deletion may never connect again.
     if (accountStatus === 'deleting') await deleteAccountOnServer(firebase.functions);
   }
@@ -90,9 +90,17 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
     },
     retry: task.run,
     confirmErasure: () => saveStatus('confirmed'),
-    dismissRefusal: () => store.setState({ isRefused: false }),
+    async dismissExpiredRequest() {
+      // The state changes first, so that a failed write cannot keep the dialog open.
+      store.setState({ status: null });
+      await storedDeletion.save(null).catch(logError);
+    },
     async start() {
-      store.setState({ status: await storedDeletion.load() });
+      const signOutStatus = await getStoredSignOut(keyValueStore).load();
+      store.setState({
+        status: await storedDeletion.load(),
+        canExportCopy: signOutStatus === null || signOutStatus === 'forced',
+      });
       unsubscribers = [
         onAuthStateChanged(firebase.auth, () => void task.run()),
         network.subscribe((state, previous) => {

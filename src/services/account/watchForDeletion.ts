@@ -20,12 +20,7 @@ export function watchForDeletion(
     if (!network.getState().isOnline) return;
     const accountStatus = await fetchAccountStatus(firebase.functions, accountId);
     const deletionStatus = await storedDeletion.load();
-    if (signal.aborted) return;
-    if (accountStatus === 'deleting') {
-      throw new Error(`The deletion of accountId=${accountId} is unfinished`);
-    }
-    // A request that never arrived must not be sent by the next sign-in.
-    if (accountStatus === 'active') return storedDeletion.save(null);
+    if (signal.aborted || accountStatus !== 'deleted') return;
     const hasUserAgreed = deletionStatus === 'requested' || deletionStatus === 'confirmed';
     await storedDeletion.save(hasUserAgreed ? 'confirmed' : 'reported');
     onDeleted();

@@ -66,6 +66,25 @@ it('stays locked with the same passcode when the settings are truncated', async 
   expect(await lock.submitPasscode('2580')).toBe(true);
 });
 
+describe('a deletion request that has not reached the server', () => {
+  beforeEach(async () => (await phone.signIn()).deletion.requestDeletion());
+
+  it('expires at a new sign-in', async () => {
+    phone.reportUser(null);
+    await waitForStatus('signedOut');
+    const { deletion } = await phone.signIn();
+    expect(deletion.getState().status).toBe('expired');
+  });
+
+  it('is kept when Firebase reports the same user after a restart', async () => {
+    await phone.restartApp();
+    await phone.signIn();
+    await phone.restartApp();
+    const { deletion } = (await waitForStatus('open')).services;
+    expect(deletion.getState().status).toBe('requested');
+  });
+});
+
 describe('a database with a damaged header', () => {
   beforeEach(async () => {
     const services = await phone.signIn();

@@ -12,6 +12,7 @@ import { watchForDeletion } from '../account/watchForDeletion';
 import { openAccountContext, type SignedInAccount } from '../accountContext';
 import { type AccountServices, startAccountServices } from '../accountServices';
 import {
+  expireDeletionRequest,
   getStoredAccount,
   getStoredDeletion,
   getStoredSignOut,
@@ -157,6 +158,8 @@ export function createSession(platform: Platform): Session {
 
   async function handleUser(user: User | null): Promise<void> {
     if (user) {
+      const isNewSignIn = user.uid !== account?.id || signOutStatus !== null;
+      if (isNewSignIn) await expireDeletionRequest(keyValueStore, user.uid).catch(logError);
       await saveAccount({ id: user.uid, email: user.email ?? '' });
       await saveSignOutStatus(null);
     } else {

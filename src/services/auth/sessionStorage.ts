@@ -15,10 +15,12 @@ const signOutStatusSchema = z.enum(['requested', 'unsynced', 'forced']);
 export type SignOutStatus = z.infer<typeof signOutStatusSchema>;
 
 /**
- * `requested`: the user confirmed it here, and the server has not yet. `reported`: the server has
- * deleted the account, and the user has not agreed to erase this phone. `confirmed`: both have.
+ * - `requested`: the user has asked for it on this phone, and the server has not answered.
+ * - `expired`: the request did not arrive in time, and the user has not dismissed that message.
+ * - `reported`: the server has deleted the account, and the user has not agreed to erase this phone.
+ * - `confirmed`: the server has deleted it and the user has agreed. Only this status erases the phone.
  */
-const deletionStatusSchema = z.enum(['requested', 'reported', 'confirmed']);
+const deletionStatusSchema = z.enum(['requested', 'expired', 'reported', 'confirmed']);
 export type DeletionStatus = z.infer<typeof deletionStatusSchema>;
 
 interface StoredValue<Value> {
@@ -42,6 +44,15 @@ export function getStoredDeletion(
   accountId: string,
 ): StoredValue<DeletionStatus> {
   return createStoredValue(store, `deletion.${accountId}`, deletionStatusSchema);
+}
+
+/** Called at a new sign-in, which would make the server accept a request of any age. */
+export async function expireDeletionRequest(
+  store: KeyValueStore,
+  accountId: string,
+): Promise<void> {
+  const storedDeletion = getStoredDeletion(store, accountId);
+  if ((await storedDeletion.load()) === 'requested') await storedDeletion.save('expired');
 }
 
 function createStoredValue<Value>(

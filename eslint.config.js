@@ -71,12 +71,18 @@ const QUERY_MUTATIONS = {
   message: 'Use useAction.',
 };
 
-/** Forbids `files` to import the packages in `patterns`. */
+/** Metro bundles every module that an entry point re-exports, such as the locales of zod 4. */
+const LARGE_ENTRY_POINTS = [
+  { name: 'date-fns', message: 'Import each function from its own module.' },
+  { name: 'zod', message: 'Import zod/v3.' },
+];
+
+/** Forbids `files` to import the large entry points and the packages in `patterns`. */
 function restrictPackages(files, ...patterns) {
   return {
     files: [files],
     ignores: TEST_FILES,
-    rules: { 'no-restricted-imports': ['error', { patterns }] },
+    rules: { 'no-restricted-imports': ['error', { paths: LARGE_ENTRY_POINTS, patterns }] },
   };
 }
 

@@ -2,7 +2,7 @@ import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import { createElement } from 'react';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { App } from '@/App';
 import { createFirebaseClients } from '@/platform/firebase';
@@ -10,7 +10,7 @@ import { AUTH_PERSISTENCE, createNativePlatform } from '@/platform/nativePlatfor
 import { createSession } from '@/services/auth/session';
 
 const requiredVariable = z
-  .string('Set its EXPO_PUBLIC_FIREBASE_* variable; see .env.example')
+  .string({ message: 'Set its EXPO_PUBLIC_FIREBASE_* variable; see .env.example' })
   .min(1);
 
 const firebaseOptions = z.record(z.string(), requiredVariable).parse({

@@ -87,5 +87,10 @@ export function findLatestWithComposition(
   periodMs: number,
 ): Promise<Reading | null> {
   const isInPeriod = between(takenAt, latest.takenAt - periodMs, latest.takenAt);
-  return findLatestReading(db, latest.memberId, and(isInPeriod, isNotNull(readings.fatPct)));
+  return findLatestReading(
+    db,
+    latest.memberId,
+    latest.takenAt,
+    and(isInPeriod, isNotNull(readings.fatPct)),
+  );
 }

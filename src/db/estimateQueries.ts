@@ -37,7 +37,7 @@ export function findLatestWithImpedance(
   memberId: string,
   now: number,
 ): Promise<Reading | null> {
-  return findLatestReading(db, memberId, and(hasScaleImpedance, hasPlausibleTime(now)));
+  return findLatestReading(db, memberId, now, hasScaleImpedance);
 }
 
 /** Returns the scale reading that a scan on `day` is compared with. On a tie the older one wins. */

@@ -11,12 +11,10 @@ import { readingCountsMigration } from './migrations/008_readingCounts';
 import { notesAndFormulasMigration } from './migrations/009_notesAndFormulas';
 import { editTimesMigration } from './migrations/010_editTimes';
 import { accountStateMigration } from './migrations/011_accountState';
-import { weighInMigration } from './migrations/012_weighIn';
-import { trendMigration } from './migrations/013_trend';
-import { historyMigration } from './migrations/014_history';
-import { estimatesMigration } from './migrations/015_estimates';
-import { importsMigration } from './migrations/016_imports';
-import { healthExportsMigration } from './migrations/017_healthExports';
+import { trendMigration } from './migrations/012_trend';
+import { historyMigration } from './migrations/013_history';
+import { importsMigration } from './migrations/014_imports';
+import { healthExportsMigration } from './migrations/015_healthExports';
 
 /** Append only: `PRAGMA user_version` holds the number of entries that a database has applied. */
 export const MIGRATIONS = [
@@ -31,10 +29,8 @@ export const MIGRATIONS = [
   notesAndFormulasMigration,
   editTimesMigration,
   accountStateMigration,
-  weighInMigration,
   trendMigration,
   historyMigration,
-  estimatesMigration,
   importsMigration,
   healthExportsMigration,
 ];

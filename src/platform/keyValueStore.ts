@@ -1,4 +1,4 @@
-import type { z } from 'zod';
+import type { z } from 'zod/v3';
 
 /** Persistent strings. AsyncStorage implements this interface as it is. */
 export interface KeyValueStore {

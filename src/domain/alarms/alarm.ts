@@ -2,7 +2,7 @@ import { addDays } from 'date-fns/addDays';
 import { daysInWeek } from 'date-fns/constants';
 import { getDay } from 'date-fns/getDay';
 import { set } from 'date-fns/set';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** 0 is Sunday. The list is in display order. */
 export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0] as const;
@@ -19,8 +19,10 @@ export const ALARM_CONTENT = {
 
 export const alarmScheduleSchema = z.object({
   /** `HH:mm` in the phone's current time zone. */
-  time: z.iso.time({ precision: z.TimePrecision.Minute }),
-  weekdays: z.array(z.literal(WEEKDAYS)).min(1, 'Choose at least one day'),
+  time: z.string().regex(/^([01]\d|2[0-3]):[0-5]\d$/),
+  weekdays: z
+    .array(z.custom<Weekday>((value) => WEEKDAYS.includes(value)))
+    .min(1, 'Choose at least one day'),
 });
 
 export type AlarmSchedule = z.infer<typeof alarmScheduleSchema>;

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { DataRecord } from './dataRecords';
 import { type CellDateTime, type DateTimeParser, toPhoneInstant } from './dateTimeCell';

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { Interval } from '../math/interval';
 import { MAX_NAME_LENGTH, MEMBER_COLORS } from '../members/member';
@@ -22,7 +22,7 @@ function createRangeSchema({ min, max }: Interval): z.ZodNumber {
 }
 
 const weightSchema = createRangeSchema(METRICS.weightKg.validRange);
-const dailyWeightSchema = z.object({ day: z.int(), weightKg: weightSchema });
+const dailyWeightSchema = z.object({ day: z.number().int(), weightKg: weightSchema });
 type DailyWeight = z.infer<typeof dailyWeightSchema>;
 
 const latestReadingSchema = z.object({

@@ -2,7 +2,7 @@
  * The Firestore documents of members and readings. Every release must read what any other wrote:
  * the schemas ignore unknown fields, and a field that a later release adds needs a default here.
  */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { getFieldUpdatedAt } from './memberPatch';
 import type { SyncedRecord } from './syncState';

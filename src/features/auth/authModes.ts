@@ -1,5 +1,5 @@
 import type { Auth } from 'firebase/auth';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   type Credentials,
@@ -15,7 +15,7 @@ export type AuthMode = 'signIn' | 'signUp' | 'resetPassword';
 interface AuthModeOptions {
   tagline: string;
   submitLabel: string;
-  schema: z.ZodType<Credentials, Credentials>;
+  schema: z.ZodType<Credentials>;
   submit(auth: Auth, credentials: Credentials): Promise<void>;
   /** The link below the form. */
   alternative: { prompt: string; label: string; mode: AuthMode };
@@ -25,7 +25,7 @@ const email = z
   .string()
   .trim()
   .min(1, 'Enter your e-mail address')
-  .pipe(z.email('Enter an address like name@example.com'));
+  .email('Enter an address like name@example.com');
 
 export const AUTH_MODES: Record<AuthMode, AuthModeOptions> = {
   signIn: {

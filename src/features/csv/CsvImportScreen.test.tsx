@@ -109,7 +109,9 @@ it('imports with the answered unit and date order', async () => {
   await answerQuestion(/Pounds/);
   await answerQuestion(/Apr 3, 2025/);
   await confirmImport();
-  const reading = await context.database.read((db) => findLatestReading(db, sam.id));
+  const reading = await context.database.read((db) =>
+    findLatestReading(db, sam.id, context.clock.getTime()),
+  );
   expect(reading).toMatchObject({ weightKg: 90.718, takenAt: Date.parse('2025-04-03T12:00') });
 });
 
@@ -168,7 +170,9 @@ it('imports the column and the unit that the user chose', async () => {
   await pressButton('Done');
   await pressButton('Preview 1 reading');
   await confirmImport();
-  const reading = await context.database.read((db) => findLatestReading(db, sam.id));
+  const reading = await context.database.read((db) =>
+    findLatestReading(db, sam.id, context.clock.getTime()),
+  );
   expect(reading.weightKg).toBe(90.718);
 });
 
@@ -240,7 +244,9 @@ describe('the health store', () => {
     const weight = [{ takenAt: Date.parse('2025-03-17'), utcOffsetMinutes: 0, value: 81 }];
     await readHealthStore({ foreignSamples: { weight, bodyFat: [] } });
     await confirmImport();
-    const reading = await context.database.read((db) => findLatestReading(db, sam.id));
+    const reading = await context.database.read((db) =>
+      findLatestReading(db, sam.id, context.clock.getTime()),
+    );
     expect(reading).toMatchObject({ weightKg: 81, importSource: context.healthStore.importSource });
   });
 

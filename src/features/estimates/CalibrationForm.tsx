@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useForm, useStore } from '@tanstack/react-form';
-import { endOfDay, format, parseISO } from 'date-fns';
+import { endOfDay } from 'date-fns/endOfDay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -98,7 +100,7 @@ export function CalibrationForm({ member }: { member: Member }): ReactElement {
             value={parseISO(values.date)}
             maximumDate={endOfDay(parseISO(formatIsoDate(today)))}
             error={readingQuery.isSuccess ? errors.date : undefined}
-            onChange={(date) => form.setFieldValue('date', format(date, 'yyyy-MM-dd'))}
+            onChange={(date) => form.setFieldValue('date', lightFormat(date, 'yyyy-MM-dd'))}
           />
         </Card>
         <QueryView query={readingQuery} skeletonHeights={[128]}>

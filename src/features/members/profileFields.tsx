@@ -1,4 +1,6 @@
-import { format, parseISO, subYears } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
+import { subYears } from 'date-fns/subYears';
 import type { ReactElement } from 'react';
 
 import { ColorPicker } from '@/components/ui/ColorPicker';
@@ -74,7 +76,7 @@ export function BirthDateField({
       value={value === null ? subYears(today, INITIAL_AGE_YEARS) : parseISO(value)}
       minimumDate={parseISO(EARLIEST_BIRTH_DATE)}
       maximumDate={today}
-      onChange={(date) => onChange(format(date, 'yyyy-MM-dd'))}
+      onChange={(date) => onChange(lightFormat(date, 'yyyy-MM-dd'))}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type Database, openDatabase } from '@/db/database';
 import { type KeyValueStore, readStoredJson } from '@/platform/keyValueStore';
@@ -51,5 +51,7 @@ function getGenerationKey(accountId: string): string {
 }
 
 async function loadGeneration(keyValueStore: KeyValueStore, accountId: string): Promise<number> {
-  return (await readStoredJson(keyValueStore, getGenerationKey(accountId), z.int().min(0))) ?? 0;
+  return (
+    (await readStoredJson(keyValueStore, getGenerationKey(accountId), z.number().int().min(0))) ?? 0
+  );
 }

@@ -1,5 +1,5 @@
 import { type Functions, httpsCallable } from 'firebase/functions';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 /** The server keeps deleting after this timeout, and the next call continues with what is left. */
 const CALL_OPTIONS = { timeout: 60_000 };

@@ -1,5 +1,5 @@
 /** What the session keeps across restarts, so that an interrupted sign-out or deletion resumes. */
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { type KeyValueStore, readStoredJson } from '@/platform/keyValueStore';
 

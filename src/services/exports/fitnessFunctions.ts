@@ -1,5 +1,5 @@
 import { type Functions, httpsCallable } from 'firebase/functions';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { ExportSample, SampleType } from '@/domain/exports/exportSamples';
 import type { AuthorizationGrant, FitnessClient } from '@/platform/fitnessAuthorization';

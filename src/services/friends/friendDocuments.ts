@@ -1,5 +1,5 @@
 import type { DocumentSnapshot, QuerySnapshot } from 'firebase/firestore';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   type FriendProfile,

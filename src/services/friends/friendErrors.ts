@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { isConnectionError } from '../sync/syncErrors';
 
@@ -26,7 +26,9 @@ export class FriendError extends Error {
 }
 
 const refusalSchema = z.object({
-  details: z.object({ reason: z.enum(Object.keys(FRIEND_FAILURE_MESSAGES) as FriendFailure[]) }),
+  details: z.object({
+    reason: z.enum(Object.keys(FRIEND_FAILURE_MESSAGES) as [FriendFailure, ...FriendFailure[]]),
+  }),
 });
 
 /** Returns null for an unexpected `error`. */

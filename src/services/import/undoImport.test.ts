@@ -24,7 +24,9 @@ beforeEach(async () => {
   context = await createTestContext();
   sam = await addMember(context);
   ({ importedAt } = await importCsvText(context, sam, FILE));
-  latestReading = await context.database.read((db) => findLatestReading(db, sam.id));
+  latestReading = await context.database.read((db) =>
+    findLatestReading(db, sam.id, context.clock.getTime()),
+  );
 });
 
 function countReadingsOf(member) {

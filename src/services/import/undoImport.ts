@@ -27,7 +27,7 @@ export async function undoImport(
     const { readingCount } = await countRemainingReadings(db, importedAt);
     const members = await listMembers(db);
     const latestReadings = await Promise.all(
-      members.map(({ id }) => findLatestReading(db, id, isReadingOfImport(importedAt))),
+      members.map(({ id }) => findLatestReading(db, id, times.now, isReadingOfImport(importedAt))),
     );
 
     let cursor = 0;

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { PASSCODE_LENGTHS } from '@/domain/lock/lock';
 import { type KeyValueStore, readStoredJson } from '@/platform/keyValueStore';
@@ -6,7 +6,9 @@ import { type KeyValueStore, readStoredJson } from '@/platform/keyValueStore';
 const recordSchema = z.object({
   salt: z.string(),
   passcodeHash: z.string(),
-  digitCount: z.literal(PASSCODE_LENGTHS),
+  digitCount: z.custom<(typeof PASSCODE_LENGTHS)[number]>((value) =>
+    PASSCODE_LENGTHS.includes(value),
+  ),
 });
 
 export function getPasscodeKey(accountId: string): string {

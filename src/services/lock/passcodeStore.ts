@@ -1,6 +1,6 @@
 import { millisecondsInSecond } from 'date-fns/constants';
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import { isValidPasscode, LOCKOUT_DURATION_MS, MAX_FAILED_ATTEMPTS } from '@/domain/lock/lock';
@@ -77,7 +77,7 @@ export function createPasscodeStore(dependencies: PasscodeDependencies): Passcod
   async function loadPasscode(): Promise<void> {
     const { digitCount } = await readPasscodeRecord(secureStore, account.id);
     setFailedAttemptCount(
-      (await readStoredJson(secureStore, attemptCountKey, z.int().min(0))) ?? 0,
+      (await readStoredJson(secureStore, attemptCountKey, z.number().int().min(0))) ?? 0,
     );
     store.setState({ digitCount });
   }

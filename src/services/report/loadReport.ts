@@ -22,7 +22,7 @@ export async function loadReport(
 ): Promise<Report | null> {
   const filter = isReportedReading(member.id, firstDay, now);
   const first = await findEarliestReading(db, member.id, filter);
-  const latest = await findLatestReading(db, member.id, filter);
+  const latest = await findLatestReading(db, member.id, now, filter);
   if (!first || !latest) return null;
 
   const days = getExtent([getLocalDay(first), getLocalDay(latest)]);

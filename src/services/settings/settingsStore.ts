@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 import { createStore } from 'zustand/vanilla';
 
 import { DEFAULT_SETTINGS, type Settings, settingsSchema } from '@/domain/settings/settings';
@@ -40,7 +40,7 @@ async function readSettings(
   storageKey: string,
   hasPasscode: () => Promise<boolean>,
 ): Promise<Settings> {
-  const values = await readStoredJson(keyValueStore, storageKey, z.looseObject({}));
+  const values = await readStoredJson(keyValueStore, storageKey, z.record(z.unknown()));
   if (typeof values?.lockEnabled === 'boolean') return settingsSchema.parse(values);
   // Without stored settings, a passcode in secure storage is that of an earlier install.
   if ((await keyValueStore.getItem(storageKey)) === null) return DEFAULT_SETTINGS;

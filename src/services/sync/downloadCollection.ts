@@ -1,5 +1,5 @@
 import pLimit from 'p-limit';
-import type { ZodType } from 'zod';
+import type { ZodType, ZodTypeDef } from 'zod/v3';
 
 import type { Db } from '@/db/database';
 import { updateUnreadableDocuments } from '@/db/sync/progressQueries';
@@ -26,7 +26,7 @@ export interface CollectionDownload<Document> {
   /** The member whose readings to download; null for the members. */
   parentMemberId: string | null;
   cursor: Cursor;
-  schema: ZodType<Document>;
+  schema: ZodType<Document, ZodTypeDef, unknown>;
   /** Stores one page and the cursor after it. Both are in one transaction. */
   applyPage(db: Db, documents: DownloadedDocument<Document>[], cursor: Cursor): Promise<void>;
 }

@@ -8,7 +8,7 @@ import {
   createTestContext,
 } from '@testing/testContext';
 
-import { historyMigration } from './014_history';
+import { historyMigration } from './013_history';
 import { listMonthsWithin } from '../monthQueries';
 import { purgeReading } from '../readingQueries';
 import { upsertReadings } from '../upsertReadings';

@@ -39,7 +39,7 @@ export async function updateGoal(
   const { massUnit } = dependencies.settings.getState();
   let member = await getMember(db, reading.memberId);
   if (after) member = await correctFutureStart(db, member, after, now);
-  member = await storeGoalDirection(db, dependencies, member);
+  member = await storeGoalDirection(db, dependencies, member, after);
   const goal = await loadGoal(db, member, now, massUnit);
   if (!goal) return null;
 
@@ -52,8 +52,8 @@ export async function updateGoal(
 
   if (!after || !goal.startReading) return null;
   const goalTimes = { min: goal.startReading.takenAt, max: getMaxPlausibleTime(now) };
-  if (!isWithin(after.takenAt, goalTimes) || !isAtTarget(goal, after.weightKg, massUnit))
-    return null;
+  if (!isWithin(after.takenAt, goalTimes)) return null;
+  if (!isAtTarget(goal, after.weightKg, massUnit)) return null;
   await updateMemberFields(db, member, { goalReachedAt: after.takenAt }, now);
   return goal;
 }
@@ -66,7 +66,7 @@ async function correctFutureStart(
   now: number,
 ): Promise<Member> {
   if (member.goalSetAt === null || member.goalSetAt <= getMaxPlausibleTime(now)) return member;
-  // A goal with a week of readings is under way, so it is the current clock that is behind.
+  // With a week of readings after `goalSetAt`, it is `now` that comes from a wrong clock.
   if (await hasReadingSince(db, member.id, member.goalSetAt + millisecondsInWeek)) return member;
 
   const goalSetAt = clampTo(reading.takenAt, { min: now - millisecondsInDay, max: now });

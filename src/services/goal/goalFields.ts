@@ -23,7 +23,7 @@ export async function getGoalFields(
   const startDirection = goal?.startReading
     ? getDirectionFrom(goal.startReading.weightKg, targetWeightKg, 'kg')
     : 'pending';
-  // A goal that turns around starts again, so the old start weight says nothing about it.
+  // A change of direction resets the start, so the previous start weight cannot decide it.
   const fallbackDirection = startDirection === goal?.direction ? startDirection : 'pending';
   const goalDirection = suggestDirection(latestReading, targetWeightKg, now) ?? fallbackDirection;
   return {

@@ -2,6 +2,10 @@ import { millisecondsInDay } from 'date-fns/constants';
 
 import { getMember } from '@/db/memberQueries';
 import { members } from '@/db/schema/members';
+import { upsertMember } from '@/db/sync/householdQueries';
+import { upsertReadings } from '@/db/upsertReadings';
+import { memberDocumentSchema } from '@/domain/sync/documents';
+import { mergeMember } from '@/domain/sync/mergeMember';
 import { addManualReading } from '@testing/testContext';
 import { waitForData } from '@testing/waitForData';
 import { addDailyReadings, createWeightHistory } from '@testing/weightHistory';
@@ -118,6 +122,17 @@ describe('a goal of release 1.0', () => {
     expect(await readGoal()).toMatchObject({ direction: 'lose' });
   });
 
+  it('takes its direction from the start weight when it starts after the upgrade', async () => {
+    const { context, member, saveTarget, removeDirection, readMember } = await createHistory([
+      74.5,
+    ]);
+    context.clock.advanceTime(24 * millisecondsInDay);
+    await saveTarget(75);
+    await removeDirection();
+    await addDailyReadings(context, member, [78]);
+    expect(await readMember()).toMatchObject({ goalDirection: 'lose', goalReachedAt: null });
+  });
+
   it('gets its direction stored after a download', async () => {
     const { context, member, service, removeDirection } = await createHistory([79, 78], 75);
     await service.start();
@@ -136,5 +151,51 @@ describe('a goal of release 1.0', () => {
     await service.start();
     await service.stop();
     expect((await readMember()).fieldUpdatedAt.goalDirection).toBe(member.goalSetAt + 1);
+  });
+});
+
+describe('a loss goal that a phone with release 1.0 changes to a gain', () => {
+  /** Release 1.0 writes the target and the start, and leaves the stored direction unchanged. */
+  async function downloadTarget({ context, readMember }, targetWeightKg) {
+    const now = context.clock.getTime();
+    const member = await readMember();
+    const document = memberDocumentSchema.parse({
+      ...member,
+      targetWeightKg,
+      goalSetAt: now,
+      fieldUpdatedAt: { ...member.fieldUpdatedAt, targetWeightKg: now, goalSetAt: now },
+    });
+    const merged = mergeMember(member, document, { serverTime: now, seenSharingUpdatedAt: null });
+    await context.database.write('sync', (db) => upsertMember(db, merged));
+    await storeDirections(context);
+  }
+
+  async function downloadReading({ context, readings }, weightKg, takenAt) {
+    const reading = { ...readings[0], id: context.crypto.createUuid(), weightKg, takenAt };
+    await context.database.write('sync', (db) => upsertReadings(db, [reading]));
+    await storeDirections(context);
+  }
+
+  async function storeDirections(context) {
+    const service = createGoalService(context);
+    await service.start();
+    await service.stop();
+  }
+
+  it('does not keep the direction of the previous goal', async () => {
+    const history = await createHistory([79, 78], 75);
+    await downloadTarget(history, 82);
+    await addDailyReadings(history.context, history.member, [78, 79]);
+    expect(await history.readGoal()).toMatchObject({ direction: 'gain', progressPercent: 25 });
+  });
+
+  it('takes its direction from readings that are downloaded after it', async () => {
+    const history = await createHistory([81, 80], 74);
+    const goalSetAt = history.context.clock.getTime() + 20 * millisecondsInDay;
+    history.context.clock.time = goalSetAt;
+    await downloadTarget(history, 76);
+    await downloadReading(history, 74, goalSetAt - millisecondsInDay);
+    await downloadReading(history, 74, goalSetAt + 1000);
+    expect(await history.readGoal()).toMatchObject({ direction: 'gain', progressPercent: 0 });
   });
 });

@@ -16,7 +16,7 @@ export interface GoalInput {
   start: GoalStart | null;
 }
 
-/** In the background, it stores the direction of a goal after an upgrade, a restore or an import. */
+/** In the background, it stores the direction of a goal after an upgrade, a download or an import. */
 export interface GoalService extends BackgroundService {
   saveGoal(memberId: string, input: GoalInput): Promise<void>;
 }
@@ -31,9 +31,9 @@ export function createGoalService(
   async function storeDirections(): Promise<void> {
     // A write would run this task again, so a read first finds the members that need one.
     for (const member of await database.read(listMembers)) {
-      if (await database.read((db) => findUnstoredDirection(db, dependencies, member))) {
+      if (await database.read((db) => findUnstoredDirection(db, dependencies, member, null))) {
         await database.write('user', async (db) =>
-          storeGoalDirection(db, dependencies, await getMember(db, member.id)),
+          storeGoalDirection(db, dependencies, await getMember(db, member.id), null),
         );
       }
     }

@@ -2,7 +2,7 @@ import type { Locator } from '@playwright/test';
 
 import type { Phone } from './Phone';
 
-export interface PastWeighIn {
+interface PastWeighIn {
   daysAgo: number;
   /** The local hour; by default 7. */
   hour?: number;

@@ -1,4 +1,4 @@
-import { and, between, desc, eq, getTableColumns, lt, lte, type SQL, sql } from 'drizzle-orm';
+import { and, between, desc, eq, getTableColumns, lte, type SQL, sql } from 'drizzle-orm';
 
 import type { Interval } from '@/domain/math/interval';
 import type { EpochDay } from '@/domain/time/localTime';
@@ -18,7 +18,10 @@ function isOnDays(memberId: string, { min, max }: Interval): SQL | undefined {
   return and(eq(trendStates.memberId, memberId), between(trendStates.day, min, max));
 }
 
-/** Passes `states` as one JSON parameter: a long history exceeds SQLite's limit on parameters. */
+/**
+ * Inserts all `states` or none, also outside a transaction, because it runs one statement. They are
+ * one JSON parameter: a long history exceeds SQLite's limit on parameters.
+ */
 export async function insertTrendStates(db: Db, states: StoredTrendState[]): Promise<void> {
   const json = JSON.stringify(states.map((state) => FIELD_NAMES.map((name) => state[name])));
   await db.insert(trendStates).select(sql`select ${VALUE_LIST} from json_each(${json})`);
@@ -96,17 +99,4 @@ export async function findFirstTrendDay(db: Db, memberId: string): Promise<Epoch
     sql`select min(day) from ${trendStates} where ${eq(trendStates.memberId, memberId)}`,
   );
   return day;
-}
-
-/** Returns the last day with a reading before `day`, or null. */
-export async function findTrendDayBefore(
-  db: Db,
-  memberId: string,
-  day: EpochDay,
-): Promise<EpochDay | null> {
-  const isEarlier = and(eq(trendStates.memberId, memberId), lt(trendStates.day, day));
-  const [earlierDay] = await db.get<[EpochDay | null]>(
-    sql`select max(day) from ${trendStates} where ${isEarlier}`,
-  );
-  return earlierDay;
 }

@@ -24,7 +24,12 @@ interface ChartTouchAreaProps {
 /** Covers the plot and selects a day by tap, drag or a screen reader's swipe up and down. */
 export function ChartTouchArea({ trend, layout, selection }: ChartTouchAreaProps): ReactElement {
   const massUnit = useSetting('massUnit');
-  const [spokenDay, setSpokenDay] = useState<EpochDay | null>(null);
+  const [spoken, setSpoken] = useState<{ trend: Trend; day: EpochDay | null }>({
+    trend,
+    day: null,
+  });
+  // A new `trend` clears the selection.
+  const spokenDay = spoken.trend === trend ? spoken.day : null;
   const points = layout.series.flatMap((series) => series.points);
 
   function selectAdjacentDay({ nativeEvent }: AccessibilityActionEvent): void {
@@ -32,7 +37,7 @@ export function ChartTouchArea({ trend, layout, selection }: ChartTouchAreaProps
     const step = nativeEvent.actionName === 'increment' ? 1 : -1;
     const index = spokenDay === null ? days.length - 1 : days.indexOf(spokenDay) + step;
     const day = days[index] ?? spokenDay;
-    setSpokenDay(day);
+    setSpoken({ trend, day });
     selection.selectDay(day);
   }
 

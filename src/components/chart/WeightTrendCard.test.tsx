@@ -26,6 +26,11 @@ function dragTo(x) {
   return act(async () => getByGestureTestId('chart-drag').handlers.onUpdate({ x }));
 }
 
+function swipeDown(plot) {
+  const event = { nativeEvent: { actionName: 'decrement' } };
+  return act(async () => fireEvent(plot, 'accessibilityAction', event));
+}
+
 it('summarises the chart as text', async () => {
   const { plot } = await renderCard();
   expect(plot).toHaveAccessibleName(
@@ -87,8 +92,14 @@ it('does not render the canvas again during a drag', async () => {
 
 it('steps through the points with a screen reader', async () => {
   const { plot } = await renderCard();
-  const swipeDown = { nativeEvent: { actionName: 'decrement' } };
-  await act(async () => fireEvent(plot, 'accessibilityAction', swipeDown));
-  await act(async () => fireEvent(plot, 'accessibilityAction', swipeDown));
+  await swipeDown(plot);
+  await swipeDown(plot);
   expect(plot).toHaveAccessibilityValue({ text: 'Dec 25, 79.0 kg' });
+});
+
+it('clears the day that a screen reader selected when the range changes', async () => {
+  const { plot } = await renderCard();
+  await swipeDown(plot);
+  fireEvent.press(screen.getByRole('radio', { name: '90 days' }));
+  expect(plot).not.toHaveAccessibilityValue({ text: /kg/ });
 });

@@ -50,7 +50,7 @@ export interface PlotSeries {
   linePoints: PlotPoint[];
 }
 
-export interface RangeBand extends Pick<ReferenceRange, 'label' | 'level'> {
+interface RangeBand extends Pick<ReferenceRange, 'label' | 'level'> {
   top: number;
   bottom: number;
 }

@@ -11,7 +11,7 @@ const BREAK_OFFSET = 27;
 const AXIS_OFFSET = 36;
 
 /** Values are in the storage unit. */
-export interface ScaledValues {
+interface ScaledValues {
   metricKey: MetricKey;
   readingExtent: Interval;
   /** The other values that the axis must enclose. */

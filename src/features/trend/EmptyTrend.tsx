@@ -15,7 +15,7 @@ import { useSetting } from '@/hooks/useServices';
 interface EmptyTrendProps {
   member: Member;
   trend: Trend;
-  /** The last day with a reading before the period. */
+  /** The last day with a value of the metric before the period. */
   earlierDay: EpochDay | null;
   onShowDay(day: EpochDay): void;
 }

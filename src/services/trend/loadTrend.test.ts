@@ -40,6 +40,15 @@ it('has no earlier day when the first reading is inside the period', async () =>
   expect(await readTrend()).toMatchObject({ earlierDay: null });
 });
 
+it('skips the days without the metric for the earlier day', async () => {
+  const { addReadingAt, readTrend } = await createHistory();
+  await addReadingAt('2026-03-05T07:00', { fatPct: 20.4 });
+  await addReadingAt('2026-12-20T07:00', { fatPct: null });
+  expect(await readTrend({ metricKey: 'fatPct' })).toMatchObject({
+    earlierDay: parseIsoDate('2026-03-05'),
+  });
+});
+
 it.each(['weightKg', 'fatPct'])('plots the latest %s after a flight west', async (metricKey) => {
   const { context, member, readPoints } = await createHistory();
   await addScaleReading(context, member, { utcOffsetMinutes: 780 });

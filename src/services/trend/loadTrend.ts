@@ -1,7 +1,7 @@
 import type { Db } from '@/db/database';
-import { listMetricSamples } from '@/db/metricSampleQueries';
+import { findSampleDayBefore, listMetricSamples } from '@/db/metricSampleQueries';
 import { listNoteMarkers, listPlottedReadings } from '@/db/trendQueries';
-import { findFirstTrendDay, findTrendDayBefore, listTrendDays } from '@/db/trendStateQueries';
+import { findFirstTrendDay, listTrendDays } from '@/db/trendStateQueries';
 import type { Member } from '@/domain/members/member';
 import type { MetricKey } from '@/domain/metrics/metrics';
 import { type EpochDay, getLocalDay, type LocalInstant } from '@/domain/time/localTime';
@@ -31,7 +31,7 @@ export interface TrendData {
   /** The readings behind the drawn points, oldest first. */
   readings: PlottedReading[];
   markers: ChartMarker[];
-  /** The last day with a reading before the period; null if there is none. */
+  /** The last day with a value of the metric before the period; null if there is none. */
   earlierDay: EpochDay | null;
   /** Only the Daily weight of a period that ends today has a rate and a forecast. */
   rate: WeeklyRate | null;
@@ -67,7 +67,7 @@ export async function loadTrend(
     trend,
     readings,
     markers: [...listMethodMarkers(member, metricKey, readings), ...notes],
-    earlierDay: await findTrendDayBefore(db, member.id, period.min),
+    earlierDay: await findSampleDayBefore(db, member.id, metricKey, period.min),
     rate: isCurrent ? summary.rate : null,
     forecast: isCurrent ? await loadForecast(db, summary) : null,
   };

@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { sql } from 'drizzle-orm';
 
 import { purgeReading } from '@/db/readingQueries';
 import { upsertReadings } from '@/db/upsertReadings';
@@ -70,6 +71,28 @@ describe('loadTrendDays', () => {
       upsertReadings(db, [{ ...readings[0], weightKg: 79.5 }]),
     );
     expect(await loadTrendWeights(context, member)).toEqual(getExpectedTrend([79.5, 79, 78]));
+  });
+
+  it('is complete after a refresh that failed halfway', async () => {
+    const { context, member } = await createWeightHistory([80, 79, 78]);
+    const runStatement = (statement) => context.database.read((db) => db.run(statement));
+    await runStatement(sql`
+      create trigger fail_insert before insert on trend_states when new.weight_kg = 79
+      begin select raise(abort, 'disk I/O error'); end`);
+    await expect(loadTrendWeights(context, member)).rejects.toThrow();
+    await runStatement(sql`drop trigger fail_insert`);
+    expect(await loadTrendWeights(context, member)).toEqual(getExpectedTrend([80, 79, 78]));
+  });
+
+  it('is unchanged after a delete that was rolled back', async () => {
+    const { context, member, readings } = await createCachedHistory();
+    const write = context.database.write('user', async (db) => {
+      await removeReading(db, context, readings[0]);
+      await loadTrendDays(db, member.id, ALL_DAYS, context.clock.getTime());
+      throw new Error('Interrupted before the commit');
+    });
+    await expect(write).rejects.toThrow('Interrupted');
+    expect(await loadTrendWeights(context, member)).toEqual(getExpectedTrend([80, 79, 78]));
   });
 
   it('leaves out an unconfirmed reading', async () => {

@@ -1,5 +1,7 @@
 import { joinNotes, normalizeNote } from './note';
 
+const createNote = (note, noteUpdatedAt = 1) => ({ note, noteUpdatedAt });
+
 it('turns line breaks and repeated spaces into one space', () => {
   expect(normalizeNote(' After\n a  run ')).toBe('After a run');
 });
@@ -9,9 +11,15 @@ it('rejects a note of more than 200 characters', () => {
 });
 
 it('joins equal notes into one', () => {
-  expect(joinNotes('Holiday', 'Holiday')).toBe('Holiday');
+  expect(joinNotes(createNote('Holiday'), createNote('Holiday')).note).toBe('Holiday');
+});
+
+it('gives joined notes the later edit time', () => {
+  expect(joinNotes(createNote('Holiday', 7), createNote('Hotel', 5)).noteUpdatedAt).toBe(7);
 });
 
 it('truncates joined notes without splitting an emoji', () => {
-  expect(joinNotes('x'.repeat(196), '🏃')).toBe(`${'x'.repeat(196)} · `);
+  expect(joinNotes(createNote('x'.repeat(196)), createNote('🏃')).note).toBe(
+    `${'x'.repeat(196)} ·`,
+  );
 });

@@ -1,4 +1,6 @@
-import { MAX_NOTE_LENGTH } from './reading';
+import { MAX_NOTE_LENGTH, type Reading } from './reading';
+
+type NoteFields = Pick<Reading, 'note' | 'noteUpdatedAt'>;
 
 /** Returns `text` as one trimmed line, or null if it is blank. Throws if it is too long. */
 export function normalizeNote(text: string): string | null {
@@ -9,10 +11,14 @@ export function normalizeNote(text: string): string | null {
   return note === '' ? null : note;
 }
 
-/** Returns the note of two merged readings, truncated to `MAX_NOTE_LENGTH`. */
-export function joinNotes(first: string | null, second: string | null): string {
-  const notes = new Set([first, second].filter((note) => note !== null));
+/** Returns the note of two merged readings, truncated to `MAX_NOTE_LENGTH`, with the later edit time. */
+export function joinNotes(first: NoteFields, second: NoteFields): NoteFields {
+  const notes = new Set([first.note, second.note].filter((note) => note !== null));
   const truncated = [...notes].join(' · ').slice(0, MAX_NOTE_LENGTH);
-  // Truncation can split a surrogate pair.
-  return truncated.replace(/[\ud800-\udbff]$/, '');
+  const editTimes = [first.noteUpdatedAt, second.noteUpdatedAt].filter((time) => time !== null);
+  return {
+    // Truncation can split a surrogate pair.
+    note: normalizeNote(truncated.replace(/[\ud800-\udbff]$/, '')),
+    noteUpdatedAt: editTimes.length === 0 ? null : Math.max(...editTimes),
+  };
 }

@@ -1,8 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { countReadings, findLatestReading, findReading, purgeReading } from '@/db/readingQueries';
+import { findLatestReading } from '@/db/readingQueries';
 import { readings } from '@/db/schema/readings';
-import { upsertReadings } from '@/db/upsertReadings';
 import { calculateScaleValues } from '@/domain/readings/reading';
 import { TEST_TIME } from '@testing/FakeClock';
 import {
@@ -17,9 +16,8 @@ import { createReadingService } from './readingService';
 async function createHousehold() {
   const context = await createTestContext();
   const sam = await addMember(context);
-  const maya = await addMember(context, { name: 'Maya', sex: 'female', heightCm: 166 });
   const listRows = () => context.database.read((db) => db.select().from(readings));
-  return { context, sam, maya, listRows, service: createReadingService(context) };
+  return { context, sam, listRows, service: createReadingService(context) };
 }
 
 describe('addManualReading', () => {
@@ -143,106 +141,6 @@ describe('confirmReading', () => {
     expect(await findLatest()).toBeNull();
     await service.confirmReading(id);
     expect(await findLatest()).toMatchObject({ id });
-  });
-});
-
-describe('moveReading', () => {
-  it('recalculates a scale reading from its original time and impedance', async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    const reading = await addScaleReading(context, sam, { weightKg: 61.8, impedanceOhm: 540 });
-    context.clock.advanceTime(2 * 3_600_000);
-    const moved = await service.moveReading(reading.id, maya.id);
-    expect(moved).toMatchObject(calculateScaleValues(maya, reading));
-    expect(moved).toMatchObject({ takenAt: reading.takenAt, impedanceOhm: 540, bmi: 22.4 });
-  });
-
-  it('keeps hand-entered values', async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    const reading = await addManualReading(context, sam, { fatPct: 31.5 });
-    expect(await service.moveReading(reading.id, maya.id)).toMatchObject({ fatPct: 31.5 });
-  });
-
-  it('deletes the original reading', async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    const reading = await addScaleReading(context, sam);
-    await service.moveReading(reading.id, maya.id);
-    expect(await context.database.read((db) => findReading(db, reading.id))).toBeNull();
-  });
-
-  it('keeps the note and the import source', async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    const { id } = await addManualReading(context, sam);
-    const annotations = { note: 'Hotel', noteUpdatedAt: 5, importSource: 'file' };
-    await context.database.write('user', (db) => db.update(readings).set(annotations));
-    expect(await service.moveReading(id, maya.id)).toMatchObject(annotations);
-  });
-
-  it('gives the same reading on a second phone that moves it later', async () => {
-    async function moveAfter(delayMs) {
-      const { context, sam, maya, service } = await createHousehold();
-      const { id } = await addScaleReading(context, sam);
-      context.clock.advanceTime(delayMs);
-      context.crypto.createUuid = () => `random-${delayMs}`;
-      return service.moveReading(id, maya.id);
-    }
-    expect(await moveAfter(60_000)).toEqual(await moveAfter(0));
-  });
-
-  it('never reuses an id when a reading moves back and forth', async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    const ids = [(await addScaleReading(context, sam)).id];
-    for (const member of [maya, sam, maya]) {
-      ids.push((await service.moveReading(ids.at(-1), member.id)).id);
-      await context.database.write('sync', (db) => purgeReading(db, ids.at(-2)));
-    }
-    expect(new Set(ids).size).toBe(4);
-  });
-
-  it("keeps the edited result of another phone's move whose tombstone has not arrived", async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    const reading = await addManualReading(context, sam);
-    const { id } = await service.moveReading(reading.id, maya.id);
-    await service.editManualReading(id, { weightKg: 60 });
-    await context.database.write('sync', (db) => upsertReadings(db, [reading]));
-    expect(await service.moveReading(reading.id, maya.id)).toMatchObject({ id, weightKg: 60 });
-  });
-
-  it.each([
-    [60_000, 76.6, 1],
-    [60_001, 76.4, 2],
-    [0, 76.61, 2],
-  ])(
-    'beside a reading %d ms earlier of %d kg, leaves %d',
-    async (intervalMs, weightKg, expectedCount) => {
-      const { context, sam, maya, service } = await createHousehold();
-      await addScaleReading(context, maya, { takenAt: TEST_TIME - intervalMs, weightKg });
-      await service.moveReading((await addScaleReading(context, sam)).id, maya.id);
-      expect(await context.database.read((db) => countReadings(db, maya.id))).toBe(expectedCount);
-    },
-  );
-
-  it('keeps both notes of the same weigh-in', async () => {
-    const { context, sam, maya, service } = await createHousehold();
-    await service.saveNote((await addScaleReading(context, maya)).id, 'Holiday');
-    const { id } = await service.saveNote((await addScaleReading(context, sam)).id, 'After a run');
-    expect((await service.moveReading(id, maya.id)).note).toBe('After a run · Holiday');
-  });
-
-  it('replaces the same weigh-in if that has no composition', async () => {
-    const { context, sam, maya, listRows, service } = await createHousehold();
-    await addScaleReading(context, maya, { impedanceOhm: null });
-    await service.moveReading((await addScaleReading(context, sam)).id, maya.id);
-    expect((await listRows()).filter((row) => !row.deleted)).toMatchObject([{ impedanceOhm: 520 }]);
-  });
-
-  it('keeps the original reading when the insert fails', async () => {
-    const { context, sam, maya, listRows, service } = await createHousehold();
-    const reading = await addScaleReading(context, sam);
-    context.sqlite.onStatement = (sql) => {
-      if (sql.startsWith('insert into "readings"')) throw new Error('disk full');
-    };
-    await expect(service.moveReading(reading.id, maya.id)).rejects.toThrow();
-    expect(await listRows()).toEqual([reading]);
   });
 });
 

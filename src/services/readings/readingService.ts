@@ -129,7 +129,8 @@ export function createReadingService(
     moveReadings: (readingIds, memberId) =>
       database.write('user', async (db) => {
         const member = await getMember(db, memberId);
-        return mapExistingReadings(db, readingIds, (reading) =>
+        // The id of a merged reading depends on the order, which must be equal on every phone.
+        return mapExistingReadings(db, [...readingIds].sort(), (reading) =>
           moveReading(db, dependencies, reading, member),
         );
       }),

@@ -30,7 +30,7 @@ it('restores every field under a new id after sync has purged the row', async ()
   await context.database.write('sync', (db) => purgeReading(db, reading.id));
   await service.restoreReadings([deletedReading]);
   expect(await listRows()).toEqual([
-    { ...reading, id: expect.not.stringMatching(reading.id), revision: 1 },
+    { ...reading, id: expect.not.stringMatching(reading.id), revision: reading.revision + 1 },
   ]);
 });
 

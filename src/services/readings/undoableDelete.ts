@@ -1,12 +1,12 @@
 import type { Db } from '@/db/database';
 import { listExportDestinations } from '@/db/exportQueries';
 import { getMember } from '@/db/memberQueries';
-import { findReading, insertReading } from '@/db/readingQueries';
+import { findReading } from '@/db/readingQueries';
 import type { ExportDestination } from '@/domain/exports/exportJob';
 import type { Reading } from '@/domain/readings/reading';
 
 import { type ReadingDependencies, removeReading } from './readingChanges';
-import { createSuccessorRecord, deriveSuccessorId } from './successorRecord';
+import { deriveSuccessorId, insertSuccessor } from './successors';
 import { queueExportWrites } from '../exports/exportChanges';
 import { updateGoal } from '../goal/goalChanges';
 
@@ -36,15 +36,11 @@ export async function restoreReading(
   { reading, exportDestinations }: DeletedReading,
 ): Promise<Reading> {
   const member = await getMember(db, reading.memberId);
-  const existing = await findReading(
-    db,
-    await deriveSuccessorId(dependencies, reading.id, member.id),
-  );
+  const successorId = await deriveSuccessorId(dependencies, [reading], member.id);
+  const existing = await findReading(db, successorId);
   if (existing) return existing;
 
-  const record = await createSuccessorRecord(db, dependencies, reading, member.id);
-  const restored = { ...reading, ...record };
-  await insertReading(db, restored);
+  const restored = await insertSuccessor(db, dependencies, reading, successorId);
   if (restored.needsConfirmation) return restored;
 
   await updateGoal(db, dependencies, { before: null, after: restored });

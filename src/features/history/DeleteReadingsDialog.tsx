@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useExportRemovalText } from '@/hooks/useExportRemovalText';
 import { useServices } from '@/hooks/useServices';
 import { useToast } from '@/hooks/useToast';
-import type { DeletedReading } from '@/services/readings/undoableDelete';
+import { useUndoDeleteAction } from '@/hooks/useUndoDeleteAction';
 
 import { describeResult } from './readingLabels';
 
@@ -24,19 +24,14 @@ export function DeleteReadingsDialog({
 }: DeleteReadingsDialogProps): ReactElement | null {
   const { readings } = useServices();
   const showToast = useToast();
+  const createUndoAction = useUndoDeleteAction();
   const exportRemovalText = useExportRemovalText({ readingIds });
   const isSingle = readingIds.length === 1;
 
-  const restoration = useAction(async (deletedReadings: DeletedReading[]) => {
-    const restoredReadings = await readings.restoreReadings(deletedReadings);
-    showToast(describeResult(restoredReadings.length, 'restored'));
-  }, 'Couldn’t undo the delete.');
-
   const deletion = useAction(async () => {
     const deletedReadings = await readings.deleteReadings(readingIds);
-    const undo = { label: 'Undo', onPress: () => restoration.run(deletedReadings) };
-    const message = describeResult(deletedReadings.length, 'deleted');
-    showToast(message, 'success', deletedReadings.length > 0 ? undo : undefined);
+    const undo = deletedReadings.length > 0 ? createUndoAction(deletedReadings) : undefined;
+    showToast(describeResult(deletedReadings.length, 'deleted'), 'success', undo);
     onClose();
     onDeleted();
   }, 'Couldn’t delete. Try again.');

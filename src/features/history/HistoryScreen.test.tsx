@@ -133,6 +133,21 @@ describe('with two of three readings selected', () => {
     await screen.findByText('2 readings restored');
     expect(await countReadingsOf(sam)).toBe(3);
   });
+
+  it('restores them on Retry after Undo has failed', async () => {
+    await deleteSelection();
+    context.sqlite.onStatement = (sql) => {
+      if (sql.startsWith('insert into "readings"')) throw new Error('disk full');
+    };
+    await pressButton('Undo');
+    await screen.findByText('Couldn’t undo the delete.');
+    expect(context.loggedErrors.splice(0)).toHaveLength(1);
+
+    context.sqlite.onStatement = () => {};
+    await pressButton('Retry');
+    await screen.findByText('2 readings restored');
+    expect(await countReadingsOf(sam)).toBe(3);
+  });
 });
 
 it('starts a selection on a long press', async () => {

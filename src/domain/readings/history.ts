@@ -1,10 +1,12 @@
 import { getMaxPlausibleTime, type Reading } from './reading';
+import { calculateSum } from '../math/statistics';
 import {
   type EpochDay,
   getFirstDayOfMonth,
   getLocalDay,
   type LocalInstant,
 } from '../time/localTime';
+import { toGrams } from '../units/units';
 
 export type HistoryReading = LocalInstant &
   Pick<Reading, 'id' | 'source' | 'importSource' | 'weightKg' | 'fatPct' | 'note'> &
@@ -57,6 +59,20 @@ export function isInFuture({ takenAt }: LocalInstant, now: number): boolean {
   return takenAt > getMaxPlausibleTime(now);
 }
 
+/** Returns whether `reading` counts for averages and deltas. */
+function isCounted(reading: HistoryReading, now: number): boolean {
+  return !reading.needsConfirmation && !isInFuture(reading, now);
+}
+
+/** Unlike `MonthSummary.averageKg`, it excludes future readings. Null if no reading counts. */
+export function calculateAverageKg(readings: HistoryReading[], now: number): number | null {
+  const weightsGrams = readings
+    .filter((reading) => isCounted(reading, now))
+    .map(({ weightKg }) => toGrams(weightKg));
+  if (weightsGrams.length === 0) return null;
+  return calculateSum(weightsGrams) / (1000 * weightsGrams.length);
+}
+
 /**
  * Flattens `pages`, which are newest first, into a header and the rows of each month.
  * `olderAverageKg` is the average of the month before the last page.
@@ -67,9 +83,7 @@ export function getHistoryItems(
   now: number,
 ): HistoryItem[] {
   const previousWeights = getPreviousWeights(pages, now);
-  const averages = pages.map(({ averageKg, readings }) =>
-    readings.every((reading) => isInFuture(reading, now)) ? null : averageKg,
-  );
+  const averages = pages.map(({ readings }) => calculateAverageKg(readings, now));
 
   return pages.flatMap(({ month, readings }, pageIndex) => {
     const header: MonthItem = {
@@ -98,7 +112,7 @@ export function getHistoryItems(
 function getPreviousWeights(pages: HistoryPage[], now: number): Map<string, number | undefined> {
   const readings = pages
     .flatMap((page) => page.readings)
-    .filter((reading) => !reading.needsConfirmation && !isInFuture(reading, now))
+    .filter((reading) => isCounted(reading, now))
     .sort((first, second) => second.takenAt - first.takenAt);
   return new Map(readings.map(({ id }, index) => [id, readings[index + 1]?.weightKg]));
 }

@@ -51,9 +51,11 @@ export function HistoryList({
     useScrollRestoration();
   const [misdatedReading, setMisdatedReading] = useState<HistoryReading | null>(null);
   const headerIndexes = [...items.keys()].filter((index) => items[index]?.type === 'month');
-  const initialIndex =
-    restoredIndex ??
-    items.findIndex((item) => item.type === 'month' && item.month === initialMonth);
+  const monthIndex = items.findIndex(
+    (item) => item.type === 'month' && item.month === initialMonth,
+  );
+  // The list can become shorter while it is collapsed.
+  const initialIndex = Math.min(restoredIndex ?? monthIndex, items.length - 1);
 
   function pressReading(readingId: string): void {
     if (selection.isActive) selection.toggleReading(readingId);

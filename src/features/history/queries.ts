@@ -11,12 +11,12 @@ import { type History, loadHistory, type PageCache } from '@/services/readings/l
 import { loadReadingDetail, type ReadingDetail } from '@/services/readings/loadReadingDetail';
 
 /** The day at which a list opens. Each jump has a new `id`, which the list uses as its key. */
-export interface Jump {
+interface Jump {
   id: number;
   day: EpochDay;
 }
 
-export interface HistoryPager {
+interface HistoryPager {
   query: UseQueryResult<History & { jump: Jump | null }>;
   jumpTo(day: EpochDay): void;
   loadOlderPages(): void;

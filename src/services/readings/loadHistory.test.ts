@@ -76,6 +76,14 @@ it('marks a future reading and gives it no average or delta', async () => {
   ]);
 });
 
+it("leaves a future reading out of the current month's average", async () => {
+  await addReadings([
+    { weightKg: 70 },
+    { weightKg: 80, takenAt: TEST_TIME + 2 * millisecondsInDay },
+  ]);
+  expect(await loadItems('month')).toMatchObject([{ averageKg: 70 }]);
+});
+
 describe('after a flight west across the turn of a month', () => {
   beforeEach(() =>
     addReadings([

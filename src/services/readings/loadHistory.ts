@@ -13,7 +13,7 @@ import type { EpochDay } from '@/domain/time/localTime';
 /** The readings to load on each side of the requested months, so that the list can scroll. */
 export const MARGIN_READING_COUNT = 30;
 
-export interface HistoryRequest {
+interface HistoryRequest {
   memberId: string;
   /** The first days of the oldest and the newest month. */
   months: Interval;

@@ -13,7 +13,7 @@ import { isInFuture } from '@/domain/readings/history';
 import type { Reading } from '@/domain/readings/reading';
 
 /** The readings that the picker offers in one tap; null where there is no other such reading. */
-export type BaselineShortcuts = Record<'first' | 'goalStart', Reading | null>;
+type BaselineShortcuts = Record<'first' | 'goalStart', Reading | null>;
 
 export interface ReadingDetail {
   reading: Reading;

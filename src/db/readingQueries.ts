@@ -59,16 +59,14 @@ async function findFirst(
   filters: (SQL | undefined)[],
   order: SQL[] = [],
 ): Promise<Reading | null> {
-  const query = db
+  const reading = await db
     .select()
     .from(readings)
-    .where(and(...filters));
-  return (
-    (await query
-      .orderBy(...order)
-      .limit(1)
-      .get()) ?? null
-  );
+    .where(and(...filters))
+    .orderBy(...order)
+    .limit(1)
+    .get();
+  return reading ?? null;
 }
 
 export function findReading(db: Db, readingId: string): Promise<Reading | null> {
@@ -100,11 +98,11 @@ export function listReadingsBetween(db: Db, memberId: string, times: Interval): 
 export function findLatestReading(
   db: Db,
   memberId: string,
-  now?: number | SQL,
+  now: number,
   filter?: SQL,
 ): Promise<Reading | null> {
-  const timeFilter = typeof now === 'number' ? hasPlausibleTime(now) : now;
-  return findFirst(db, [isConfirmedReadingOf(memberId), timeFilter, filter], NEWEST_FIRST);
+  const filters = [isConfirmedReadingOf(memberId), hasPlausibleTime(now), filter];
+  return findFirst(db, filters, NEWEST_FIRST);
 }
 
 /** Returns the confirmed reading before `reading` that is plausible at `now`. */

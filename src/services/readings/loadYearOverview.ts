@@ -18,7 +18,7 @@ export async function loadYearOverview(
   db: Db,
   memberId: string,
   requestedYear: number,
-  now = Date.now(),
+  now: number,
 ): Promise<YearOverview> {
   const range = (await findMonthRange(db, memberId)) ?? getYearDays(requestedYear);
   const year = clampTo(requestedYear, { min: getYear(range.min), max: getYear(range.max) });

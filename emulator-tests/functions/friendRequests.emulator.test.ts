@@ -8,6 +8,7 @@ import {
   createUserPair,
   getFriendshipPath,
   removeFriend,
+  removeRequest,
   respondToRequest,
   sendRequest,
   type TestUser,
@@ -83,7 +84,7 @@ describe('without a friendship', () => {
     const sentAt = Array(19).fill(new Date());
     await mergeDocument(`accounts/${sam.id}/rateLimits/friendRequests`, { sentAt });
     await sendRequest(sam, jonas);
-    await removeFriend(sam, jonas);
+    await removeRequest(sam, jonas);
 
     expect(await getOutcome(sendRequest(sam, jonas))).toBe('tooManyRequests');
   });
@@ -107,6 +108,12 @@ describe('with a pending request', () => {
   });
 
   it('lets the requester withdraw it', async () => {
+    await removeRequest(sam, jonas);
+
+    expect(await readFriendship()).toBeUndefined();
+  });
+
+  it('lets release 1.0 withdraw it without isRequestOnly', async () => {
     await removeFriend(sam, jonas);
 
     expect(await readFriendship()).toBeUndefined();
@@ -150,8 +157,8 @@ describe('with a declined request', () => {
     expect(await getOutcome(respondToRequest(jonas, sam, 'accepted'))).toBe('requestNotFound');
   });
 
-  it('keeps the cooldown when the requester tries to withdraw it', async () => {
-    await removeFriend(sam, jonas);
+  it('keeps the cooldown when the requester dismisses it', async () => {
+    await removeRequest(sam, jonas);
 
     expect(await getOutcome(sendRequest(sam, jonas))).toBe('recentlyDeclined');
   });

@@ -52,3 +52,7 @@ export function respondToRequest(
 export function removeFriend(user: TestUser, friend: TestUser): Promise<void> {
   return callFunction(user, 'removeFriend', { friendId: friend.id });
 }
+
+export function removeRequest(requester: TestUser, addressee: TestUser): Promise<void> {
+  return callFunction(requester, 'removeFriend', { friendId: addressee.id, isRequestOnly: true });
+}

@@ -136,7 +136,7 @@ describe('requests', () => {
   it('shows a declined request until it is dismissed', async () => {
     await cache.saveFriendships([{ ...JONAS, status: 'declined' }]);
     const { friends } = (await renderScreen(context, FriendsScreen)).services;
-    jest.spyOn(friends, 'removeFriend').mockImplementation(cache.eraseFriendship);
+    jest.spyOn(friends, 'removeRequest').mockImplementation(cache.eraseFriendship);
     await screen.findByText('Declined your request');
 
     await pressButton('Dismiss request to Jonas');

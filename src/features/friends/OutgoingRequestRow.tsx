@@ -20,7 +20,7 @@ export function OutgoingRequestRow({ request }: { request: Friendship }): ReactE
   const { colors } = useTheme();
   const showToast = useToast();
   const removeRequest = useFriendAction(async () => {
-    await friends.removeFriend(friendId);
+    await friends.removeRequest(friendId);
     if (!isDeclined) showToast('Request withdrawn');
   });
 

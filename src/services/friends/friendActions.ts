@@ -22,7 +22,8 @@ export interface FriendActions {
   lookUpCode(codeText: string): Promise<FriendProfile>;
   sendRequest(friendCode: string): Promise<void>;
   respondToRequest(requesterId: string, status: RequestResponse): Promise<void>;
-  /** Also withdraws a request that was sent to `friendId`, or dismisses a declined one. */
+  /** Withdraws the request to `addresseeId`, or dismisses a declined one. It never ends a friendship. */
+  removeRequest(addresseeId: string): Promise<void>;
   removeFriend(friendId: string): Promise<void>;
   changeDisplayName(displayName: string): Promise<void>;
 }
@@ -64,6 +65,10 @@ export function createFriendActions(
     sendRequest: (friendCode) => callFunction('sendFriendRequest', { friendCode }),
     respondToRequest: (requesterId, status) =>
       callFunction('respondFriendRequest', { requesterId, status }),
+    async removeRequest(addresseeId) {
+      await callFunction('removeFriend', { friendId: addresseeId, isRequestOnly: true });
+      await cache.eraseFriendship(addresseeId);
+    },
     async removeFriend(friendId) {
       await callFunction('removeFriend', { friendId });
       await cache.eraseFriendship(friendId);

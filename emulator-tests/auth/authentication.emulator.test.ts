@@ -1,4 +1,4 @@
-import { initializeApp } from 'firebase/app';
+import { deleteApp, getApps, initializeApp } from 'firebase/app';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
@@ -19,6 +19,7 @@ const unknownEmail = `${randomUUID()}@example.com`;
 
 beforeAll(() => signUp(auth, credentials));
 afterEach(() => jest.useRealTimers());
+afterAll(() => Promise.all(getApps().map(deleteApp)));
 
 it('signs in with spaces and capitals in the address', async () => {
   await signIn(auth, { ...credentials, email: ` ${credentials.email.toUpperCase()} ` });

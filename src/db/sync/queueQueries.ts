@@ -81,8 +81,9 @@ export async function markRowsUploaded(
   await db.delete(table).where(and(isUnchangedRow, eq(table.deleted, true)));
   await db.update(table).set({ isUploaded: true }).where(inArray(table.id, ids));
   await db.update(table).set({ syncState: 'synced' }).where(isUnchangedRow);
-  if (queueName === 'members')
+  if (queueName === 'members') {
     await db.update(members).set({ changedFields: [] }).where(isUnchangedRow);
+  }
 }
 
 /** A row that changed since it was sent stays pending. */
@@ -122,4 +123,10 @@ export async function countUnsyncedChanges(db: Db): Promise<number> {
   const { pendingCount, failedCount, unconfirmedCount, staleSummaryCount } =
     await getBackupCounts(db);
   return pendingCount + failedCount + unconfirmedCount + staleSummaryCount;
+}
+
+/** Returns whether the server holds everything on this phone, as far as the phone knows. */
+export async function isHouseholdBackedUp(db: Db): Promise<boolean> {
+  const { isAccountDeleted } = await getAccountSync(db);
+  return !isAccountDeleted && (await countUnsyncedChanges(db)) === 0;
 }

@@ -18,10 +18,12 @@ import type { StackScreenProps } from '@/routes';
 import { BackupOverviewCard } from './BackupOverviewCard';
 import { useBackupCounts } from './queries';
 import { SignOutDialog } from './SignOutDialog';
+import { useSignOut } from './useSignOut';
 
 export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactElement {
   const { account } = useServices();
   const query = useBackupCounts();
+  const signOut = useSignOut();
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
   const isDeletionPending = useIsDeletionPending();
   const header = <ScreenHeader title="Backup" onBack={navigation.goBack} />;
@@ -58,7 +60,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
       </ListCard>
 
       {dialog === 'signOut' && (
-        <SignOutDialog counts={query.data} onClose={() => setDialog(null)} />
+        <SignOutDialog counts={query.data} onSignOut={signOut} onClose={() => setDialog(null)} />
       )}
       {dialog === 'deleteAccount' && <DeleteAccountDialog onClose={() => setDialog(null)} />}
     </Screen>

@@ -7,6 +7,8 @@ import { ErrorCard } from '@/components/ui/ErrorCard';
 import { Column } from '@/components/ui/Flex';
 import { Footnote } from '@/components/ui/Footnote';
 import { Screen } from '@/components/ui/Screen';
+import { usePlatform } from '@/hooks/usePlatform';
+import { signOutAccount } from '@/services/account/signOutAccount';
 import { CARD_GAP } from '@/theme/layout';
 
 import { SignOutDialog } from './SignOutDialog';
@@ -23,6 +25,7 @@ export function RecoveryScreen({
   onRetry,
   onRestore,
 }: RecoveryScreenProps): ReactElement {
+  const platform = usePlatform();
   const [isSigningOut, setIsSigningOut] = useState(false);
   return (
     <Screen>
@@ -49,7 +52,13 @@ export function RecoveryScreen({
         )}
         <Button label="Sign out" variant="plain" onPress={() => setIsSigningOut(true)} />
       </Column>
-      {isSigningOut && <SignOutDialog counts={undefined} onClose={() => setIsSigningOut(false)} />}
+      {isSigningOut && (
+        <SignOutDialog
+          counts={undefined}
+          onSignOut={() => signOutAccount(platform)}
+          onClose={() => setIsSigningOut(false)}
+        />
+      )}
     </Screen>
   );
 }

@@ -3,23 +3,18 @@ import type { ReactElement } from 'react';
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import type { BackupCounts } from '@/domain/sync/backupStatus';
 import { useAction } from '@/hooks/useAction';
-import { usePlatform } from '@/hooks/usePlatform';
-import { signOutAccount } from '@/services/account/signOutAccount';
 
 import { describeSignOut } from './signOutMessage';
 
 interface SignOutDialogProps {
   /** Undefined if the database cannot be read. */
   counts: BackupCounts | undefined;
+  onSignOut(): Promise<void>;
   onClose(): void;
 }
 
-export function SignOutDialog({ counts, onClose }: SignOutDialogProps): ReactElement {
-  const platform = usePlatform();
-  const signOut = useAction(
-    () => signOutAccount(platform),
-    'Couldn’t sign out. Nothing was removed.',
-  );
+export function SignOutDialog({ counts, onSignOut, onClose }: SignOutDialogProps): ReactElement {
+  const signOut = useAction(onSignOut, 'Couldn’t sign out. Nothing was removed.');
   return (
     <ConfirmDialog
       title="Sign out?"

@@ -3,8 +3,7 @@ import { signOut } from 'firebase/auth';
 
 import type { Db } from '@/db/database';
 import { eraseHousehold } from '@/db/sync/householdQueries';
-import { getAccountSync } from '@/db/sync/progressQueries';
-import { countUnsyncedChanges } from '@/db/sync/queueQueries';
+import { isHouseholdBackedUp } from '@/db/sync/queueQueries';
 import type { Platform } from '@/platform/platform';
 import { isCorruptionError } from '@/platform/sqliteCorruption';
 
@@ -41,10 +40,9 @@ export async function eraseAccount(platform: Platform, account: SignedInAccount)
 }
 
 async function eraseSyncedHousehold(db: Db): Promise<boolean> {
-  const { isAccountDeleted } = await getAccountSync(db);
-  const isSynced = !isAccountDeleted && (await countUnsyncedChanges(db)) === 0;
-  if (isSynced) await eraseHousehold(db);
-  return isSynced;
+  const isBackedUp = await isHouseholdBackedUp(db);
+  if (isBackedUp) await eraseHousehold(db);
+  return isBackedUp;
 }
 
 async function runWithContext<Result>(

@@ -5,6 +5,8 @@ import { z } from 'zod/v3';
 const CALL_OPTIONS = { timeout: 60_000 };
 
 const accountStatusSchema = z.enum(['active', 'deleting', 'deleted']);
+export type AccountStatus = z.infer<typeof accountStatusSchema>;
+
 const staleSignInSchema = z.object({
   details: z.object({ reason: z.literal('recentSignInRequired') }),
 });
@@ -13,7 +15,7 @@ const staleSignInSchema = z.object({
 export async function fetchAccountStatus(
   functions: Functions,
   accountId: string,
-): Promise<z.infer<typeof accountStatusSchema>> {
+): Promise<AccountStatus> {
   const { data } = await httpsCallable(functions, 'getAccountStatus', CALL_OPTIONS)({ accountId });
   return accountStatusSchema.parse(data);
 }

@@ -1,4 +1,5 @@
 import { onAuthStateChanged } from 'firebase/auth';
+import pTimeout from 'p-timeout';
 import { createStore } from 'zustand/vanilla';
 
 import type { ReadonlyStore } from '@/platform/readonlyStore';
@@ -6,8 +7,8 @@ import type { ReadonlyStore } from '@/platform/readonlyStore';
 import type { BackgroundService, Dependencies } from '../accountContext';
 import { type DeletionStatus, getStoredDeletion, getStoredSignOut } from '../auth/sessionStorage';
 import { createRetryingTask } from '../retryingTask';
-import { deleteAccountOnServer, fetchAccountStatus } from './accountFunctions';
-import { isSignedIn } from '../sync/passContext';
+import { type AccountStatus, deleteAccountOnServer, fetchAccountStatus } from './accountFunctions';
+import { isSignedIn, REQUEST_TIMEOUT_MS } from '../sync/passContext';
 import { isConnectionError } from '../sync/syncErrors';
 
 interface DeletionState {
@@ -33,6 +34,8 @@ export interface DeletionService extends BackgroundService, ReadonlyStore<Deleti
   requestDeletion(): Promise<void>;
   /** Sends the request now. Resolves when the attempt has ended, whether or not it succeeded. */
   retry(): Promise<void>;
+  /** Asks the server now, and sets `reported` if the account is deleted. Rejects without an answer. */
+  checkAccount(): Promise<void>;
   /** Agrees to erase this phone's copy of an account whose deletion was `reported`. */
   confirmErasure(): Promise<void>;
   dismissExpiredRequest(): Promise<void>;
@@ -68,11 +71,16 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
 
   async function verifyDeletion(signal: AbortSignal): Promise<void> {
     const accountStatus = await fetchAccountStatus(firebase.functions, account.id);
-    if (signal.aborted || accountStatus === 'active') return;
-    const { status } = store.getState();
-    if (status === null || status === 'expired') await saveStatus('reported');
+    if (signal.aborted) return;
+    await applyAccountStatus(accountStatus);
     // The phone that started the deletion may never connect again.
     if (accountStatus === 'deleting') await deleteAccountOnServer(firebase.functions);
+  }
+
+  async function applyAccountStatus(accountStatus: AccountStatus): Promise<void> {
+    if (accountStatus === 'active') return;
+    const { status } = store.getState();
+    if (status === null || status === 'expired') await saveStatus('reported');
   }
 
   function handleFailure(error: unknown): void {
@@ -89,6 +97,10 @@ export function createDeletionService(dependencies: DeletionDependencies): Delet
       void task.run();
     },
     retry: task.run,
+    async checkAccount() {
+      const request = fetchAccountStatus(firebase.functions, account.id);
+      await applyAccountStatus(await pTimeout(request, REQUEST_TIMEOUT_MS));
+    },
     confirmErasure: () => saveStatus('confirmed'),
     async dismissExpiredRequest() {
       // The state changes first, so that a failed write cannot keep the dialog open.

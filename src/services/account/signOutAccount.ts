@@ -1,5 +1,10 @@
 import { signOut, updateCurrentUser } from 'firebase/auth';
 
+import type { Db } from '@/db/database';
+import { listMembers } from '@/db/memberQueries';
+import { isHouseholdBackedUp } from '@/db/sync/queueQueries';
+
+import type { DeletionService } from './deletionService';
 import type { Dependencies } from '../accountContext';
 import { getStoredSignOut } from '../auth/sessionStorage';
 
@@ -20,4 +25,24 @@ export async function signOutAccount({
     await storedSignOut.save(null);
     throw error;
   }
+}
+
+/**
+ * Before a sign-out that erases the household, an online phone checks that the account still exists.
+ * It stays signed in if `deletion` then reports the account as deleted, and rejects without an answer.
+ */
+export async function signOutUnlessDeleted(
+  dependencies: Dependencies<'database' | 'firebase' | 'keyValueStore' | 'logError' | 'network'>,
+  deletion: DeletionService,
+): Promise<void> {
+  const { database, network } = dependencies;
+  if (network.getState().isOnline && (await database.read(hasHouseholdToErase))) {
+    await deletion.checkAccount();
+    if (deletion.getState().status === 'reported') return;
+  }
+  await signOutAccount(dependencies);
+}
+
+async function hasHouseholdToErase(db: Db): Promise<boolean> {
+  return (await listMembers(db)).length > 0 && isHouseholdBackedUp(db);
 }

@@ -1,7 +1,8 @@
 import { disableNetwork, serverTimestamp } from 'firebase/firestore';
 import { TimeoutError } from 'p-timeout';
 
-import { isMemberRestored, needsRestore } from '@/db/sync/progressQueries';
+import { readings } from '@/db/schema/readings';
+import { isMemberRestored, needsRestore, updateAccountSync } from '@/db/sync/progressQueries';
 import { getBackupCounts } from '@/db/sync/queueQueries';
 import { MIN_PAGE_SIZE } from '@/domain/sync/pageSize';
 import { REQUEST_TIMEOUT_MS } from '@/services/sync/passContext';
@@ -150,6 +151,17 @@ it('finishes a restore on a connection too slow for the largest page', async () 
   });
   await synchronizeInOrder(phone);
   expect(await listLocalReadings(phone)).toHaveLength(300);
+});
+
+it('finishes a restore during which release 1.0 queued a delete', async () => {
+  const { phone, reading } = await createSyncedHousehold();
+  await phone.readings.deleteReading(reading.id);
+  await phone.database.write('local', async (db) => {
+    await db.update(readings).set({ isUploaded: false });
+    await updateAccountSync(db, { isRestored: false });
+  });
+  await synchronizeInOrder(phone);
+  expect(await phone.database.read(needsRestore)).toBe(false);
 });
 
 describe('an account without members', () => {

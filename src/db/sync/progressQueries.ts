@@ -1,5 +1,5 @@
 /** The progress of sync: cursors, the restore, stale summaries and unreadable documents. */
-import { and, eq, getTableColumns, inArray, isNotNull, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, inArray, isNotNull, or, type SQL } from 'drizzle-orm';
 
 import type { Member } from '@/domain/members/member';
 import { START_CURSOR } from '@/domain/sync/cursor';
@@ -85,10 +85,9 @@ export async function updateMemberSync(
 
 /** Counts the member's readings that the server has too, including unreadable ones and pending deletes. */
 export async function countDownloadedReadings(db: Db, memberId: string): Promise<number> {
-  const rowCount = await db.$count(
-    readings,
-    and(eq(readings.memberId, memberId), eq(readings.isUploaded, true)),
-  );
+  // A delete that release 1.0 queued has `isUploaded` false, and a download does not change its row.
+  const isOnServer = or(eq(readings.isUploaded, true), eq(readings.deleted, true));
+  const rowCount = await db.$count(readings, and(eq(readings.memberId, memberId), isOnServer));
   return (
     rowCount +
     (await db.$count(unreadableDocuments, eq(unreadableDocuments.parentMemberId, memberId)))

@@ -74,6 +74,10 @@ export const USER_ACTIONS = {
     // A move keeps the edit times, so that the same move on another phone replaces no later edit.
     model.recordEdit(id, { weightKg }, updatedAt);
     model.recordEdit(id, { note }, noteUpdatedAt ?? 0);
+    // A move also replaces the member's own copy of the weigh-in, which has the same unique weight.
+    for (const row of await listLocalReadings(phone)) {
+      if (row.deleted && row.weightKg === weightKg) model.recordDeletion(row.id);
+    }
   },
   async deleteReading(phone, model, choice) {
     const reading = await pickReading(phone, choice);

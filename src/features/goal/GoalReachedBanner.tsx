@@ -25,14 +25,20 @@ const MAX_FONT_SCALE = 1.3;
 
 /** Shows once per goal. It belongs in a screen's header, where scrolling cannot hide it. */
 export function GoalReachedBanner({ member }: { member: Member }): ReactElement | null {
-  const styles = useStyles();
-  const massUnit = useSetting('massUnit');
-  const { data: goal } = useGoal(member);
   const { isOpen, closeBanner } = useGoalBanner(member);
 
   useAnnouncement(isOpen ? TITLE : undefined);
 
-  if (!isOpen || !goal) return null;
+  // A closed banner loads no goal, whose queries would otherwise delay the tiles of each weigh-in.
+  return isOpen ? <OpenBanner member={member} onClose={closeBanner} /> : null;
+}
+
+function OpenBanner({ member, onClose }: { member: Member; onClose(): void }): ReactElement | null {
+  const styles = useStyles();
+  const massUnit = useSetting('massUnit');
+  const { data: goal } = useGoal(member);
+
+  if (!goal) return null;
   return (
     <FadeInView style={styles.banner}>
       <Card isLeading gap={16} style={styles.card}>
@@ -65,7 +71,7 @@ export function GoalReachedBanner({ member }: { member: Member }): ReactElement 
           label="Dismiss"
           variant="plain"
           color="foregroundSecondary"
-          onPress={closeBanner}
+          onPress={onClose}
           style={styles.closeButton}
         />
       </Card>

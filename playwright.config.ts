@@ -37,7 +37,6 @@ export default defineConfig<PhoneOptions>({
       testDir: 'bench',
       testMatch: '*.bench.ts',
       timeout: 1_800_000,
-      use: { contextOptions: { reducedMotion: 'reduce' } },
     },
     ...Object.entries(SCREENSHOT_VARIANTS).map(([name, options]) => ({
       name: `screenshots-${name}`,

@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
-const MIN_CONTRAST = 4.5;
-const HIDDEN_TEXT_STYLE = '* { -webkit-text-fill-color: transparent }';
+import { type Color, getContrast, MIN_CONTRAST } from '@testing/contrastRatio';
 
-type Color = [red: number, green: number, blue: number];
+const HIDDEN_TEXT_STYLE = '* { -webkit-text-fill-color: transparent }';
 
 interface TextSample {
   text: string;
@@ -62,20 +61,4 @@ async function sampleTexts(backgroundPng: string): Promise<TextSample[]> {
     samples.push({ text, color, backgrounds });
   }
   return samples;
-}
-
-function getContrast(first: Color, second: Color): number {
-  const luminances = [getLuminance(first), getLuminance(second)];
-  return (Math.max(...luminances) + 0.05) / (Math.min(...luminances) + 0.05);
-}
-
-/** The relative luminance of WCAG 2. */
-function getLuminance([red, green, blue]: Color): number {
-  return (
-    0.2126 * toLinear(red / 255) + 0.7152 * toLinear(green / 255) + 0.0722 * toLinear(blue / 255)
-  );
-}
-
-function toLinear(channel: number): number {
-  return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
 }

@@ -31,7 +31,7 @@ const LIGHT_COLORS = {
   progressTrack: '#e2e6ef',
   foreground: '#1a1c2b',
   foregroundSecondary: '#4a4d5b',
-  foregroundTertiary: '#666979',
+  foregroundTertiary: '#636676',
   onAccent: '#ffffff',
   onMemberColor: '#ffffff',
   switchThumb: '#ffffff',
@@ -58,7 +58,7 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
   progressTrack: '#383b43',
   foreground: '#ececf2',
   foregroundSecondary: '#b9bbc8',
-  foregroundTertiary: '#9a9dab',
+  foregroundTertiary: '#a0a3b1',
   onAccent: '#101216',
   success: '#43d39a',
   warning: '#f3ad3d',
@@ -73,15 +73,26 @@ const DARK_COLORS: typeof LIGHT_COLORS = {
 
 export const BASE_COLORS = { light: LIGHT_COLORS, dark: DARK_COLORS };
 
+/** The accent's opacity at the bottom of a screen's background. */
+export const GLOW_OPACITY = { light: 0.28, dark: 0.24 };
+
 /** The vertical gradient over filled buttons and avatars. */
 export const HIGHLIGHT_COLORS = ['#ffffff26', '#ffffff00', '#0000001f'] as const;
 
 /** Returns the `#rrggbb` color `hexColor` with an `opacity` from 0 to 1. */
 export function withOpacity(hexColor: string, opacity: number): string {
-  return (
-    hexColor +
-    Math.round(opacity * 255)
-      .toString(16)
-      .padStart(2, '0')
-  );
+  return hexColor + formatChannel(opacity * 255);
+}
+
+/** Returns the opaque color that `hexColor` gives at `opacity` over `baseColor`. */
+export function blendColors(hexColor: string, opacity: number, baseColor: string): string {
+  const channels = [1, 3, 5].map((index) => {
+    const getChannel = (color: string): number => parseInt(color.slice(index, index + 2), 16);
+    return formatChannel(opacity * getChannel(hexColor) + (1 - opacity) * getChannel(baseColor));
+  });
+  return `#${channels.join('')}`;
+}
+
+function formatChannel(value: number): string {
+  return Math.round(value).toString(16).padStart(2, '0');
 }

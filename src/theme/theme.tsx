@@ -3,26 +3,28 @@ import { StyleSheet, useColorScheme } from 'react-native';
 
 import { DEFAULT_SETTINGS, type Settings, type ThemeColor } from '@/domain/settings/settings';
 
-import { ACCENT_COLORS, BASE_COLORS, type ColorScheme, withOpacity } from './colors';
+import { ACCENT_COLORS, BASE_COLORS, blendColors, type ColorScheme, withOpacity } from './colors';
 
-export type ColorToken = keyof typeof BASE_COLORS.light | 'accent';
+export type ColorToken = keyof typeof BASE_COLORS.light | 'accent' | 'accentOnGlow';
 
 export interface Theme {
   scheme: ColorScheme;
   colors: Record<ColorToken, string>;
   cardShadow: string;
-  /** Returns the translucent fill and border of a control that is tinted with `color`. */
+  /** Returns a control's tint of `color`. The fill is opaque, so no background lowers its contrast. */
   getTint(color: ColorToken): { backgroundColor: string; borderColor: string };
 }
 
-function createTheme(scheme: ColorScheme, themeColor: ThemeColor): Theme {
-  const colors = { ...BASE_COLORS[scheme], accent: ACCENT_COLORS[themeColor][scheme] };
+export function createTheme(scheme: ColorScheme, themeColor: ThemeColor): Theme {
+  const accent = ACCENT_COLORS[themeColor][scheme];
+  const accentOnGlow = blendColors(accent, 0.6, BASE_COLORS[scheme].foreground);
+  const colors = { ...BASE_COLORS[scheme], accent, accentOnGlow };
   return {
     scheme,
     colors,
     cardShadow: `0 3px 10px ${colors.shadow}`,
     getTint: (color) => ({
-      backgroundColor: withOpacity(colors[color], scheme === 'light' ? 0.08 : 0.13),
+      backgroundColor: blendColors(colors[color], scheme === 'light' ? 0.08 : 0.13, colors.surface),
       borderColor: withOpacity(colors[color], 0.3),
     }),
   };

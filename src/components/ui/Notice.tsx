@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RADIUS } from '@/theme/layout';
 import { type ColorToken, useTheme } from '@/theme/theme';
@@ -25,30 +25,26 @@ export function Notice({
   color = 'warning',
   action,
 }: NoticeProps): ReactElement {
-  const { colors, getTint } = useTheme();
+  const { getTint } = useTheme();
   return (
-    // The opaque base keeps the text's contrast the same on every background.
-    <View style={[styles.base, { backgroundColor: colors.surface }]}>
-      <Row gap={8} style={[styles.notice, getTint(color)]}>
-        <Icon name={icon} color={color} size={17} />
-        <Row role="status" aria-live="polite" accessible fills wraps style={styles.text}>
-          <Text variant="labelStrong" color={color}>
-            {title}
+    <Row gap={8} style={[styles.notice, getTint(color)]}>
+      <Icon name={icon} color={color} size={17} />
+      <Row role="status" aria-live="polite" accessible fills wraps style={styles.text}>
+        <Text variant="labelStrong" color={color}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text variant="callout" color="foregroundSecondary">
+            {message}
           </Text>
-          {message !== undefined && (
-            <Text variant="callout" color="foregroundSecondary">
-              {message}
-            </Text>
-          )}
-        </Row>
-        {action && <TextButton {...action} color={color} style={styles.action} />}
+        )}
       </Row>
-    </View>
+      {action && <TextButton {...action} color={color} style={styles.action} />}
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  base: { borderRadius: RADIUS.control },
   notice: { minHeight: 40, paddingHorizontal: 12, borderRadius: RADIUS.control, borderWidth: 1 },
   text: { columnGap: 8, paddingVertical: 8 },
   action: { maxWidth: '40%', marginVertical: -3, alignItems: 'flex-end' },

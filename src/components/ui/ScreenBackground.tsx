@@ -4,11 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import Svg, { Line } from 'react-native-svg';
 
-import { withOpacity } from '@/theme/colors';
+import { GLOW_OPACITY, withOpacity } from '@/theme/colors';
 import { useTheme } from '@/theme/theme';
 
 const GLOW_HEIGHT_RATIO = 0.62;
-const GLOW_OPACITY = { light: 0.28, dark: 0.24 };
 const DOT_SPACING = 18;
 const DOT_DIAMETER = 2.4;
 const MAX_DOT_OPACITY = 0.22;

@@ -53,7 +53,11 @@ export function SignInScreen({ outcome }: { outcome: SignOutOutcome | null }): R
         <Text variant="callout" color="foregroundSecondary">
           {alternative.prompt}
         </Text>
-        <TextButton label={alternative.label} onPress={() => setMode(alternative.mode)} />
+        <TextButton
+          label={alternative.label}
+          color="accentOnGlow"
+          onPress={() => setMode(alternative.mode)}
+        />
       </Row>
     </Screen>
   );

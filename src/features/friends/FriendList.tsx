@@ -29,6 +29,7 @@ export function FriendList({ friends, sharedReadings }: FriendListProps): ReactE
         <SectionHeader title="Your friends" />
         <TextButton
           label={isEditing ? 'Done' : 'Edit'}
+          color="accentOnGlow"
           onPress={() => setIsEditing(!isEditing)}
           style={styles.editButton}
         />

@@ -3,6 +3,7 @@ import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { RADIUS } from '@/theme/layout';
 import { createStylesHook } from '@/theme/theme';
+import { getMaxFontScale } from '@/theme/typography';
 
 import { Row } from './Flex';
 import { Icon } from './Icon';
@@ -10,12 +11,16 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_WIDTH_RATIO = 0.37;
+/** Above this scale, a pill that shares its line has room for only two or three letters. */
+const MAX_INLINE_FONT_SCALE = 1.4;
 
-interface DropdownButtonProps {
+export interface DropdownButtonProps {
   /** What is being chosen; only screen readers announce it. */
   label: string;
   value: string;
   leading?: ReactNode;
+  /** Lets the pill grow to its parent's width. */
+  hasOwnLine?: boolean;
   onPress(): void;
 }
 
@@ -24,18 +29,22 @@ export function DropdownButton({
   label,
   value,
   leading,
+  hasOwnLine = false,
   onPress,
 }: DropdownButtonProps): ReactElement {
   const styles = useStyles();
   const maxWidth = useSafeAreaFrame().width * MAX_WIDTH_RATIO;
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress}>
-      <Row style={[styles.pill, { maxWidth }]}>
+      <Row style={[styles.pill, hasOwnLine ? styles.ownLine : { maxWidth }]}>
         {leading}
         <Text
           variant="labelStrong"
           color="foregroundSecondary"
           numberOfLines={1}
+          maxFontSizeMultiplier={
+            hasOwnLine ? getMaxFontScale('labelStrong') : MAX_INLINE_FONT_SCALE
+          }
           style={styles.value}
         >
           {value}
@@ -56,5 +65,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.separator,
     backgroundColor: colors.surface,
   },
+  ownLine: { alignSelf: 'flex-start', maxWidth: '100%', paddingVertical: 3 },
   value: { marginLeft: 7, marginRight: 5 },
 }));

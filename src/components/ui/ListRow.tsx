@@ -5,8 +5,10 @@ import type { ColorToken } from '@/theme/theme';
 
 import { Column, Row } from './Flex';
 import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface ListRowProps extends Pick<
   TouchableProps,
@@ -16,9 +18,12 @@ export interface ListRowProps extends Pick<
   /** Truncates the title, for a name or address that would otherwise break inside a word. */
   maxTitleLineCount?: number;
   subtitle?: string;
-  /** Short status text before the trailing element. */
+  /** Short status text before the trailing element, or below the title at a large text size. */
   detail?: string;
+  /** Left out at a large text size, where the title needs the width. */
   icon?: IconName;
+  /** Like `icon`, on a tinted square. */
+  badge?: IconName;
   /** Colors the title and the icon, for a row that is an action. */
   color?: ColorToken;
   leading?: ReactNode;
@@ -33,17 +38,20 @@ export function ListRow({
   subtitle,
   detail,
   icon,
+  badge,
   color,
   leading,
   trailing,
   onPress,
   ...props
 }: ListRowProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   const hasChevron = onPress !== undefined && trailing === undefined;
   const content = (
     <Row gap={12} style={styles.row}>
       {leading}
-      {icon && <Icon name={icon} color={color} size={22} />}
+      {badge && !hasLargeText && <IconBadge icon={badge} />}
+      {icon && !hasLargeText && <Icon name={icon} color={color} size={22} />}
       <Column fills gap={1}>
         <Text
           variant={subtitle || color ? 'headline' : 'bodyMedium'}
@@ -57,8 +65,13 @@ export function ListRow({
             {subtitle}
           </Text>
         )}
+        {detail !== undefined && hasLargeText && (
+          <Text variant="callout" color="foregroundTertiary">
+            {detail}
+          </Text>
+        )}
       </Column>
-      {detail !== undefined && (
+      {detail !== undefined && !hasLargeText && (
         <Text variant="callout" color="foregroundTertiary" align="right" style={styles.detail}>
           {detail}
         </Text>

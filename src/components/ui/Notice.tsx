@@ -8,6 +8,7 @@ import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
+import { useHasLargeText } from './useHasLargeText';
 
 export interface NoticeProps {
   title: string;
@@ -26,26 +27,44 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { getTint } = useTheme();
+  const hasLargeText = useHasLargeText();
   return (
     <Row gap={8} style={[styles.notice, getTint(color)]}>
       <Icon name={icon} color={color} size={17} />
-      <Row role="status" aria-live="polite" accessible fills wraps style={styles.text}>
-        <Text variant="labelStrong" color={color}>
-          {title}
-        </Text>
-        {message !== undefined && (
-          <Text variant="callout" color="foregroundSecondary">
-            {message}
+      <Row fills wraps={hasLargeText} justify="space-between" style={styles.content}>
+        <Row
+          role="status"
+          aria-live="polite"
+          accessible
+          fills={!hasLargeText}
+          wraps
+          style={styles.text}
+        >
+          <Text variant="labelStrong" color={color}>
+            {title}
           </Text>
+          {message !== undefined && (
+            <Text variant="callout" color="foregroundSecondary">
+              {message}
+            </Text>
+          )}
+        </Row>
+        {action && (
+          <TextButton
+            {...action}
+            color={color}
+            style={[styles.action, !hasLargeText && styles.inlineAction]}
+          />
         )}
       </Row>
-      {action && <TextButton {...action} color={color} style={styles.action} />}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
   notice: { minHeight: 40, paddingHorizontal: 12, borderRadius: RADIUS.control, borderWidth: 1 },
-  text: { columnGap: 8, paddingVertical: 8 },
-  action: { maxWidth: '40%', marginVertical: -3, alignItems: 'flex-end' },
+  content: { columnGap: 8 },
+  text: { flexShrink: 1, columnGap: 8, paddingVertical: 8 },
+  action: { maxWidth: '100%', marginVertical: -3 },
+  inlineAction: { maxWidth: '40%', alignItems: 'flex-end' },
 });

@@ -77,14 +77,18 @@ export function useToastOffset(bottomOffset: number): void {
   }, [bottomOffset, isFocused, store]);
 }
 
-/** Draws the current toast. A native modal needs its own outlet. */
+/**
+ * Draws the current toast. A native modal needs its own outlet, which skips a toast from before it
+ * mounted, so that the toast does not cover the buttons of the dialog that follows it.
+ */
 export function ToastOutlet(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
   const isSuspended = use(IsSuspendedContext);
   const { toast, bottomOffset } = useStore(store);
-  if (!toast || isSuspended) return null;
+  const [toastAtMount] = useState(toast);
+  if (!toast || toast === toastAtMount || isSuspended) return null;
   const { action, message, tone } = toast;
 
   function runAction(): void {

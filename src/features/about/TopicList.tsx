@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 
 export interface Topic {
   icon: IconName;
@@ -19,11 +20,12 @@ interface TopicListProps {
 
 /** A card of short, titled paragraphs. */
 export function TopicList({ topics, isLeading }: TopicListProps): ReactElement {
+  const hasLargeText = useHasLargeText();
   return (
     <ListCard isLeading={isLeading}>
       {topics.map(({ icon, title, text }) => (
         <Row key={title} align="flex-start" gap={12} style={styles.topic}>
-          <Icon name={icon} size={22} />
+          {!hasLargeText && <Icon name={icon} size={22} />}
           <Column fills gap={3}>
             <Text role="heading" variant="headline">
               {title}

@@ -1,8 +1,7 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { DropdownButton } from '@/components/ui/DropdownButton';
-import { Column, Row } from '@/components/ui/Flex';
+import { DropdownRow } from '@/components/ui/DropdownRow';
 import { Text } from '@/components/ui/Text';
 import type { ColumnMeaning } from '@/domain/csv/columns';
 
@@ -19,20 +18,19 @@ interface ColumnRowProps {
 export function ColumnRow({ name, examples, meaning, onChange }: ColumnRowProps): ReactElement {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   return (
-    <Row gap={12} style={styles.row}>
-      <Column fills gap={1} accessible>
+    <View style={styles.row}>
+      <DropdownRow
+        label={name}
+        value={formatMeaning(meaning)}
+        onPress={() => setIsDialogOpen(true)}
+      >
         <Text variant="headline" numberOfLines={2}>
           {name}
         </Text>
         <Text variant="caption" color="foregroundTertiary" numberOfLines={1}>
           {examples}
         </Text>
-      </Column>
-      <DropdownButton
-        label={name}
-        value={formatMeaning(meaning)}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      </DropdownRow>
       {isDialogOpen && (
         <ColumnDialog
           columnName={name}
@@ -41,7 +39,7 @@ export function ColumnRow({ name, examples, meaning, onChange }: ColumnRowProps)
           onClose={() => setIsDialogOpen(false)}
         />
       )}
-    </Row>
+    </View>
   );
 }
 

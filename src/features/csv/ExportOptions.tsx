@@ -64,7 +64,11 @@ export function ExportOptions({
         )}
         {members.map((member) => {
           const firstDay = firstDayByMemberId.get(member.id);
-          const row = { title: member.name, leading: <Avatar member={member} /> };
+          const row = {
+            title: member.name,
+            maxTitleLineCount: 1,
+            leading: <Avatar member={member} />,
+          };
           return firstDay === undefined ? (
             <ListRow key={member.id} {...row} subtitle="No readings yet" />
           ) : (
@@ -82,7 +86,7 @@ export function ExportOptions({
         <ListRow
           title="Report for a doctor"
           subtitle={`A PDF for ${reportMember.name}`}
-          leading={<IconBadge icon="document-text-outline" />}
+          badge="document-text-outline"
           onPress={() => navigation.navigate('Report', { memberId: reportMember.id })}
         />
       </ListCard>

@@ -25,7 +25,7 @@ export function PasswordStep({
         <EmptyState
           illustration="lock-closed-outline"
           title="This ZIP has a password"
-          message="Zepp sends it in the email with your export. Barefoot doesn’t keep it."
+          message="Zepp sends it in the e-mail with your export. Barefoot doesn’t keep it."
         >
           <PasswordField
             value={password}

@@ -3,8 +3,7 @@ import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { DropdownButton } from '@/components/ui/DropdownButton';
-import { Column, Row } from '@/components/ui/Flex';
+import { DropdownRow } from '@/components/ui/DropdownRow';
 import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioRow } from '@/components/ui/RadioRow';
@@ -45,23 +44,20 @@ export function PersonCard({
 
   return (
     <Card gap={10}>
-      <Row gap={10}>
-        <Column fills gap={1} accessible>
-          <Text variant="headline" numberOfLines={2}>
-            {title}
-          </Text>
-          <Text variant="caption" color="foregroundTertiary">
-            {formatCount(person.rows.length, 'reading')}
-            {counts && ` · ${formatShare(counts.new, person.rows.length)} new`}
-          </Text>
-        </Column>
-        <DropdownButton
-          label={`Member for ${title}`}
-          value={member?.name ?? (isOnlyPerson ? 'Choose' : 'Skip')}
-          leading={member ? <Avatar member={member} size={28} /> : <SkipBadge size={28} />}
-          onPress={() => setIsPickerOpen(true)}
-        />
-      </Row>
+      <DropdownRow
+        label={`Member for ${title}`}
+        value={member?.name ?? (isOnlyPerson ? 'Choose' : 'Skip')}
+        leading={member ? <Avatar member={member} size={28} /> : <SkipBadge size={28} />}
+        onPress={() => setIsPickerOpen(true)}
+      >
+        <Text variant="headline" numberOfLines={2}>
+          {title}
+        </Text>
+        <Text variant="caption" color="foregroundTertiary">
+          {formatCount(person.rows.length, 'reading')}
+          {counts && ` · ${formatShare(counts.new, person.rows.length)} new`}
+        </Text>
+      </DropdownRow>
       {!isOnlyPerson && !hiddenMember && <PreviewChart summary={person} height={36} />}
       {mapping.isUnknown && person.personName !== null && (
         <Button

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { QuantityText } from '@/components/metrics/QuantityText';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -46,7 +45,7 @@ export function SummaryCard({
   const isFile = source.importSource === 'file';
   const readingCount = counts?.new ?? countRows(people);
   const unit = `${counts ? 'new ' : ''}${readingCount === 1 ? 'reading' : 'readings'}`;
-  const quantity = [{ amount: formatNumber(readingCount), unit }];
+  const amount = formatNumber(readingCount);
   const omissions = formatOmissions(source);
   const onlyPerson = people.length === 1 ? people[0] : undefined;
   return (
@@ -66,7 +65,12 @@ export function SummaryCard({
         <TextButton label={isFile ? 'Change file' : 'Change'} onPress={onChangeSource} />
       </Row>
       <Column>
-        <QuantityText quantity={quantity} variant="numberLarge" />
+        <Row align="baseline" wraps aria-label={`${amount} ${unit}`} style={styles.countRow}>
+          <Text variant="numberLarge">{amount}</Text>
+          <Text variant="bodyMedium" color="foregroundTertiary">
+            {unit}
+          </Text>
+        </Row>
         <Text variant="callout" color="foregroundSecondary">
           {formatDateRange(people)}
         </Text>
@@ -107,4 +111,4 @@ function listMetricLabels(people: PersonPreview[]): string[] {
   return [METRICS.weightKg.label, ...keys.map((key) => METRICS[key].label)];
 }
 
-const styles = StyleSheet.create({ fileRow: { marginVertical: -12 } });
+const styles = StyleSheet.create({ fileRow: { marginVertical: -12 }, countRow: { columnGap: 6 } });

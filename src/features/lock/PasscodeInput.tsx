@@ -1,13 +1,17 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlatform } from '@/hooks/usePlatform';
+import { getMaxFontScale } from '@/theme/typography';
 
 import { Keypad } from './Keypad';
 import { PasscodeDots } from './PasscodeDots';
+
+/** Two lines at the standard text size are reserved, so that a message never moves the keys. */
+const MESSAGE_HEIGHT = 38;
 
 export interface PasscodePrompt {
   title: string;
@@ -35,6 +39,7 @@ export function PasscodeInput({
   failureMessage,
 }: PasscodeInputProps): ReactElement {
   const { haptics, logError } = usePlatform();
+  const fontScale = Math.min(useWindowDimensions().fontScale, getMaxFontScale('callout'));
   const [digits, setDigits] = useState('');
   const [rejectionCount, setRejectionCount] = useState(0);
   const [hasFailed, setHasFailed] = useState(false);
@@ -74,7 +79,7 @@ export function PasscodeInput({
         enteredCount={digits.length}
         rejectionCount={rejectionCount}
       />
-      <Column justify="center" style={styles.message}>
+      <Column justify="center" style={[styles.message, { minHeight: MESSAGE_HEIGHT * fontScale }]}>
         <Text
           variant={errorMessage ? 'labelStrong' : 'callout'}
           color={errorMessage ? 'danger' : 'foregroundSecondary'}
@@ -94,6 +99,5 @@ export function PasscodeInput({
 
 const styles = StyleSheet.create({
   title: { marginBottom: 20 },
-  // Reserves room for two lines, so that a message never moves the keys.
-  message: { minHeight: 54 },
+  message: { marginVertical: 8 },
 });

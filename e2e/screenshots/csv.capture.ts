@@ -141,9 +141,9 @@ test('import limits', async ({ phone }) => {
   await captureState(phone, 'Line 6', 'limit-skipped-rows');
   await phone.tapButton('Close');
 
-  const lines = Array.from({ length: 109_500 }, (_, index) => {
-    const weightKg = 240 + 10 * Math.sin(index / 9000);
-    return `${800_000_000 + index * 8640},${LONG_NAME},${weightKg.toFixed(1)}`;
+  const lines = Array.from({ length: 10_950 }, (_, index) => {
+    const weightKg = 240 + 10 * Math.sin(index / 900);
+    return `${800_000_000 + index * 86_400},${LONG_NAME},${weightKg.toFixed(1)}`;
   });
   const fileName = 'thirty-years-of-readings-from-the-bathroom-scale.csv';
   await chooseLargeFile(phone, {
@@ -151,12 +151,23 @@ test('import limits', async ({ phone }) => {
     text: `Time,Name,Weight (kg)\n${lines.join('\n')}`,
   });
   await captureState(phone, fileName, 'limit-long-name');
-  await phone.tapButton('Import 109,500 readings');
-  await phone.saveScreenshot('csv-limit-progress', { isLoading: true });
+  // Database callbacks run one at a time, so the import cannot finish while its dialog is captured.
+  const lock = await phone.page.evaluateHandle(async () => {
+    const { database } = await preview.getServices();
+    const deferred = Promise.withResolvers<void>();
+    void database.read(() => deferred.promise);
+    return deferred;
+  });
+  await phone.tapButton('Import 10,950 readings');
   await phone.tapButton('Back');
   await phone.saveScreenshot('csv-limit-stop', { isLoading: true });
   await phone.tapButton('Keep importing');
-  await expect(phone.getText('109,500 readings imported')).toBeVisible({ timeout: 60_000 });
+  await lock.evaluate(({ resolve }) => resolve());
+  await expect(phone.page.locator('[role="progressbar"][aria-valuenow="0"]:visible')).toHaveCount(
+    0,
+  );
+  await phone.saveScreenshot('csv-limit-progress', { isLoading: true });
+  await expect(phone.getText('10,950 readings imported')).toBeVisible({ timeout: 60_000 });
   await phone.saveScreenshot('csv-limit-result');
 });
 

@@ -176,11 +176,19 @@ test('largest values', async ({ phone }) => {
   ]);
   await phone.addReading(name, { weightKg: 245.1 });
   await phone.pairScale();
-  await sendStableFrame(phone, { weightKg: 250, impedanceOhm: 400 });
+  await phone.updateSettings({ massUnit: 'lb' });
+  await phone.stepOnScale({ weightKg: 250, impedanceOhm: 400 });
+  await expect(phone.getText('Measuring body composition')).toBeVisible();
+  await phone.saveScreenshot('measurement-largest-on-the-scale');
+
+  await expect(phone.getButton(`Not ${name}?`)).toBeVisible();
   for (const massUnit of ['lb', 'st'] as const) {
     await phone.updateSettings({ massUnit });
     await phone.saveScreenshot(`measurement-largest-${massUnit}`);
   }
+
+  await phone.getButton(/^BMR/).evaluate((tile) => tile.scrollIntoView());
+  await phone.saveScreenshot('measurement-largest-scrolled');
 
   await phone.openTab('History');
   await phone.saveScreenshot('history-largest');

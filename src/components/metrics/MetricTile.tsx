@@ -6,6 +6,7 @@ import { GROWTH_LEVEL_LABELS, type GrowthLevel } from '@/domain/growth/bmiForAge
 import { getMetricContext } from '@/domain/metrics/metricContext';
 import { type MetricKey, METRICS, type MetricValues } from '@/domain/metrics/metrics';
 import { formatMetric, getQuantity } from '@/domain/units/quantity';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 
 import { QuantityText } from './QuantityText';
@@ -66,6 +67,7 @@ export function MetricTile({
 }: MetricTileProps & { missingValueText: string }): ReactElement {
   const { metricKey, values, profile, growthLevel } = props;
   const massUnit = useSetting('massUnit');
+  const isCompact = useIsCompact();
   const value = values[metricKey];
   const match = matchReferenceRange(metricKey, value, profile);
   const context =
@@ -75,7 +77,7 @@ export function MetricTile({
 
   return (
     <TileTarget {...props}>
-      <Card style={styles.tile}>
+      <Card style={[styles.tile, isCompact && styles.wideTile]}>
         <Text variant="captionMedium" color="foregroundSecondary" style={styles.wideText}>
           {METRICS[metricKey].label}
         </Text>
@@ -106,6 +108,8 @@ export function MetricTile({
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
   tile: { flexGrow: 1, paddingHorizontal: 10, paddingVertical: 9 },
+  /** With fewer than three columns, the text aligns with the weight tile's. */
+  wideTile: { paddingHorizontal: 14 },
   /** Lets "Skeletal muscle" stay on one line on a 360 pt phone. */
   wideText: { marginRight: -9 },
   gauge: { maxWidth: '52%' },

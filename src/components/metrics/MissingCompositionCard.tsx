@@ -3,6 +3,7 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { isMinor, type Member } from '@/domain/members/member';
 import type { Reading } from '@/domain/readings/reading';
 import { getLocalDay } from '@/domain/time/localTime';
+import { useIsCompact } from '@/hooks/useIsCompact';
 
 import { Card } from '../ui/Card';
 import { Column, Row } from '../ui/Flex';
@@ -23,11 +24,12 @@ export function MissingCompositionCard({
   isLeading,
   children,
 }: MissingCompositionCardProps): ReactElement {
+  const isCompact = useIsCompact();
   const { icon, title, message } = getExplanation(reading, member);
   return (
     <Card isLeading={isLeading}>
       <Row align="flex-start" gap={14}>
-        <IconBadge icon={icon} />
+        {!isCompact && <IconBadge icon={icon} />}
         <Column fills gap={4}>
           <Text role="heading" variant="headline">
             {title}

@@ -1,9 +1,9 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { formatQuantity, type Quantity } from '@/domain/units/quantity';
 import type { ColorToken } from '@/theme/theme';
-import type { TextVariant } from '@/theme/typography';
+import { getMaxFontScale, type TextVariant } from '@/theme/typography';
 
 import { CountingText } from '../ui/CountingText';
 import { Row } from '../ui/Flex';
@@ -17,6 +17,9 @@ const UNIT_VARIANTS = {
   numberSmall: 'captionMedium',
   numberXSmall: 'footnote',
 } satisfies Partial<Record<TextVariant, TextVariant>>;
+
+/** Above this text scale, a unit outgrows its number and three quantities overflow a row. */
+const MAX_FONT_SCALE = 1.5;
 
 export interface QuantityTextProps {
   quantity: Quantity;
@@ -38,8 +41,10 @@ export function QuantityText({
   unitWidth = 0,
   countingSteps = [],
 }: QuantityTextProps): ReactElement {
+  const unitScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  const maxNumberScale = Math.min(getMaxFontScale(variant), MAX_FONT_SCALE);
   return (
-    <Row align="baseline" gap={3} aria-label={formatQuantity(quantity)}>
+    <Row align="baseline" gap={3 * unitScale} aria-label={formatQuantity(quantity)}>
       {quantity.map(({ amount, unit }, index) => (
         <Fragment key={unit}>
           {countingSteps.length > 0 ? (
@@ -49,7 +54,12 @@ export function QuantityText({
               variant={variant}
             />
           ) : (
-            <Text variant={variant} color={color} style={styles.text}>
+            <Text
+              variant={variant}
+              color={color}
+              maxFontSizeMultiplier={maxNumberScale}
+              style={styles.text}
+            >
               {amount}
             </Text>
           )}
@@ -57,7 +67,11 @@ export function QuantityText({
             <Text
               variant={UNIT_VARIANTS[variant]}
               color="foregroundTertiary"
-              style={[styles.text, index === quantity.length - 1 && { minWidth: unitWidth }]}
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              style={[
+                styles.text,
+                index === quantity.length - 1 && { minWidth: unitWidth * unitScale },
+              ]}
             >
               {unit}
             </Text>

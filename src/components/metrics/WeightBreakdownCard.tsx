@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { getWeightBreakdown, type WeightPart } from '@/domain/composition/weightParts';
 import type { MetricValues } from '@/domain/metrics/metrics';
 import { formatMetric, getMassQuantity } from '@/domain/units/quantity';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import { type ColorToken, useTheme } from '@/theme/theme';
 
@@ -35,6 +36,7 @@ export function WeightBreakdownCard({
 }: WeightBreakdownCardProps): ReactElement | null {
   const massUnit = useSetting('massUnit');
   const { colors } = useTheme();
+  const hasTwoColumns = useIsCompact();
   const breakdown = getWeightBreakdown(values);
   if (!breakdown) return null;
   const weight = formatMetric('weightKg', values.weightKg, massUnit);
@@ -56,7 +58,7 @@ export function WeightBreakdownCard({
       </Row>
       <Row justify="space-between" gap={6} wraps>
         {breakdown.parts.map(({ name, massKg }) => (
-          <Column key={name} accessible>
+          <Column key={name} accessible style={hasTwoColumns && styles.legendColumn}>
             <Row gap={4}>
               <Icon name="ellipse" size={9} color={PARTS[name].color} />
               <Text variant="caption" color="foregroundSecondary">
@@ -78,5 +80,6 @@ export function WeightBreakdownCard({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: 13 },
+  legendColumn: { width: '48%' },
   segment: { height: 22, minWidth: 4, borderRadius: SEGMENT_RADIUS },
 });

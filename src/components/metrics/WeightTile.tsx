@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { MetricValues } from '@/domain/metrics/metrics';
 import { formatDayAndTime } from '@/domain/time/dateFormat';
@@ -29,9 +29,10 @@ export function WeightTile({
   const { values } = props;
   const massUnit = useSetting('massUnit');
   const today = useToday();
+  const { fontScale } = useWindowDimensions();
   const isShortNumber = massUnit === 'kg' && values.weightKg < 99.95;
   return (
-    <Card isLeading style={styles.tile}>
+    <Card isLeading style={[styles.tile, fontScale > 1 && styles.largeTextTile]}>
       <TileTarget metricKey="weightKg" {...props}>
         <Row justify="space-between" wraps>
           <Text variant="overline" color="foregroundSecondary">
@@ -53,5 +54,7 @@ export function WeightTile({
 
 const styles = StyleSheet.create({
   tile: { flexGrow: 1, paddingHorizontal: 14, paddingTop: 11, paddingBottom: 2 },
+  /** Large text fills the footer's touch target, which otherwise provides the bottom padding. */
+  largeTextTile: { paddingBottom: 8 },
   value: { flexGrow: 1, minHeight: 64 },
 });

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { getCalibrationOffset, MAX_CALIBRATION_OFFSET_PCT } from '@/domain/composition/calibration';
@@ -31,14 +30,14 @@ export function CorrectionList({ member, offersRecalculation }: CorrectionListPr
     <>
       <ListCard>
         <ListRow
-          leading={<IconBadge icon="locate-outline" />}
+          badge="locate-outline"
           title="Match a DXA scan"
           subtitle={describeCalibration(member, today)}
           onPress={() => navigation.navigate('Calibration', { memberId: member.id })}
         />
         {offersRecalculation && (
           <ListRow
-            leading={<IconBadge icon="refresh-outline" />}
+            badge="refresh-outline"
             title="Check earlier readings"
             subtitle="Recalculate any that used other details"
             onPress={() => setIsDialogOpen(true)}

@@ -5,7 +5,6 @@ import { StyleSheet } from 'react-native';
 import { MissingCompositionCard } from '@/components/metrics/MissingCompositionCard';
 import { ReadingTiles } from '@/components/metrics/ReadingTiles';
 import { WeightBreakdownCard } from '@/components/metrics/WeightBreakdownCard';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
@@ -79,7 +78,7 @@ export function LatestReading({ measurement }: { measurement: Measurement }): Re
       {latest.formulaVersion !== null && (
         <ListCard>
           <ListRow
-            leading={<IconBadge icon="options-outline" />}
+            badge="options-outline"
             title="Body composition is an estimate"
             subtitle="It follows weight, height, age and sex far more than the scale’s impedance."
             onPress={() => navigation.navigate('Estimates', { memberId: member.id })}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Flex';
@@ -7,7 +8,7 @@ import { Icon, type IconName } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Dial } from '@/features/scale';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { useIsCompact } from '@/hooks/useIsCompact';
+import { useScaledWidth } from '@/hooks/useIsCompact';
 import type { WeighIn } from '@/services/scale/weighInTracker';
 import { createStylesHook } from '@/theme/theme';
 
@@ -38,17 +39,21 @@ const PHASES = {
   },
 };
 
+const MAX_DIAL_SIZE = 268;
 const STEP_LABELS = ['Weight', 'Composition', 'Saved'];
+/** Below this scaled width the steps do not fit one line, and only the title names the phase. */
+const MIN_STEPS_WIDTH = 310;
 
 export function WeighInCard({ phase }: Pick<WeighIn, 'phase'>): ReactElement {
   const styles = useStyles();
-  const isCompact = useIsCompact();
+  const dialSize = Math.min(useSafeAreaFrame().width * 0.75, MAX_DIAL_SIZE);
+  const showsSteps = useScaledWidth() >= MIN_STEPS_WIDTH;
   const { title, hint, completedStepCount, progress, durationMs } = PHASES[phase];
   // The status bar announces the saved reading.
   useAnnouncement(phase === 'saved' ? undefined : hint);
   return (
     <Card isLeading gap={4} style={styles.card}>
-      <Dial size={isCompact ? 240 : 268} progress={progress} durationMs={durationMs}>
+      <Dial size={dialSize} progress={progress} durationMs={durationMs}>
         <LiveWeight />
       </Dial>
       <Text role="heading" variant="title" align="center" style={styles.title}>
@@ -57,7 +62,7 @@ export function WeighInCard({ phase }: Pick<WeighIn, 'phase'>): ReactElement {
       <Text color="foregroundSecondary" align="center">
         {hint}
       </Text>
-      <Steps completedStepCount={completedStepCount} />
+      {showsSteps && <Steps completedStepCount={completedStepCount} />}
     </Card>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { Column } from '@/components/ui/Flex';
 import { Text } from '@/components/ui/Text';
@@ -14,25 +13,23 @@ import { createStylesHook } from '@/theme/theme';
 
 import { Avatar } from './Avatar';
 
-/** Two buttons fit a row on every phone, and one does at large text sizes. */
-const MIN_WIDTH = 116;
+/** A `tile` takes half of a row. The others take a whole row, with the text beside the avatar. */
+export type CandidateLayout = 'tile' | 'wideTile' | 'listRow';
 
 interface CandidateButtonProps extends Pick<TouchableProps, 'aria-label' | 'disabled'> {
   candidate: MemberCandidate;
   isSuggested: boolean;
-  /** Puts the text beside the avatar, for a button that has a row to itself. */
-  isWide: boolean;
+  layout: CandidateLayout;
   onPress(): void;
 }
 
 export function CandidateButton({
   candidate,
   isSuggested,
-  isWide,
+  layout,
   ...props
 }: CandidateButtonProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const massUnit = useSetting('massUnit');
   const isRestorePending = useIsRestorePending();
   const { areNumbersHidden } = useNumberVisibility();
@@ -44,23 +41,24 @@ export function CandidateButton({
     return `Last ${formatMetric('weightKg', lastWeightKg, massUnit)}`;
   }
 
-  const align = isWide ? undefined : 'center';
+  const align = layout === 'tile' ? 'center' : undefined;
+  const isListRow = layout === 'listRow';
   const description = describeLastWeight();
   return (
     <Touchable
       feedback="scale"
       accessibilityHint={isSuggested ? `Suggested. ${description}` : description}
-      style={[
-        styles.button,
-        isWide && styles.wide,
-        isSuggested && styles.suggested,
-        { flexBasis: MIN_WIDTH * Math.max(fontScale, 1) },
-      ]}
+      style={[styles.button, styles[layout], isSuggested && styles.suggested]}
       {...props}
     >
-      <Avatar member={candidate} size={60} />
+      <Avatar member={candidate} size={isListRow ? 44 : 60} />
       <Column gap={2} style={styles.text}>
-        <Text variant="button" align={align} numberOfLines={2} style={styles.name}>
+        <Text
+          variant="button"
+          align={align}
+          numberOfLines={2}
+          style={!isListRow && styles.tileName}
+        >
           {candidate.name}
         </Text>
         <Text variant="caption" color="foregroundSecondary" align={align}>
@@ -74,25 +72,17 @@ export function CandidateButton({
 const useStyles = createStylesHook(({ colors, getTint }) => ({
   button: {
     flexGrow: 1,
-    gap: 8,
     alignItems: 'center',
     justifyContent: 'flex-start',
-    paddingHorizontal: 2,
-    paddingTop: 16,
-    paddingBottom: 12,
     borderRadius: RADIUS.card,
     borderWidth: 2,
     borderColor: colors.surfaceInset,
     backgroundColor: colors.surfaceInset,
   },
   suggested: { ...getTint('accent'), borderColor: colors.accent },
-  wide: {
-    flexDirection: 'row',
-    justifyContent: 'center',
-    gap: 14,
-    paddingHorizontal: 12,
-    paddingTop: 12,
-  },
+  tile: { flexBasis: '40%', gap: 8, paddingHorizontal: 2, paddingTop: 16, paddingBottom: 12 },
+  wideTile: { width: '100%', flexDirection: 'row', justifyContent: 'center', gap: 14, padding: 12 },
+  listRow: { width: '100%', flexDirection: 'row', gap: 12, padding: 8 },
   text: { flexShrink: 1, maxWidth: '100%' },
-  name: { fontSize: 18, lineHeight: 24 },
+  tileName: { fontSize: 18, lineHeight: 24 },
 }));

@@ -6,12 +6,15 @@ import { TextButton } from '@/components/ui/TextButton';
 import type { Reading } from '@/domain/readings/reading';
 import type { MemberCandidate } from '@/domain/recognition/candidates';
 import { getOwnerOptions } from '@/domain/recognition/ownerQuestion';
+import { useScaledWidth } from '@/hooks/useIsCompact';
 import { CARD_GAP } from '@/theme/layout';
 
-import { CandidateButton } from './CandidateButton';
+import { CandidateButton, type CandidateLayout } from './CandidateButton';
 
 /** One tap acts, so the second tap of a double tap must not reach buttons that just appeared. */
 const INPUT_DELAY_MS = 500;
+/** Below this scaled width, half of the dialog is too narrow for a name. */
+const MIN_TWO_COLUMN_WIDTH = 310;
 
 interface OwnerChoicesProps {
   reading: Reading;
@@ -30,12 +33,13 @@ export function OwnerChoices({
 }: OwnerChoicesProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const [isDisabled, setIsDisabled] = useState(true);
+  const isList = useScaledWidth() < MIN_TWO_COLUMN_WIDTH;
   const { all, shortlist, suggestion } = getOwnerOptions(candidates, reading);
   const options = isExpanded ? all : shortlist;
   const linkProps = {
     color: 'foregroundSecondary',
     disabled: isDisabled,
-    style: styles.link,
+    style: isList ? undefined : styles.link,
   } as const;
 
   useEffect(() => {
@@ -49,6 +53,12 @@ export function OwnerChoices({
     setIsDisabled(true);
   }
 
+  function getLayout(index: number): CandidateLayout {
+    if (isList) return 'listRow';
+    const isAloneInRow = index === options.length - 1 && index % 2 === 0;
+    return isAloneInRow ? 'wideTile' : 'tile';
+  }
+
   return (
     <Column gap={6}>
       <Row align="stretch" gap={CARD_GAP} wraps>
@@ -58,7 +68,7 @@ export function OwnerChoices({
             candidate={candidate}
             aria-label={`${reading.needsConfirmation ? 'Save for' : 'Move to'} ${candidate.name}`}
             isSuggested={candidate === suggestion}
-            isWide={index === options.length - 1 && index % 2 === 0}
+            layout={getLayout(index)}
             disabled={isDisabled}
             onPress={() => onAssign(candidate)}
           />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { QuantityText } from '@/components/metrics/QuantityText';
 import { Column, Row } from '@/components/ui/Flex';
@@ -27,7 +28,7 @@ export function ReadingSummary({ reading, candidates }: ReadingSummaryProps): Re
   const isHidden = useWeightVisibility().isWeightHidden(reading);
   return (
     <Column>
-      <Row justify="space-between" wraps>
+      <Row justify="space-between" wraps style={styles.row}>
         {!isHidden && (
           <QuantityText
             quantity={getQuantity('weightKg', reading.weightKg, massUnit)}
@@ -48,3 +49,5 @@ export function ReadingSummary({ reading, candidates }: ReadingSummaryProps): Re
     </Column>
   );
 }
+
+const styles = StyleSheet.create({ row: { columnGap: 16 } });

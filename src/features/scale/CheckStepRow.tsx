@@ -1,5 +1,5 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
@@ -33,12 +33,17 @@ export function CheckStepRow({
   children,
 }: PropsWithChildren<StepDescription>): ReactElement {
   const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
   const spokenText = [title, detail, instruction].filter(Boolean).join('. ');
   useAnnouncement(state === 'running' || state === 'failed' ? spokenText : undefined);
 
   return (
     <Row align="flex-start" gap={12} style={styles.row}>
-      <Column align="center" justify="center" style={styles.icon}>
+      <Column
+        align="center"
+        justify="center"
+        style={{ width: ICON_SIZE, minHeight: ICON_SIZE * fontScale }}
+      >
         {state === 'running' ? (
           <ActivityIndicator color={colors.accent} aria-hidden />
         ) : (
@@ -77,6 +82,5 @@ export function CheckStepRow({
 
 const styles = StyleSheet.create({
   row: { paddingVertical: 12 },
-  icon: { width: ICON_SIZE, height: ICON_SIZE },
   text: { paddingTop: 2 },
 });

@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
@@ -24,7 +23,7 @@ export function NearbyScaleList({ scales, onPair }: NearbyScaleListProps): React
             key={scale.id}
             title={scale.name}
             subtitle={`${hasStrongSignal(scale.rssi) ? 'Strong' : 'Weak'} signal · ID ${getIdSuffix(scale.id)}`}
-            leading={<IconBadge icon="bluetooth" />}
+            badge="bluetooth"
             trailing={
               <Button
                 label="Pair"

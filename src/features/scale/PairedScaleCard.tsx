@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 
 import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { formatShortDay } from '@/domain/time/dateFormat';
@@ -28,7 +27,7 @@ export function PairedScaleCard({ device }: { device: ScaleDevice }): ReactEleme
         <ListRow
           title={device.name}
           subtitle={`Paired on ${formatShortDay(pairedDay, today)}`}
-          leading={<IconBadge icon="bluetooth" />}
+          badge="bluetooth"
           trailing={<Icon name="checkmark-circle" color="success" size={24} />}
         />
         <ListRow

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Flex';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Screen } from '@/components/ui/Screen';
@@ -60,7 +59,7 @@ export function ScaleCheckScreen({ navigation }: StackScreenProps<'ScaleCheck'>)
         <ListRow
           title="Share a connection report"
           subtitle="Times and errors, with no name or weight"
-          leading={<IconBadge icon="share-outline" />}
+          badge="share-outline"
           onPress={shareReport.run}
         />
       </ListCard>

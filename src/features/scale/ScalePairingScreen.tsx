@@ -7,7 +7,6 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Row } from '@/components/ui/Flex';
 import { Footnote } from '@/components/ui/Footnote';
 import { Icon } from '@/components/ui/Icon';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { Notice } from '@/components/ui/Notice';
@@ -73,7 +72,7 @@ export function ScalePairingScreen({ navigation }: StackScreenProps<'ScalePairin
         <ListRow
           title="Scale check"
           subtitle="Not connecting? Find out why"
-          leading={<IconBadge icon="pulse" />}
+          badge="pulse"
           onPress={() => navigation.navigate('ScaleCheck')}
         />
       </ListCard>

@@ -16,7 +16,9 @@ import type { MassUnit } from '@/domain/units/units';
 import { useSetting } from '@/hooks/useServices';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
 
+import { MAX_HEADER_FONT_SCALE } from './chartStyle';
 import type { ReadoutProps } from './readout';
+import { ReadoutCaption } from './ReadoutCaption';
 import { DeltaText } from '../metrics/DeltaText';
 import { QuantityText } from '../metrics/QuantityText';
 import { Column, Row } from '../ui/Flex';
@@ -39,21 +41,9 @@ export function DailyReadout({ trend, store, source }: ReadoutProps): ReactEleme
 
   return (
     <Column>
-      {/* A second line would move the chart under the finger. */}
       <Row justify="space-between" gap={8}>
-        <Text variant="caption" color="foregroundSecondary" numberOfLines={1} adjustsFontSizeToFit>
-          {describePoint(point, reading, trend.today, massUnit)}
-        </Text>
-        {methodChange && (
-          <Text
-            variant="caption"
-            color="foregroundSecondary"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-          >
-            {METHOD_CHANGE_LABELS[methodChange]}
-          </Text>
-        )}
+        <ReadoutCaption>{describePoint(point, reading, trend.today, massUnit)}</ReadoutCaption>
+        {methodChange && <ReadoutCaption>{METHOD_CHANGE_LABELS[methodChange]}</ReadoutCaption>}
       </Row>
       <Row justify="space-between" wraps style={styles.values}>
         <QuantityText
@@ -92,7 +82,11 @@ function PeriodChange({ trend, source, from, to }: PeriodChangeProps): ReactElem
         targetWeightKg={source?.member.targetWeightKg ?? null}
         variant="numberSmall"
       />
-      <Text variant="caption" color="foregroundTertiary">
+      <Text
+        variant="caption"
+        color="foregroundTertiary"
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      >
         in {formatDuration({ min: from.day, max: to.day })}
       </Text>
     </Column>

@@ -9,10 +9,10 @@ import { useSetting } from '@/hooks/useServices';
 
 import { useSeriesStyles } from './chartStyle';
 import type { ReadoutProps } from './readout';
+import { ReadoutCaption } from './ReadoutCaption';
 import { QuantityText } from '../metrics/QuantityText';
 import { Column, Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
-import { Text } from '../ui/Text';
 import { Touchable } from '../ui/Touchable';
 
 /** The AM and PM averages, or the two readings of the selected day, each of which opens. */
@@ -53,10 +53,7 @@ function SeriesReadout({
     <>
       <Row gap={5}>
         <Icon name={id === 'am' ? 'sunny' : 'moon'} color={color} size={14} />
-        {/* A second line would move the chart under the finger. */}
-        <Text variant="caption" color="foregroundSecondary" numberOfLines={1} adjustsFontSizeToFit>
-          {getCaption()}
-        </Text>
+        <ReadoutCaption>{getCaption()}</ReadoutCaption>
       </Row>
       <Row gap={2}>
         <QuantityText quantity={getQuantity(trend.metricKey, value, massUnit)} variant={variant} />

@@ -6,6 +6,7 @@ import type { Trend } from '@/domain/trend/trend';
 import { countDays, formatPeriod } from '@/domain/trend/trendPeriod';
 import { CARD_PADDING } from '@/theme/layout';
 
+import { MAX_HEADER_FONT_SCALE } from './chartStyle';
 import { Row } from '../ui/Flex';
 import { Icon } from '../ui/Icon';
 import { IconButton } from '../ui/IconButton';
@@ -29,7 +30,7 @@ export function PeriodPager({
 }: PeriodPagerProps): ReactElement {
   const nextEndDay = period.max + countDays(period);
   const title = (
-    <Text variant="labelStrong" align="center">
+    <Text variant="labelStrong" align="center" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
       {formatPeriod(period, today)}
     </Text>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 
 import { clampTo } from '@/domain/math/interval';
@@ -13,7 +13,7 @@ import { ChartCanvas } from './ChartCanvas';
 import { ChartCursor } from './ChartCursor';
 import { ChartLabels, DAY_LABELS_HEIGHT } from './ChartLabels';
 import { ChartMarkers } from './ChartMarkers';
-import { useSeriesStyles } from './chartStyle';
+import { MAX_LABEL_FONT_SCALE, useSeriesStyles } from './chartStyle';
 import { ChartTouchArea } from './ChartTouchArea';
 import { DailyReadout } from './DailyReadout';
 import { HalfDayReadout } from './HalfDayReadout';
@@ -48,7 +48,8 @@ export function TrendChart({
   const selection = useChartSelection(trend);
   const { width, measureWidth } = useChartWidth();
   const height = clampTo(useSafeAreaFrame().height - RESERVED_HEIGHT, PLOT_HEIGHT_RANGE);
-  const layout = buildChartLayout(trend, annotations, { width, height }, massUnit);
+  const labelScale = Math.min(useWindowDimensions().fontScale, MAX_LABEL_FONT_SCALE);
+  const layout = buildChartLayout(trend, annotations, { width, height, labelScale }, massUnit);
   const Readout = isDaily(trend) ? DailyReadout : HalfDayReadout;
   const goal = `Goal ${formatMetric('weightKg', annotations.targetWeightKg ?? null, massUnit)}`;
   const hasRemainder = layout.axisBreakY !== null && goalRemainder !== undefined;

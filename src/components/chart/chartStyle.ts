@@ -7,6 +7,8 @@ import type { ColorToken } from '@/theme/theme';
 
 /** Larger labels would overlap each other. */
 export const MAX_LABEL_FONT_SCALE = 1.2;
+/** The limit at which the period's dates and the readout's captions still fit on one line. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
 
 export interface SeriesStyle {
   color: ColorToken;

@@ -67,11 +67,18 @@ export interface ChartLayout extends Omit<ValueScale, 'getY'> {
   markers: PlacedMarker[];
 }
 
+interface ChartSize {
+  width: number;
+  height: number;
+  /** The factor by which the system text size enlarges the labels. */
+  labelScale?: number;
+}
+
 /** `trend` must have a point. */
 export function buildChartLayout(
   trend: TrendValues,
   { targetWeightKg = null, forecast, referenceRanges = [], markers = [] }: ChartAnnotations,
-  size: { width: number; height: number },
+  { width, height, labelScale = 1 }: ChartSize,
   massUnit: MassUnit,
 ): ChartLayout {
   const { metricKey, period } = trend;
@@ -84,7 +91,7 @@ export function buildChartLayout(
   const endDay = forecast ? getForecastEndDay(period, forecast) : period.max;
   const forecastValues = forecast && lineEnd ? listForecastValues(lineEnd, forecast, endDay) : [];
 
-  const yRange = { min: markers.length > 0 ? MARKER_HEIGHT + MARKER_MARGIN : 0, max: size.height };
+  const yRange = { min: markers.length > 0 ? MARKER_HEIGHT + MARKER_MARGIN : 0, max: height };
   const readingExtent = getExtent(listPoints(trend).map(({ value }) => value));
   const otherValues = [
     ...series.flatMap(({ line }) => line.map(({ value }) => value)),
@@ -94,7 +101,7 @@ export function buildChartLayout(
   const { getY, ...scale } = buildValueScale(values, yRange, massUnit);
 
   const labelLength = Math.max(0, ...scale.gridLines.map(({ label }) => label.length));
-  const plotWidth = size.width - labelLength * LABEL_CHARACTER_WIDTH - VALUE_LABEL_MARGIN;
+  const plotWidth = width - labelLength * LABEL_CHARACTER_WIDTH - VALUE_LABEL_MARGIN;
   const dayAxis = buildExtendedDayAxis(trend, endDay);
   const getX = (day: EpochDay): number => plotWidth * getAxisPosition(dayAxis, day);
   const placeValue = ({ day, value }: DayValue): PlotPoint => ({
@@ -106,8 +113,8 @@ export function buildChartLayout(
   return {
     ...scale,
     plotWidth,
-    plotHeight: size.height,
-    dayLabels: placeDayLabels(dayAxis, getX),
+    plotHeight: height,
+    dayLabels: placeDayLabels(dayAxis, getX, labelScale),
     series: series.map(({ id, points, line }) => ({
       id,
       points: points.map(placeValue),
@@ -119,7 +126,7 @@ export function buildChartLayout(
       highY: getY(highKg),
     })),
     rangeBands: placeRanges(referenceRanges, getY, yRange),
-    markers: placeMarkers(markers, getX, size.width),
+    markers: placeMarkers(markers, getX, width, labelScale),
   };
 }
 
@@ -139,10 +146,11 @@ function buildExtendedDayAxis({ period, today }: TrendValues, endDay: EpochDay):
 function placeDayLabels(
   { ticks }: Axis,
   getX: (day: EpochDay) => number,
+  labelScale: number,
 ): ChartLayout['dayLabels'] {
   const labels = ticks.map(({ value, label }) => ({ x: getX(value), label }));
   const [first, second] = labels;
-  const isCrowded = first && second && second.x - first.x < MIN_DAY_LABEL_SPACING;
+  const isCrowded = first && second && second.x - first.x < MIN_DAY_LABEL_SPACING * labelScale;
   return isCrowded ? labels.filter((_, index) => index % 2 === 0) : labels;
 }
 

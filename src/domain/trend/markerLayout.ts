@@ -26,6 +26,7 @@ export function placeMarkers(
   markers: ChartMarker[],
   getX: (day: EpochDay) => number,
   chartWidth: number,
+  labelScale: number,
 ): PlacedMarker[] {
   const radius = MARKER_HEIGHT / 2;
   const placedMarkers: PlacedMarker[] = [];
@@ -41,7 +42,7 @@ export function placeMarkers(
   }
 
   placedMarkers.forEach((marker, index) => {
-    const textWidth = marker.label.length * LABEL_CHARACTER_WIDTH;
+    const textWidth = marker.label.length * LABEL_CHARACTER_WIDTH * labelScale;
     const width = Math.min(textWidth + LABEL_PADDING, MAX_LABEL_WIDTH);
     const others = placedMarkers.filter((other) => other !== marker);
     const span = [marker.x - radius, marker.x + radius - width]

@@ -24,7 +24,7 @@ export function ClearGoalButton({ member, onCleared }: ClearGoalButtonProps): Re
 
   return (
     <>
-      <Button label="Clear goal" variant="plain" onPress={() => setIsConfirming(true)} />
+      <Button label="Clear goal" variant="destructive" onPress={() => setIsConfirming(true)} />
       {isConfirming && (
         <ConfirmDialog
           title="Clear this goal?"

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { FORECAST_WEEK_COUNT, type WeightForecast } from '@/domain/trend/forecast';
 import { MIN_RATE_DAY_COUNT } from '@/domain/trend/weeklyRate';
@@ -11,16 +10,15 @@ import { useSetting } from '@/hooks/useServices';
 /** The likely range in four weeks, or what it takes to get one. */
 export function ForecastRow({ forecast }: { forecast: WeightForecast | null }): ReactElement {
   const massUnit = useSetting('massUnit');
-  const badge = <IconBadge icon="analytics-outline" />;
   return forecast ? (
     <ListRow
-      leading={badge}
+      badge="analytics-outline"
       title={`In ${FORECAST_WEEK_COUNT} weeks: ${formatRange(forecast, massUnit)}`}
       subtitle="Likely, going by your own readings"
     />
   ) : (
     <ListRow
-      leading={badge}
+      badge="analytics-outline"
       title="No forecast yet"
       subtitle={`It takes ${MIN_RATE_DAY_COUNT} recent weigh-ins, spread over two weeks`}
     />

@@ -116,6 +116,7 @@ export function GoalForm({ header, member, data }: GoalFormProps): ReactElement 
       <GoalStartCard
         member={member}
         value={values.start ?? getKeptStart(goal, direction) ?? 'now'}
+        startReading={goal && values.start === null ? goal.startReading : null}
         onChange={(start) => form.setFieldValue('start', start)}
       />
       {goal && <ClearGoalButton member={member} onCleared={() => setIsFinished(true)} />}

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow, type ListRowProps } from '@/components/ui/ListRow';
 import { describeAchievement, describeRemainder } from '@/domain/goal/goalText';
@@ -31,13 +30,13 @@ export function GoalOutlookCard({ member, overview }: GoalOutlookCardProps): Rea
   return (
     <ListCard>
       <ListRow
-        leading={<IconBadge icon={goal.progressPercent === 100 ? 'trophy' : 'flag'} />}
+        badge={goal.progressPercent === 100 ? 'trophy' : 'flag'}
         {...describeNextMilestone(overview, massUnit)}
       />
       {!isMinor(member, trend.today) && <ForecastRow forecast={forecast} />}
       {arrivalDay !== null && (
         <ListRow
-          leading={<IconBadge icon="calendar-outline" />}
+          badge="calendar-outline"
           title={`${target} around ${formatDay(arrivalDay, 'longMonth')}`}
           subtitle="If your trend holds"
         />

@@ -53,7 +53,7 @@ export function GoalProgress({ member }: { member: Member }): ReactElement {
           <Icon name="chevron-forward" size={14} />
         </Row>
       ) : (
-        <Column gap={6}>
+        <Column gap={6} style={styles.progress}>
           <ProgressBar percent={goal?.progressPercent ?? 0} />
           {goal ? (
             <ProgressCaption goal={goal} />
@@ -90,6 +90,7 @@ function ProgressCaption({ goal }: { goal: Goal }): ReactElement {
 
 const styles = StyleSheet.create({
   remark: { minHeight: MIN_TOUCH_SIZE },
+  progress: { paddingVertical: 6 },
   caption: { columnGap: 6 },
   percent: { fontFamily: FONTS.bold },
 });

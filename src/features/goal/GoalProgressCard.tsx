@@ -6,7 +6,6 @@ import { QuantityText } from '@/components/metrics/QuantityText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Flex';
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListRow } from '@/components/ui/ListRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
@@ -73,7 +72,7 @@ export function UnstartedGoalCard({ goal }: { goal: Goal }): ReactElement {
       {!isRestorePending && (
         <Column gap={4} style={styles.nextStep}>
           <ListRow
-            leading={<IconBadge icon="flag" />}
+            badge="flag"
             title={describeRemainder(goal, 'go', massUnit)}
             subtitle="Already on your way? An earlier start date counts the readings you have."
           />
@@ -122,5 +121,5 @@ function ProgressCard({ title, quantity, percent, children }: ProgressCardProps)
 const styles = StyleSheet.create({
   values: { marginTop: 2, marginBottom: 8, columnGap: 8 },
   nextStep: { marginTop: 10 },
-  weights: { marginTop: 5, columnGap: 8 },
+  weights: { marginTop: 5, columnGap: 20 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { DeltaText } from '@/components/metrics/DeltaText';
 import { QuantityText } from '@/components/metrics/QuantityText';
@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Member } from '@/domain/members/member';
 import type { HistoryReading, ReadingItem } from '@/domain/readings/history';
 import { formatDay, formatRelativeDay, formatTime } from '@/domain/time/dateFormat';
@@ -14,9 +15,13 @@ import { type EpochDay, getLocalDay } from '@/domain/time/localTime';
 import { formatMetric, getQuantity } from '@/domain/units/quantity';
 import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
+import { getMaxFontScale } from '@/theme/typography';
 
+import { CaptionedValue } from './CaptionedValue';
 import { IconLabel } from './IconLabel';
 import { getSourceLabel, getStateLabel } from './readingLabels';
+
+const DAY_WIDTH = 36;
 
 interface HistoryRowProps {
   item: ReadingItem;
@@ -39,9 +44,17 @@ export function HistoryRow({
   onLongPress,
 }: HistoryRowProps): ReactElement {
   const isCompact = useIsCompact();
+  const hasLargeText = useHasLargeText();
+  const { fontScale } = useWindowDimensions();
+  const dayWidth = DAY_WIDTH * Math.min(fontScale, getMaxFontScale('footnote'));
   const { reading, previousWeightKg } = item;
   const day = getLocalDay(reading);
   const isSelectable = isSelected !== undefined;
+  const values = isWeightHidden ? (
+    <IconLabel icon="eye-off-outline" label="Hidden" color="foregroundTertiary" />
+  ) : (
+    <RowValues reading={reading} />
+  );
   return (
     <Touchable
       testID="history-row"
@@ -62,7 +75,7 @@ export function HistoryRow({
         role="img"
         aria-label={formatRelativeDay(day, today)}
         align="center"
-        style={styles.day}
+        style={{ minWidth: dayWidth }}
       >
         <Text variant="numberSmall" color={day === today ? 'accent' : 'foreground'}>
           {formatDay(day, 'dayOfMonth')}
@@ -72,6 +85,7 @@ export function HistoryRow({
         </Text>
       </Column>
       <Column fills gap={1}>
+        {hasLargeText && values}
         <Row wraps style={styles.details}>
           <IconLabel {...getSourceLabel(reading)} isLabelHidden />
           <Text variant="callout" color="foregroundSecondary">
@@ -85,11 +99,7 @@ export function HistoryRow({
           </Text>
         )}
       </Column>
-      {isWeightHidden ? (
-        <IconLabel icon="eye-off-outline" label="Hidden" color="foregroundTertiary" />
-      ) : (
-        <RowValues reading={reading} />
-      )}
+      {!hasLargeText && values}
       {!isCompact && !isSelectable && (
         <Column align="flex-end" style={styles.delta}>
           <DeltaText
@@ -109,7 +119,7 @@ export function HistoryRow({
 function RowValues({ reading }: { reading: HistoryReading }): ReactElement {
   const massUnit = useSetting('massUnit');
   return (
-    <Column align="flex-end">
+    <CaptionedValue>
       <QuantityText
         quantity={getQuantity('weightKg', reading.weightKg, massUnit)}
         variant="numberSmall"
@@ -119,13 +129,12 @@ function RowValues({ reading }: { reading: HistoryReading }): ReactElement {
           ? 'Weight only'
           : `${formatMetric('fatPct', reading.fatPct, massUnit)} fat`}
       </Text>
-    </Column>
+    </CaptionedValue>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 10, paddingVertical: 9 },
-  day: { minWidth: 36 },
   details: { columnGap: 6 },
   delta: { minWidth: 36 },
 });

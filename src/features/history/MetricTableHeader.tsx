@@ -34,8 +34,8 @@ export function MetricTableHeader({ detail, onOpenPicker }: MetricTableHeaderPro
 
   return (
     <Column gap={8} style={styles.header}>
-      <Row justify="space-between">
-        <Column fills>
+      <Row justify="space-between" wraps gap={8}>
+        <Column>
           <Text variant="overline" color="foregroundSecondary">
             Compared with
           </Text>

@@ -36,7 +36,7 @@ export function MonthHeader({ item, member, onPress }: MonthHeaderProps): ReactE
         </Row>
       </Touchable>
       {averageKg !== null && (
-        <Row accessible gap={8}>
+        <Row accessible gap={8} style={styles.average}>
           <Text variant="caption" color="foregroundSecondary">
             Average {formatMetric('weightKg', averageKg, massUnit)}
           </Text>
@@ -58,4 +58,5 @@ export function MonthHeader({ item, member, onPress }: MonthHeaderProps): ReactE
 
 const styles = StyleSheet.create({
   header: { columnGap: 8, paddingHorizontal: SCREEN_MARGIN + 4 },
+  average: { paddingVertical: 4 },
 });

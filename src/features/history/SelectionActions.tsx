@@ -1,7 +1,9 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Grid } from '@/components/ui/Grid';
+import { Row } from '@/components/ui/Flex';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Member } from '@/domain/members/member';
 import { CARD_GAP } from '@/theme/layout';
 
@@ -18,18 +20,25 @@ export function SelectionActions({ member, selection }: SelectionActionsProps): 
   const [openDialog, setOpenDialog] = useState<'delete' | 'move' | null>(null);
   const { readingIds } = selection;
   const isEmpty = readingIds.length === 0;
+  const buttonStyle = useHasLargeText() ? styles.contentWidth : styles.equalWidth;
   const closeDialog = (): void => setOpenDialog(null);
   return (
     <>
-      <Grid columnCount={2} gap={CARD_GAP}>
+      <Row wraps gap={CARD_GAP}>
         <Button
           label="Delete"
           variant="destructive"
           disabled={isEmpty}
           onPress={() => setOpenDialog('delete')}
+          style={buttonStyle}
         />
-        <Button label="Move to…" disabled={isEmpty} onPress={() => setOpenDialog('move')} />
-      </Grid>
+        <Button
+          label="Move to…"
+          disabled={isEmpty}
+          onPress={() => setOpenDialog('move')}
+          style={buttonStyle}
+        />
+      </Row>
       {openDialog === 'delete' && (
         <DeleteReadingsDialog
           readingIds={readingIds}
@@ -48,3 +57,8 @@ export function SelectionActions({ member, selection }: SelectionActionsProps): 
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  equalWidth: { flexGrow: 1, flexBasis: '40%' },
+  contentWidth: { flexGrow: 1 },
+});

@@ -12,15 +12,19 @@ import { formatShortDay, formatTime } from '@/domain/time/dateFormat';
 import { type EpochDay, getLocalDay, type LocalInstant } from '@/domain/time/localTime';
 import { getQuantity } from '@/domain/units/quantity';
 import { NoteDialog } from '@/features/notes';
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { useSetting } from '@/hooks/useServices';
 import { useToday } from '@/hooks/useToday';
 import type { ReadingDetail } from '@/services/readings/loadReadingDetail';
+
+import { CaptionedValue } from './CaptionedValue';
 
 /** The leading card of Reading detail: the weight, its change and the note. */
 export function WeightCard({ detail }: { detail: ReadingDetail }): ReactElement {
   const { reading, baseline, member } = detail;
   const massUnit = useSetting('massUnit');
   const today = useToday();
+  const weightVariant = useIsCompact() && massUnit === 'st' ? 'numberLarge' : 'numberXLarge';
   const [isEditingNote, setIsEditingNote] = useState(false);
   return (
     <>
@@ -32,10 +36,10 @@ export function WeightCard({ detail }: { detail: ReadingDetail }): ReactElement 
           <Row justify="space-between" wraps>
             <QuantityText
               quantity={getQuantity('weightKg', reading.weightKg, massUnit)}
-              variant="numberXLarge"
+              variant={weightVariant}
             />
             {baseline && (
-              <Column accessible align="flex-end">
+              <CaptionedValue accessible>
                 <DeltaText
                   metricKey="weightKg"
                   change={{ from: baseline.weightKg, to: reading.weightKg }}
@@ -45,7 +49,7 @@ export function WeightCard({ detail }: { detail: ReadingDetail }): ReactElement 
                 <Text variant="caption" color="foregroundTertiary">
                   {describeBaseline(reading, baseline, today)}
                 </Text>
-              </Column>
+              </CaptionedValue>
             )}
           </Row>
         </Column>

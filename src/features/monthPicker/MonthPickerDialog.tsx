@@ -18,7 +18,7 @@ import { MonthCell } from './MonthCell';
 import { useYearOverview } from './queries';
 import { YearPicker } from './YearPicker';
 
-const MIN_THREE_COLUMN_WIDTH = 300;
+const MIN_THREE_COLUMN_WIDTHS: Record<MassUnit, number> = { kg: 300, lb: 300, st: 350 };
 const UNIT_NAMES: Record<MassUnit, string> = { kg: 'kg', lb: 'lb', st: 'stones and pounds' };
 
 interface MonthPickerDialogProps {
@@ -42,7 +42,7 @@ export function MonthPickerDialog({
   const { areNumbersHidden } = useNumberVisibility();
   const showsAverage = member !== undefined && !areNumbersHidden(member);
   const isRestorePending = useIsRestorePending();
-  const columnCount = useScaledWidth() < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const columnCount = useScaledWidth() < MIN_THREE_COLUMN_WIDTHS[massUnit] ? 2 : 3;
   const [requestedYear, setRequestedYear] = useState(getYear(selectedMonth));
   const query = useYearOverview(memberId, requestedYear);
 

@@ -64,6 +64,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   scrollView: { flexGrow: 0, marginHorizontal: -DIALOG_PADDING },
   content: { gap: 8, paddingHorizontal: DIALOG_PADDING },
   chip: {
+    marginVertical: 3,
     paddingHorizontal: 15,
     paddingVertical: 8,
     borderRadius: RADIUS.pill,

@@ -72,6 +72,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   scrollView: { flexGrow: 0, marginHorizontal: -SCREEN_MARGIN, marginVertical: -4 },
   content: { gap: 7, paddingHorizontal: SCREEN_MARGIN },
   chip: {
+    marginVertical: 4,
     paddingHorizontal: 14,
     paddingVertical: 7,
     borderRadius: RADIUS.pill,

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 
-import { IconBadge } from '@/components/ui/IconBadge';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { isMinor, type Member } from '@/domain/members/member';
@@ -33,7 +32,7 @@ export function WeightOutlookCard({
     <ListCard>
       {rate && (
         <ListRow
-          leading={<IconBadge icon={DIRECTION_ICONS[rate.direction]} />}
+          badge={DIRECTION_ICONS[rate.direction]}
           title={describeRate(rate, massUnit, trend.today)}
           subtitle="The trend evens out daily ups and downs"
         />
@@ -42,7 +41,7 @@ export function WeightOutlookCard({
         <ForecastRow forecast={forecast} />
       )}
       <ListRow
-        leading={<IconBadge icon="flag" />}
+        badge="flag"
         title={hasGoal ? 'Your goal' : 'Set a goal'}
         subtitle={
           hasGoal ? 'Progress, milestones and months' : 'See your target weight on the chart'

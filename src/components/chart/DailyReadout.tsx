@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { useStore } from 'zustand';
 
+import { clampTo } from '@/domain/math/interval';
 import {
   getMethodChange,
   METHOD_CHANGE_LABELS,
@@ -15,6 +16,7 @@ import { formatMetric, getQuantity } from '@/domain/units/quantity';
 import type { MassUnit } from '@/domain/units/units';
 import { useSetting } from '@/hooks/useServices';
 import { MIN_TOUCH_SIZE } from '@/theme/layout';
+import { getMaxFontScale } from '@/theme/typography';
 
 import { MAX_HEADER_FONT_SCALE } from './chartStyle';
 import type { ReadoutProps } from './readout';
@@ -30,6 +32,10 @@ import { Touchable } from '../ui/Touchable';
 export function DailyReadout({ trend, store, source }: ReadoutProps): ReactElement | null {
   const massUnit = useSetting('massUnit');
   const { selectedDay } = useStore(store);
+  const { fontScale } = useWindowDimensions();
+  // Reserves the height of PeriodChange, so that selecting a point does not move the chart.
+  const heightScale = clampTo(fontScale, { min: 1, max: getMaxFontScale('numberSmall') });
+  const minHeight = MIN_TOUCH_SIZE * heightScale;
   const points = listPoints(trend);
   const selectedPoint = findPoint(points, selectedDay);
   const [firstPoint] = points;
@@ -45,7 +51,7 @@ export function DailyReadout({ trend, store, source }: ReadoutProps): ReactEleme
         <ReadoutCaption>{describePoint(point, reading, trend.today, massUnit)}</ReadoutCaption>
         {methodChange && <ReadoutCaption>{METHOD_CHANGE_LABELS[methodChange]}</ReadoutCaption>}
       </Row>
-      <Row justify="space-between" wraps style={styles.values}>
+      <Row justify="space-between" wraps style={[styles.values, { minHeight }]}>
         <QuantityText
           quantity={getQuantity(trend.metricKey, getLeadingValue(point), massUnit)}
           variant="numberLarge"
@@ -120,4 +126,4 @@ function describePoint(
   return `Trend ${date} · scale ${formatMetric('weightKg', value, massUnit)}`;
 }
 
-const styles = StyleSheet.create({ values: { minHeight: MIN_TOUCH_SIZE, columnGap: 8 } });
+const styles = StyleSheet.create({ values: { columnGap: 8 } });

@@ -7,6 +7,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import type { Goal } from '@/domain/goal/goal';
 import { describeRemainder } from '@/domain/goal/goalText';
 import { isMinor, type Member } from '@/domain/members/member';
@@ -70,11 +71,12 @@ export function GoalProgress({ member }: { member: Member }): ReactElement {
 
 function ProgressCaption({ goal }: { goal: Goal }): ReactElement {
   const massUnit = useSetting('massUnit');
+  const columnGap = useHasLargeText() ? 20 : 6;
   const targetValue = toDisplayValue('weightKg', goal.targetWeightKg, massUnit);
   // A target in stones and pounds does not fit beside the percentage.
   const destination = massUnit === 'st' ? 'go' : formatNumber(targetValue, 1);
   return (
-    <Row justify="space-between" wraps style={styles.caption}>
+    <Row justify="space-between" wraps style={{ columnGap }}>
       <Text variant="caption" color="foregroundTertiary">
         <Text variant="caption" style={styles.percent}>
           {goal.progressPercent}%
@@ -91,6 +93,5 @@ function ProgressCaption({ goal }: { goal: Goal }): ReactElement {
 const styles = StyleSheet.create({
   remark: { minHeight: MIN_TOUCH_SIZE },
   progress: { paddingVertical: 6 },
-  caption: { columnGap: 6 },
   percent: { fontFamily: FONTS.bold },
 });

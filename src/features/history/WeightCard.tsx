@@ -8,6 +8,7 @@ import { Icon } from '@/components/ui/Icon';
 import { ListCard } from '@/components/ui/ListCard';
 import { Text } from '@/components/ui/Text';
 import { Touchable } from '@/components/ui/Touchable';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatShortDay, formatTime } from '@/domain/time/dateFormat';
 import { type EpochDay, getLocalDay, type LocalInstant } from '@/domain/time/localTime';
 import { getQuantity } from '@/domain/units/quantity';
@@ -24,7 +25,10 @@ export function WeightCard({ detail }: { detail: ReadingDetail }): ReactElement 
   const { reading, baseline, member } = detail;
   const massUnit = useSetting('massUnit');
   const today = useToday();
-  const weightVariant = useIsCompact() && massUnit === 'st' ? 'numberLarge' : 'numberXLarge';
+  const hasLargeText = useHasLargeText();
+  // At a large text size the change is below the weight, which then has the full width.
+  const hasNarrowColumn = useIsCompact() && !hasLargeText;
+  const weightVariant = hasNarrowColumn && massUnit === 'st' ? 'numberLarge' : 'numberXLarge';
   const [isEditingNote, setIsEditingNote] = useState(false);
   return (
     <>

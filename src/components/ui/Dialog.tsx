@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useRef } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,7 @@ export function Dialog({
 }: DialogProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
 
   return (
     <QueuedModal onClose={onClose}>
@@ -52,7 +53,7 @@ export function Dialog({
             style={styles.card}
           >
             <Row justify="space-between" style={styles.header}>
-              <Text role="heading" variant="title" color="accent">
+              <Text role="heading" variant="title" color="accent" style={styles.title}>
                 {title}
               </Text>
               <IconButton
@@ -65,6 +66,10 @@ export function Dialog({
             </Row>
             {isScrollable ? (
               <ScrollView
+                ref={scrollViewRef}
+                // Shows that the content scrolls, also when it is clipped between two rows.
+                persistentScrollbar
+                onContentSizeChange={() => scrollViewRef.current?.flashScrollIndicators()}
                 alwaysBounceVertical={false}
                 keyboardShouldPersistTaps="handled"
                 contentContainerStyle={styles.content}
@@ -92,6 +97,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   frame: { flexShrink: 1, width: '100%', maxWidth: 420, padding: SCREEN_MARGIN },
   card: { flexShrink: 1, padding: 0, paddingBottom: DIALOG_PADDING },
   header: { paddingLeft: DIALOG_PADDING, paddingRight: 8, paddingTop: 12, paddingBottom: 2 },
+  title: { paddingVertical: 5 },
   content: { gap: CARD_GAP, paddingHorizontal: DIALOG_PADDING, paddingVertical: 2 },
   list: { flexShrink: 1 },
   actions: { paddingHorizontal: DIALOG_PADDING, paddingTop: 14 },

@@ -11,6 +11,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const MAX_WIDTH_RATIO = 0.37;
+/** Leaves a header's title one line on a 390 pt phone. */
+const MAX_WIDTH = 136;
 /** Above this scale, a pill that shares its line has room for only two or three letters. */
 const MAX_INLINE_FONT_SCALE = 1.4;
 
@@ -33,7 +35,7 @@ export function DropdownButton({
   onPress,
 }: DropdownButtonProps): ReactElement {
   const styles = useStyles();
-  const maxWidth = useSafeAreaFrame().width * MAX_WIDTH_RATIO;
+  const maxWidth = Math.min(useSafeAreaFrame().width * MAX_WIDTH_RATIO, MAX_WIDTH);
   return (
     <Touchable aria-label={`${label}: ${value}`} onPress={onPress}>
       <Row style={[styles.pill, hasOwnLine ? styles.ownLine : { maxWidth }]}>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useIsCompact } from '@/hooks/useIsCompact';
 import { RADIUS } from '@/theme/layout';
 import { type ColorToken, useTheme } from '@/theme/theme';
 
@@ -8,7 +9,6 @@ import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
-import { useHasLargeText } from './useHasLargeText';
 
 export interface NoticeProps {
   title: string;
@@ -27,16 +27,16 @@ export function Notice({
   action,
 }: NoticeProps): ReactElement {
   const { getTint } = useTheme();
-  const hasLargeText = useHasLargeText();
+  const isCompact = useIsCompact();
   return (
     <Row gap={8} style={[styles.notice, getTint(color)]}>
       <Icon name={icon} color={color} size={17} />
-      <Row fills wraps={hasLargeText} justify="space-between" style={styles.content}>
+      <Row fills wraps={isCompact} justify="space-between" style={styles.content}>
         <Row
           role="status"
           aria-live="polite"
           accessible
-          fills={!hasLargeText}
+          fills={!isCompact}
           wraps
           style={styles.text}
         >
@@ -53,7 +53,8 @@ export function Notice({
           <TextButton
             {...action}
             color={color}
-            style={[styles.action, !hasLargeText && styles.inlineAction]}
+            isUnderlined={isCompact}
+            style={[styles.action, isCompact ? styles.wrappingAction : styles.inlineAction]}
           />
         )}
       </Row>
@@ -65,6 +66,7 @@ const styles = StyleSheet.create({
   notice: { minHeight: 40, paddingHorizontal: 12, borderRadius: RADIUS.control, borderWidth: 1 },
   content: { columnGap: 8 },
   text: { flexShrink: 1, columnGap: 8, paddingVertical: 8 },
-  action: { maxWidth: '100%', marginVertical: -3 },
+  action: { marginVertical: -3 },
+  wrappingAction: { maxWidth: '100%', paddingVertical: 8 },
   inlineAction: { maxWidth: '40%', alignItems: 'flex-end' },
 });

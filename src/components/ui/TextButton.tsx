@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import type { ColorToken } from '@/theme/theme';
 
@@ -9,6 +10,8 @@ interface TextButtonProps extends Pick<TouchableProps, 'style' | 'aria-label' | 
   label: string;
   onPress(): void;
   color?: ColorToken;
+  /** For a button that is next to text of the same style. */
+  isUnderlined?: boolean;
 }
 
 /** An inline action that looks like a link. */
@@ -16,13 +19,21 @@ export function TextButton({
   label,
   onPress,
   color = 'accent',
+  isUnderlined = false,
   ...props
 }: TextButtonProps): ReactElement {
   return (
     <Touchable onPress={() => onPress()} {...props}>
-      <Text variant="labelStrong" color={color} numberOfLines={2}>
+      <Text
+        variant="labelStrong"
+        color={color}
+        numberOfLines={2}
+        style={isUnderlined && styles.underlined}
+      >
         {label}
       </Text>
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ underlined: { textDecorationLine: 'underline' } });

@@ -7,6 +7,7 @@ import { QueryView } from '@/components/ui/QueryView';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import {
   DeleteAccountDialog,
   DeletionProgressCard,
@@ -24,6 +25,7 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
   const { account } = useServices();
   const query = useBackupCounts();
   const signOut = useSignOut();
+  const hasLargeText = useHasLargeText();
   const [dialog, setDialog] = useState<'signOut' | 'deleteAccount' | null>(null);
   const isDeletionPending = useIsDeletionPending();
   const header = <ScreenHeader title="Backup" onBack={navigation.goBack} />;
@@ -47,7 +49,11 @@ export function BackupScreen({ navigation }: StackScreenProps<'Backup'>): ReactE
 
       <SectionHeader title="Your account" />
       <ListCard>
-        <ListRow icon="mail-outline" title={account.email} subtitle="Signed in" />
+        {hasLargeText ? (
+          <ListRow title="Signed in" subtitle={account.email} />
+        ) : (
+          <ListRow icon="mail-outline" title={account.email} subtitle="Signed in" />
+        )}
         <ListRow icon="log-out-outline" title="Sign out" onPress={() => setDialog('signOut')} />
       </ListCard>
       <ListCard>

@@ -6,6 +6,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { RadioRow } from '@/components/ui/RadioRow';
 import { SectionHeader } from '@/components/ui/SectionHeader';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { formatDay } from '@/domain/time/dateFormat';
 import type { EpochDay } from '@/domain/time/localTime';
 import { formatCount } from '@/domain/units/quantity';
@@ -48,6 +49,7 @@ export function ExportOptions({
   const navigation = useNavigation();
   const members = useMembers();
   const selectedMember = useSelectedMember();
+  const maxTitleLineCount = useHasLargeText() ? 1 : undefined;
   const reportMember = members.find(({ id }) => id === selectedMemberId) ?? selectedMember;
   return (
     <>
@@ -66,7 +68,7 @@ export function ExportOptions({
           const firstDay = firstDayByMemberId.get(member.id);
           const row = {
             title: member.name,
-            maxTitleLineCount: 1,
+            maxTitleLineCount,
             leading: <Avatar member={member} />,
           };
           return firstDay === undefined ? (

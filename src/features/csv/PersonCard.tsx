@@ -55,7 +55,7 @@ export function PersonCard({
         </Text>
         <Text variant="caption" color="foregroundTertiary">
           {formatCount(person.rows.length, 'reading')}
-          {counts && ` · ${formatShare(counts.new, person.rows.length)} new`}
+          {counts && ` · ${formatShare(counts.new, person.rows.length)}\u00a0new`}
         </Text>
       </DropdownRow>
       {!isOnlyPerson && !hiddenMember && <PreviewChart summary={person} height={36} />}

@@ -6,6 +6,7 @@ import { Row } from '@/components/ui/Flex';
 import { Icon } from '@/components/ui/Icon';
 import { ListRow } from '@/components/ui/ListRow';
 import { TextButton } from '@/components/ui/TextButton';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { createAccountAvatar, findPrimaryMember, type Friend } from '@/domain/friends/friendship';
 import { formatDayAndTime } from '@/domain/time/dateFormat';
 import type { EpochDay } from '@/domain/time/localTime';
@@ -26,6 +27,7 @@ interface FriendRowProps {
 
 export function FriendRow({ friend, isEditing, onOpen, onRemove }: FriendRowProps): ReactElement {
   const massUnit = useSetting('massUnit');
+  const hasLargeText = useHasLargeText();
   const hasSparkline = !useIsCompact() && massUnit !== 'st';
   const member = findPrimaryMember(friend);
   const title = friend.displayName;
@@ -43,14 +45,18 @@ export function FriendRow({ friend, isEditing, onOpen, onRemove }: FriendRowProp
   }
 
   const weight = getQuantity('weightKg', member.latestReading.weightKg, massUnit);
+  const rowProps = {
+    leading: avatar,
+    title,
+    maxTitleLineCount: 1,
+    subtitle,
+    'aria-label': `${title}, ${formatQuantity(weight)}, ${subtitle}`,
+    onPress: onOpen,
+  };
+  if (hasLargeText) return <ListRow {...rowProps} detail={formatQuantity(weight)} />;
   return (
     <ListRow
-      leading={avatar}
-      title={title}
-      maxTitleLineCount={1}
-      subtitle={subtitle}
-      aria-label={`${title}, ${formatQuantity(weight)}, ${subtitle}`}
-      onPress={onOpen}
+      {...rowProps}
       trailing={
         <Row gap={8}>
           {hasSparkline && (

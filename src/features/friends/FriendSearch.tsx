@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Column, Row } from '@/components/ui/Flex';
 import { getFieldError, getTextFieldProps } from '@/components/ui/formFields';
 import { TextField } from '@/components/ui/TextField';
+import { useHasLargeText } from '@/components/ui/useHasLargeText';
 import { friendCodeSchema } from '@/domain/friends/friendCode';
 import type { FriendProfile } from '@/domain/friends/friendship';
 import { useFormStatus } from '@/hooks/useFormStatus';
@@ -28,6 +29,8 @@ export function FriendSearch({ sharedReadings }: { sharedReadings: string }): Re
     onSubmit: ({ value }) => lookUpCode.run(value.codeText),
   });
   const { submitForm } = useFormStatus(form);
+  const isStacked = useHasLargeText();
+  const Container = isStacked ? Column : Row;
 
   function resetSearch(): void {
     setAddressee(null);
@@ -36,8 +39,8 @@ export function FriendSearch({ sharedReadings }: { sharedReadings: string }): Re
 
   return (
     <View>
-      <Row align="flex-start" gap={8}>
-        <Column fills>
+      <Container align={isStacked ? 'stretch' : 'flex-start'} gap={8}>
+        <Column fills={!isStacked}>
           <form.Field name="codeText" validators={{ onSubmit: friendCodeSchema }}>
             {(field) => (
               <TextField
@@ -64,7 +67,7 @@ export function FriendSearch({ sharedReadings }: { sharedReadings: string }): Re
           onPress={submitForm}
           style={styles.button}
         />
-      </Row>
+      </Container>
       {addressee && (
         <SendRequestDialog
           addressee={addressee}

@@ -1,5 +1,7 @@
 const { TestEnvironment } = require('jest-environment-node');
 
+const fetchWithoutKeepAlive = require('../testing/fetchWithoutKeepAlive');
+
 /**
  * Lets a test run again only if the emulator corrupted a gRPC stream during it. `jest.retryTimes`
  * takes no condition, so any other retry starts with the first attempt's errors, and Jest does not
@@ -7,6 +9,11 @@ const { TestEnvironment } = require('jest-environment-node');
  */
 module.exports = class EmulatorEnvironment extends TestEnvironment {
   finalErrorsByTest = new Map();
+
+  async setup() {
+    await super.setup();
+    this.global.fetch = fetchWithoutKeepAlive;
+  }
 
   handleTestEvent({ name, test }) {
     if (name === 'test_start') {

@@ -1,6 +1,8 @@
 const { default: SkiaEnvironment } = require('@shopify/react-native-skia/jestEnv.js');
 const { JSDOM } = require('jsdom');
 
+const fetchWithoutKeepAlive = require('../../testing/fetchWithoutKeepAlive');
+
 /** Loads each package's React Native build, and gives it the network APIs that a phone has. */
 module.exports = class PhoneEnvironment extends SkiaEnvironment {
   dom = new JSDOM('', { url: 'http://localhost' });
@@ -22,7 +24,7 @@ module.exports = class PhoneEnvironment extends SkiaEnvironment {
   /** `run_start` follows the preset's setup, which installs a `fetch` that needs native code. */
   handleTestEvent({ name }) {
     if (name !== 'run_start') return;
-    this.global.fetch = fetch;
+    this.global.fetch = fetchWithoutKeepAlive;
     this.global.XMLHttpRequest = this.dom.window.XMLHttpRequest;
   }
 

@@ -2,7 +2,8 @@ import { createReadingService } from '@/services/readings/readingService';
 import { addManualReading, addMember, createTestContext } from '@testing/testContext';
 
 import { countReadings, purgeReading } from './readingQueries';
-import { getHouseholdSize, purgeMember } from './sync/householdQueries';
+import { members } from './schema/members';
+import { getHouseholdSize } from './sync/householdQueries';
 import { upsertReadings } from './upsertReadings';
 
 async function createMemberWithTwoReadings() {
@@ -49,8 +50,8 @@ it('subtracts a reading that another phone deleted', async () => {
 });
 
 it('drops the readings of a purged member from the household size', async () => {
-  const { context, member } = await createMemberWithTwoReadings();
-  await context.database.write('sync', (db) => purgeMember(db, member.id));
+  const { context } = await createMemberWithTwoReadings();
+  await context.database.write('sync', (db) => db.delete(members));
   expect(await context.database.read(getHouseholdSize)).toEqual({
     memberCount: 0,
     readingCount: 0,

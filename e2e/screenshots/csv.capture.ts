@@ -3,7 +3,7 @@ import { strToU8, zipSync } from 'fflate';
 import type { SampleFileKind } from '@dev/seed/sampleCsvFiles';
 import { ZEPP_ARCHIVE } from '@testing/zeppArchive';
 
-import { openCompletedBackup } from '../support/backupSteps';
+import { startUnfinishedRestore } from '../support/backupSteps';
 import { chooseCsvFile, openCsvScreen } from '../support/csvScreens';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
@@ -182,13 +182,7 @@ test('export', async ({ phone }) => {
 
 test('unfinished restore', async ({ phone, otherPhone }) => {
   await phone.createSampleHousehold(5);
-  await openCompletedBackup(phone);
-  await otherPhone.launchApp();
-  await otherPhone.page.route(/google\.firestore.*Listen/, async (route) => {
-    if (!route.request().postData()?.includes('readings')) await route.fallback();
-  });
-  await otherPhone.signIn(phone.credentials);
-  await otherPhone.tapButton('Finish in the background');
+  await startUnfinishedRestore(phone, otherPhone);
 
   await openCsvScreen(otherPhone, 'Import from another app');
   await captureState(otherPhone, 'Still restoring your readings', 'import-restoring');

@@ -1,6 +1,6 @@
 import { millisecondsInDay } from 'date-fns/constants';
 
-import { openCompletedBackup } from '../support/backupSteps';
+import { startUnfinishedRestore } from '../support/backupSteps';
 import { expect, test } from '../support/fixtures';
 import { sendStableFrame } from '../support/scaleSteps';
 import { getSwitch } from '../support/settingsSteps';
@@ -134,14 +134,7 @@ test('household', async ({ phone }) => {
 
 test('unfinished restore', async ({ phone, otherPhone }) => {
   await phone.createSampleHousehold(5);
-  await openCompletedBackup(phone);
-
-  await otherPhone.launchApp();
-  await otherPhone.page.route(/google\.firestore.*Listen/, async (route) => {
-    if (!route.request().postData()?.includes('readings')) await route.fallback();
-  });
-  await otherPhone.signIn(phone.credentials);
-  await otherPhone.tapButton('Finish in the background');
+  await startUnfinishedRestore(phone, otherPhone);
   await otherPhone.pairScale();
   await otherPhone.saveScreenshot('measurement-restoring');
 

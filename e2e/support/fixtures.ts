@@ -11,11 +11,16 @@ interface PhoneFixtures {
 }
 
 /** Runs the test with a phone, and fails it if the app threw an uncaught error. */
-async function providePhone(page: Page, runTest: (phone: Phone) => Promise<void>): Promise<void> {
+async function providePhone(
+  page: Page,
+  fontScale: number,
+  runTest: (phone: Phone) => Promise<void>,
+): Promise<void> {
   const uncaughtErrors: Error[] = [];
   page.on('pageerror', (error) => uncaughtErrors.push(error));
   // Under Metro, saving a source file must not reload the app in the middle of a test.
   await page.routeWebSocket(/\/(hot|message)/, () => undefined);
+  if (fontScale !== 1) await page.addInitScript(simulateFontScale, fontScale);
   await runTest(new Phone(page));
   expect(uncaughtErrors).toEqual([]);
 }
@@ -23,13 +28,10 @@ async function providePhone(page: Page, runTest: (phone: Phone) => Promise<void>
 export const test = baseTest.extend<PhoneFixtures & PhoneOptions>({
   checksContrast: [false, { option: true }],
   fontScale: [1, { option: true }],
-  async phone({ fontScale, page }, runTest) {
-    if (fontScale !== 1) await page.addInitScript(simulateFontScale, fontScale);
-    await providePhone(page, runTest);
-  },
-  async otherPhone({ browser }, runTest) {
+  phone: ({ fontScale, page }, runTest) => providePhone(page, fontScale, runTest),
+  async otherPhone({ browser, fontScale }, runTest) {
     const context = await browser.newContext();
-    await providePhone(await context.newPage(), runTest);
+    await providePhone(await context.newPage(), fontScale, runTest);
     await context.close();
   },
 });

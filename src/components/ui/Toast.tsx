@@ -28,8 +28,8 @@ const DURATIONS_MS = { success: 2500, danger: 5000, withAction: 8000 };
 
 interface ToastState {
   toast: Toast | null;
-  /** The height of the focused screen's tab bar or footer, with the safe-area inset. */
-  bottomOffset: number;
+  /** One for each focused screen. The last applies, since the lock screen covers another. */
+  offsets: { bottom: number }[];
 }
 
 const ToastStoreContext = createContext<StoreApi<ToastState> | null>(null);
@@ -41,7 +41,7 @@ export function ToastProvider({
   children,
 }: PropsWithChildren<{ isSuspended: boolean }>): ReactElement {
   const { haptics } = usePlatform();
-  const [store] = useState(() => createStore<ToastState>(() => ({ toast: null, bottomOffset: 0 })));
+  const [store] = useState(() => createStore<ToastState>(() => ({ toast: null, offsets: [] })));
   const toast = useStore(store, (state) => state.toast);
   const showToast: ShowToast = (message, tone, action) =>
     store.setState({ toast: { message, tone: tone ?? 'success', action } });
@@ -73,7 +73,11 @@ export function useToastOffset(bottomOffset: number): void {
   const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
   const isFocused = useIsScreenFocused();
   useEffect(() => {
-    if (isFocused) store.setState({ bottomOffset });
+    if (!isFocused) return undefined;
+    const offset = { bottom: bottomOffset };
+    store.setState(({ offsets }) => ({ offsets: [...offsets, offset] }));
+    return () =>
+      store.setState(({ offsets }) => ({ offsets: offsets.filter((other) => other !== offset) }));
   }, [bottomOffset, isFocused, store]);
 }
 
@@ -86,7 +90,8 @@ export function ToastOutlet(): ReactElement | null {
   const insets = useSafeAreaInsets();
   const store = useRequiredContext(ToastStoreContext, 'ToastStoreContext');
   const isSuspended = use(IsSuspendedContext);
-  const { toast, bottomOffset } = useStore(store);
+  const { toast, offsets } = useStore(store);
+  const { bottom } = offsets.at(-1) ?? insets;
   const [toastAtMount] = useState(toast);
   if (!toast || toast === toastAtMount || isSuspended) return null;
   const { action, message, tone } = toast;
@@ -101,7 +106,7 @@ export function ToastOutlet(): ReactElement | null {
   return (
     <KeyboardStickyView
       offset={{ opened: insets.bottom }}
-      style={[styles.container, { bottom: bottomOffset + CARD_GAP }]}
+      style={[styles.container, { bottom: bottom + CARD_GAP }]}
     >
       <FadeInView animationKey={message} style={[styles.toast, !action && styles.inert]}>
         <Row gap={8} fills style={styles.message}>

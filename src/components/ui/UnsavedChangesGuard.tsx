@@ -1,7 +1,7 @@
 import { type NavigationAction, useNavigation, usePreventRemove } from '@react-navigation/native';
 import { type ReactElement, useEffect, useState } from 'react';
 
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardChangesDialog } from './DiscardChangesDialog';
 
 interface UnsavedChangesGuardProps {
   hasChanges: boolean;
@@ -24,12 +24,7 @@ export function UnsavedChangesGuard({
 
   if (!blockedAction) return null;
   return (
-    <ConfirmDialog
-      title="Discard changes?"
-      message="What you entered hasn’t been saved."
-      confirmLabel="Discard"
-      cancelLabel="Keep editing"
-      isDestructive
+    <DiscardChangesDialog
       onConfirm={() => navigation.dispatch(blockedAction)}
       onCancel={() => setBlockedAction(null)}
     />

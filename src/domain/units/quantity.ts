@@ -101,7 +101,7 @@ export function formatHeight(heightCm: number, massUnit: MassUnit): string {
   return `${formatNumber(heightCm, Number.isInteger(heightCm) ? 0 : 1)} cm`;
 }
 
-export function formatFeetAndInches(heightCm: number): string {
+function formatFeetAndInches(heightCm: number): string {
   const { feet, inches } = splitHeight(heightCm);
   return `${feet} ft ${inches} in`;
 }

@@ -1,8 +1,8 @@
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
-import { ConfirmDialog } from '@/components/ui/ConfirmDialog';
 import { Dialog } from '@/components/ui/Dialog';
+import { DiscardChangesDialog } from '@/components/ui/DiscardChangesDialog';
 import type { Reading } from '@/domain/readings/reading';
 import { useAction } from '@/hooks/useAction';
 import { useServices } from '@/hooks/useServices';
@@ -58,15 +58,7 @@ export function NoteDialog({ reading, onClose }: NoteDialogProps): ReactElement 
         onChangeText={setText}
       />
       {isConfirmingDiscard && (
-        <ConfirmDialog
-          title="Discard changes?"
-          message="What you entered hasn’t been saved."
-          confirmLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          onConfirm={onClose}
-          onCancel={() => setIsConfirmingDiscard(false)}
-        />
+        <DiscardChangesDialog onConfirm={onClose} onCancel={() => setIsConfirmingDiscard(false)} />
       )}
     </Dialog>
   );

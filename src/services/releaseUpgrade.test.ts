@@ -1,4 +1,5 @@
 /** Opens what release 1.0 stored on a phone. emulator-tests/release/ does the same for Firestore. */
+import { listExportPeriods } from '@/db/exportQueries';
 import { listMembers } from '@/db/memberQueries';
 import { readings } from '@/db/schema/readings';
 import { getBackupCounts } from '@/db/sync/queueQueries';
@@ -128,4 +129,11 @@ describe('the services', () => {
       }),
     );
   });
+});
+
+it('starts the export period at the first exported reading', async () => {
+  const { database } = await createTestContext(platform, RELEASE_ACCOUNT);
+  expect(await database.read(listExportPeriods)).toEqual([
+    { destination: 'healthStore', memberId: 'old-0001', startedAt: 1772799180000 },
+  ]);
 });

@@ -64,6 +64,17 @@ describe('a change on this phone', () => {
     expect(await listJobs()).toMatchObject([{ readingId: id, action: 'delete' }]);
   });
 
+  it.each([
+    ['was imported', () => ({ importSource: 'file' })],
+    ['was taken before the switch went on', ({ takenAt }) => ({ takenAt: takenAt - 1 })],
+  ])('does not queue a moved reading that %s', async (_, getFields) => {
+    const { context, sam, maya, readings, downloadReading, listJobs } = await createHousehold();
+    const reading = await addManualReading(context, maya);
+    await downloadReading({ ...reading, ...getFields(reading) });
+    await readings.moveReading(reading.id, sam.id);
+    expect(await listJobs()).toEqual([]);
+  });
+
   it('queues a write when a reading moves to the export member', async () => {
     const { context, sam, maya, readings, listJobs } = await createHousehold();
     const moved = await readings.moveReading((await addScaleReading(context, maya)).id, sam.id);

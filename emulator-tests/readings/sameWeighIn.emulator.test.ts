@@ -1,4 +1,5 @@
 /** Sam and Maya hold the same weigh-in, and both phones change it before either syncs. */
+import { upsertReadings } from '@/db/upsertReadings';
 import { closePhones } from '@testing/signedInPhone';
 import { addManualReading, addMember } from '@testing/testContext';
 
@@ -47,4 +48,15 @@ it('keeps the weigh-in when the phones move both copies to a third member in opp
   for (const { id } of [samReading, mayaReading]) await phone.readings.moveReading(id, leo.id);
   for (const { id } of [mayaReading, samReading]) await otherPhone.readings.moveReading(id, leo.id);
   await expectOwnersAfterSync([leo, leo]);
+});
+
+it('applies an already downloaded delete to the result of a repeated move', async () => {
+  const leo = await addMember(phone, { name: 'Leo' });
+  const movedReading = await phone.readings.moveReading(samReading.id, leo.id);
+  await phone.readings.deleteReading(movedReading.id);
+  await synchronizeInOrder(phone, otherPhone);
+  // The state after a pass that stored Leo's page and was interrupted before Sam's.
+  await otherPhone.database.write('sync', (db) => upsertReadings(db, [samReading]));
+  await otherPhone.readings.moveReading(samReading.id, leo.id);
+  await expectOwnersAfterSync([maya]);
 });

@@ -60,6 +60,26 @@ export async function downloadReadings(pass: PassContext, memberIds?: string[]):
   await downloadCollections(pass, selectedMembers.map(createReadingDownload));
 }
 
+/**
+ * Downloads readings by id. A move or an Undo derives its id, so another phone can have written that
+ * document before the row existed here, and the cursor is then already past it.
+ */
+export async function downloadReadingsById(
+  pass: PassContext,
+  memberId: string,
+  readingIds: string[],
+): Promise<void> {
+  for (const id of readingIds) {
+    const fetched = await pass.request((server) => server.fetchReading(memberId, id));
+    const document = readingDocumentSchema.safeParse(fetched?.data).data;
+    if (!document) continue;
+    await pass.write(async (db) => {
+      if ((await findMemberRow(db, memberId))?.deleted === false)
+        await applyReadings(db, memberId, [{ id, document }]);
+    });
+  }
+}
+
 function createReadingDownload(member: MemberSync): CollectionDownload<ReadingDocument> {
   const { memberId } = member;
   return {
@@ -97,7 +117,7 @@ async function applyMember(
 async function applyReadings(
   db: Db,
   memberId: string,
-  documents: DownloadedDocument<ReadingDocument>[],
+  documents: { id: string; document: ReadingDocument }[],
 ): Promise<void> {
   const rows = await listReadingRows(
     db,

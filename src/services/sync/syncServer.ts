@@ -65,6 +65,8 @@ export interface SyncServer {
   /** Returns the documents from `OVERLAP_SECONDS` before `cursor` up to and including it. */
   fetchOverlap(parentMemberId: string | null, cursor: Position): Promise<FetchedDocument[]>;
   countOverlap(parentMemberId: string | null, cursor: Position): Promise<number>;
+  /** Resolves to null if the reading has no document. */
+  fetchReading(memberId: string, readingId: string): Promise<FetchedDocument | null>;
   countReadings(memberId: string): Promise<number>;
   /** `seenSharingUpdatedAt` tells the rules which value of `sharedWithFriends` an edit replaces. */
   writeMember(member: Member, seenSharingUpdatedAt: number | null): Promise<void>;
@@ -120,6 +122,10 @@ export function createSyncServer({
       ),
     fetchOverlap: (parentMemberId, cursor) => fetchDocuments(queryOverlap(parentMemberId, cursor)),
     countOverlap: (parentMemberId, cursor) => countDocuments(queryOverlap(parentMemberId, cursor)),
+    async fetchReading(memberId, readingId) {
+      const snapshot = await getDocFromServer(doc(getCollection(memberId), readingId));
+      return snapshot.exists() ? toFetchedDocument(snapshot) : null;
+    },
     countReadings: (memberId) =>
       countDocuments(query(getCollection(memberId), where('deleted', '==', false))),
     writeMember(member, seenSharingUpdatedAt) {

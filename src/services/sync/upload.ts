@@ -10,7 +10,7 @@ import {
 import type { Reading } from '@/domain/readings/reading';
 import type { SyncedRecord } from '@/domain/sync/syncState';
 
-import { downloadMembers, downloadReadings } from './download';
+import { downloadMembers, downloadReadings, downloadReadingsById } from './download';
 import type { PassContext } from './passContext';
 import { assertAccountExists } from './serverAccount';
 import { isWriteAccepted } from './syncErrors';
@@ -93,7 +93,15 @@ async function uploadBatch<Row extends SyncedRecord>(
   if (await mergeSupersededRows(pass, rows, upload)) return;
 
   const refusedRows = await writeAllowedRows(pass, rows, upload);
-  if (refusedRows.length === 0 || (await mergeSupersededRows(pass, refusedRows, upload))) return;
+  if (refusedRows.length === 0) return;
+  if (upload.queueName === 'readings') {
+    await downloadReadingsById(
+      pass,
+      upload.memberId,
+      refusedRows.map(({ id }) => id),
+    );
+  }
+  if (await mergeSupersededRows(pass, refusedRows, upload)) return;
   await pass.write((db) => markRowsFailed(db, upload.queueName, refusedRows));
 }
 

@@ -12,7 +12,7 @@ import {
   listServerReadings,
   synchronizeInOrder,
 } from './syncPhone';
-import { mergeDocument } from '../functions/serverData';
+import { mergeDocument, readDocument } from '../functions/serverData';
 import { READING_DOCUMENT } from '../rules/fixtures';
 
 afterEach(closePhones);
@@ -149,4 +149,18 @@ describe('a member on two phones', () => {
     await synchronizeInOrder(phone, otherPhone, phone);
     expect([await listLocalMembers(phone), await listLocalMembers(otherPhone)]).toEqual([[], []]);
   });
+});
+
+it('downloads a rename that committed behind the cursor when the rules refuse the summary', async () => {
+  const { phone, member } = await createSyncedHousehold({ sharedWithFriends: true });
+  const path = `accounts/${phone.account.id}/members/${member.id}`;
+  const { serverUpdatedAt } = await readDocument(path);
+  await mergeDocument(path, {
+    name: 'Samuel',
+    fieldUpdatedAt: { name: phone.clock.getTime() + 1 },
+    serverUpdatedAt: Timestamp.fromMillis(serverUpdatedAt.toMillis() - 1),
+  });
+  await addManualReading(phone, member, { weightKg: 70 });
+  await synchronizeInOrder(phone);
+  expect(await listLocalMembers(phone)).toMatchObject([{ name: 'Samuel' }]);
 });

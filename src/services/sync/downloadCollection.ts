@@ -56,8 +56,9 @@ async function downloadFirstPage<Document>(
   download: CollectionDownload<Document>,
 ): Promise<CollectionDownload<Document> | null> {
   const page = await fetchPage(pass, download, MIN_PAGE_SIZE);
-  if (page.length === 0) return null;
+  if (page.length === 0 && !pass.alwaysChecksOverlap) return null;
   const overlap = await fetchOverlap(pass, download);
+  if (page.length === 0 && !overlap?.length) return null;
   // A fetched overlap replaces the cursor's counts, so the cursor advances from the start.
   const cursor = overlap
     ? await storePage(pass, { ...download, cursor: START_CURSOR }, [...overlap, ...page])

@@ -14,6 +14,8 @@ export type PassDependencies = Dependencies<
 
 /** The only access that a sync pass has to the server and the database. */
 export interface PassContext extends Pick<Database, 'read'>, Dependencies<'clock' | 'logError'> {
+  /** Makes a download check the range behind its cursor even when nothing follows the cursor. */
+  alwaysChecksOverlap?: boolean;
   request<Result>(sendRequest: (server: SyncServer) => Promise<Result>): Promise<Result>;
   write<Result>(runQueries: (db: Db) => Promise<Result>): Promise<Result>;
 }

@@ -27,9 +27,11 @@ const SUMMARY_MEMBER_FIELDS: MemberFieldName[] = ['sharedWithFriends', 'name', '
 export async function updateSummaries(pass: PassContext): Promise<void> {
   const supersededIds = await writeStaleSummaries(pass);
   if (supersededIds.length === 0) return;
-  // The rules refuse a summary that lacks a change made by another phone.
-  await downloadMembers(pass);
-  await downloadReadings(pass, supersededIds);
+  // The rules refuse a summary that lacks a change made by another phone, which may have committed
+  // behind the cursor.
+  const overlapPass = { ...pass, alwaysChecksOverlap: true };
+  await downloadMembers(overlapPass);
+  await downloadReadings(overlapPass, supersededIds);
   const refusedIds = await writeStaleSummaries(pass);
   if (refusedIds.length > 0) {
     throw new Error(`The rules refused the summaries of memberIds=${refusedIds.join()}`);

@@ -1,7 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import type { WeighIn } from '../readings/reading';
-import { getWallClockMs } from '../time/localTime';
+import { getEpochMinute, getWallClockMs } from '../time/localTime';
 import { getDifferenceGrams } from '../units/units';
 
 /** Covers a weight that was rounded to 0.1 kg or 0.2 lb. */
@@ -22,13 +20,13 @@ export class WeighInIndex {
 
   addWeighIn(memberId: string, weighIn: WeighIn): void {
     const weight = { memberId, weightKg: weighIn.weightKg };
-    appendWeight(this.weightsByUtcMinute, getMinute(weighIn.takenAt), weight);
-    appendWeight(this.weightsByLocalMinute, getMinute(getWallClockMs(weighIn)), weight);
+    appendWeight(this.weightsByUtcMinute, getEpochMinute(weighIn.takenAt), weight);
+    appendWeight(this.weightsByLocalMinute, getEpochMinute(getWallClockMs(weighIn)), weight);
   }
 
   listWeightsInSameMinute(weighIn: WeighIn): SavedWeight[] {
-    const byInstant = this.weightsByUtcMinute.get(getMinute(weighIn.takenAt)) ?? [];
-    const byLocalTime = this.weightsByLocalMinute.get(getMinute(getWallClockMs(weighIn)));
+    const byInstant = this.weightsByUtcMinute.get(getEpochMinute(weighIn.takenAt)) ?? [];
+    const byLocalTime = this.weightsByLocalMinute.get(getEpochMinute(getWallClockMs(weighIn)));
     return byLocalTime ? byInstant.concat(byLocalTime) : byInstant;
   }
 }
@@ -62,10 +60,6 @@ export function sumStatusCounts(counts: StatusCounts[]): StatusCounts {
 
 export function createStatusCounts(): StatusCounts {
   return { new: 0, saved: 0, possibleDuplicate: 0 };
-}
-
-function getMinute(timestamp: number): number {
-  return Math.floor(timestamp / millisecondsInMinute);
 }
 
 function appendWeight(

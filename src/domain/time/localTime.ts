@@ -44,3 +44,8 @@ export function getUtcOffsetMinutes(instant: number): number {
   // Subtracting from zero avoids -0 in UTC.
   return 0 - new Date(instant).getTimezoneOffset();
 }
+
+/** Returns the number of whole minutes from 1970-01-01 to `timeMs`. */
+export function getEpochMinute(timeMs: number): number {
+  return Math.floor(timeMs / millisecondsInMinute);
+}

@@ -1,7 +1,5 @@
-import { millisecondsInMinute } from 'date-fns/constants';
-
 import { roundTo } from '@/domain/math/rounding';
-import type { LocalInstant } from '@/domain/time/localTime';
+import { getEpochMinute, type LocalInstant } from '@/domain/time/localTime';
 import type { HealthStore, ReadableType, StoredSample } from '@/platform/health/healthStore';
 
 export interface HealthMeasurement extends LocalInstant {
@@ -29,10 +27,13 @@ export async function readHealthMeasurements(
     : [];
   const fatByTime = new Map(fatSamples.map(({ takenAt, value }) => [takenAt, value]));
   // Some scale apps write the two samples of a weigh-in a few seconds apart.
-  const fatByMinute = new Map(fatSamples.map(({ takenAt, value }) => [getMinute(takenAt), value]));
+  const fatByMinute = new Map(
+    fatSamples.map(({ takenAt, value }) => [getEpochMinute(takenAt), value]),
+  );
 
   const measurements = weights.map(({ value, ...instant }) => {
-    const fatPct = fatByTime.get(instant.takenAt) ?? fatByMinute.get(getMinute(instant.takenAt));
+    const fatPct =
+      fatByTime.get(instant.takenAt) ?? fatByMinute.get(getEpochMinute(instant.takenAt));
     return {
       ...instant,
       weightKg: roundTo(value, 3),
@@ -56,8 +57,4 @@ async function readAllSamples(
     cursor = page.nextCursor;
   } while (cursor !== null);
   return samples;
-}
-
-function getMinute(instant: number): number {
-  return Math.floor(instant / millisecondsInMinute);
 }
